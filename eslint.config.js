@@ -1,0 +1,140 @@
+import js from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/tests/**', 'e2e/**'];
+const REACT_AND_NATIVE = '^(react|react-native.*|expo.*|@react-native.*|@expo/.*|react-i18next)$';
+
+/** Forbids imports whose path matches a pattern, or a pattern with `{ typesOnly: true }` beside it. */
+function layer(files, ...forbidden) {
+  const patterns = forbidden.map(([regex, message, { typesOnly = false } = {}]) => ({
+    regex,
+    message,
+    allowTypeImports: typesOnly,
+  }));
+  return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
+}
+
+const outward = (...folders) => [
+  `^(@/src/|(\\.\\./)+)(${folders.join('|')})(/|$)`,
+  'Imports point inward: see docs/architecture.md.',
+];
+const notBackend = ['(^|/)backend(/|$)', 'The app never imports the backend.'];
+const notFrontend = ['(^|/)frontend(/|$)', 'The backend never imports the app.'];
+const notRoutes = ['^@/app/', 'Routes import screens, not the reverse.'];
+const notDemo = ['(^|/)demo/', 'The demo stays out of the code that a real server runs.'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'frontend/{android,ios}', '**/expo-env.d.ts']),
+  js.configs.recommended,
+  typescript.configs.strict,
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', varsIgnorePattern: '^_' },
+      ],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-invalid-void-type': 'off',
+    },
+  },
+  {
+    files: ['**/*.{js,mjs,cjs}', ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    files: ['frontend/{app,src}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['frontend/{app,src}/**/*.tsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'label',
+              'title',
+              'eyebrow',
+              'subtitle',
+              'hint',
+              'message',
+              'placeholder',
+              'accessibilityLabel',
+              'accessibilityHint',
+              'aria-label',
+            ],
+          },
+          callees: { include: ['String'] },
+          'object-properties': { include: ['label', 'title', 'hint', 'message'] },
+          words: { exclude: ['[^\\p{L}]+'].map((pattern) => new RegExp(`^${pattern}$`, 'u')) },
+        },
+      ],
+    },
+  },
+  {
+    files: ['frontend/{app,src}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'localStorage',
+        'indexedDB',
+        'navigator',
+        'location',
+        'crypto',
+      ],
+    },
+  },
+  layer(['domain/src/**'], notBackend, notFrontend, [
+    `^node:|${REACT_AND_NATIVE}`,
+    'The domain is pure TypeScript.',
+  ]),
+  layer(['backend/src/**'], notFrontend),
+  layer(['backend/src/{routers,http}/**'], notFrontend, notDemo, outward('cli')),
+  layer(
+    ['backend/src/{application,import}/**'],
+    notFrontend,
+    notDemo,
+    outward('routers', 'http', 'cli'),
+  ),
+  layer(
+    ['backend/src/adapters/**'],
+    notFrontend,
+    notDemo,
+    outward('application', 'routers', 'http', 'cli'),
+  ),
+  layer(['frontend/{app,src}/**'], notBackend, notRoutes),
+  layer(['frontend/src/hooks/**'], notBackend, notRoutes, outward('components')),
+  layer(['frontend/src/context/**'], notBackend, notRoutes, outward('components', 'hooks')),
+  layer(
+    ['frontend/src/{api,services,i18n,theme}/**'],
+    notBackend,
+    notRoutes,
+    outward('components', 'hooks', 'context'),
+    [...outward('application'), { typesOnly: true }],
+  ),
+  layer(
+    ['frontend/src/application/**'],
+    notBackend,
+    notRoutes,
+    outward('components', 'hooks', 'context'),
+    [...outward('api', 'services'), { typesOnly: true }],
+    [REACT_AND_NATIVE, 'The application layer has no React and no native module.'],
+  ),
+);

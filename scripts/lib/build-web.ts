@@ -1,0 +1,51 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { FRONTEND, packageFile, ROOT, runNode } from './run';
+import { buildWhenChanged } from './when-changed';
+
+export const WEB_FOLDER = join(ROOT, 'dist/web');
+
+export async function exportApp(args: string[]): Promise<void> {
+  const status = await runNode([packageFile('expo', 'bin/cli'), 'export', ...args], {
+    cwd: FRONTEND,
+    asProgress: true,
+  });
+  if (status !== 0) throw new Error('The app did not build');
+}
+
+function precompress(folder: string): void {
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    if (!/\.(m?js|css|ttf)$/.test(name)) continue;
+    writeFileSync(join(folder, `${name}.gz`), gzipSync(readFileSync(join(folder, name))));
+  }
+}
+
+export function buildWeb(): Promise<void> {
+  const appInputs = [
+    'app',
+    'src',
+    'assets',
+    'public',
+    'app.config.ts',
+    'metro.config.js',
+    'babel.config.js',
+  ];
+  return buildWhenChanged({
+    name: 'web app',
+    inputs: [
+      ...appInputs.map((name) => `frontend/${name}`),
+      'domain/src',
+      'package-lock.json',
+      'scripts/lib/build-web.ts',
+    ],
+    settings: JSON.stringify(
+      Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+    ),
+    output: join(WEB_FOLDER, 'index.html'),
+    async build() {
+      await exportApp(['--platform', 'web', '--output-dir', WEB_FOLDER]);
+      precompress(WEB_FOLDER);
+    },
+  });
+}

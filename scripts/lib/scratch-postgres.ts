@@ -1,0 +1,55 @@
+import { execFileSync } from 'node:child_process';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { findPostgresProgram } from './programs';
+
+export interface ScratchPostgres {
+  url: string;
+  stop(): void;
+}
+
+// PostgreSQL refuses to run as root.
+function unprivilegedOwner(): { uid: number; gid: number } | undefined {
+  if (process.getuid?.() !== 0) return undefined;
+  const idOf = (flag: string): number =>
+    Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
+  return { uid: idOf('-u'), gid: idOf('-g') };
+}
+
+/** A throwaway cluster in a temporary folder, reached by a Unix socket there and by no port. */
+export function startScratchPostgres(settings: string[] = []): ScratchPostgres {
+  const folder = mkdtempSync(join(tmpdir(), 'road-inspect-pg-'));
+  const owner = unprivilegedOwner();
+  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const run = (name: 'initdb' | 'pg_ctl', args: string[]): void => {
+    execFileSync(findPostgresProgram(name) ?? name, ['-D', join(folder, 'data'), ...args], {
+      ...owner,
+      cwd: folder,
+      stdio: 'pipe',
+    });
+  };
+
+  run('initdb', ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync']);
+  const options = [
+    'listen_addresses=',
+    `unix_socket_directories=${folder}`,
+    'max_connections=300',
+    ...settings,
+  ];
+  run('pg_ctl', [
+    '-w',
+    '-l',
+    join(folder, 'log'),
+    '-o',
+    options.map((option) => `-c ${option}`).join(' '),
+    'start',
+  ]);
+  return {
+    url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
+    stop() {
+      run('pg_ctl', ['-w', '-m', 'immediate', 'stop']);
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}

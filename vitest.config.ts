@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+type Options = NonNullable<TestProjectInlineConfiguration['test']>;
+
+function project(
+  name: string,
+  folder: string,
+  options: Options = {},
+): TestProjectInlineConfiguration {
+  return { extends: true, test: { name, include: [`${folder}/**/*.test.ts`], ...options } };
+}
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
+  test: {
+    // Generous, since no test measures time and a busy machine must not fail one.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+    maxWorkers: 2,
+    projects: [
+      project('domain', 'domain/tests'),
+      project('sqlite', 'backend/tests/{api,unit}'),
+      project('postgres', 'backend/tests/{api,postgres}', {
+        globalSetup: 'backend/tests/support/postgres-setup.ts',
+      }),
+      project('cli', 'backend/tests/cli'),
+      project('app', 'frontend/tests/logic'),
+      project('contract', 'e2e/contract'),
+      project('browser', 'e2e/browser'),
+    ],
+  },
+});
