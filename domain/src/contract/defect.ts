@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { idSchema, latSchema, lngSchema, timestampSchema, versionSchema } from './fields';
+import { photoSchema } from './media';
+
+export const DEFECT_TYPES = [
+  'pothole',
+  'crack',
+  'rutting',
+  'sign_damage',
+  'marking_wear',
+  'other',
+] as const;
+export type DefectType = (typeof DEFECT_TYPES)[number];
+export const defectTypeSchema = z.enum(DEFECT_TYPES);
+
+export const DEFECT_STATUSES = ['pending', 'validated', 'rejected', 'resolved'] as const;
+export type DefectStatus = (typeof DEFECT_STATUSES)[number];
+export const defectStatusSchema = z.enum(DEFECT_STATUSES);
+export const OPEN_DEFECT_STATUSES: readonly DefectStatus[] = ['pending', 'validated'];
+
+export const DEFECT_SOURCES = ['ai', 'manual'] as const;
+export type DefectSource = (typeof DEFECT_SOURCES)[number];
+export const defectSourceSchema = z.enum(DEFECT_SOURCES);
+
+/** 5 is the worst. */
+export const SEVERITIES = [1, 2, 3, 4, 5] as const;
+export const severitySchema = z.int().min(1).max(5);
+
+/** The filters that the map and the findings list share. An absent or empty list lets everything through. */
+export const defectFilterSchema = z.object({
+  status: z.array(defectStatusSchema).optional(),
+  type: z.array(defectTypeSchema).optional(),
+  source: z.array(defectSourceSchema).optional(),
+  severity: z.array(severitySchema).optional(),
+});
+export type DefectFilter = z.infer<typeof defectFilterSchema>;
+
+export const defectSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  type: defectTypeSchema,
+  severity: severitySchema,
+  source: defectSourceSchema,
+  confidence: z.number().nullable(),
+  status: defectStatusSchema,
+  rejectReason: z.string().nullable(),
+  lat: latSchema,
+  lng: lngSchema,
+  accuracyM: z.number().nullable(),
+  placedByHand: z.boolean(),
+  roadId: idSchema.nullable(),
+  roadName: z.string().nullable(),
+  firstSeenAt: timestampSchema,
+  lastSeenAt: timestampSchema,
+  sightingCount: z.int(),
+  /** What the AI first reported, kept when a reviewer corrects it. */
+  aiType: defectTypeSchema.nullable(),
+  aiSeverity: severitySchema.nullable(),
+  /** The resolved defect on this spot whose repair may have failed. */
+  failedRepairOf: idSchema.nullable(),
+  reportedBy: idSchema.nullable(),
+  note: z.string(),
+  photoKeys: z.array(z.string()),
+  photos: z.array(photoSchema),
+  scanId: idSchema.nullable(),
+  openWorkOrderId: idSchema.nullable(),
+  updatedAt: timestampSchema,
+  version: versionSchema,
+});
+export type Defect = z.infer<typeof defectSchema>;

@@ -1,0 +1,20 @@
+import { accountEndpoints } from './accounts';
+import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
+import { todayEndpoints } from './today';
+
+/** The whole JSON API. The backend's routes, its OpenAPI page and the app's client all derive from it. */
+export const ENDPOINTS = {
+  ...accountEndpoints,
+  ...todayEndpoints,
+};
+
+export type Endpoints = typeof ENDPOINTS;
+export type EndpointName = keyof Endpoints;
+export type InputOf<Name extends EndpointName> = EndpointInput<Endpoints[Name]>;
+export type ParsedInputOf<Name extends EndpointName> = ParsedEndpointInput<Endpoints[Name]>;
+export type OutputOf<Name extends EndpointName> = EndpointOutput<Endpoints[Name]>;
+
+/** The calls that the app makes: all but ingest. */
+export type AppEndpointName = {
+  [Name in EndpointName]: Endpoints[Name]['access'] extends 'api_key' ? never : Name;
+}[EndpointName];

@@ -1,0 +1,34 @@
+import type { Account } from './accounts';
+import type { Defect } from './defect';
+import type { ProblemBody } from './problem';
+
+/** The record that each kind of live event carries. */
+export interface LiveRecords {
+  defect: Defect;
+}
+export type LiveKind = keyof LiveRecords;
+
+export type RecordEvent = {
+  [Kind in LiveKind]: { type: Kind; id: string; record: LiveRecords[Kind] };
+}[LiveKind];
+
+export type LiveEvent =
+  | RecordEvent
+  /** Too much has changed to send record by record, as after an import: fetch again. */
+  | { type: 'stale' }
+  | { type: 'account'; id: string; record: Account };
+
+/** The first message on the socket. The token stays out of the URL, and so out of logs. */
+export interface SocketGreeting {
+  accessToken: string;
+}
+
+export type SocketMessage =
+  | { type: 'ready' | 'heartbeat'; serverTime: number }
+  | { type: 'events'; events: LiveEvent[] }
+  /** Sent just before the server closes a socket whose user may no longer listen. */
+  | { type: 'refused'; status: number; problem: ProblemBody };
+
+export const SOCKET_HEARTBEAT_MS = 15_000;
+/** On every HTTP reply, in epoch milliseconds, so that a phone with a wrong clock still shows right ages. */
+export const SERVER_TIME_HEADER = 'x-server-time';

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { latSchema, lngSchema, timestampSchema } from './fields';
+
+/** A section is null for a role that has no use for it. */
+export const todaySchema = z.object({
+  asOf: timestampSchema,
+});
+export type Today = z.infer<typeof todaySchema>;
+
+export const todayEndpoints = {
+  getToday: {
+    method: 'GET',
+    path: '/today',
+    summary: "What needs the caller's attention, by role and, when given, by position",
+    access: 'view',
+    query: z.object({ lat: latSchema.optional(), lng: lngSchema.optional() }),
+    response: todaySchema,
+  },
+} as const satisfies EndpointTable;

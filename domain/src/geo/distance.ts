@@ -1,0 +1,44 @@
+export interface LatLng {
+  lat: number;
+  lng: number;
+}
+
+/** West, south, east, north, in degrees. */
+export type Bounds = [number, number, number, number];
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+
+export function distanceM(from: LatLng, to: LatLng): number {
+  const halfChord =
+    Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS) *
+      Math.cos(to.lat * RADIANS) *
+      Math.sin(((to.lng - from.lng) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(halfChord)));
+}
+
+/** Degrees clockwise from north, from 0 up to 360. */
+export function bearingDegrees(from: LatLng, to: LatLng): number {
+  const turn = (to.lng - from.lng) * RADIANS;
+  const east = Math.sin(turn) * Math.cos(to.lat * RADIANS);
+  const north =
+    Math.cos(from.lat * RADIANS) * Math.sin(to.lat * RADIANS) -
+    Math.sin(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * Math.cos(turn);
+  return (Math.atan2(east, north) / RADIANS + 360) % 360;
+}
+
+/** A flat-earth step, accurate over the few kilometres of a town. */
+export function offsetByMetres(from: LatLng, eastM: number, northM: number): LatLng {
+  return {
+    lat: from.lat + northM / METRES_PER_DEGREE,
+    lng: from.lng + eastM / (METRES_PER_DEGREE * Math.cos(from.lat * RADIANS)),
+  };
+}
+
+export function boundsAround(centre: LatLng, radiusM: number): Bounds {
+  const southWest = offsetByMetres(centre, -radiusM, -radiusM);
+  const northEast = offsetByMetres(centre, radiusM, radiusM);
+  return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+}
