@@ -1,0 +1,26 @@
+import type { Kysely } from 'kysely';
+import type { Change } from '../events/change';
+import type { Tables } from './tables';
+
+export type Engine = 'sqlite' | 'postgres';
+export type Queries = Kysely<Tables>;
+
+export interface Transaction {
+  db: Queries;
+  /** Tells every server process about a change, if and when this transaction commits. */
+  announce(change: Change): void;
+  /** Waits for other writers that took the same name. Defect writers take their organization's id. */
+  lock(name: string): Promise<void>;
+}
+
+export interface Database {
+  engine: Engine;
+  /** Sees committed data only. Inside `write`, use the transaction's own `db`. */
+  read: Queries;
+  /** Every write goes through here. SQLite has one writer at a time, so keep the work short. */
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Hears the committed changes of every process. Null means that some may have been missed. */
+  listen(listener: (change: Change | null) => void): Promise<() => Promise<void>>;
+  migrate(): Promise<void>;
+  close(): Promise<void>;
+}

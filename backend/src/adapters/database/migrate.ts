@@ -1,0 +1,28 @@
+import type { Engine, Queries } from './database';
+import { createFirstSchema } from './schema/first-schema';
+
+/** A released migration never changes; a later release appends to this list. */
+const MIGRATIONS: ((db: Queries, engine: Engine) => Promise<void>)[] = [createFirstSchema];
+
+/** Runs inside one exclusive transaction, so two processes that start together migrate once. */
+export async function migrateToLatest(db: Queries, engine: Engine): Promise<void> {
+  await db.schema
+    .createTable('migrations')
+    .ifNotExists()
+    .addColumn('version', 'integer', (column) => column.primaryKey())
+    .execute();
+  const applied = (await db.selectFrom('migrations').select('version').execute()).length;
+  if (applied > MIGRATIONS.length) {
+    throw new Error(
+      `The database has format ${applied}, but this release knows only up to ${MIGRATIONS.length}. Upgrade road-inspect.`,
+    );
+  }
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < applied) continue;
+    await migration(db, engine);
+    await db
+      .insertInto('migrations')
+      .values({ version: index + 1 })
+      .execute();
+  }
+}

@@ -1,0 +1,12 @@
+import type { Engine, Queries } from '../database';
+import { createAccountTables } from './accounts';
+import { createDefectTables } from './defects';
+import { createInstallationTables } from './installation';
+import { createNetworkTables } from './network';
+
+export async function createFirstSchema(db: Queries, engine: Engine): Promise<void> {
+  await createInstallationTables(db, engine);
+  await createAccountTables(db, engine);
+  await createNetworkTables(db, engine);
+  await createDefectTables(db, engine);
+}

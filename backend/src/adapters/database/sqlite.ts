@@ -1,0 +1,100 @@
+import { closeSync, openSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { problem, SECOND_MS } from '@road-inspect/domain';
+import Sqlite from 'better-sqlite3';
+import { CamelCasePlugin, Kysely, sql, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Change } from '../events/change';
+import { appendToChangeLog, ChangeLogReader } from '../events/sqlite-change-log';
+import type { Database, Queries } from './database';
+import { migrateToLatest } from './migrate';
+import type { Tables } from './tables';
+
+const LOCK_PATIENCE_MS = 30 * SECOND_MS;
+const LOCK_RETRY_MS = 5;
+const LONGEST_CACHED_STATEMENT = 8000;
+
+function connect(file: string, busyTimeoutMs: number): Queries {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
+  const statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
+    max: 300,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  const database = {
+    close: () => void connection.close(),
+    prepare: (text: string) =>
+      text.length > LONGEST_CACHED_STATEMENT ? connection.prepare(text) : statements.memo(text),
+  };
+  return new Kysely<Tables>({
+    dialect: new SqliteDialect({ database }),
+    plugins: [new CamelCasePlugin()],
+  });
+}
+
+/** Waits for another process's lock by sleeping, since SQLite's own wait would freeze the event loop. */
+async function beginImmediate(db: Queries): Promise<void> {
+  const deadline = Date.now() + LOCK_PATIENCE_MS;
+  for (;;) {
+    try {
+      await sql`begin immediate`.execute(db);
+      return;
+    } catch (error) {
+      if (!(error instanceof Sqlite.SqliteError) || !error.code.startsWith('SQLITE_BUSY'))
+        throw error;
+      if (Date.now() > deadline) throw problem('busy');
+      await sleep(LOCK_RETRY_MS);
+    }
+  }
+}
+
+export function openSqlite(file: string): Database {
+  // The file holds password hashes and the signing secret; SQLite gives its side files the same mode.
+  closeSync(openSync(file, 'a', 0o600));
+  const writer = connect(file, 0);
+  const read = connect(file, 5 * SECOND_MS);
+  const changeLog = new ChangeLogReader(read);
+
+  function inTransaction<Result>(work: (db: Queries) => Promise<Result>): Promise<Result> {
+    return writer.connection().execute(async (db) => {
+      await beginImmediate(db);
+      try {
+        const result = await work(db);
+        await sql`commit`.execute(db);
+        return result;
+      } catch (error) {
+        // After some errors, such as a full disk, SQLite has rolled back already.
+        await sql`rollback`.execute(db).catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  return {
+    engine: 'sqlite',
+    read,
+    async write(work) {
+      const changes: Change[] = [];
+      const result = await inTransaction(async (db) => {
+        const outcome = await work({
+          db,
+          announce: (change) => void changes.push(change),
+          lock: () => Promise.resolve(),
+        });
+        await appendToChangeLog(db, changes);
+        return outcome;
+      });
+      if (changes.length > 0) changeLog.catchUp();
+      return result;
+    },
+    listen: (listener) => changeLog.listen(listener),
+    migrate: () => inTransaction((db) => migrateToLatest(db, 'sqlite')),
+    async close() {
+      await read.destroy();
+      await writer.destroy();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { problem, type Account, type Language, type ParsedInputOf } from '@road-inspect/domain';
+import type { Services } from '../services';
+import type { Caller } from './callers';
+import { hashPassword, passwordMatches } from './passwords';
+import { admitAttempt, forgetAttempts } from './throttle';
+
+export async function saveLanguage(
+  { database }: Services,
+  { user, organization }: Caller,
+  language: Language,
+): Promise<Account> {
+  await database.write(async ({ db, announce }) => {
+    await db.updateTable('users').set({ language }).where('id', '=', user.id).execute();
+    announce({ kind: 'accounts', orgId: user.orgId });
+  });
+  return { user: { ...user, language }, organization };
+}
+
+export async function changePassword(
+  services: Services,
+  { user, sessionId }: Caller,
+  change: ParsedInputOf<'changePassword'>,
+): Promise<void> {
+  // Throttled too, or a phone left unlocked could be used to guess its owner's password.
+  const attempt = { email: user.email, address: sessionId };
+  await admitAttempt(services, attempt);
+  const stored = await services.database.read
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', user.id)
+    .executeTakeFirstOrThrow();
+  if (!(await passwordMatches(stored.passwordHash, change.current)))
+    throw problem('wrong_current_password');
+  await forgetAttempts(services, attempt);
+
+  const passwordHash = await hashPassword(change.new);
+  await services.database.write(async ({ db, announce }) => {
+    await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+    await db
+      .deleteFrom('sessions')
+      .where('userId', '=', user.id)
+      .where('id', '!=', sessionId)
+      .execute();
+    announce({ kind: 'accounts', orgId: user.orgId });
+  });
+}

@@ -1,0 +1,41 @@
+import { problem, toTimestamp, type Defect } from '@road-inspect/domain';
+import { presentPhotos } from '../media/photos';
+import type { Services } from '../services';
+
+/** Defects as the API shows them, in the order of `ids`. Unknown ids are left out. */
+export async function loadDefects(
+  services: Services,
+  orgId: string,
+  ids: readonly string[],
+): Promise<Defect[]> {
+  if (ids.length === 0) return [];
+  const rows = await services.database.read
+    .selectFrom('defects')
+    .leftJoin('roads', 'roads.id', 'defects.roadId')
+    .selectAll('defects')
+    .select('roads.name as roadName')
+    .where('defects.id', 'in', ids)
+    .execute();
+  // Scoped here, since given the organization SQLite may walk its index instead of the primary key.
+  const ownRows = new Map(rows.filter((row) => row.orgId === orgId).map((row) => [row.id, row]));
+  return ids.flatMap((id) => {
+    const row = ownRows.get(id);
+    if (!row) return [];
+    const { morton: _morton, requestHash: _requestHash, resolvedAt: _resolvedAt, ...shown } = row;
+    return {
+      ...shown,
+      ...presentPhotos(services, row.photos),
+      roadName: row.roadName || null,
+      placedByHand: row.placedByHand === 1,
+      firstSeenAt: toTimestamp(row.firstSeenAt),
+      lastSeenAt: toTimestamp(row.lastSeenAt),
+      updatedAt: toTimestamp(row.updatedAt),
+    };
+  });
+}
+
+export async function loadDefect(services: Services, orgId: string, id: string): Promise<Defect> {
+  const [defect] = await loadDefects(services, orgId, [id]);
+  if (!defect) throw problem('not_found');
+  return defect;
+}

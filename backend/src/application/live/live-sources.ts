@@ -1,0 +1,7 @@
+import type { LiveKind } from '@road-inspect/domain';
+import { loadDefects } from '../defects/defect-records';
+import type { LiveSource } from './live-source';
+
+export const LIVE_SOURCES: { [Kind in LiveKind]: LiveSource<Kind> } = {
+  defect: { load: loadDefects },
+};

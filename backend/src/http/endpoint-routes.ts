@@ -1,0 +1,61 @@
+import {
+  ENDPOINTS,
+  LIMITS,
+  problemBodySchema,
+  type Endpoint,
+  type EndpointName,
+} from '@road-inspect/domain';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { Services } from '../application/services';
+import { HANDLERS } from '../routers/handlers';
+import { authorize } from './authorize';
+import { typeUrlValues } from './url-values';
+
+type AnyHandler = (services: Services, principal: unknown, input: object) => unknown;
+
+function schemaOf(
+  name: string,
+  { path, summary, access, params, query, body, response }: Endpoint,
+): FastifySchema {
+  return {
+    operationId: name,
+    summary,
+    tags: [path.split('/')[1] ?? ''],
+    security:
+      access === 'public' ? [] : [access === 'api_key' ? { apiKey: [] } : { accessToken: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { 200: response, '4xx': problemBodySchema },
+  };
+}
+
+/** One route for each entry of the contract, with its access rule checked before its body is read. */
+export function registerEndpointRoutes(app: FastifyInstance, services: Services): void {
+  const principals = new WeakMap<FastifyRequest, unknown>();
+  for (const [name, endpoint] of Object.entries(ENDPOINTS) as [EndpointName, Endpoint][]) {
+    const handler = HANDLERS[name] as AnyHandler;
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: schemaOf(name, endpoint),
+      bodyLimit: endpoint.access === 'api_key' ? LIMITS.ingestBodyBytes : LIMITS.jsonBodyBytes,
+      onRequest: async (request) => {
+        principals.set(request, await authorize(services, request, endpoint.access));
+      },
+      preValidation: async (request) => {
+        if (endpoint.params) request.params = typeUrlValues(endpoint.params, request.params);
+        if (endpoint.query) request.query = typeUrlValues(endpoint.query, request.query);
+        request.body ??= {};
+      },
+      handler: async (request) => {
+        const input = {
+          ...(endpoint.body && (request.body as object)),
+          ...(endpoint.query && (request.query as object)),
+          ...(request.params as object),
+        };
+        return handler(services, principals.get(request), input);
+      },
+    });
+  }
+}

@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+import { openServices } from '../../src/application/services';
+import { clientOf } from '../support/client';
+import { startTestServer } from '../support/test-server';
+
+test("a change reaches its organization's sockets with the new record, and no others", async () => {
+  const server = await startTestServer();
+  const [org, other] = [await server.organization(), await server.organization('other.test')];
+  const [own, foreign] = [await org.engineer.listen(), await other.engineer.listen()];
+  const [id] = await org.seedDefects({ severity: 5 });
+  const [foreignId] = await other.seedDefects({});
+
+  await expect
+    .poll(() => own.events)
+    .toMatchObject([{ type: 'defect', id, record: { id, severity: 5 } }]);
+  await expect.poll(() => foreign.events).toMatchObject([{ id: foreignId }]);
+});
+
+test('a flood of changes becomes one request to fetch again', async () => {
+  const org = await (await startTestServer()).organization();
+  const { events } = await org.engineer.listen();
+  await org.seedDefects(...Array.from({ length: 1000 }, () => ({})));
+  await expect.poll(() => events).toContainEqual({ type: 'stale' });
+});
+
+test('a socket with a bad token is refused', async () => {
+  const { url } = await startTestServer();
+  const { messages } = await clientOf(url, 'not-a-token').listen();
+  expect(messages).toMatchObject([{ type: 'refused', status: 401 }]);
+});
+
+test('a role change and a suspension made by another process take effect on an open socket', async () => {
+  const server = await startTestServer();
+  const org = await server.organization();
+  const { events, messages } = await org.inspector.listen();
+  const { database } = await openServices(server);
+  const change = (values: object) =>
+    database.write(async ({ db, announce }) => {
+      await db.updateTable('users').set(values).where('id', '=', org.inspector.id).execute();
+      announce({ kind: 'accounts', orgId: org.id });
+    });
+
+  await change({ role: 'engineer' });
+  await expect
+    .poll(() => events)
+    .toMatchObject([{ type: 'account', record: { user: { role: 'engineer' } } }]);
+  await change({ suspended: 1 });
+  await database.close();
+  await expect
+    .poll(() => messages.at(-1))
+    .toMatchObject({ problem: { code: 'account_suspended' } });
+  await expect(org.inspector.call('getAccount')).rejects.toMatchObject({
+    code: 'account_suspended',
+  });
+});
