@@ -5,6 +5,7 @@ export * from './contract/endpoints';
 export * from './contract/events';
 export * from './contract/fields';
 export * from './contract/ingest';
+export * from './contract/inspections';
 export * from './contract/media';
 export * from './contract/problem';
 export * from './contract/today';

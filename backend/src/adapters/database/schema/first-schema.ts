@@ -1,6 +1,7 @@
 import type { Engine, Queries } from '../database';
 import { createAccountTables } from './accounts';
 import { createDefectTables } from './defects';
+import { createInspectionTables } from './inspections';
 import { createInstallationTables } from './installation';
 import { createNetworkTables } from './network';
 
@@ -8,5 +9,6 @@ export async function createFirstSchema(db: Queries, engine: Engine): Promise<vo
   await createInstallationTables(db, engine);
   await createAccountTables(db, engine);
   await createNetworkTables(db, engine);
+  await createInspectionTables(db, engine);
   await createDefectTables(db, engine);
 }
