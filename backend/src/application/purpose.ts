@@ -1,0 +1,16 @@
+import { problem } from '@road-inspect/domain';
+import type { Database } from '../adapters/database/database';
+import { settingOrInitial } from './settings';
+
+export type Purpose = 'demo' | 'real';
+
+const REFUSALS: Record<Purpose, string> = {
+  demo: 'This data folder or database holds real data, so the demo will not touch it. Give the demo its own --data folder, and unset DATABASE_URL.',
+  real: 'This data folder or database belongs to the demo, whose passwords are public. Give another --data folder or DATABASE_URL.',
+};
+
+/** Marks a new database for one purpose, for good, and refuses one that is marked for the other. */
+export async function claimDatabase(database: Database, purpose: Purpose): Promise<void> {
+  const marked = await settingOrInitial(database, 'purpose', purpose);
+  if (marked !== purpose) throw problem('not_allowed_now', REFUSALS[purpose]);
+}
