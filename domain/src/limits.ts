@@ -8,6 +8,7 @@ export const LIMITS = {
   photoPixels: 50_000_000,
   photoLongEdge: 2048,
   meshBytes: 50 * MEGABYTE,
+  meshTriangles: 3_000_000,
   importBytes: 200 * MEGABYTE,
   noteLength: 5000,
   titleLength: 200,

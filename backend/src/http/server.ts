@@ -14,6 +14,7 @@ import { BACKGROUND_JOBS } from '../application/background-jobs';
 import type { Services } from '../application/services';
 import { registerEventSocket } from '../routers/events';
 import { registerMediaRoutes } from '../routers/media';
+import { registerMeshUpload } from '../routers/scans';
 import { API_KEY_HEADER } from './authorize';
 import { registerEndpointRoutes } from './endpoint-routes';
 import { replyWithProblem } from './error-replies';
@@ -65,6 +66,7 @@ async function registerApi(api: FastifyInstance, services: Services): Promise<vo
   api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
   registerEndpointRoutes(api, services);
   await api.register((scope) => registerMediaRoutes(scope, services));
+  await api.register((scope) => registerMeshUpload(scope, services));
   await api.register((scope) => registerEventSocket(scope, services));
 }
 

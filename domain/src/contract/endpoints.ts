@@ -1,10 +1,12 @@
 import { accountEndpoints } from './accounts';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
+import { scanEndpoints } from './scans';
 import { todayEndpoints } from './today';
 
 /** The whole JSON API. The backend's routes, its OpenAPI page and the app's client all derive from it. */
 export const ENDPOINTS = {
   ...accountEndpoints,
+  ...scanEndpoints,
   ...todayEndpoints,
 };
 

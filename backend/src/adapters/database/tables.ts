@@ -3,11 +3,13 @@ import type { DefectTables } from './schema/defects';
 import type { InspectionTables } from './schema/inspections';
 import type { InstallationTables } from './schema/installation';
 import type { NetworkTables } from './schema/network';
+import type { ScanTables } from './schema/scans';
 
 // prettier-ignore
 export type Tables =
   & InstallationTables
   & AccountTables
+  & ScanTables
   & NetworkTables
   & InspectionTables
   & DefectTables;

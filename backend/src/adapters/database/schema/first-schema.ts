@@ -4,6 +4,7 @@ import { createDefectTables } from './defects';
 import { createInspectionTables } from './inspections';
 import { createInstallationTables } from './installation';
 import { createNetworkTables } from './network';
+import { createScanTables } from './scans';
 
 export async function createFirstSchema(db: Queries, engine: Engine): Promise<void> {
   await createInstallationTables(db, engine);
@@ -11,4 +12,5 @@ export async function createFirstSchema(db: Queries, engine: Engine): Promise<vo
   await createNetworkTables(db, engine);
   await createInspectionTables(db, engine);
   await createDefectTables(db, engine);
+  await createScanTables(db, engine);
 }
