@@ -1,11 +1,13 @@
 import { accountEndpoints } from './accounts';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
 import { scanEndpoints } from './scans';
+import { networkEndpoints } from './network';
 import { todayEndpoints } from './today';
 
 /** The whole JSON API. The backend's routes, its OpenAPI page and the app's client all derive from it. */
 export const ENDPOINTS = {
   ...accountEndpoints,
+  ...networkEndpoints,
   ...scanEndpoints,
   ...todayEndpoints,
 };

@@ -1,9 +1,11 @@
 import type { Account } from './accounts';
 import type { Defect } from './defect';
+import type { Asset } from './network';
 import type { ProblemBody } from './problem';
 
 /** The record that each kind of live event carries. */
 export interface LiveRecords {
+  asset: Asset;
   defect: Defect;
 }
 export type LiveKind = keyof LiveRecords;

@@ -12,12 +12,25 @@ function clamp(value: number, low: number, high: number): number {
   return Math.min(high, Math.max(low, value));
 }
 
-/** The Web Mercator tile that holds a point. */
-export function tileAt({ lat, lng }: LatLng, z: number): Tile {
-  const side = 2 ** z;
+/** A place on the Web Mercator square, from 0 to 1 eastwards and southwards. */
+export interface WorldPoint {
+  x: number;
+  y: number;
+}
+
+export function toWorld({ lat, lng }: LatLng): WorldPoint {
   const sine = Math.sin((clamp(lat, -MERCATOR_MAX_LAT, MERCATOR_MAX_LAT) * Math.PI) / 180);
-  const x = (lng + 180) / 360;
-  const y = 0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI);
+  return { x: (lng + 180) / 360, y: 0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI) };
+}
+
+export function fromWorld({ x, y }: WorldPoint): LatLng {
+  return { lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI, lng: x * 360 - 180 };
+}
+
+/** The Web Mercator tile that holds a point. */
+export function tileAt(point: LatLng, z: number): Tile {
+  const side = 2 ** z;
+  const { x, y } = toWorld(point);
   return {
     z,
     x: clamp(Math.floor(x * side), 0, side - 1),
@@ -27,10 +40,9 @@ export function tileAt({ lat, lng }: LatLng, z: number): Tile {
 
 export function tileBounds({ z, x, y }: Tile): Bounds {
   const side = 2 ** z;
-  const lngOf = (column: number): number => (column / side) * 360 - 180;
-  const latOf = (row: number): number =>
-    (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / side))) * 180) / Math.PI;
-  return [lngOf(x), latOf(y + 1), lngOf(x + 1), latOf(y)];
+  const northWest = fromWorld({ x: x / side, y: y / side });
+  const southEast = fromWorld({ x: (x + 1) / side, y: (y + 1) / side });
+  return [northWest.lng, southEast.lat, southEast.lng, northWest.lat];
 }
 
 export function tilesCovering([west, south, east, north]: Bounds, z: number): Tile[] {

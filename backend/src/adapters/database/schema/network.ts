@@ -1,8 +1,44 @@
+import type { InspectionResult, RoadClass } from '@road-inspect/domain';
 import type { Engine, Queries } from '../database';
 import { belongsTo, idType, primary, required } from './columns';
 
+export interface RoadRow {
+  id: string;
+  orgId: string;
+  /** The id in the imported file, by which a second import finds the road again. */
+  externalId: string;
+  name: string;
+  roadClass: RoadClass;
+  lengthM: number;
+  /** JSON of a `RoadGeometry`. */
+  geometry: string;
+}
+
+export interface AssetRow {
+  id: string;
+  orgId: string;
+  externalId: string;
+  type: string;
+  name: string;
+  /** JSON of a `Geometry`. */
+  geometry: string;
+  lat: number;
+  lng: number;
+  roadId: string | null;
+  lastResult: InspectionResult | null;
+  lastInspectedAt: number | null;
+  version: number;
+}
+
+export type NetworkPart = 'roads' | 'assets';
+
 export interface NetworkTables {
-  roads: { id: string; orgId: string; name: string };
+  roads: RoadRow;
+  assets: AssetRow;
+  /** Replaced with each save, so that every process knows when its index in memory is out of date. */
+  networkRevisions: { orgId: string; part: NetworkPart; revision: string };
+  /** Open defects on each road, kept in step with every defect write. */
+  roadTallies: { orgId: string; roadId: string } & Record<`open${1 | 2 | 3 | 4 | 5}`, number>;
 }
 
 export async function createNetworkTables({ schema }: Queries, engine: Engine): Promise<void> {
@@ -11,6 +47,45 @@ export async function createNetworkTables({ schema }: Queries, engine: Engine): 
     .createTable('roads')
     .addColumn('id', id, primary)
     .addColumn('orgId', id, belongsTo('organizations'))
+    .addColumn('externalId', 'text', required)
     .addColumn('name', 'text', required)
+    .addColumn('roadClass', 'text', required)
+    .addColumn('lengthM', 'double precision', required)
+    .addColumn('geometry', 'text', required)
+    .addUniqueConstraint('roadsByExternalId', ['orgId', 'externalId'])
+    .execute();
+  await schema
+    .createTable('assets')
+    .addColumn('id', id, primary)
+    .addColumn('orgId', id, belongsTo('organizations'))
+    .addColumn('externalId', 'text', required)
+    .addColumn('type', 'text', required)
+    .addColumn('name', 'text', required)
+    .addColumn('geometry', 'text', required)
+    .addColumn('lat', 'double precision', required)
+    .addColumn('lng', 'double precision', required)
+    .addColumn('roadId', id)
+    .addColumn('lastResult', 'text')
+    .addColumn('lastInspectedAt', 'bigint')
+    .addColumn('version', 'integer', required)
+    .addUniqueConstraint('assetsByExternalId', ['orgId', 'externalId'])
+    .execute();
+  await schema
+    .createTable('networkRevisions')
+    .addColumn('orgId', id, belongsTo('organizations'))
+    .addColumn('part', 'text', required)
+    .addColumn('revision', 'text', required)
+    .addPrimaryKeyConstraint('networkRevisionsKey', ['orgId', 'part'])
+    .execute();
+  await schema
+    .createTable('roadTallies')
+    .addColumn('orgId', id, required)
+    .addColumn('roadId', id, required)
+    .addColumn('open1', 'integer', required)
+    .addColumn('open2', 'integer', required)
+    .addColumn('open3', 'integer', required)
+    .addColumn('open4', 'integer', required)
+    .addColumn('open5', 'integer', required)
+    .addPrimaryKeyConstraint('roadTalliesKey', ['orgId', 'roadId'])
     .execute();
 }

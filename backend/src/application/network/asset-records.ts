@@ -1,0 +1,66 @@
+import {
+  problem,
+  toTimestamp,
+  type Asset,
+  type Geometry,
+  type InspectionResult,
+} from '@road-inspect/domain';
+import { batchesOf } from '../../adapters/database/batches';
+import type { Transaction } from '../../adapters/database/database';
+import type { Services } from '../services';
+
+/** Assets as the API shows them, in the order of `ids`. Unknown ids are left out. */
+export async function loadAssets(
+  { database }: Services,
+  orgId: string,
+  ids: readonly string[],
+): Promise<Asset[]> {
+  const found = new Map<string, Asset>();
+  for (const batch of batchesOf(ids)) {
+    const rows = await database.read
+      .selectFrom('assets')
+      .leftJoin('roads', 'roads.id', 'assets.roadId')
+      .selectAll('assets')
+      .select('roads.name as roadName')
+      .where('assets.id', 'in', batch)
+      .execute();
+    for (const { externalId: _externalId, ...row } of rows) {
+      if (row.orgId !== orgId) continue;
+      found.set(row.id, {
+        ...row,
+        geometry: JSON.parse(row.geometry) as Geometry,
+        roadName: row.roadName || null,
+        lastInspectedAt: row.lastInspectedAt === null ? null : toTimestamp(row.lastInspectedAt),
+      });
+    }
+  }
+  return ids.flatMap((id) => found.get(id) ?? []);
+}
+
+export async function loadAsset(services: Services, orgId: string, id: string): Promise<Asset> {
+  const [asset] = await loadAssets(services, orgId, [id]);
+  if (!asset) throw problem('not_found');
+  return asset;
+}
+
+/** An inspection that arrives late, from a phone that was offline, does not replace a newer result. */
+export async function recordAssetResult(
+  transaction: Transaction,
+  orgId: string,
+  assetId: string,
+  result: InspectionResult,
+  inspectedAt: number,
+): Promise<void> {
+  await transaction.db
+    .updateTable('assets')
+    .set((eb) => ({
+      lastResult: result,
+      lastInspectedAt: inspectedAt,
+      version: eb('version', '+', 1),
+    }))
+    .where('id', '=', assetId)
+    .where('orgId', '=', orgId)
+    .where((eb) => eb('lastInspectedAt', 'is', null).or('lastInspectedAt', '<=', inspectedAt))
+    .execute();
+  transaction.announce({ kind: 'asset', orgId, ids: [assetId] });
+}

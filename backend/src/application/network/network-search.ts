@@ -1,0 +1,64 @@
+import {
+  DEFAULT_PAGE_ROWS,
+  problem,
+  type Asset,
+  type NetworkQuery,
+  type Page,
+  type Road,
+} from '@road-inspect/domain';
+import { z } from 'zod';
+import { cutPage, decodeCursor } from '../cursor';
+import type { Services } from '../services';
+import { loadAssetIndex } from './asset-index';
+import { loadAssets } from './asset-records';
+import type { Place, PlaceIndex } from './place-index';
+import { loadRoadIndex } from './road-index';
+import { loadRoads } from './road-records';
+
+type RoadQuery = NetworkQuery & { onePerName?: boolean | undefined };
+
+function firstOfEachName<Item extends Place>(items: Item[]): Item[] {
+  const first = new Map<string, Item>();
+  for (const item of items) if (!first.has(item.searchText)) first.set(item.searchText, item);
+  return [...first.values()];
+}
+
+function findPage<Item extends Place>(
+  index: PlaceIndex<Item>,
+  { q = '', lat, lng, cursor, limit = DEFAULT_PAGE_ROWS, onePerName }: RoadQuery,
+): Page<string> {
+  if ((lat === undefined) !== (lng === undefined))
+    throw problem('invalid_input', 'lat, lng: give both or neither');
+  const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const skipped = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
+  const found = onePerName
+    ? firstOfEachName(index.find(q, near, Infinity))
+    : index.find(q, near, skipped + limit + 1);
+  return cutPage(
+    found.slice(skipped, skipped + limit + 1).map(({ id }) => id),
+    limit,
+    () => skipped + limit,
+  );
+}
+
+export async function listRoads(
+  services: Services,
+  orgId: string,
+  query: RoadQuery,
+): Promise<Page<Road>> {
+  const index = await loadRoadIndex(services.database.read, orgId);
+  const { items, nextCursor } = findPage(index, query);
+  return { items: await loadRoads(services, orgId, items), nextCursor };
+}
+
+export async function listAssets(
+  services: Services,
+  orgId: string,
+  query: NetworkQuery,
+): Promise<Page<Asset>> {
+  const { items, nextCursor } = findPage(
+    await loadAssetIndex(services.database.read, orgId),
+    query,
+  );
+  return { items: await loadAssets(services, orgId, items), nextCursor };
+}

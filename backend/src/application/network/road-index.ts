@@ -1,0 +1,46 @@
+import {
+  boundsOf,
+  foldForSearch,
+  partsOf,
+  type RoadClass,
+  type RoadGeometry,
+} from '@road-inspect/domain';
+import { PlaceIndex, type Place } from './place-index';
+import { inExternalIdOrder, keptUntilRevised, ROWS_PER_READ } from './revisions';
+
+export interface IndexedRoad extends Place {
+  name: string;
+  roadClass: RoadClass;
+  lengthM: number;
+  /** Longitudes and latitudes in turn, which takes a fifth of the memory of pairs. */
+  lines: number[][];
+}
+
+export const loadRoadIndex = keptUntilRevised(['roads'], async (db, orgId) => {
+  const roads: IndexedRoad[] = [];
+  const pages = inExternalIdOrder((after) =>
+    db
+      .selectFrom('roads')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where('externalId', '>', after)
+      .orderBy('externalId')
+      .limit(ROWS_PER_READ)
+      .execute(),
+  );
+  for await (const rows of pages) {
+    for (const { id, name, roadClass, lengthM, geometry: json } of rows) {
+      const geometry = JSON.parse(json) as RoadGeometry;
+      roads.push({
+        id,
+        name,
+        roadClass,
+        lengthM,
+        searchText: foldForSearch(name),
+        bounds: boundsOf(geometry),
+        lines: partsOf(geometry).map((line) => line.flat()),
+      });
+    }
+  }
+  return new PlaceIndex(roads);
+});
