@@ -1,3 +1,4 @@
+import { pingPruning } from './fleet/prune-pings';
 import type { Services } from './services';
 
 /** Starts with the server and returns the way to stop. Several instances may run one at the same time. */
@@ -8,4 +9,5 @@ export type BackgroundJob = (
 
 // prettier-ignore
 export const BACKGROUND_JOBS: BackgroundJob[] = [
+  pingPruning,
 ];

@@ -14,6 +14,7 @@ import { BACKGROUND_JOBS } from '../application/background-jobs';
 import type { Services } from '../application/services';
 import { registerEventSocket } from '../routers/events';
 import { registerMediaRoutes } from '../routers/media';
+import { registerOsmAndRoute } from '../routers/osmand';
 import { registerMeshUpload } from '../routers/scans';
 import { API_KEY_HEADER } from './authorize';
 import { registerEndpointRoutes } from './endpoint-routes';
@@ -28,9 +29,10 @@ export interface ServerOptions {
   trustProxy?: string | undefined;
 }
 
-// Query strings hold URL signatures and search text, so they stay out of the log.
+// Query strings hold URL signatures and search text, and a tracker's path holds its API key,
+// so both stay out of the log.
 function describeRequest({ method, url, ip }: FastifyRequest): Record<string, string | undefined> {
-  return { method, url: url.split('?')[0], remoteAddress: ip };
+  return { method, url: url.split('?')[0]?.replace(/rik_[\w-]+/g, ':key'), remoteAddress: ip };
 }
 
 async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
@@ -67,6 +69,7 @@ async function registerApi(api: FastifyInstance, services: Services): Promise<vo
   registerEndpointRoutes(api, services);
   await api.register((scope) => registerMediaRoutes(scope, services));
   await api.register((scope) => registerMeshUpload(scope, services));
+  await api.register((scope) => registerOsmAndRoute(scope, services));
   await api.register((scope) => registerEventSocket(scope, services));
 }
 

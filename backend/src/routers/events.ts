@@ -5,11 +5,12 @@ import {
   SECOND_MS,
   SOCKET_HEARTBEAT_MS,
   type Problem,
+  type SocketPreference,
 } from '@road-inspect/domain';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { callerOfAccessToken } from '../application/accounts/callers';
-import { encodeMessage } from '../application/live/audience';
+import { encodeMessage, type Listener } from '../application/live/audience';
 import { startLiveHub } from '../application/live/live-hub';
 import type { Services } from '../application/services';
 
@@ -19,12 +20,13 @@ export const MOST_UNSENT_BYTES = 2 * 1024 * 1024;
 const POLICY_VIOLATION = 1008;
 
 const greetingSchema = z.object({ accessToken: z.string() });
+const preferenceSchema: z.ZodType<SocketPreference> = z.object({ positions: z.boolean() });
 
-function accessTokenIn(greeting: string): string {
+function readMessage<Message>(schema: z.ZodType<Message>, text: string): Message | null {
   try {
-    return greetingSchema.parse(JSON.parse(greeting)).accessToken;
+    return schema.parse(JSON.parse(text));
   } catch {
-    throw problem('unauthenticated');
+    return null;
   }
 }
 
@@ -55,14 +57,21 @@ export async function registerEventSocket(app: FastifyInstance, services: Servic
   app.addHook('onClose', () => hub.stop());
 
   async function admit(socket: WebSocket, greeting: string): Promise<void> {
-    const caller = await callerOfAccessToken(services, accessTokenIn(greeting));
+    const accessToken = readMessage(greetingSchema, greeting)?.accessToken;
+    if (!accessToken) throw problem('unauthenticated');
+    const caller = await callerOfAccessToken(services, accessToken);
     if (socket.readyState !== socket.OPEN) return;
-    const leave = hub.join({
+    const listener: Listener = {
       caller,
+      wantsPositions: true,
       send: (message) => send(socket, message),
       refuse: (reason) => refuse(socket, reason),
+    };
+    socket.once('close', hub.join(listener));
+    socket.on('message', (message) => {
+      const preference = readMessage(preferenceSchema, String(message));
+      if (preference) listener.wantsPositions = preference.positions;
     });
-    socket.once('close', leave);
     dropWhenSilent(socket);
     send(socket, encodeMessage({ type: 'ready', serverTime: services.now() }));
   }

@@ -1,8 +1,10 @@
 import { toTimestamp, type todayEndpoints } from '@road-inspect/domain';
+import { loadFleetToday } from '../application/fleet/fleet-records';
 import type { Handlers } from './handler';
 
 export const todayHandlers: Handlers<typeof todayEndpoints> = {
-  getToday: async (services, _caller, _position) => ({
+  getToday: async (services, caller, _position) => ({
     asOf: toTimestamp(services.now()),
+    fleet: await loadFleetToday(services, caller),
   }),
 };

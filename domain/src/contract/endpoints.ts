@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
+import { fleetEndpoints } from './fleet';
 import { scanEndpoints } from './scans';
 import { networkEndpoints } from './network';
 import { todayEndpoints } from './today';
@@ -8,6 +9,7 @@ import { todayEndpoints } from './today';
 export const ENDPOINTS = {
   ...accountEndpoints,
   ...networkEndpoints,
+  ...fleetEndpoints,
   ...scanEndpoints,
   ...todayEndpoints,
 };

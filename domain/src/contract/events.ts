@@ -1,5 +1,6 @@
 import type { Account } from './accounts';
 import type { Defect } from './defect';
+import type { Device, VehiclePosition } from './fleet';
 import type { Asset } from './network';
 import type { ProblemBody } from './problem';
 
@@ -7,6 +8,9 @@ import type { ProblemBody } from './problem';
 export interface LiveRecords {
   asset: Asset;
   defect: Defect;
+  device: Device;
+  /** The event's id is the vehicle's. */
+  position: VehiclePosition;
 }
 export type LiveKind = keyof LiveRecords;
 
@@ -23,6 +27,11 @@ export type LiveEvent =
 /** The first message on the socket. The token stays out of the URL, and so out of logs. */
 export interface SocketGreeting {
   accessToken: string;
+}
+
+/** A socket gets positions until it declines them, as the app does while no vehicle is on screen. */
+export interface SocketPreference {
+  positions: boolean;
 }
 
 export type SocketMessage =

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { latSchema, lngSchema, timestampSchema } from './fields';
+import { fleetTodaySchema } from './fleet';
 
 /** A section is null for a role that has no use for it. */
 export const todaySchema = z.object({
   asOf: timestampSchema,
+  fleet: fleetTodaySchema.nullable(),
 });
 export type Today = z.infer<typeof todaySchema>;
 

@@ -1,5 +1,6 @@
 import type { AccountTables } from './schema/accounts';
 import type { DefectTables } from './schema/defects';
+import type { FleetTables } from './schema/fleet';
 import type { InspectionTables } from './schema/inspections';
 import type { InstallationTables } from './schema/installation';
 import type { NetworkTables } from './schema/network';
@@ -9,6 +10,7 @@ import type { ScanTables } from './schema/scans';
 export type Tables =
   & InstallationTables
   & AccountTables
+  & FleetTables
   & ScanTables
   & NetworkTables
   & InspectionTables

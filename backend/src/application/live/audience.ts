@@ -1,4 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
+  may,
   problem,
   type LiveEvent,
   type LiveKind,
@@ -13,9 +15,12 @@ import { LIVE_SOURCES } from './live-sources';
 
 /** Past this, fetching again costs a phone less than applying each event. */
 const MOST_UNBATCHED_EVENTS = 300;
+/** A large batch goes out over several turns of the event loop, so that a decision can pass it. */
+const BYTES_PER_TURN = 1024 * 1024;
 
 export interface Listener {
   caller: Caller;
+  wantsPositions: boolean;
   send(message: Buffer): void;
   refuse(reason: Problem): void;
 }
@@ -83,8 +88,10 @@ export class Audience {
   }
 
   private async sendRecords<Kind extends LiveKind>(kind: Kind, ids: string[]): Promise<void> {
-    if (this.listeners.size === 0) return;
     const source: LiveSource<Kind> = LIVE_SOURCES[kind];
+    const isDue = ({ caller, wantsPositions }: Listener): boolean =>
+      may(caller.user.role, source.access ?? 'view') && (kind !== 'position' || wantsPositions);
+    if (![...this.listeners].some(isDue)) return;
     if (source.batchMs === undefined && ids.length > MOST_UNBATCHED_EVENTS) return this.tellStale();
     const loaded = await Promise.all(
       batchesOf(ids).map((batch) => source.load(this.services, this.orgId, batch)),
@@ -92,18 +99,28 @@ export class Audience {
     const records = loaded.flat();
 
     const encode = (shown: typeof records): Buffer | null => {
-      const events = shown.map((record) => ({ type: kind, id: record.id, record }) as LiveEvent);
+      const events = shown.map(
+        (record) =>
+          ({ type: kind, id: record.id, record: source.compact?.(record) ?? record }) as LiveEvent,
+      );
       return events.length > 0 ? encodeMessage({ type: 'events', events }) : null;
     };
     // Encoded once for all who see everything, since that is nearly every socket.
     const whole = encode(records);
     const { visibleTo } = source;
+    let bytesThisTurn = 0;
     for (const listener of this.listeners) {
+      if (!isDue(listener)) continue;
       const shown = visibleTo
         ? records.filter((record) => visibleTo(listener.caller.user, record))
         : records;
       const message = shown.length === records.length ? whole : encode(shown);
-      if (message) listener.send(message);
+      if (!message) continue;
+      listener.send(message);
+      bytesThisTurn += message.length;
+      if (source.batchMs === undefined || bytesThisTurn < BYTES_PER_TURN) continue;
+      bytesThisTurn = 0;
+      await nextTurn();
     }
   }
 }

@@ -1,9 +1,18 @@
 import type { LiveKind } from '@road-inspect/domain';
 import { loadDefects } from '../defects/defect-records';
+import { loadDevices, loadPositions } from '../fleet/fleet-records';
 import { loadAssets } from '../network/asset-records';
 import type { LiveSource } from './live-source';
+
+const FLEET_BATCH_MS = 250;
 
 export const LIVE_SOURCES: { [Kind in LiveKind]: LiveSource<Kind> } = {
   asset: { load: loadAssets },
   defect: { load: loadDefects },
+  device: { load: loadDevices, access: 'monitor_fleet', batchMs: FLEET_BATCH_MS },
+  position: {
+    load: loadPositions,
+    compact: ({ id: _id, ...position }) => position,
+    batchMs: FLEET_BATCH_MS,
+  },
 };

@@ -1,6 +1,7 @@
 import type { Engine, Queries } from '../database';
 import { createAccountTables } from './accounts';
 import { createDefectTables } from './defects';
+import { createFleetTables } from './fleet';
 import { createInspectionTables } from './inspections';
 import { createInstallationTables } from './installation';
 import { createNetworkTables } from './network';
@@ -9,6 +10,7 @@ import { createScanTables } from './scans';
 export async function createFirstSchema(db: Queries, engine: Engine): Promise<void> {
   await createInstallationTables(db, engine);
   await createAccountTables(db, engine);
+  await createFleetTables(db, engine);
   await createNetworkTables(db, engine);
   await createInspectionTables(db, engine);
   await createDefectTables(db, engine);

@@ -1,0 +1,154 @@
+import {
+  DAY_MS,
+  pingRowSchema,
+  Tracker,
+  type IngestReply,
+  type PingRow,
+  type RawPing,
+} from '@road-inspect/domain';
+import { batchesOf } from '../../adapters/database/batches';
+import type { Queries } from '../../adapters/database/database';
+import type { PositionRow, StoredPing } from '../../adapters/database/schema/fleet';
+import type { Services } from '../services';
+import { fleetLockOf } from './provisioning';
+import { futureFault, refuse, screenRows, type Screened } from './screening';
+
+/** Few enough that SQLite's statement is prepared once and kept. */
+const ROWS_PER_STATEMENT = 250;
+/** Six decimals of a degree are 11 cm. More would only lengthen every event. */
+const DEGREE_STEPS = 1e6;
+
+type Accepted = Screened<StoredPing>['accepted'];
+
+function rounded(value: number, steps: number): number {
+  return Math.round(value * steps) / steps;
+}
+
+function toStoredPing(row: PingRow, now: number, retentionDays: number): StoredPing | string {
+  const { vehicleId, speedKmh = null, heading = null } = row;
+  const [lat, lng] = [rounded(row.lat, DEGREE_STEPS), rounded(row.lng, DEGREE_STEPS)];
+  const recordedAt = Date.parse(row.recordedAt);
+  if (lat === 0 && lng === 0) return 'lat, lng: 0,0 is what a receiver sends when it has no fix';
+  if (recordedAt < now - retentionDays * DAY_MS)
+    return `recordedAt: older than the ${retentionDays} days that pings are kept`;
+  return (
+    futureFault(recordedAt, now) ?? {
+      vehicleId,
+      recordedAt,
+      lat,
+      lng,
+      speedKmh: speedKmh === null ? null : rounded(speedKmh, 100),
+      heading: heading === null ? null : Math.round(heading) % 360,
+    }
+  );
+}
+
+/** A tracker for each of these vehicles that belongs to the organization. */
+async function loadTrackers(
+  db: Queries,
+  orgId: string,
+  ids: string[],
+): Promise<Map<string, Tracker>> {
+  const trackers = new Map<string, Tracker>();
+  for (const batch of batchesOf(ids)) {
+    const vehicles = await db
+      .selectFrom('vehicles')
+      .select(['id', 'orgId'])
+      .where('id', 'in', batch)
+      .execute();
+    for (const vehicle of vehicles)
+      if (vehicle.orgId === orgId) trackers.set(vehicle.id, new Tracker());
+    const positions = await db
+      .selectFrom('positions')
+      .selectAll()
+      .where('vehicleId', 'in', batch)
+      .execute();
+    for (const position of positions) {
+      if (!trackers.has(position.vehicleId)) continue;
+      trackers.set(
+        position.vehicleId,
+        new Tracker(position, JSON.parse(position.doubted) as RawPing[]),
+      );
+    }
+  }
+  return trackers;
+}
+
+/** Stores the pings that are not stored yet, marks their results, and returns them. */
+async function storeNewPings(db: Queries, accepted: Accepted): Promise<StoredPing[]> {
+  const keyOf = (ping: { vehicleId: string; recordedAt: number }): string =>
+    ping.vehicleId + ping.recordedAt;
+  const stored: StoredPing[] = [];
+  for (const batch of batchesOf(accepted, ROWS_PER_STATEMENT)) {
+    const inserted = await db
+      .insertInto('pings')
+      .values(batch.map(({ row }) => row))
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(['vehicleId', 'recordedAt'])
+      .execute();
+    const insertedKeys = new Set(inserted.map(keyOf));
+    for (const { row, result } of batch) {
+      if (!insertedKeys.delete(keyOf(row))) continue;
+      result.outcome = 'created';
+      stored.push(row);
+    }
+  }
+  return stored;
+}
+
+async function savePositions(db: Queries, positions: PositionRow[]): Promise<void> {
+  for (const batch of batchesOf(positions, ROWS_PER_STATEMENT)) {
+    await db
+      .insertInto('positions')
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict.column('vehicleId').doUpdateSet(({ ref }) => ({
+          lat: ref('excluded.lat'),
+          lng: ref('excluded.lng'),
+          speedKmh: ref('excluded.speedKmh'),
+          heading: ref('excluded.heading'),
+          recordedAt: ref('excluded.recordedAt'),
+          doubted: ref('excluded.doubted'),
+        })),
+      )
+      .execute();
+  }
+}
+
+/** Every good ping joins the history. Only the newest believable one moves its vehicle's pin. */
+export async function ingestPings(
+  { database, now, pingRetentionDays }: Services,
+  orgId: string,
+  items: readonly unknown[],
+): Promise<IngestReply> {
+  const arrivedAt = now();
+  const { results, accepted } = screenRows(items, pingRowSchema, (row) =>
+    toStoredPing(row, arrivedAt, pingRetentionDays),
+  );
+  if (accepted.length === 0) return { results };
+  accepted.sort((one, other) => one.row.recordedAt - other.row.recordedAt);
+
+  await database.write(async ({ db, lock, announce }) => {
+    await lock(fleetLockOf(orgId));
+    const trackers = await loadTrackers(db, orgId, [
+      ...new Set(accepted.map(({ row }) => row.vehicleId)),
+    ]);
+    const ownPings = accepted.filter(({ row, result }) => {
+      if (!trackers.has(row.vehicleId)) refuse(result, 'vehicleId: no such vehicle');
+      return result.outcome !== 'refused';
+    });
+
+    const moved = new Set<string>();
+    for (const ping of await storeNewPings(db, ownPings)) {
+      if (trackers.get(ping.vehicleId)?.follow(ping).length) moved.add(ping.vehicleId);
+    }
+    const positions = [...trackers].flatMap(([vehicleId, { latest, doubted }]) =>
+      latest && (moved.has(vehicleId) || doubted.length > 0)
+        ? { ...latest, vehicleId, doubted: JSON.stringify(doubted) }
+        : [],
+    );
+    await savePositions(db, positions);
+    if (moved.size > 0) announce({ kind: 'position', orgId, ids: [...moved] });
+  });
+  return { results };
+}

@@ -1,0 +1,37 @@
+import { ingestReplySchema } from '@road-inspect/domain';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { holderOfApiKey } from '../application/accounts/callers';
+import { ingestTrackerReport, reportOfJson, reportOfParameters } from '../application/fleet/osmand';
+import type { Services } from '../application/services';
+
+const MOST_REPORT_BYTES = 16 * 1024;
+
+/** Tracker apps can be given an address but no header, so the API key is part of the path. */
+export async function registerOsmAndRoute(app: FastifyInstance, services: Services): Promise<void> {
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, body),
+  );
+  app.route<{ Params: { key: string } }>({
+    method: ['GET', 'POST'],
+    url: '/ingest/osmand/:key',
+    bodyLimit: MOST_REPORT_BYTES,
+    schema: {
+      summary: 'One position from a GPS tracker app, in the OsmAnd protocol',
+      tags: ['ingest'],
+      params: z.object({ key: z.string() }),
+      response: { 200: ingestReplySchema },
+    },
+    async handler({ params, url, body = '' }) {
+      const { orgId } = await holderOfApiKey(services, params.key);
+      const query = url.split('?')[1] ?? '';
+      const report =
+        typeof body === 'string'
+          ? reportOfParameters(new URLSearchParams(`${query}&${body}`), services.now())
+          : reportOfJson(body);
+      return ingestTrackerReport(services, orgId, report);
+    },
+  });
+}
