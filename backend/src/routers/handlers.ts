@@ -2,12 +2,14 @@ import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
 import { fleetHandlers } from './fleet';
 import type { Handlers } from './handler';
+import { inspectionHandlers } from './inspections';
 import { scanHandlers } from './scans';
 import { networkHandlers } from './network';
 import { todayHandlers } from './today';
 
 export const HANDLERS: Handlers<Endpoints> = {
   ...accountHandlers,
+  ...inspectionHandlers,
   ...networkHandlers,
   ...fleetHandlers,
   ...scanHandlers,

@@ -3,11 +3,13 @@ import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpo
 import { fleetEndpoints } from './fleet';
 import { scanEndpoints } from './scans';
 import { networkEndpoints } from './network';
+import { inspectionEndpoints } from './inspections';
 import { todayEndpoints } from './today';
 
 /** The whole JSON API. The backend's routes, its OpenAPI page and the app's client all derive from it. */
 export const ENDPOINTS = {
   ...accountEndpoints,
+  ...inspectionEndpoints,
   ...networkEndpoints,
   ...fleetEndpoints,
   ...scanEndpoints,

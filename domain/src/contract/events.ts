@@ -1,5 +1,6 @@
 import type { Account } from './accounts';
 import type { Defect } from './defect';
+import type { Inspection } from './inspections';
 import type { Device, VehiclePosition } from './fleet';
 import type { Asset } from './network';
 import type { ProblemBody } from './problem';
@@ -8,6 +9,7 @@ import type { ProblemBody } from './problem';
 export interface LiveRecords {
   asset: Asset;
   defect: Defect;
+  inspection: Inspection;
   device: Device;
   /** The event's id is the vehicle's. */
   position: VehiclePosition;
