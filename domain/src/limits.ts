@@ -18,6 +18,7 @@ export const LIMITS = {
   defectPhotos: 10,
   inspectionPhotos: 20,
   milestonePhotos: 10,
+  ordersAtOnce: 100,
 } as const;
 
 export const DEFAULT_PAGE_ROWS = 50;

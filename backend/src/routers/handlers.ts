@@ -6,6 +6,7 @@ import { inspectionHandlers } from './inspections';
 import { scanHandlers } from './scans';
 import { networkHandlers } from './network';
 import { todayHandlers } from './today';
+import { workOrderHandlers } from './work-orders';
 
 export const HANDLERS: Handlers<Endpoints> = {
   ...accountHandlers,
@@ -14,4 +15,5 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...fleetHandlers,
   ...scanHandlers,
   ...todayHandlers,
+  ...workOrderHandlers,
 };

@@ -5,6 +5,8 @@ import { scanEndpoints } from './scans';
 import { networkEndpoints } from './network';
 import { inspectionEndpoints } from './inspections';
 import { todayEndpoints } from './today';
+import { planningEndpoints } from './planning';
+import { workOrderEndpoints } from './work-orders';
 
 /** The whole JSON API. The backend's routes, its OpenAPI page and the app's client all derive from it. */
 export const ENDPOINTS = {
@@ -14,6 +16,8 @@ export const ENDPOINTS = {
   ...fleetEndpoints,
   ...scanEndpoints,
   ...todayEndpoints,
+  ...workOrderEndpoints,
+  ...planningEndpoints,
 };
 
 export type Endpoints = typeof ENDPOINTS;

@@ -4,6 +4,7 @@ import type { Inspection } from './inspections';
 import type { Device, VehiclePosition } from './fleet';
 import type { Asset } from './network';
 import type { ProblemBody } from './problem';
+import type { WorkOrder } from './work-order';
 
 /** The record that each kind of live event carries. */
 export interface LiveRecords {
@@ -13,6 +14,7 @@ export interface LiveRecords {
   device: Device;
   /** The event's id is the vehicle's. */
   position: VehiclePosition;
+  work_order: WorkOrder;
 }
 export type LiveKind = keyof LiveRecords;
 

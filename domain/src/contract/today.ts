@@ -2,11 +2,13 @@ import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { latSchema, lngSchema, timestampSchema } from './fields';
 import { fleetTodaySchema } from './fleet';
+import { ordersTodaySchema } from './planning';
 
 /** A section is null for a role that has no use for it. */
 export const todaySchema = z.object({
   asOf: timestampSchema,
   fleet: fleetTodaySchema.nullable(),
+  orders: ordersTodaySchema,
 });
 export type Today = z.infer<typeof todaySchema>;
 

@@ -1,6 +1,6 @@
 import type { Defect, DefectFilter } from '../contract/defect';
 
-function admits<Value>(allowed: readonly Value[] | undefined, value: Value): boolean {
+export function admits<Value>(allowed: readonly Value[] | undefined, value: Value): boolean {
   return allowed === undefined || allowed.length === 0 || allowed.includes(value);
 }
 

@@ -5,12 +5,16 @@ import type { InspectionTables } from './schema/inspections';
 import type { InstallationTables } from './schema/installation';
 import type { NetworkTables } from './schema/network';
 import type { ScanTables } from './schema/scans';
+import type { WorkOrderTables } from './schema/work-orders';
+import type { BacklogTables } from './schema/backlog';
 
 // prettier-ignore
 export type Tables =
   & InstallationTables
   & AccountTables
   & FleetTables
+  & WorkOrderTables
+  & BacklogTables
   & ScanTables
   & NetworkTables
   & InspectionTables

@@ -3,6 +3,7 @@ import { loadDefects } from '../defects/defect-records';
 import { loadInspections } from '../inspections/inspection-records';
 import { loadDevices, loadPositions } from '../fleet/fleet-records';
 import { loadAssets } from '../network/asset-records';
+import { loadWorkOrders } from '../work-orders/order-records';
 import type { LiveSource } from './live-source';
 
 const FLEET_BATCH_MS = 250;
@@ -17,4 +18,5 @@ export const LIVE_SOURCES: { [Kind in LiveKind]: LiveSource<Kind> } = {
     compact: ({ id: _id, ...position }) => position,
     batchMs: FLEET_BATCH_MS,
   },
+  work_order: { load: loadWorkOrders },
 };

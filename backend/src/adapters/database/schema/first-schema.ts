@@ -6,6 +6,8 @@ import { createInspectionTables } from './inspections';
 import { createInstallationTables } from './installation';
 import { createNetworkTables } from './network';
 import { createScanTables } from './scans';
+import { createWorkOrderTables } from './work-orders';
+import { createBacklogTables } from './backlog';
 
 export async function createFirstSchema(db: Queries, engine: Engine): Promise<void> {
   await createInstallationTables(db, engine);
@@ -14,5 +16,7 @@ export async function createFirstSchema(db: Queries, engine: Engine): Promise<vo
   await createNetworkTables(db, engine);
   await createInspectionTables(db, engine);
   await createDefectTables(db, engine);
+  await createWorkOrderTables(db, engine);
+  await createBacklogTables(db, engine);
   await createScanTables(db, engine);
 }

@@ -1,0 +1,117 @@
+import {
+  isProblem,
+  problem,
+  refusalToOpenOrder,
+  type IssueResult,
+  type NewWorkOrder,
+  type ProblemBody,
+  type WorkOrder,
+} from '@road-inspect/domain';
+import type { Transaction } from '../../adapters/database/database';
+import type { DefectRow } from '../../adapters/database/schema/defects';
+import { lockDefect } from '../defects/defect-writes';
+import { isRepeatedCreate, requestHashOf } from '../repeated-create';
+import type { Services } from '../services';
+import { loadWorkOrder, loadWorkOrders } from './order-records';
+import { settleDefect, toOrderRow, type OrderAuthor } from './order-writes';
+import { requireAssignable } from './team';
+
+async function nextOrderNumber({ db }: Transaction, orgId: string): Promise<number> {
+  const { lastNumber } = await db
+    .insertInto('workOrderCounters')
+    .values({ orgId, lastNumber: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .column('orgId')
+        .doUpdateSet((eb) => ({ lastNumber: eb('workOrderCounters.lastNumber', '+', 1) })),
+    )
+    .returning('lastNumber')
+    .executeTakeFirstOrThrow();
+  return lastNumber;
+}
+
+async function claimDefect(
+  transaction: Transaction,
+  orgId: string,
+  id: string,
+): Promise<DefectRow> {
+  const defect = await lockDefect(transaction, orgId, id);
+  if (!defect) throw problem('not_found');
+  const refusal = refusalToOpenOrder(defect, 'new');
+  if (refusal) throw refusal;
+  return defect;
+}
+
+/** Refuses before it writes anything, so a batch can carry on in the same transaction. */
+async function issue(
+  transaction: Transaction,
+  author: OrderAuthor,
+  order: NewWorkOrder,
+  now: number,
+): Promise<void> {
+  const { db } = transaction;
+  const { orgId, teamId } = author;
+  await transaction.lock(orgId);
+  const requestHash = requestHashOf(author.id, order);
+  const existing = await db
+    .selectFrom('workOrders')
+    .select('requestHash')
+    .where('id', '=', order.id)
+    .executeTakeFirst();
+  if (isRepeatedCreate(existing, requestHash)) return;
+  const defect =
+    order.defectId === null ? null : await claimDefect(transaction, orgId, order.defectId);
+  if (order.assigneeId !== null) await requireAssignable(db, teamId, order.assigneeId);
+
+  const row = toOrderRow({
+    ...order,
+    orgId,
+    teamId,
+    number: await nextOrderNumber(transaction, orgId),
+    status: 'open',
+    createdBy: author.id,
+    createdAt: now,
+    updatedAt: now,
+    closedAt: null,
+    requestHash,
+    version: 1,
+  });
+  await db.insertInto('workOrders').values(row).execute();
+  transaction.announce({ kind: 'work_order', orgId, ids: [row.id] });
+  if (defect) await settleDefect(transaction, defect, row, author);
+}
+
+export async function createWorkOrder(
+  services: Services,
+  author: OrderAuthor,
+  order: NewWorkOrder,
+): Promise<WorkOrder> {
+  await services.database.write((transaction) => issue(transaction, author, order, services.now()));
+  return loadWorkOrder(services, author.orgId, order.id);
+}
+
+export async function issueWorkOrders(
+  services: Services,
+  author: OrderAuthor,
+  orders: NewWorkOrder[],
+): Promise<IssueResult[]> {
+  const refusals = new Map<NewWorkOrder, ProblemBody>();
+  await services.database.write(async (transaction) => {
+    for (const order of orders) {
+      await issue(transaction, author, order, services.now()).catch((error: unknown) => {
+        if (!isProblem(error)) throw error;
+        refusals.set(order, error.toBody());
+      });
+    }
+  });
+  const issued = await loadWorkOrders(
+    services,
+    author.orgId,
+    orders.map(({ id }) => id),
+  );
+  return orders.map((order) => {
+    const refusal = refusals.get(order) ?? null;
+    const workOrder = refusal ? undefined : issued.find(({ id }) => id === order.id);
+    return { defectId: order.defectId, workOrder: workOrder ?? null, problem: refusal };
+  });
+}

@@ -1,0 +1,132 @@
+import {
+  DEFAULT_PAGE_ROWS,
+  effectOfMilestone,
+  isOpenOrderStatus,
+  problem,
+  refusalToOpenOrder,
+  toTimestamp,
+  type Milestone,
+  type OrderEdit,
+  type OutputOf,
+  type Page,
+  type ParsedInputOf,
+} from '@road-inspect/domain';
+import { z } from 'zod';
+import type { Transaction } from '../../adapters/database/database';
+import type { WorkOrderRow } from '../../adapters/database/schema/work-orders';
+import { cutPage, decodeCursor } from '../cursor';
+import { lockDefect } from '../defects/defect-writes';
+import { presentPhotos, requireOwnPhotos } from '../media/photos';
+import { isRepeatedCreate, requestHashOf } from '../repeated-create';
+import type { Services } from '../services';
+import { loadWorkOrder } from './order-records';
+import { lockOrder, saveOrderChange, settleDefect, type OrderAuthor } from './order-writes';
+
+type MilestoneRequest = ParsedInputOf<'addMilestone'>;
+
+async function loadMilestones(
+  services: Services,
+  where: { workOrderId: string; afterVersion: number; limit: number },
+): Promise<Milestone[]> {
+  const rows = await services.database.read
+    .selectFrom('milestones')
+    .innerJoin('users', 'users.id', 'milestones.authorId')
+    .selectAll('milestones')
+    .select('users.displayName as authorName')
+    .where('workOrderId', '=', where.workOrderId)
+    .where('orderVersion', '>', where.afterVersion)
+    .orderBy('orderVersion')
+    .limit(where.limit)
+    .execute();
+  return rows.map(({ requestHash: _requestHash, ...row }) => ({
+    ...row,
+    ...presentPhotos(services, row.photos),
+    arrivedAfterClosing: row.arrivedAfterClosing === 1,
+    edits: JSON.parse(row.edits) as OrderEdit[],
+    createdAt: toTimestamp(row.createdAt),
+  }));
+}
+
+export async function listMilestones(
+  services: Services,
+  orgId: string,
+  { workOrderId, cursor, limit = DEFAULT_PAGE_ROWS }: ParsedInputOf<'listMilestones'>,
+): Promise<Page<Milestone>> {
+  await loadWorkOrder(services, orgId, workOrderId);
+  const afterVersion = cursor ? decodeCursor(cursor, z.int32()) : 0;
+  const milestones = await loadMilestones(services, {
+    workOrderId,
+    afterVersion,
+    limit: limit + 1,
+  });
+  return cutPage(milestones, limit, ({ orderVersion }) => orderVersion);
+}
+
+/** A phone's clock may be wrong, so its time counts only between the order's creation and now. */
+function timeWritten({ capturedAt }: MilestoneRequest, order: WorkOrderRow, now: number): number {
+  return capturedAt ? Math.min(now, Math.max(order.createdAt, Date.parse(capturedAt))) : now;
+}
+
+/** Returns the milestone's place in the timeline. */
+async function record(
+  transaction: Transaction,
+  author: OrderAuthor,
+  request: MilestoneRequest,
+  now: number,
+): Promise<number> {
+  const order = await lockOrder(transaction, author.orgId, request.workOrderId);
+  const requestHash = requestHashOf(author.id, request);
+  const existing = await transaction.db
+    .selectFrom('milestones')
+    .select(['requestHash', 'orderVersion'])
+    .where('id', '=', request.id)
+    .executeTakeFirst();
+  if (existing && isRepeatedCreate(existing, requestHash)) return existing.orderVersion;
+
+  const { status, arrivedAfterClosing } = effectOfMilestone(author, order, request);
+  const createdAt = timeWritten(request, order, now);
+  const opensOrCloses = isOpenOrderStatus(status) !== isOpenOrderStatus(order.status);
+  const defect =
+    opensOrCloses && order.defectId !== null
+      ? await lockDefect(transaction, order.orgId, order.defectId)
+      : undefined;
+  const refusal = defect && isOpenOrderStatus(status) && refusalToOpenOrder(defect, 'reopened');
+  if (refusal) throw refusal;
+
+  const after = await saveOrderChange(
+    transaction,
+    order,
+    { status, closedAt: isOpenOrderStatus(status) ? null : (order.closedAt ?? createdAt) },
+    {
+      id: request.id,
+      authorId: author.id,
+      note: request.note,
+      photos: JSON.stringify([...new Set(request.photoKeys)].map((key) => ({ key }))),
+      arrivedAfterClosing: arrivedAfterClosing ? 1 : 0,
+      createdAt,
+      requestHash,
+    },
+    now,
+  );
+  if (defect) await settleDefect(transaction, defect, after, author);
+  return after.version;
+}
+
+export async function addMilestone(
+  services: Services,
+  author: OrderAuthor,
+  request: MilestoneRequest,
+): Promise<OutputOf<'addMilestone'>> {
+  const { workOrderId } = request;
+  await requireOwnPhotos(services, author.orgId, request.photoKeys);
+  const version = await services.database.write((transaction) =>
+    record(transaction, author, request, services.now()),
+  );
+  const [milestone] = await loadMilestones(services, {
+    workOrderId,
+    afterVersion: version - 1,
+    limit: 1,
+  });
+  if (!milestone) throw problem('not_found');
+  return { ...milestone, workOrder: await loadWorkOrder(services, author.orgId, workOrderId) };
+}

@@ -1,0 +1,66 @@
+import { problem, toTimestamp, type OrderSite, type WorkOrder } from '@road-inspect/domain';
+import { loadDefects } from '../defects/defect-records';
+import type { Services } from '../services';
+
+async function loadSites(
+  services: Services,
+  orgId: string,
+  defectIds: string[],
+): Promise<Map<string | null, OrderSite>> {
+  const defects = await loadDefects(services, orgId, defectIds);
+  return new Map(
+    defects.map(({ id, type, severity, lat, lng, roadName, photos }) => [
+      id,
+      { id, type, severity, lat, lng, roadName, photos },
+    ]),
+  );
+}
+
+/** Work orders as the API shows them, in the order of `ids`. Unknown ids are left out. */
+export async function loadWorkOrders(
+  services: Services,
+  orgId: string,
+  ids: readonly string[],
+): Promise<WorkOrder[]> {
+  if (ids.length === 0) return [];
+  const found = await services.database.read
+    .selectFrom('workOrders')
+    .innerJoin('teams', 'teams.id', 'workOrders.teamId')
+    .innerJoin('users as author', 'author.id', 'workOrders.createdBy')
+    .leftJoin('users as assignee', 'assignee.id', 'workOrders.assigneeId')
+    .selectAll('workOrders')
+    .select([
+      'teams.name as teamName',
+      'author.displayName as createdByName',
+      'assignee.displayName as assigneeName',
+    ])
+    .where('workOrders.id', 'in', ids)
+    .execute();
+  const rows = found
+    .filter((row) => row.orgId === orgId)
+    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  const sites = await loadSites(
+    services,
+    orgId,
+    rows.flatMap(({ defectId }) => defectId ?? []),
+  );
+  return rows.map(
+    ({ searchText: _searchText, rank: _rank, requestHash: _requestHash, ...row }) => ({
+      ...row,
+      defect: sites.get(row.defectId) ?? null,
+      createdAt: toTimestamp(row.createdAt),
+      updatedAt: toTimestamp(row.updatedAt),
+      closedAt: toTimestamp(row.closedAt),
+    }),
+  );
+}
+
+export async function loadWorkOrder(
+  services: Services,
+  orgId: string,
+  id: string,
+): Promise<WorkOrder> {
+  const [order] = await loadWorkOrders(services, orgId, [id]);
+  if (!order) throw problem('not_found');
+  return order;
+}

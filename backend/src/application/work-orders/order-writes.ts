@@ -1,0 +1,81 @@
+import {
+  defectStateUnder,
+  foldForSearch,
+  problem,
+  rankOfOrder,
+  type User,
+} from '@road-inspect/domain';
+import type { Transaction } from '../../adapters/database/database';
+import type { DefectRow } from '../../adapters/database/schema/defects';
+import type { MilestoneRow, WorkOrderRow } from '../../adapters/database/schema/work-orders';
+import { updateDefect } from '../defects/defect-writes';
+
+// Orders are written under their organization's lock, the same one that guards its defects.
+
+/** Whoever changes an order. */
+export type OrderAuthor = Pick<User, 'id' | 'orgId' | 'teamId' | 'role'>;
+
+type Derived = 'searchText' | 'rank';
+
+export function toOrderRow(order: Omit<WorkOrderRow, Derived>): WorkOrderRow {
+  return { ...order, searchText: foldForSearch(order.title), rank: rankOfOrder(order) };
+}
+
+/** An order's row, which no one else can change until the transaction ends. */
+export async function lockOrder(
+  transaction: Transaction,
+  orgId: string,
+  id: string,
+): Promise<WorkOrderRow> {
+  await transaction.lock(orgId);
+  const row = await transaction.db
+    .selectFrom('workOrders')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (row?.orgId !== orgId) throw problem('not_found');
+  return row;
+}
+
+/** Every change to an order is saved together with the milestone that tells of it. */
+export async function saveOrderChange(
+  { db, announce }: Transaction,
+  before: WorkOrderRow,
+  patch: Partial<Omit<WorkOrderRow, Derived>>,
+  milestone: Pick<MilestoneRow, 'id' | 'authorId'> & Partial<MilestoneRow>,
+  now: number,
+): Promise<WorkOrderRow> {
+  const after = toOrderRow({ ...before, ...patch, updatedAt: now, version: before.version + 1 });
+  const { id, ...columns } = after;
+  await db.updateTable('workOrders').set(columns).where('id', '=', id).execute();
+  await db
+    .insertInto('milestones')
+    .values({
+      arrivedAfterClosing: 0,
+      note: '',
+      photos: '[]',
+      edits: '[]',
+      createdAt: now,
+      requestHash: null,
+      ...milestone,
+      workOrderId: id,
+      orderVersion: after.version,
+      previousStatus: before.status,
+      status: after.status,
+    })
+    .execute();
+  announce({ kind: 'work_order', orgId: after.orgId, ids: [id] });
+  return after;
+}
+
+/** Brings a defect into step with an order that has just opened or closed. */
+export async function settleDefect(
+  transaction: Transaction,
+  defect: DefectRow,
+  order: WorkOrderRow,
+  _author: OrderAuthor,
+): Promise<void> {
+  const state = defectStateUnder(order);
+  const resolvedAt = state.status === 'resolved' ? order.closedAt : null;
+  await updateDefect(transaction, defect, { ...state, resolvedAt }, order.updatedAt);
+}

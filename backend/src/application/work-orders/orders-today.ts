@@ -1,0 +1,77 @@
+import {
+  addDays,
+  DUE_SOON_DAYS,
+  FIRST_CLOSED_RANK,
+  firstRankDueOn,
+  type Account,
+  type OrderDigest,
+  type OrdersToday,
+} from '@road-inspect/domain';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../../adapters/database/tables';
+import type { Services } from '../services';
+import { totalBacklog } from './backlog';
+import { todayFor } from './order-counts';
+import { loadWorkOrders } from './order-records';
+import { listTeam } from './team';
+
+const ORDERS_ON_A_CARD = 3;
+
+type Orders = SelectQueryBuilder<Tables, 'workOrders', object>;
+
+async function countOf(orders: Orders): Promise<number> {
+  const { count } = await orders
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+async function digestOf(services: Services, orgId: string, orders: Orders): Promise<OrderDigest> {
+  const [count, first] = await Promise.all([
+    countOf(orders),
+    orders.select('id').orderBy('rank').orderBy('number').limit(ORDERS_ON_A_CARD).execute(),
+  ]);
+  return {
+    count,
+    items: await loadWorkOrders(
+      services,
+      orgId,
+      first.map(({ id }) => id),
+    ),
+  };
+}
+
+export async function ordersToday(
+  services: Services,
+  { user, organization }: Account,
+): Promise<OrdersToday> {
+  const today = todayFor(services, organization);
+  const firstOnTime = firstRankDueOn(today);
+  const rankedBelow = (rank: number): Orders =>
+    services.database.read.selectFrom('workOrders').where('rank', '<', rank);
+  const digest = (orders: Orders): Promise<OrderDigest> => digestOf(services, user.orgId, orders);
+  const isEngineer = user.role === 'engineer';
+
+  const [mineDue, mineOpenCount, overdue, backlog, teamLoad, unassigned] = await Promise.all([
+    digest(
+      rankedBelow(firstRankDueOn(addDays(today, DUE_SOON_DAYS + 1))).where(
+        'assigneeId',
+        '=',
+        user.id,
+      ),
+    ),
+    countOf(rankedBelow(FIRST_CLOSED_RANK).where('assigneeId', '=', user.id)),
+    isEngineer ? digest(rankedBelow(firstOnTime).where('teamId', '=', user.teamId)) : null,
+    isEngineer ? totalBacklog(services, user.orgId) : null,
+    isEngineer ? listTeam(services, user, today) : null,
+    user.role === 'operations'
+      ? digest(
+          rankedBelow(FIRST_CLOSED_RANK)
+            .where('teamId', '=', user.teamId)
+            .where('assigneeId', 'is', null)
+            .where((eb) => eb('priority', '=', 'urgent').or('rank', '<', firstOnTime)),
+        )
+      : null,
+  ]);
+  return { mineDue, mineOpenCount, overdue, backlog, teamLoad, unassigned };
+}

@@ -1,0 +1,28 @@
+import type { planningEndpoints, workOrderEndpoints } from '@road-inspect/domain';
+import { listBacklogDefects, listBacklogRoads } from '../application/work-orders/backlog';
+import { editWorkOrder } from '../application/work-orders/editing';
+import { createWorkOrder, issueWorkOrders } from '../application/work-orders/issuing';
+import { addMilestone, listMilestones } from '../application/work-orders/milestones';
+import { todayFor } from '../application/work-orders/order-counts';
+import { loadWorkOrder } from '../application/work-orders/order-records';
+import { listWorkOrders } from '../application/work-orders/order-search';
+import { listTeam } from '../application/work-orders/team';
+import type { Handlers } from './handler';
+
+export const workOrderHandlers: Handlers<typeof workOrderEndpoints & typeof planningEndpoints> = {
+  async listTeam(services, { orgId, user, organization }, { teamId = user.teamId }) {
+    const items = await listTeam(services, { orgId, teamId }, todayFor(services, organization));
+    return { items, nextCursor: null };
+  },
+  listWorkOrders: (services, { user }, query) => listWorkOrders(services, user, query),
+  createWorkOrder: (services, { user }, order) => createWorkOrder(services, user, order),
+  getWorkOrder: (services, { orgId }, { id }) => loadWorkOrder(services, orgId, id),
+  updateWorkOrder: (services, { user }, edit) => editWorkOrder(services, user, edit),
+  listMilestones: (services, { orgId }, query) => listMilestones(services, orgId, query),
+  addMilestone: (services, { user }, milestone) => addMilestone(services, user, milestone),
+  listBacklogRoads: (services, { orgId }, query) => listBacklogRoads(services, orgId, query),
+  listBacklogDefects: (services, { orgId }, query) => listBacklogDefects(services, orgId, query),
+  issueWorkOrders: async (services, { user }, { items }) => ({
+    results: await issueWorkOrders(services, user, items),
+  }),
+};

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { defectSchema, severitySchema } from './defect';
+import type { EndpointTable } from './endpoint';
+import { idSchema, pageOf, pageQuerySchema } from './fields';
+import { problemBodySchema } from './problem';
+import { workOrderSchema } from './work-order';
+import { newWorkOrderSchema, teamMemberSchema } from './work-orders';
+
+/** A road's validated defects that have no open order. Those on no road form one more group. */
+export const backlogRoadSchema = z.object({
+  roadId: idSchema.nullable(),
+  roadName: z.string().nullable(),
+  defectCount: z.int(),
+  worstSeverity: severitySchema,
+  /** Five counts, for severity 1 to 5. */
+  countBySeverity: z.array(z.int()),
+  scannedCount: z.int(),
+  scannedVolumeL: z.number(),
+});
+export type BacklogRoad = z.infer<typeof backlogRoadSchema>;
+
+export const backlogDefectSchema = defectSchema.extend({ volumeL: z.number().nullable() });
+export type BacklogDefect = z.infer<typeof backlogDefectSchema>;
+
+export const backlogTotalsSchema = z.object({
+  roadCount: z.int(),
+  defectCount: z.int(),
+  /** Of severity 4 and 5. */
+  severeCount: z.int(),
+});
+export type BacklogTotals = z.infer<typeof backlogTotalsSchema>;
+
+/** Either the order that was issued, or why it was not. */
+export const issueResultSchema = z.object({
+  defectId: idSchema.nullable(),
+  workOrder: workOrderSchema.nullable(),
+  problem: problemBodySchema.nullable(),
+});
+export type IssueResult = z.infer<typeof issueResultSchema>;
+
+/** How many there are, and the first few. */
+const orderDigestSchema = z.object({ count: z.int(), items: z.array(workOrderSchema) });
+export type OrderDigest = z.infer<typeof orderDigestSchema>;
+
+export const ordersTodaySchema = z.object({
+  /** The caller's open orders that are overdue or due within a week. */
+  mineDue: orderDigestSchema,
+  mineOpenCount: z.int(),
+  overdue: orderDigestSchema.nullable(),
+  backlog: backlogTotalsSchema.nullable(),
+  teamLoad: z.array(teamMemberSchema).nullable(),
+  /** The team's urgent or overdue orders that have no assignee. */
+  unassigned: orderDigestSchema.nullable(),
+});
+export type OrdersToday = z.infer<typeof ordersTodaySchema>;
+
+export const planningEndpoints = {
+  listBacklogRoads: {
+    method: 'GET',
+    path: '/backlog/roads',
+    summary: 'Validated defects with no open order, grouped by road, worst road first',
+    access: 'manage_work_order',
+    query: pageQuerySchema,
+    response: pageOf(backlogRoadSchema).extend({ totals: backlogTotalsSchema }),
+  },
+  listBacklogDefects: {
+    method: 'GET',
+    path: '/backlog/defects',
+    summary: "One road's backlog, worst first. Without a road, the defects that lie on none",
+    access: 'manage_work_order',
+    query: pageQuerySchema.extend({ roadId: idSchema.optional() }),
+    response: pageOf(backlogDefectSchema),
+  },
+  issueWorkOrders: {
+    method: 'POST',
+    path: '/work-orders/batch',
+    summary: 'Issue several orders, with a result for each',
+    access: 'manage_work_order',
+    body: z.object({ items: z.array(newWorkOrderSchema).min(1).max(LIMITS.ordersAtOnce) }),
+    response: z.object({ results: z.array(issueResultSchema) }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { defectSchema } from './defect';
+import { dateSchema, idSchema, timestampSchema, versionSchema } from './fields';
+import { photoSchema } from './media';
+
+export const ORDER_STATUSES = ['open', 'in_progress', 'on_hold', 'done', 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+export const orderStatusSchema = z.enum(ORDER_STATUSES);
+export const OPEN_ORDER_STATUSES: readonly OrderStatus[] = ['open', 'in_progress', 'on_hold'];
+
+export const PRIORITIES = ['low', 'medium', 'high', 'urgent'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+export const prioritySchema = z.enum(PRIORITIES);
+
+/** Enough of its defect for an order to be worked with no connection. */
+export const orderSiteSchema = defectSchema.pick({
+  id: true,
+  type: true,
+  severity: true,
+  lat: true,
+  lng: true,
+  roadName: true,
+  photos: true,
+});
+export type OrderSite = z.infer<typeof orderSiteSchema>;
+
+export const workOrderSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  number: z.int(),
+  title: z.string(),
+  description: z.string(),
+  defectId: idSchema.nullable(),
+  defect: orderSiteSchema.nullable(),
+  priority: prioritySchema,
+  dueDate: dateSchema.nullable(),
+  assigneeId: idSchema.nullable(),
+  assigneeName: z.string().nullable(),
+  teamId: idSchema,
+  teamName: z.string(),
+  status: orderStatusSchema,
+  createdBy: idSchema,
+  createdByName: z.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  closedAt: timestampSchema.nullable(),
+  /** Grows by one with each milestone, and only then. */
+  version: versionSchema,
+});
+export type WorkOrder = z.infer<typeof workOrderSchema>;
+
+export const EDITED_FIELDS = ['title', 'description', 'priority', 'dueDate', 'assignee'] as const;
+
+/** One field of an edit. An assignee is given by name, as it was at the time. */
+export const orderEditSchema = z.object({
+  field: z.enum(EDITED_FIELDS),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+});
+export type OrderEdit = z.infer<typeof orderEditSchema>;
+
+export const milestoneSchema = z.object({
+  id: idSchema,
+  workOrderId: idSchema,
+  /** The version that this milestone gave its order, and so its place in the timeline. */
+  orderVersion: versionSchema,
+  previousStatus: orderStatusSchema,
+  status: orderStatusSchema,
+  /** True when someone closed the order while this milestone was on its way. */
+  arrivedAfterClosing: z.boolean(),
+  note: z.string(),
+  photoKeys: z.array(z.string()),
+  photos: z.array(photoSchema),
+  edits: z.array(orderEditSchema),
+  authorId: idSchema,
+  authorName: z.string(),
+  createdAt: timestampSchema,
+});
+export type Milestone = z.infer<typeof milestoneSchema>;

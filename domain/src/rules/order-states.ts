@@ -1,0 +1,121 @@
+import type { User } from '../contract/accounts';
+import type { Defect, DefectStatus } from '../contract/defect';
+import { problem, type Problem } from '../contract/problem';
+import {
+  OPEN_ORDER_STATUSES,
+  ORDER_STATUSES,
+  type OrderStatus,
+  type WorkOrder,
+} from '../contract/work-order';
+import { may } from './permissions';
+
+type Worker = Pick<User, 'role' | 'teamId'>;
+type OrderState = Pick<WorkOrder, 'status' | 'teamId'>;
+type DefectState = Pick<Defect, 'status' | 'openWorkOrderId'>;
+
+export type OrderMove = 'note' | 'progress' | 'hold' | 'finish' | 'cancel' | 'reopen';
+
+export function isOpenOrderStatus(status: OrderStatus): boolean {
+  return OPEN_ORDER_STATUSES.includes(status);
+}
+
+/** Null between done and cancelled: the order must be reopened first. */
+export function orderMoveOf(from: OrderStatus, to: OrderStatus): OrderMove | null {
+  if (from === to) return 'note';
+  if (!isOpenOrderStatus(from)) return isOpenOrderStatus(to) ? 'reopen' : null;
+  if (to === 'on_hold') return 'hold';
+  if (to === 'done') return 'finish';
+  return to === 'cancelled' ? 'cancel' : 'progress';
+}
+
+/** Managers of any team cancel and reopen; all other work is the order's own team's. */
+export function mayMoveOrder(user: Worker, order: OrderState, move: OrderMove): boolean {
+  if (move === 'cancel' || move === 'reopen') return may(user.role, 'manage_work_order');
+  return may(user.role, 'add_milestone') && user.teamId === order.teamId;
+}
+
+/** The statuses that a user may give an order now, its present one included if they may add a note. */
+export function statusesOpenTo(user: Worker, order: OrderState): OrderStatus[] {
+  return ORDER_STATUSES.filter((status) => {
+    const move = orderMoveOf(order.status, status);
+    return move !== null && mayMoveOrder(user, order, move);
+  });
+}
+
+export function moveNeedsNote(move: OrderMove | null): boolean {
+  return move === 'hold' || move === 'cancel' || move === 'reopen';
+}
+
+export type MilestoneFault = 'note_required' | 'nothing_to_add';
+
+export function milestoneFault(
+  move: OrderMove | null,
+  note: string,
+  photoCount: number,
+): MilestoneFault | null {
+  if (note.trim() !== '') return null;
+  if (moveNeedsNote(move)) return 'note_required';
+  return move === 'note' && photoCount === 0 ? 'nothing_to_add' : null;
+}
+
+const FAULT_MESSAGES: Record<MilestoneFault, string> = {
+  note_required: 'note: holding, cancelling and reopening need a note',
+  nothing_to_add: 'A milestone needs a new status, a note or a photo',
+};
+
+interface MilestoneIntent {
+  status?: OrderStatus | undefined;
+  basedOnStatus?: OrderStatus | undefined;
+  note: string;
+  photoKeys: readonly string[];
+}
+
+export interface MilestoneEffect {
+  status: OrderStatus;
+  arrivedAfterClosing: boolean;
+}
+
+/**
+ * What a milestone does to its order, or throws why it is refused. It is judged by what its author
+ * saw, since it may have waited in a phone's outbox while the order moved on.
+ */
+export function effectOfMilestone(
+  user: Worker,
+  order: OrderState,
+  intent: MilestoneIntent,
+): MilestoneEffect {
+  const seen = intent.basedOnStatus ?? order.status;
+  const wanted = intent.status ?? seen;
+  const move = orderMoveOf(seen, wanted);
+  if (move === null) throw problem('not_allowed_now', 'Reopen this work order first');
+  if (!mayMoveOrder(user, order, move)) throw problem('forbidden');
+  const fault = milestoneFault(move, intent.note, intent.photoKeys.length);
+  if (fault) throw problem('invalid_input', FAULT_MESSAGES[fault]);
+
+  const isOpen = isOpenOrderStatus(order.status);
+  const arrivedAfterClosing = !isOpen && seen !== order.status;
+  const changesNothing = move === 'note' || arrivedAfterClosing || (move === 'reopen' && isOpen);
+  return { status: changesNothing ? order.status : wanted, arrivedAfterClosing };
+}
+
+/** A validated defect with no open order: it awaits one, in the backlog. */
+export function awaitsWorkOrder(defect: DefectState): boolean {
+  return defect.status === 'validated' && defect.openWorkOrderId === null;
+}
+
+/** Why a defect cannot take an open order, new or reopened. Only a reopened one revives a resolved defect. */
+export function refusalToOpenOrder(
+  defect: DefectState,
+  opening: 'new' | 'reopened',
+): Problem | null {
+  if (defect.openWorkOrderId !== null)
+    return problem('open_order_exists', undefined, { workOrderId: defect.openWorkOrderId });
+  const isFit = awaitsWorkOrder(defect) || (opening === 'reopened' && defect.status === 'resolved');
+  return isFit ? null : problem('defect_not_validated');
+}
+
+/** The state that an order's status gives its defect. */
+export function defectStateUnder(order: Pick<WorkOrder, 'id' | 'status'>): DefectState {
+  const status: DefectStatus = order.status === 'done' ? 'resolved' : 'validated';
+  return { status, openWorkOrderId: isOpenOrderStatus(order.status) ? order.id : null };
+}
