@@ -1,0 +1,117 @@
+import { foldForSearch } from '@road-inspect/domain';
+import { AXIS_NAMES, COLUMN_NAMES, type Field } from './column-names';
+import { quoted, refusal } from './faults';
+import type { SourceRow, SourceTable } from './formats/source-table';
+import type { ReadOptions } from './options';
+
+/** A shapefile cuts its column names to this length. */
+const CUT_NAME_LENGTH = 10;
+const SAMPLE_ROWS = 200;
+
+export interface Column {
+  name: string;
+  read(row: SourceRow): string;
+}
+
+export function wordsOf(text: string): string[] {
+  return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** A column name without case, accents, separators or a unit in brackets. */
+function bareName(name: string): string {
+  return wordsOf(name.replace(/\s*[([].*[)\]]$/, '')).join('');
+}
+
+function isNamed(column: string, usualName: string): boolean {
+  const [bare, usual] = [bareName(column), bareName(usualName)];
+  const wasCut =
+    column.length === CUT_NAME_LENGTH && bare.length >= 8 && !/[\s_]id$/i.test(usualName);
+  return bare === usual || (wasCut && usual.startsWith(bare));
+}
+
+const KNOWN_NAMES = new Set(
+  [...Object.values(COLUMN_NAMES), ...Object.values(AXIS_NAMES)].flat().map(bareName),
+);
+
+export function countKnownColumns(cells: string[], mapped: string[]): number {
+  const given = mapped.map(bareName);
+  const names = new Set(cells.filter((cell) => cell.length < 80).map(bareName));
+  return [...names].filter((name) => name && (KNOWN_NAMES.has(name) || given.includes(name)))
+    .length;
+}
+
+/** Finds the column for each field, and remembers the choices so that they can be shown. */
+export class ColumnFinder {
+  readonly used = new Map<Field, string>();
+  private readonly columns: Column[];
+
+  constructor(
+    private readonly table: SourceTable,
+    private readonly map: NonNullable<ReadOptions['map']>,
+  ) {
+    this.columns = table.columns.map((name, index) => ({
+      name,
+      read: ({ cells }) => cells[index]?.trim() ?? '',
+    }));
+  }
+
+  isMapped(field: Field): boolean {
+    return this.map[field] !== undefined;
+  }
+
+  /** The columns with one of these names, best first. */
+  named(names: readonly string[]): Column[] {
+    return [
+      ...new Set(names.flatMap((usual) => this.columns.filter(({ name }) => isNamed(name, usual)))),
+    ];
+  }
+
+  /** The columns with one of these names among their words, as in "GPS latitude". */
+  mentioning(names: readonly string[]): Column[] {
+    const wanted = names.map(bareName);
+    return this.columns.filter(({ name }) =>
+      wordsOf(name.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).some((word) => wanted.includes(word)),
+    );
+  }
+
+  /** Filled cells from all over a column. */
+  sample(column: Column): string[] {
+    const filled = this.table.rows.map(column.read).filter(Boolean);
+    const step = Math.ceil(filled.length / SAMPLE_ROWS);
+    return filled.filter((_cell, index) => index % step === 0);
+  }
+
+  /** Of several columns, the first in which most values are understood. */
+  mostUnderstood(columns: Column[], understands: (value: string) => boolean): Column | undefined {
+    let best: { column?: Column; share: number } = { share: 0 };
+    for (const column of columns) {
+      const values = this.sample(column);
+      const share = values.filter(understands).length / values.length;
+      if (share > best.share) best = { column, share };
+    }
+    return best.column;
+  }
+
+  /** The column that `--map` gives for a field, or else `pick`'s choice among those with a usual name. */
+  find(
+    field: Field,
+    pick: (candidates: Column[]) => Column | undefined = ([first]) => first,
+  ): Column | undefined {
+    const given = this.map[field];
+    const column =
+      given === undefined ? pick(this.named(COLUMN_NAMES[field])) : this.mapped(field, given);
+    if (column) this.used.set(field, column.name);
+    return column;
+  }
+
+  list(): string {
+    return this.table.columns.filter(Boolean).slice(0, 40).map(quoted).join(', ') || 'none';
+  }
+
+  private mapped(field: Field, given: string): Column | undefined {
+    if (given === '') return undefined;
+    const column = this.columns.find(({ name }) => name === given) ?? this.named([given])[0];
+    if (column) return column;
+    throw refusal(`--map ${field}=${given} names no column. The file has ${this.list()}.`);
+  }
+}

@@ -1,0 +1,64 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { LatLng } from '@road-inspect/domain';
+import { sha256 } from '../adapters/hash';
+import { quoted, readEach, RowFault } from './faults';
+import type { PlacedRow } from './positions';
+import type { Reading } from './reading';
+
+const LONGEST_ID = 200;
+
+/** A row that is ready to be stored. */
+export interface Entry<Content> {
+  row: number;
+  /** Unique in the file, and the same when the file is imported again. */
+  key: string;
+  /** Whether the key is the file's own id, which an unrelated file may use too. */
+  hasId: boolean;
+  at: LatLng;
+  content: Content;
+}
+
+export interface EntryRules<Content> {
+  read(row: PlacedRow): Content;
+  /** What tells a row with no id from the others. */
+  identity(row: PlacedRow, content: Content): unknown;
+  /** Whether several rows under one id are parts of a whole, as the stretches of a road are. */
+  mayShareId: boolean;
+}
+
+export function withinLimit(text: string, limit: number, field: string): string {
+  if (text.length > limit) throw new RowFault(`has a ${field} of over ${limit} characters`);
+  if (text.includes('\0')) throw new RowFault(`has a NUL character in its ${field}`);
+  return text;
+}
+
+function isCopy(first: PlacedRow, second: PlacedRow): boolean {
+  return isDeepStrictEqual([first.cells, first.geometry], [second.cells, second.geometry]);
+}
+
+export function readEntries<Content>(
+  { finder, skipped }: Reading,
+  rows: PlacedRow[],
+  rules: EntryRules<Content>,
+): Entry<Content>[] {
+  const idColumn = finder.find('id');
+  const earlier = new Map<string, { first: PlacedRow; count: number }>();
+  return readEach(rows, skipped, (row) => {
+    const content = rules.read(row);
+    // Spreadsheets and shapefiles may write the id 17 as 17.0.
+    const id = withinLimit(idColumn?.read(row) ?? '', LONGEST_ID, 'record id').replace(
+      /^(\d+)\.0$/,
+      '$1',
+    );
+    const key = id || `~${sha256(JSON.stringify(rules.identity(row, content))).slice(0, 24)}`;
+    const entry = { row: row.row, key, hasId: id !== '', at: row.at, content };
+    const same = earlier.get(key);
+    if (!same) {
+      earlier.set(key, { first: row, count: 1 });
+      return entry;
+    }
+    if (id && (!rules.mayShareId || isCopy(same.first, row)))
+      throw new RowFault(`repeats the id ${quoted(id)} of row ${same.first.row}`);
+    return { ...entry, key: `${key}\t${++same.count}` };
+  });
+}

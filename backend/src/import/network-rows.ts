@@ -1,0 +1,74 @@
+import { LIMITS } from '@road-inspect/domain';
+import type { NewAsset, NewRoad } from '../application/network/save-network';
+import { wordsOf } from './columns';
+import { readEntries, withinLimit, type Entry } from './entries';
+import { RowFault } from './faults';
+import { placeRows } from './positions';
+import type { Reading } from './reading';
+import { knownAssetTypeOf, roadClassOf } from './values/network-words';
+
+export type RoadContent = Omit<NewRoad, 'externalId'>;
+export type AssetContent = Omit<NewAsset, 'externalId'>;
+
+export function readRoadRows(reading: Reading): Entry<RoadContent>[] {
+  const { finder, notices } = reading;
+  const rows = placeRows(reading, true);
+  const name = finder.find('street');
+  const ref = finder.find('ref');
+  const roadClass = finder.find('class', (named) =>
+    finder.mostUnderstood(named, (text) => roadClassOf(text) !== undefined),
+  );
+  if (!name) notices.push('No column gives the names. If one does, give --map street=COLUMN.');
+  if (!roadClass) notices.push('No column gives the class, so each is a local road.');
+
+  return readEntries(reading, rows, {
+    read(row) {
+      const { geometry } = row;
+      if (geometry.type !== 'LineString' && geometry.type !== 'MultiLineString')
+        throw new RowFault(`is a ${geometry.type}, and a road is a line`);
+      return {
+        name: withinLimit(name?.read(row) || ref?.read(row) || '', LIMITS.titleLength, 'name'),
+        roadClass: roadClassOf(roadClass?.read(row) ?? '') ?? 'local',
+        geometry,
+      };
+    },
+    identity: ({ geometry }) => geometry,
+    mayShareId: true,
+  });
+}
+
+/** A column such as "Sign_Type" shows that the file is an inventory of one kind of asset. */
+function typeOfInventory({ table, finder }: Reading): string | undefined {
+  if (finder.named(['type', 'kind', 'asset type']).length > 0) return undefined;
+  return table.columns
+    .map(wordsOf)
+    .map((words) => (words.pop() === 'type' ? knownAssetTypeOf(words.join(' ')) : undefined))
+    .find(Boolean);
+}
+
+export function readAssetRows(reading: Reading): Entry<AssetContent>[] {
+  const { finder, options, notices } = reading;
+  const rows = placeRows(reading, false);
+  const givenType = options.type ?? typeOfInventory(reading);
+  const type = finder.find('type', ([first]) => (givenType ? undefined : first));
+  const name = finder.find('name');
+  const ref = finder.find('ref');
+  const usualType = givenType ?? 'asset';
+  if (!type)
+    notices.push(
+      `Each asset has the type "${usualType}". Set another with --type or --map type=COLUMN.`,
+    );
+
+  return readEntries(reading, rows, {
+    read(row) {
+      const typeText = withinLimit(type?.read(row) || usualType, LIMITS.titleLength, 'type');
+      return {
+        type: knownAssetTypeOf(typeText) ?? typeText,
+        name: withinLimit(name?.read(row) || ref?.read(row) || '', LIMITS.titleLength, 'name'),
+        geometry: row.geometry,
+      };
+    },
+    identity: (_row, content) => content,
+    mayShareId: true,
+  });
+}
