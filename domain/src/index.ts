@@ -1,5 +1,7 @@
 export * from './contract/accounts';
 export * from './contract/defect';
+export * from './contract/defect-endpoints';
+export * from './contract/detection';
 export * from './contract/endpoint';
 export * from './contract/endpoints';
 export * from './contract/events';
@@ -28,6 +30,9 @@ export * from './rules/order-edits';
 export * from './rules/order-filter';
 export * from './rules/order-schedule';
 export * from './rules/order-states';
+export * from './rules/defect-query';
+export * from './rules/defect-states';
+export * from './rules/detection-merge';
 export * from './rules/passwords';
 export * from './rules/permissions';
 export * from './rules/tracking';

@@ -1,6 +1,7 @@
 import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
 import { fleetHandlers } from './fleet';
+import { defectHandlers } from './defects';
 import type { Handlers } from './handler';
 import { inspectionHandlers } from './inspections';
 import { scanHandlers } from './scans';
@@ -14,6 +15,7 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...networkHandlers,
   ...fleetHandlers,
   ...scanHandlers,
+  ...defectHandlers,
   ...todayHandlers,
   ...workOrderHandlers,
 };

@@ -58,6 +58,10 @@ export const defectSchema = z.object({
   aiSeverity: severitySchema.nullable(),
   /** The resolved defect on this spot whose repair may have failed. */
   failedRepairOf: idSchema.nullable(),
+  /** Who validated or rejected an AI finding, and when. Null while it is pending. */
+  decidedBy: idSchema.nullable(),
+  decidedByName: z.string().nullable(),
+  decidedAt: timestampSchema.nullable(),
   reportedBy: idSchema.nullable(),
   note: z.string(),
   photoKeys: z.array(z.string()),
@@ -68,3 +72,57 @@ export const defectSchema = z.object({
   version: versionSchema,
 });
 export type Defect = z.infer<typeof defectSchema>;
+
+export const DEFECT_ACTIONS = [
+  'detected',
+  'reported',
+  'validated',
+  'rejected',
+  'undone',
+  'reopened',
+  'ordered',
+  'order_cancelled',
+  'resolved',
+  'order_reopened',
+] as const;
+export type DefectAction = (typeof DEFECT_ACTIONS)[number];
+
+export const defectHistoryEntrySchema = z.object({
+  action: z.enum(DEFECT_ACTIONS),
+  /** Null for the AI and for an import. */
+  actorName: z.string().nullable(),
+  at: timestampSchema,
+  reason: z.string().nullable(),
+  /** Set where a reviewer corrected the AI. */
+  type: defectTypeSchema.nullable(),
+  severity: severitySchema.nullable(),
+  workOrderId: idSchema.nullable(),
+});
+export type DefectHistoryEntry = z.infer<typeof defectHistoryEntrySchema>;
+
+export const sightingSchema = z.object({
+  id: idSchema,
+  seenAt: timestampSchema,
+  severity: severitySchema,
+  confidence: z.number(),
+  photos: z.array(photoSchema),
+});
+export type Sighting = z.infer<typeof sightingSchema>;
+
+export const defectDetailSchema = defectSchema.extend({
+  /** Oldest first. */
+  history: z.array(defectHistoryEntrySchema),
+  /** The latest twenty, newest first. `sightingCount` counts them all. */
+  sightings: z.array(sightingSchema),
+});
+export type DefectDetail = z.infer<typeof defectDetailSchema>;
+
+/** A preset is stored as its code, so that each reader sees it in their own language. */
+export const REJECT_PRESETS = [
+  'shadow_or_stain',
+  'manhole_or_drain',
+  'already_repaired',
+  'duplicate',
+  'not_our_road',
+] as const;
+export type RejectPreset = (typeof REJECT_PRESETS)[number];

@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { defectEndpoints } from './defect-endpoints';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
 import { fleetEndpoints } from './fleet';
 import { scanEndpoints } from './scans';
@@ -15,6 +16,7 @@ export const ENDPOINTS = {
   ...networkEndpoints,
   ...fleetEndpoints,
   ...scanEndpoints,
+  ...defectEndpoints,
   ...todayEndpoints,
   ...workOrderEndpoints,
   ...planningEndpoints,

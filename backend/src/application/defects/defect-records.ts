@@ -12,8 +12,9 @@ export async function loadDefects(
   const rows = await services.database.read
     .selectFrom('defects')
     .leftJoin('roads', 'roads.id', 'defects.roadId')
+    .leftJoin('users', 'users.id', 'defects.decidedBy')
     .selectAll('defects')
-    .select('roads.name as roadName')
+    .select(['roads.name as roadName', 'users.displayName as decidedByName'])
     .where('defects.id', 'in', ids)
     .execute();
   // Scoped here, since given the organization SQLite may walk its index instead of the primary key.
@@ -21,7 +22,7 @@ export async function loadDefects(
   return ids.flatMap((id) => {
     const row = ownRows.get(id);
     if (!row) return [];
-    const { morton: _morton, requestHash: _requestHash, resolvedAt: _resolvedAt, ...shown } = row;
+    const { morton: _morton, facet: _facet, requestHash: _requestHash, resolvedAt: _resolvedAt, ...shown } = row;
     return {
       ...shown,
       ...presentPhotos(services, row.photos),
@@ -29,6 +30,7 @@ export async function loadDefects(
       placedByHand: row.placedByHand === 1,
       firstSeenAt: toTimestamp(row.firstSeenAt),
       lastSeenAt: toTimestamp(row.lastSeenAt),
+      decidedAt: toTimestamp(row.decidedAt),
       updatedAt: toTimestamp(row.updatedAt),
     };
   });

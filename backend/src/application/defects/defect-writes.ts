@@ -2,14 +2,15 @@ import { mortonOf } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/schema/defects';
+import { facetOf } from './facets';
 
 // Every write to the defects table goes through this file, which keeps what derives from it in step.
 
 type Essentials = 'id' | 'type' | 'severity' | 'source' | 'status' | 'lat' | 'lng' | 'firstSeenAt';
 export type NewDefect = Pick<DefectRow, Essentials> &
-  Partial<Omit<DefectRow, 'orgId' | 'morton' | 'version'>>;
+  Partial<Omit<DefectRow, 'orgId' | 'morton' | 'facet' | 'version'>>;
 export type DefectPatch = Partial<
-  Omit<DefectRow, 'id' | 'orgId' | 'lat' | 'lng' | 'morton' | 'version' | 'updatedAt'>
+  Omit<DefectRow, 'id' | 'orgId' | 'lat' | 'lng' | 'morton' | 'facet' | 'version' | 'updatedAt'>
 >;
 
 function toRow(orgId: string, defect: NewDefect, now: number): DefectRow {
@@ -25,6 +26,8 @@ function toRow(orgId: string, defect: NewDefect, now: number): DefectRow {
     aiSeverity: null,
     failedRepairOf: null,
     resolvedAt: null,
+    decidedBy: null,
+    decidedAt: null,
     reportedBy: null,
     note: '',
     photos: '[]',
@@ -35,6 +38,7 @@ function toRow(orgId: string, defect: NewDefect, now: number): DefectRow {
     ...defect,
     orgId,
     morton: mortonOf(defect),
+    facet: facetOf(defect),
     version: 1,
   };
 }
@@ -76,7 +80,7 @@ export async function updateDefect(
 ): Promise<DefectRow> {
   const after = await transaction.db
     .updateTable('defects')
-    .set({ ...patch, updatedAt: now, version: before.version + 1 })
+    .set({ ...patch, facet: facetOf({ ...before, ...patch }), updatedAt: now, version: before.version + 1 })
     .where('id', '=', before.id)
     .where('version', '=', before.version)
     .returningAll()

@@ -1,4 +1,5 @@
-import type { DefectSource, DefectStatus, DefectType } from '@road-inspect/domain';
+import type { DefectAction, DefectSource, DefectStatus, DefectType } from '@road-inspect/domain';
+import { sql } from 'kysely';
 import type { Engine, Queries } from '../database';
 import { belongsTo, idType, primary, required, type Flag } from './columns';
 
@@ -14,6 +15,8 @@ export interface DefectRow {
   lat: number;
   lng: number;
   morton: number;
+  /** Status, severity, type and source as one small number; see `facetOf`. */
+  facet: number;
   accuracyM: number | null;
   placedByHand: Flag;
   roadId: string | null;
@@ -24,6 +27,8 @@ export interface DefectRow {
   aiSeverity: number | null;
   failedRepairOf: string | null;
   resolvedAt: number | null;
+  decidedBy: string | null;
+  decidedAt: number | null;
   reportedBy: string | null;
   note: string;
   /** JSON of `StoredPhoto[]`. */
@@ -36,8 +41,36 @@ export interface DefectRow {
   version: number;
 }
 
+export interface DefectHistoryRow {
+  defectId: string;
+  /** The defect's version after the change, which orders entries of the same millisecond. */
+  version: number;
+  action: DefectAction;
+  actorId: string | null;
+  at: number;
+  reason: string | null;
+  /** Set where a reviewer corrected the AI. */
+  type: DefectType | null;
+  severity: number | null;
+  workOrderId: string | null;
+}
+
+/** One detection as it was ingested. */
+export interface SightingRow {
+  id: string;
+  defectId: string;
+  seenAt: number;
+  severity: number;
+  confidence: number;
+  /** JSON of `StoredPhoto[]`. */
+  photos: string;
+  requestHash: string | null;
+}
+
 export interface DefectTables {
   defects: DefectRow;
+  defectHistory: DefectHistoryRow;
+  sightings: SightingRow;
 }
 
 export async function createDefectTables({ schema }: Queries, engine: Engine): Promise<void> {
@@ -55,6 +88,7 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
     .addColumn('lat', 'double precision', required)
     .addColumn('lng', 'double precision', required)
     .addColumn('morton', 'bigint', required)
+    .addColumn('facet', 'integer', required)
     .addColumn('accuracyM', 'double precision')
     .addColumn('placedByHand', 'integer', required)
     .addColumn('roadId', id)
@@ -65,6 +99,8 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
     .addColumn('aiSeverity', 'integer')
     .addColumn('failedRepairOf', id)
     .addColumn('resolvedAt', 'bigint')
+    .addColumn('decidedBy', id)
+    .addColumn('decidedAt', 'bigint')
     .addColumn('reportedBy', id)
     .addColumn('note', 'text', required)
     .addColumn('photos', 'text', required)
@@ -74,5 +110,50 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
     .addColumn('updatedAt', 'bigint', required)
     .addColumn('version', 'integer', required)
     .execute();
-  await schema.createIndex('defectsByPlace').on('defects').columns(['orgId', 'morton']).execute();
+
+  // Each of these two holds every column that a list filters or sorts by, so a search reads no rows.
+  await schema
+    .createIndex('defectsByPlace')
+    .on('defects')
+    .columns(['orgId', 'morton', 'facet', 'lastSeenAt', 'lat', 'lng', 'id'])
+    .execute();
+  await schema
+    .createIndex('defectsByFacet')
+    .on('defects')
+    .columns(['orgId', 'facet', 'lastSeenAt', 'id', 'lat', 'lng'])
+    .execute();
+  await schema.createIndex('defectsByRoad').on('defects').columns(['roadId', 'orgId', 'facet']).execute();
+  await schema
+    .createIndex('defectsAfterRepair')
+    .on('defects')
+    .columns(['orgId', 'facet', 'failedRepairOf', 'lastSeenAt', 'id', 'lat', 'lng'])
+    .where(sql.ref('failedRepairOf'), 'is not', null)
+    .execute();
+
+  await schema
+    .createTable('defectHistory')
+    .addColumn('defectId', id, belongsTo('defects'))
+    .addColumn('version', 'integer', required)
+    .addColumn('action', 'text', required)
+    .addColumn('actorId', id)
+    .addColumn('at', 'bigint', required)
+    .addColumn('reason', 'text')
+    .addColumn('type', 'text')
+    .addColumn('severity', 'integer')
+    .addColumn('workOrderId', id)
+    .execute();
+  await schema.createIndex('defectHistoryByDefect').on('defectHistory').column('defectId').execute();
+  await schema.createIndex('defectHistoryByActor').on('defectHistory').columns(['actorId', 'at']).execute();
+
+  await schema
+    .createTable('sightings')
+    .addColumn('id', id, primary)
+    .addColumn('defectId', id, belongsTo('defects'))
+    .addColumn('seenAt', 'bigint', required)
+    .addColumn('severity', 'integer', required)
+    .addColumn('confidence', 'double precision', required)
+    .addColumn('photos', 'text', required)
+    .addColumn('requestHash', 'text')
+    .execute();
+  await schema.createIndex('sightingsByDefect').on('sightings').columns(['defectId', 'seenAt']).execute();
 }

@@ -1,0 +1,27 @@
+import { DEFECT_SOURCES, DEFECT_STATUSES, DEFECT_TYPES, matchesDefectFilter, SEVERITIES, type Defect, type DefectFilter } from '@road-inspect/domain';
+
+type Traits = Pick<Defect, keyof DefectFilter>;
+
+/**
+ * The four filterable traits as one number, so that one index serves every combination of filters.
+ * It is stored, so a new status, type or source goes at the end of its list.
+ */
+export function facetOf({ status, severity, type, source }: Traits): number {
+  return (
+    (DEFECT_STATUSES.indexOf(status) << 10) |
+    (severity << 7) |
+    (DEFECT_TYPES.indexOf(type) << 2) |
+    DEFECT_SOURCES.indexOf(source)
+  );
+}
+
+const EVERY_COMBINATION: Traits[] = DEFECT_STATUSES.flatMap((status) =>
+  SEVERITIES.flatMap((severity) =>
+    DEFECT_TYPES.flatMap((type) => DEFECT_SOURCES.map((source) => ({ status, severity, type, source }))),
+  ),
+);
+export const FACET_COUNT = EVERY_COMBINATION.length;
+
+export function facetsMatching(filter: DefectFilter): number[] {
+  return EVERY_COMBINATION.filter((traits) => matchesDefectFilter(traits, filter)).map(facetOf);
+}

@@ -1,0 +1,34 @@
+import type { Defect, DefectReport } from '@road-inspect/domain';
+import type { Caller } from '../accounts/callers';
+import { requireOwnPhotos } from '../media/photos';
+import { loadRoadLocator } from '../network/road-locator';
+import { isRepeatedCreate, requestHashOf } from '../repeated-create';
+import type { Services } from '../services';
+import { insertDefectHistory } from './defect-history';
+import { loadDefect } from './defect-records';
+import { insertDefects } from './defect-writes';
+
+export async function reportDefect(services: Services, { orgId, user }: Caller, report: DefectReport): Promise<Defect> {
+  const { id, photoKeys, capturedAt, placedByHand, ...fields } = report;
+  await requireOwnPhotos(services, orgId, photoKeys);
+  const requestHash = requestHashOf(user.id, report);
+  const roadId = (await loadRoadLocator(services.database.read, orgId)).roadIdAt(report);
+
+  await services.database.write(async (transaction) => {
+    await transaction.lock(orgId);
+    const existing = await transaction.db.selectFrom('defects').select('requestHash').where('id', '=', id).executeTakeFirst();
+    if (isRepeatedCreate(existing, requestHash)) return;
+    const now = services.now();
+    // A phone whose clock runs fast must not lose its report, nor pin it to the top of every list.
+    const firstSeenAt = Math.min(now, capturedAt ? Date.parse(capturedAt) : now);
+    const photos = JSON.stringify([...new Set(photoKeys)].map((key) => ({ key })));
+    await insertDefects(
+      transaction,
+      orgId,
+      [{ ...fields, id, source: 'manual', status: 'validated', placedByHand: placedByHand ? 1 : 0, reportedBy: user.id, firstSeenAt, photos, roadId, requestHash }],
+      now,
+    );
+    await insertDefectHistory(transaction, [{ defectId: id, action: 'reported', actorId: user.id, at: firstSeenAt }]);
+  });
+  return loadDefect(services, orgId, id);
+}
