@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { findingsBriefingSchema } from './defect-endpoints';
 import type { EndpointTable } from './endpoint';
 import { latSchema, lngSchema, timestampSchema } from './fields';
 import { fleetTodaySchema } from './fleet';
@@ -7,6 +8,7 @@ import { ordersTodaySchema } from './planning';
 /** A section is null for a role that has no use for it. */
 export const todaySchema = z.object({
   asOf: timestampSchema,
+  findings: findingsBriefingSchema.nullable(),
   fleet: fleetTodaySchema.nullable(),
   orders: ordersTodaySchema,
 });
