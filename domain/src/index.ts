@@ -15,6 +15,7 @@ export * from './contract/problem';
 export * from './contract/scans';
 export * from './contract/today';
 export * from './contract/planning';
+export * from './contract/reports';
 export * from './contract/work-order';
 export * from './contract/work-orders';
 export * from './geo/distance';

@@ -14,6 +14,7 @@ export const LIMITS = {
   titleLength: 200,
   passwordLength: 200,
   pageRows: 200,
+  reportRows: 5000,
   exactTotal: 10_000,
   defectPhotos: 10,
   inspectionPhotos: 20,

@@ -1,4 +1,5 @@
 import { pingPruning } from './fleet/prune-pings';
+import { workThroughReports } from './reports/report-queue';
 import type { Services } from './services';
 
 /** Starts with the server and returns the way to stop. Several instances may run one at the same time. */
@@ -10,4 +11,5 @@ export type BackgroundJob = (
 // prettier-ignore
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   pingPruning,
+  workThroughReports,
 ];

@@ -6,6 +6,7 @@ import type { Handlers } from './handler';
 import { inspectionHandlers } from './inspections';
 import { scanHandlers } from './scans';
 import { networkHandlers } from './network';
+import { reportHandlers } from './reports';
 import { todayHandlers } from './today';
 import { workOrderHandlers } from './work-orders';
 
@@ -16,6 +17,7 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...fleetHandlers,
   ...scanHandlers,
   ...defectHandlers,
+  ...reportHandlers,
   ...todayHandlers,
   ...workOrderHandlers,
 };

@@ -7,6 +7,7 @@ import { networkEndpoints } from './network';
 import { inspectionEndpoints } from './inspections';
 import { todayEndpoints } from './today';
 import { planningEndpoints } from './planning';
+import { reportEndpoints } from './reports';
 import { workOrderEndpoints } from './work-orders';
 
 /** The whole JSON API. The backend's routes, its OpenAPI page and the app's client all derive from it. */
@@ -17,6 +18,7 @@ export const ENDPOINTS = {
   ...fleetEndpoints,
   ...scanEndpoints,
   ...defectEndpoints,
+  ...reportEndpoints,
   ...todayEndpoints,
   ...workOrderEndpoints,
   ...planningEndpoints,

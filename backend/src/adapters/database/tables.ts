@@ -7,11 +7,13 @@ import type { NetworkTables } from './schema/network';
 import type { ScanTables } from './schema/scans';
 import type { WorkOrderTables } from './schema/work-orders';
 import type { BacklogTables } from './schema/backlog';
+import type { ReportTables } from './schema/reports';
 
 // prettier-ignore
 export type Tables =
   & InstallationTables
   & AccountTables
+  & ReportTables
   & FleetTables
   & WorkOrderTables
   & BacklogTables

@@ -1,6 +1,6 @@
 import {
   isProblem,
-  MINUTE_MS,
+  HOUR_MS,
   parseOrRefuse,
   problem,
   scanFiguresSchema,
@@ -15,8 +15,6 @@ import { lockDefect, updateDefect } from '../defects/defect-writes';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
 import { isOwnMesh, measureStoredMesh } from './meshes';
-
-const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 
 type Measurements = Map<string, ScanFigures | null>;
 
@@ -69,8 +67,7 @@ async function ingestScan(
   const now = services.now();
   const scannedAt = input.scannedAt === undefined ? now : Date.parse(input.scannedAt);
   // A scan dated next year would hide every later scan of its defect.
-  if (scannedAt > now + CLOCK_TOLERANCE_MS)
-    throw problem('invalid_input', 'scannedAt: lies in the future');
+  if (scannedAt > now + HOUR_MS) throw problem('invalid_input', 'scannedAt: lies in the future');
   if (!(await isOwnMesh(services, orgId, meshKey)))
     throw problem('unknown_media', 'meshKey: not a mesh that this organization uploaded');
 

@@ -8,6 +8,7 @@ import { createNetworkTables } from './network';
 import { createScanTables } from './scans';
 import { createWorkOrderTables } from './work-orders';
 import { createBacklogTables } from './backlog';
+import { createReportTables } from './reports';
 
 export async function createFirstSchema(db: Queries, engine: Engine): Promise<void> {
   await createInstallationTables(db, engine);
@@ -19,4 +20,5 @@ export async function createFirstSchema(db: Queries, engine: Engine): Promise<vo
   await createWorkOrderTables(db, engine);
   await createBacklogTables(db, engine);
   await createScanTables(db, engine);
+  await createReportTables(db, engine);
 }

@@ -1,0 +1,99 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@road-inspect/domain';
+import type { ReportRow } from '../../adapters/database/schema/reports';
+import type { BackgroundJob } from '../background-jobs';
+import type { Services } from '../services';
+
+const POLL_MS = 400;
+export const CLAIM_MS = 30 * SECOND_MS;
+/** A report that has taken this many servers down with it is not tried on another. */
+const MOST_ATTEMPTS = 3;
+
+/** False when another server has claimed or finished the report since it was read. */
+async function updateIfUntouched(
+  { database }: Services,
+  report: ReportRow,
+  patch: Partial<ReportRow>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database.write(({ db }) =>
+    db
+      .updateTable('reports')
+      .set(patch)
+      .where('id', '=', report.id)
+      .where('status', '=', 'queued')
+      .where('attempts', '=', report.attempts)
+      .executeTakeFirst(),
+  );
+  return numUpdatedRows > 0;
+}
+
+async function claimOldest(services: Services): Promise<ReportRow | null> {
+  const waiting = await services.database.read
+    .selectFrom('reports')
+    .selectAll()
+    .where('status', '=', 'queued')
+    .where('claimedUntil', '<=', services.now())
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!waiting) return null;
+  if (waiting.attempts >= MOST_ATTEMPTS) {
+    await updateIfUntouched(services, waiting, { status: 'failed' });
+    return null;
+  }
+  const claim = { attempts: waiting.attempts + 1, claimedUntil: services.now() + CLAIM_MS };
+  return (await updateIfUntouched(services, waiting, claim)) ? { ...waiting, ...claim } : null;
+}
+
+async function makeClaimed(
+  services: Services,
+  report: ReportRow,
+  stopping: AbortSignal,
+): Promise<void> {
+  let renewAt = services.now() + CLAIM_MS / 3;
+  async function giveWay(): Promise<void> {
+    await nextTurn(undefined, { signal: stopping });
+    if (services.now() < renewAt) return;
+    renewAt = services.now() + CLAIM_MS / 3;
+    await updateIfUntouched(services, report, { claimedUntil: services.now() + CLAIM_MS });
+  }
+
+  try {
+    // The PDF library is large, and most runs of the server and its commands never need it.
+    const { makeReportFile } = await import('./report-file');
+    const fileKey = await makeReportFile(services, report, giveWay);
+    await updateIfUntouched(services, report, { status: 'ready', fileKey });
+  } catch (error) {
+    const handedBack = { attempts: report.attempts - 1, claimedUntil: 0 };
+    await updateIfUntouched(services, report, stopping.aborted ? handedBack : { status: 'failed' });
+    if (!stopping.aborted) throw error;
+  }
+}
+
+/**
+ * Makes queued reports one at a time. A server that stops hands its report back, and the claim of
+ * one that is killed runs out, so no report is stranded.
+ */
+export const workThroughReports: BackgroundJob = (services, onError) => {
+  const stopper = new AbortController();
+  const { signal } = stopper;
+  async function work(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        const report = await claimOldest(services);
+        if (report) {
+          await makeClaimed(services, report, signal);
+          continue;
+        }
+      } catch (error) {
+        onError(error);
+      }
+      await sleep(POLL_MS, undefined, { signal, ref: false }).catch(() => undefined);
+    }
+  }
+  const working = work();
+  return () => {
+    stopper.abort();
+    return working;
+  };
+};
