@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
@@ -25,6 +25,10 @@ export function buildBackend(): Promise<void> {
         target: 'node20.19',
         format: 'esm',
         external: Object.keys(dependencies),
+      });
+      // The demo looks for its camera clip beside its own code.
+      cpSync(join(ROOT, 'backend/src/demo/fleet/clip'), join(ROOT, 'dist/chunks/clip'), {
+        recursive: true,
       });
     },
   });

@@ -42,8 +42,8 @@ const formSchema = z.object({
   id: z.string(),
   valid: z.stringbool().default(true),
   timestamp: timeSchema.optional(),
-  lat: z.coerce.number().default(0),
-  lon: z.coerce.number().default(0),
+  lat: z.coerce.number(),
+  lon: z.coerce.number(),
   speed: z.coerce.number().optional(),
   speedUnit: z.enum(['kn', 'mps', 'kmh']).default('kn'),
   bearing: z.coerce.number().optional(),
@@ -70,7 +70,8 @@ function known(value: number | null = null, factor = 1): number | null {
 /** Query or form parameters. Speed is in knots, unless `speedUnit` says otherwise. */
 export function reportOfParameters(parameters: URLSearchParams, now: number): TrackerReport {
   const given = Object.fromEntries([...parameters].filter(([, value]) => value !== ''));
-  const [lat, lon] = given.location?.split(',') ?? [];
+  // A report with no place at all, such as a bare battery level, counts as one with no fix.
+  const [lat, lon] = given.location?.split(',') ?? (given.lat || given.lon ? [] : [0, 0]);
   const aliases = { id: given.deviceid, bearing: given.heading, lat, lon };
   const form = parseOrRefuse(formSchema, { ...aliases, ...given });
   return {
