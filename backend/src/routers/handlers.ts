@@ -5,6 +5,7 @@ import { defectHandlers } from './defects';
 import type { Handlers } from './handler';
 import { inspectionHandlers } from './inspections';
 import { scanHandlers } from './scans';
+import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { reportHandlers } from './reports';
 import { todayHandlers } from './today';
@@ -14,6 +15,7 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...accountHandlers,
   ...inspectionHandlers,
   ...networkHandlers,
+  ...mapHandlers,
   ...fleetHandlers,
   ...scanHandlers,
   ...defectHandlers,

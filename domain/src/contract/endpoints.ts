@@ -3,6 +3,7 @@ import { defectEndpoints } from './defect-endpoints';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
 import { fleetEndpoints } from './fleet';
 import { scanEndpoints } from './scans';
+import { mapEndpoints } from './map';
 import { networkEndpoints } from './network';
 import { inspectionEndpoints } from './inspections';
 import { todayEndpoints } from './today';
@@ -15,6 +16,7 @@ export const ENDPOINTS = {
   ...accountEndpoints,
   ...inspectionEndpoints,
   ...networkEndpoints,
+  ...mapEndpoints,
   ...fleetEndpoints,
   ...scanEndpoints,
   ...defectEndpoints,

@@ -4,6 +4,7 @@ import type { FleetTables } from './schema/fleet';
 import type { InspectionTables } from './schema/inspections';
 import type { InstallationTables } from './schema/installation';
 import type { NetworkTables } from './schema/network';
+import type { RollupTables } from './schema/rollups';
 import type { ScanTables } from './schema/scans';
 import type { WorkOrderTables } from './schema/work-orders';
 import type { BacklogTables } from './schema/backlog';
@@ -19,5 +20,6 @@ export type Tables =
   & BacklogTables
   & ScanTables
   & NetworkTables
+  & RollupTables
   & InspectionTables
   & DefectTables;

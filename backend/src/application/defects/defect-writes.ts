@@ -1,7 +1,9 @@
-import { mortonOf } from '@road-inspect/domain';
+import { mortonOf, type LatLng } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/schema/defects';
+import { recount, type CountedDefect } from '../map/rollup-writes';
+import { tallyBacklog } from '../work-orders/backlog-tallies';
 import { facetOf } from './facets';
 
 // Every write to the defects table goes through this file, which keeps what derives from it in step.
@@ -43,6 +45,16 @@ function toRow(orgId: string, defect: NewDefect, now: number): DefectRow {
   };
 }
 
+async function keepCountsInStep(
+  transaction: Transaction,
+  orgId: string,
+  before: readonly CountedDefect[],
+  after: readonly CountedDefect[],
+): Promise<void> {
+  await recount(transaction.db, orgId, before, after);
+  await tallyBacklog(transaction, orgId, before, after);
+}
+
 export async function insertDefects(
   transaction: Transaction,
   orgId: string,
@@ -53,6 +65,7 @@ export async function insertDefects(
   const rows = defects.map((defect) => toRow(orgId, defect, now));
   for (const batch of batchesOf(rows))
     await transaction.db.insertInto('defects').values(batch).execute();
+  await keepCountsInStep(transaction, orgId, [], rows);
   transaction.announce({ kind: 'defect', orgId, ids: rows.map(({ id }) => id) });
 }
 
@@ -80,11 +93,69 @@ export async function updateDefect(
 ): Promise<DefectRow> {
   const after = await transaction.db
     .updateTable('defects')
-    .set({ ...patch, facet: facetOf({ ...before, ...patch }), updatedAt: now, version: before.version + 1 })
+    .set({
+      ...patch,
+      facet: facetOf({ ...before, ...patch }),
+      updatedAt: now,
+      version: before.version + 1,
+    })
     .where('id', '=', before.id)
     .where('version', '=', before.version)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await keepCountsInStep(transaction, before.orgId, [before], [after]);
   transaction.announce({ kind: 'defect', orgId: before.orgId, ids: [before.id] });
   return after;
+}
+
+/** `defects` are as read under the organization's lock. It announces nothing. */
+export async function moveDefectsToRoads(
+  transaction: Transaction,
+  orgId: string,
+  defects: readonly (CountedDefect & { id: string })[],
+  roadIdAt: (point: LatLng) => string | null,
+): Promise<void> {
+  const moves = defects
+    .map((before) => ({ before, after: { ...before, roadId: roadIdAt(before) } }))
+    .filter(({ before, after }) => before.roadId !== after.roadId);
+  const idsByRoad = new Map<string | null, string[]>();
+  for (const { after } of moves) {
+    const ids = idsByRoad.get(after.roadId) ?? [];
+    ids.push(after.id);
+    idsByRoad.set(after.roadId, ids);
+  }
+  for (const [roadId, ids] of idsByRoad) {
+    for (const batch of batchesOf(ids))
+      await transaction.db
+        .updateTable('defects')
+        .set((eb) => ({ roadId, version: eb('version', '+', 1) }))
+        .where('id', 'in', batch)
+        .execute();
+  }
+  await keepCountsInStep(
+    transaction,
+    orgId,
+    moves.map(({ before }) => before),
+    moves.map(({ after }) => after),
+  );
+}
+
+/** Takes back defects that were just inserted, with their history and sightings. It announces nothing. */
+export async function deleteDefects(
+  transaction: Transaction,
+  orgId: string,
+  ids: readonly string[],
+): Promise<void> {
+  const { db } = transaction;
+  await transaction.lock(orgId);
+  for (const batch of batchesOf(ids)) {
+    const found = await db.selectFrom('defects').selectAll().where('id', 'in', batch).execute();
+    const own = found.filter((row) => row.orgId === orgId);
+    const ownIds = own.map(({ id }) => id);
+    if (own.length === 0) continue;
+    await db.deleteFrom('defectHistory').where('defectId', 'in', ownIds).execute();
+    await db.deleteFrom('sightings').where('defectId', 'in', ownIds).execute();
+    await db.deleteFrom('defects').where('id', 'in', ownIds).execute();
+    await keepCountsInStep(transaction, orgId, own, []);
+  }
 }

@@ -2,19 +2,13 @@ import {
   boundsOf,
   foldForSearch,
   partsOf,
-  type RoadClass,
+  type TileableRoad,
   type RoadGeometry,
 } from '@road-inspect/domain';
 import { PlaceIndex, type Place } from './place-index';
 import { inExternalIdOrder, keptUntilRevised, ROWS_PER_READ } from './revisions';
 
-export interface IndexedRoad extends Place {
-  name: string;
-  roadClass: RoadClass;
-  lengthM: number;
-  /** Longitudes and latitudes in turn, which takes a fifth of the memory of pairs. */
-  lines: number[][];
-}
+export type IndexedRoad = Place & TileableRoad;
 
 export const loadRoadIndex = keptUntilRevised(['roads'], async (db, orgId) => {
   const roads: IndexedRoad[] = [];

@@ -5,6 +5,7 @@ import { createFleetTables } from './fleet';
 import { createInspectionTables } from './inspections';
 import { createInstallationTables } from './installation';
 import { createNetworkTables } from './network';
+import { createRollupTables } from './rollups';
 import { createScanTables } from './scans';
 import { createWorkOrderTables } from './work-orders';
 import { createBacklogTables } from './backlog';
@@ -17,6 +18,7 @@ export async function createFirstSchema(db: Queries, engine: Engine): Promise<vo
   await createNetworkTables(db, engine);
   await createInspectionTables(db, engine);
   await createDefectTables(db, engine);
+  await createRollupTables(db, engine);
   await createWorkOrderTables(db, engine);
   await createBacklogTables(db, engine);
   await createScanTables(db, engine);
