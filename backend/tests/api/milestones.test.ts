@@ -7,7 +7,6 @@ import {
   type OrderStatus,
 } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
-import { loadDefect } from '../../src/application/defects/defect-records';
 import { testJpeg } from '../support/photos';
 import { addMilestone, startDepot } from '../support/work-orders';
 
@@ -59,7 +58,7 @@ test.each(ORDER_STATUSES)(
           {
             reply,
             order: await depot.inspector.call('getWorkOrder', { id: order.id }),
-            defect: await loadDefect(depot.server.services, depot.id, order.defectId!),
+            defect: await depot.inspector.call('getDefect', { id: order.defectId! }),
           },
           `${role} of the ${team} team, to ${to}`,
         ).toMatchObject({
@@ -109,6 +108,12 @@ test('E1: done resolves the defect on every phone, and reopening keeps the histo
   await addMilestone(depot.operations, order, { status: 'open', note: 'The patch has sunk' });
   await expect.poll(lastDefect).toMatchObject({ record: { status: 'validated' } });
 
+  const { history } = await depot.inspector.call('getDefect', { id: order.defectId! });
+  expect(history.flatMap(({ action, workOrderId }) => (workOrderId ? action : [])).sort()).toEqual([
+    'order_reopened',
+    'ordered',
+    'resolved',
+  ]);
   const first = await depot.inspector.call('listMilestones', { workOrderId: order.id, limit: 1 });
   const second = await depot.inspector.call('listMilestones', {
     workOrderId: order.id,
@@ -140,7 +145,7 @@ test('a milestone queued before its order was closed keeps its note and photos, 
       workOrder: { status: 'cancelled' },
     });
   }
-  expect(await loadDefect(depot.server.services, depot.id, order.defectId!)).toMatchObject({
+  expect(await depot.inspector.call('getDefect', { id: order.defectId! })).toMatchObject({
     status: 'validated',
   });
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { loadDefect } from '../../src/application/defects/defect-records';
 import { countWorkOrders } from '../../src/application/work-orders/order-counts';
 import { testJpeg } from '../support/photos';
 import { addMilestone, orderFor, startDepot } from '../support/work-orders';
@@ -188,7 +187,7 @@ test('E2: a cancelled order stays visible, and its defect can get another', asyn
   const first = await depot.issue();
   const defectId = first.defectId!;
   await addMilestone(depot.engineer, first, { status: 'cancelled', note: 'Wrong crew' });
-  expect(await loadDefect(depot.server.services, depot.id, defectId)).toMatchObject({
+  expect(await depot.inspector.call('getDefect', { id: defectId })).toMatchObject({
     status: 'validated',
     openWorkOrderId: null,
   });

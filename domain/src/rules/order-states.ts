@@ -1,5 +1,5 @@
 import type { User } from '../contract/accounts';
-import type { Defect, DefectStatus } from '../contract/defect';
+import type { Defect, DefectAction, DefectStatus } from '../contract/defect';
 import { problem, type Problem } from '../contract/problem';
 import {
   OPEN_ORDER_STATUSES,
@@ -118,4 +118,13 @@ export function refusalToOpenOrder(
 export function defectStateUnder(order: Pick<WorkOrder, 'id' | 'status'>): DefectState {
   const status: DefectStatus = order.status === 'done' ? 'resolved' : 'validated';
   return { status, openWorkOrderId: isOpenOrderStatus(order.status) ? order.id : null };
+}
+
+/** What a defect's history says when its order has just opened or closed. */
+export function defectActionUnder({
+  status,
+  version,
+}: Pick<WorkOrder, 'status' | 'version'>): DefectAction {
+  if (isOpenOrderStatus(status)) return version === 1 ? 'ordered' : 'order_reopened';
+  return status === 'done' ? 'resolved' : 'order_cancelled';
 }

@@ -1,4 +1,5 @@
 import {
+  defectActionUnder,
   defectStateUnder,
   foldForSearch,
   problem,
@@ -8,7 +9,7 @@ import {
 import type { Transaction } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/schema/defects';
 import type { MilestoneRow, WorkOrderRow } from '../../adapters/database/schema/work-orders';
-import { updateDefect } from '../defects/defect-writes';
+import { changeDefect } from '../defects/defect-history';
 
 // Orders are written under their organization's lock, the same one that guards its defects.
 
@@ -73,9 +74,10 @@ export async function settleDefect(
   transaction: Transaction,
   defect: DefectRow,
   order: WorkOrderRow,
-  _author: OrderAuthor,
+  author: OrderAuthor,
 ): Promise<void> {
   const state = defectStateUnder(order);
   const resolvedAt = state.status === 'resolved' ? order.closedAt : null;
-  await updateDefect(transaction, defect, { ...state, resolvedAt }, order.updatedAt);
+  const entry = { action: defectActionUnder(order), actorId: author.id, workOrderId: order.id };
+  await changeDefect(transaction, defect, { ...state, resolvedAt }, entry, order.updatedAt);
 }
