@@ -17,6 +17,7 @@ import { cutPage, decodeCursor } from '../cursor';
 import { loadDefects } from '../defects/defect-records';
 import type { Services } from '../services';
 
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const ROAD_ORDER = [...BACKLOG_COUNTS, 'roadId'] as const;
 const roadPositionSchema = z.tuple([
   z.int32(),
@@ -61,7 +62,8 @@ async function scannedOn(services: Services, orgId: string, roadIds: string[]): 
       fn.countAll<number>().as('scannedCount'),
       fn.sum<number>('volumeL').as('scannedVolumeL'),
     ])
-    .where('scanId', 'is not', null)
+    // As a range, since for "is not null" SQLite reads every defect of the road instead of the index.
+    .where('scanId', '>', LOWEST_ID)
     .groupBy('roadId');
   const onRoads = await scanned.where('roadId', 'in', roadIds).execute();
   const offRoads = roadIds.includes(NO_ROAD)
