@@ -20,3 +20,18 @@ export function settingOrInitial(
     return value;
   });
 }
+
+export async function readSetting(database: Database, name: string): Promise<string | undefined> {
+  const setting = await database.read.selectFrom('settings').select('value').where('name', '=', name).executeTakeFirst();
+  return setting?.value;
+}
+
+export async function saveSetting(database: Database, name: string, value: string): Promise<void> {
+  await database.write(({ db }) =>
+    db
+      .insertInto('settings')
+      .values({ name, value })
+      .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+      .execute(),
+  );
+}

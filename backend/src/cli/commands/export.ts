@@ -1,0 +1,38 @@
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { Argument, Option, type Command } from 'commander';
+import { DATASETS } from '../../export/datasets';
+import { FORMATS } from '../../export/formats';
+import { orgCommand, withOrganization, type OrgOptions } from '../data-command';
+
+interface ExportOptions extends OrgOptions {
+  format?: keyof typeof FORMATS;
+  out?: string;
+}
+
+/** An export that fails leaves an earlier file of the same name as it was. */
+async function writeWholeFile(text: AsyncIterable<string>, file: string): Promise<void> {
+  const unfinished = `${file}.${process.pid}.part`;
+  try {
+    await pipeline(text, createWriteStream(unfinished));
+    await rename(unfinished, file);
+  } finally {
+    await rm(unfinished, { force: true });
+  }
+}
+
+export function addExportCommand(program: Command): void {
+  orgCommand(program, 'export', 'export defects, work orders or inspections')
+    .addArgument(new Argument('<kind>', 'what to export').choices(Object.keys(DATASETS)))
+    .addOption(new Option('--format <format>', 'geojson, unless --out ends in .csv').choices(Object.keys(FORMATS)))
+    .option('--out <file>', 'write here in place of standard output')
+    .action((kind: keyof typeof DATASETS, { out, format, ...options }: ExportOptions) =>
+      withOrganization(options, async (services, organization) => {
+        const { columns, pages } = DATASETS[kind];
+        const write = FORMATS[format ?? (/\.csv$/i.test(out ?? '') ? 'csv' : 'geojson')];
+        const text = write(columns, pages(services, organization.id));
+        await (out ? writeWholeFile(text, out) : pipeline(text, process.stdout, { end: false }));
+      }),
+    );
+}

@@ -1,0 +1,70 @@
+import type { Defect, Inspection, LatLng, WorkOrder } from '@road-inspect/domain';
+import { batchesOf } from '../adapters/database/batches';
+import { loadDefects } from '../application/defects/defect-records';
+import { loadInspections } from '../application/inspections/inspection-records';
+import type { Services } from '../application/services';
+import { loadWorkOrders } from '../application/work-orders/order-records';
+
+export type Cell = string | number | null;
+
+export interface ExportRow {
+  at: LatLng | null;
+  /** In the order of the dataset's columns. */
+  cells: Cell[];
+}
+
+export interface Dataset {
+  columns: string[];
+  pages(services: Services, orgId: string): AsyncGenerator<ExportRow[]>;
+}
+
+/** The fields of a record that fit in one cell. */
+type FlatField<Item> = { [Name in keyof Item]: Item[Name] extends Cell ? Name : never }[keyof Item] & string;
+
+interface DatasetSource<Item> {
+  listIds(services: Services, orgId: string): Promise<{ id: string }[]>;
+  load(services: Services, orgId: string, ids: string[]): Promise<Item[]>;
+  placeOf(item: Item): LatLng | null;
+  columns: FlatField<Item>[];
+}
+
+function dataset<Item>({ listIds, load, placeOf, columns }: DatasetSource<Item>): Dataset {
+  return {
+    columns,
+    async *pages(services, orgId) {
+      for (const batch of batchesOf(await listIds(services, orgId))) {
+        const items = await load(services, orgId, batch.map(({ id }) => id));
+        yield items.map((item) => ({ at: placeOf(item), cells: columns.map((name) => item[name] as Cell) }));
+      }
+    },
+  };
+}
+
+export const DATASETS = {
+  defects: dataset<Defect & { resolvedAt: string | null }>({
+    listIds: ({ database }, orgId) => database.read.selectFrom('defects').select('id').where('orgId', '=', orgId).orderBy('firstSeenAt').orderBy('id').execute(),
+    load: loadDefects,
+    placeOf: (defect) => defect,
+    // prettier-ignore
+    columns: [
+      'id', 'type', 'severity', 'status', 'source', 'confidence', 'roadName', 'note', 'rejectReason',
+      'firstSeenAt', 'lastSeenAt', 'resolvedAt', 'sightingCount', 'accuracyM', 'openWorkOrderId', 'updatedAt',
+    ],
+  }),
+  'work-orders': dataset<WorkOrder>({
+    listIds: ({ database }, orgId) => database.read.selectFrom('workOrders').select('id').where('orgId', '=', orgId).orderBy('number').execute(),
+    load: loadWorkOrders,
+    placeOf: ({ defect }) => defect,
+    // prettier-ignore
+    columns: [
+      'id', 'number', 'title', 'description', 'status', 'priority', 'dueDate', 'teamName', 'assigneeName',
+      'defectId', 'createdByName', 'createdAt', 'closedAt', 'updatedAt',
+    ],
+  }),
+  inspections: dataset<Inspection>({
+    listIds: ({ database }, orgId) => database.read.selectFrom('inspections').select('id').where('orgId', '=', orgId).orderBy('createdAt').orderBy('id').execute(),
+    load: loadInspections,
+    placeOf: (inspection) => inspection,
+    columns: ['id', 'result', 'notes', 'assetId', 'assetName', 'roadName', 'accuracyM', 'createdByName', 'createdAt'],
+  }),
+};
