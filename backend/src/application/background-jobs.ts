@@ -1,3 +1,4 @@
+import { abandonedImportUndoing } from '../import/journal';
 import { pingPruning } from './fleet/prune-pings';
 import { workThroughReports } from './reports/report-queue';
 import type { Services } from './services';
@@ -11,5 +12,6 @@ export type BackgroundJob = (
 // prettier-ignore
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   pingPruning,
+  abandonedImportUndoing,
   workThroughReports,
 ];

@@ -9,8 +9,13 @@ const REFUSALS: Record<Purpose, string> = {
   real: 'This data folder or database belongs to the demo, whose passwords are public. Give another --data folder or DATABASE_URL.',
 };
 
-/** Marks a new database for one purpose, for good, and refuses one that is marked for the other. */
+/** Marks a new database for good, and gives the mark that it has. */
+export function markDatabase(database: Database, purpose: Purpose): Promise<string> {
+  return settingOrInitial(database, 'purpose', purpose);
+}
+
+/** Refuses a database that is marked for the other purpose. */
 export async function claimDatabase(database: Database, purpose: Purpose): Promise<void> {
-  const marked = await settingOrInitial(database, 'purpose', purpose);
+  const marked = await markDatabase(database, purpose);
   if (marked !== purpose) throw problem('not_allowed_now', REFUSALS[purpose]);
 }

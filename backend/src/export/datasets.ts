@@ -1,4 +1,10 @@
-import type { Defect, Inspection, LatLng, WorkOrder } from '@road-inspect/domain';
+import {
+  toTimestamp,
+  type Defect,
+  type Inspection,
+  type LatLng,
+  type WorkOrder,
+} from '@road-inspect/domain';
 import { batchesOf } from '../adapters/database/batches';
 import { loadDefects } from '../application/defects/defect-records';
 import { loadInspections } from '../application/inspections/inspection-records';
@@ -19,7 +25,10 @@ export interface Dataset {
 }
 
 /** The fields of a record that fit in one cell. */
-type FlatField<Item> = { [Name in keyof Item]: Item[Name] extends Cell ? Name : never }[keyof Item] & string;
+type FlatField<Item> = {
+  [Name in keyof Item]: Item[Name] extends Cell ? Name : never;
+}[keyof Item] &
+  string;
 
 interface DatasetSource<Item> {
   listIds(services: Services, orgId: string): Promise<{ id: string }[]>;
@@ -33,17 +42,48 @@ function dataset<Item>({ listIds, load, placeOf, columns }: DatasetSource<Item>)
     columns,
     async *pages(services, orgId) {
       for (const batch of batchesOf(await listIds(services, orgId))) {
-        const items = await load(services, orgId, batch.map(({ id }) => id));
-        yield items.map((item) => ({ at: placeOf(item), cells: columns.map((name) => item[name] as Cell) }));
+        const items = await load(
+          services,
+          orgId,
+          batch.map(({ id }) => id),
+        );
+        yield items.map((item) => ({
+          at: placeOf(item),
+          cells: columns.map((name) => item[name] as Cell),
+        }));
       }
     },
   };
 }
 
+type ExportedDefect = Defect & { resolvedAt: string | null };
+
+async function loadExportedDefects(
+  services: Services,
+  orgId: string,
+  ids: string[],
+): Promise<ExportedDefect[]> {
+  const rows = await services.database.read
+    .selectFrom('defects')
+    .select(['id', 'resolvedAt'])
+    .where('id', 'in', ids)
+    .execute();
+  const resolved = new Map(rows.map(({ id, resolvedAt }) => [id, toTimestamp(resolvedAt)]));
+  const defects = await loadDefects(services, orgId, ids);
+  return defects.map((defect) => ({ ...defect, resolvedAt: resolved.get(defect.id) ?? null }));
+}
+
 export const DATASETS = {
-  defects: dataset<Defect & { resolvedAt: string | null }>({
-    listIds: ({ database }, orgId) => database.read.selectFrom('defects').select('id').where('orgId', '=', orgId).orderBy('firstSeenAt').orderBy('id').execute(),
-    load: loadDefects,
+  defects: dataset<ExportedDefect>({
+    listIds: ({ database }, orgId) =>
+      database.read
+        .selectFrom('defects')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .orderBy('firstSeenAt')
+        .orderBy('id')
+        .execute(),
+    load: loadExportedDefects,
     placeOf: (defect) => defect,
     // prettier-ignore
     columns: [
@@ -52,7 +92,13 @@ export const DATASETS = {
     ],
   }),
   'work-orders': dataset<WorkOrder>({
-    listIds: ({ database }, orgId) => database.read.selectFrom('workOrders').select('id').where('orgId', '=', orgId).orderBy('number').execute(),
+    listIds: ({ database }, orgId) =>
+      database.read
+        .selectFrom('workOrders')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .orderBy('number')
+        .execute(),
     load: loadWorkOrders,
     placeOf: ({ defect }) => defect,
     // prettier-ignore
@@ -62,9 +108,26 @@ export const DATASETS = {
     ],
   }),
   inspections: dataset<Inspection>({
-    listIds: ({ database }, orgId) => database.read.selectFrom('inspections').select('id').where('orgId', '=', orgId).orderBy('createdAt').orderBy('id').execute(),
+    listIds: ({ database }, orgId) =>
+      database.read
+        .selectFrom('inspections')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .orderBy('createdAt')
+        .orderBy('id')
+        .execute(),
     load: loadInspections,
     placeOf: (inspection) => inspection,
-    columns: ['id', 'result', 'notes', 'assetId', 'assetName', 'roadName', 'accuracyM', 'createdByName', 'createdAt'],
+    columns: [
+      'id',
+      'result',
+      'notes',
+      'assetId',
+      'assetName',
+      'roadName',
+      'accuracyM',
+      'createdByName',
+      'createdAt',
+    ],
   }),
 };

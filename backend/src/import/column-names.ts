@@ -18,10 +18,6 @@ export const COLUMN_NAMES = {
     'name', 'asset name', 'nombre', 'nome', 'denominazione', 'назва', 'найменування', 'όνομα', 'ονομασία', 'label',
     'title', 'sign type', 'stop name', 'feature location', 'description', 'descripción', 'descrizione', 'опис', 'περιγραφή',
   ],
-  street: [
-    'name', 'road name', 'street name', 'full name', 'distname', 'st name', 'name1', 'nombre', 'nome', 'denominazione',
-    'toponimo', 'назва', 'όνομα', 'ονομασία', 'street', 'road', 'calle', 'vía', 'strada', 'вулиця', 'οδός',
-  ],
   ref: ['ref', 'road number', 'route number', 'route', 'matrícula', 'sigla', 'індекс'],
   class: [
     'highway', 'road class', 'class', 'classification', 'fclass', 'functional class', 'function', 'road type', 'category',
@@ -54,6 +50,12 @@ export const COLUMN_NAMES = {
 } as const;
 
 export type Field = keyof typeof COLUMN_NAMES;
+
+// prettier-ignore
+export const ROAD_NAME_COLUMNS = [
+  'name', 'road name', 'street name', 'full name', 'distname', 'st name', 'name1', 'nombre', 'nome', 'denominazione',
+  'toponimo', 'назва', 'όνομα', 'ονομασία', 'street', 'road', 'calle', 'vía', 'strada', 'вулиця', 'οδός',
+] as const;
 
 /** Weaker names for a position: often projected, and the Greek pair also means width and length. */
 export const AXIS_NAMES = {

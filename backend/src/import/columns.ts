@@ -1,5 +1,5 @@
 import { foldForSearch } from '@road-inspect/domain';
-import { AXIS_NAMES, COLUMN_NAMES, type Field } from './column-names';
+import { AXIS_NAMES, COLUMN_NAMES, ROAD_NAME_COLUMNS, type Field } from './column-names';
 import { quoted, refusal } from './faults';
 import type { SourceRow, SourceTable } from './formats/source-table';
 import type { ReadOptions } from './options';
@@ -30,7 +30,9 @@ function isNamed(column: string, usualName: string): boolean {
 }
 
 const KNOWN_NAMES = new Set(
-  [...Object.values(COLUMN_NAMES), ...Object.values(AXIS_NAMES)].flat().map(bareName),
+  [ROAD_NAME_COLUMNS, ...Object.values(COLUMN_NAMES), ...Object.values(AXIS_NAMES)]
+    .flat()
+    .map(bareName),
 );
 
 export function countKnownColumns(cells: string[], mapped: string[]): number {
@@ -43,6 +45,7 @@ export function countKnownColumns(cells: string[], mapped: string[]): number {
 /** Finds the column for each field, and remembers the choices so that they can be shown. */
 export class ColumnFinder {
   readonly used = new Map<Field, string>();
+  private readonly sought = new Set<Field>();
   private readonly columns: Column[];
 
   constructor(
@@ -57,6 +60,10 @@ export class ColumnFinder {
 
   isMapped(field: Field): boolean {
     return this.map[field] !== undefined;
+  }
+
+  wasSought(field: Field): boolean {
+    return this.sought.has(field);
   }
 
   /** The columns with one of these names, best first. */
@@ -97,6 +104,7 @@ export class ColumnFinder {
     field: Field,
     pick: (candidates: Column[]) => Column | undefined = ([first]) => first,
   ): Column | undefined {
+    this.sought.add(field);
     const given = this.map[field];
     const column =
       given === undefined ? pick(this.named(COLUMN_NAMES[field])) : this.mapped(field, given);

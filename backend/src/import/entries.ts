@@ -32,6 +32,12 @@ export function withinLimit(text: string, limit: number, field: string): string 
   return text;
 }
 
+export function withExternalIds<Content>(
+  entries: Entry<Content>[],
+): (Content & { externalId: string })[] {
+  return entries.map(({ key, content }) => ({ externalId: key, ...content }));
+}
+
 function isCopy(first: PlacedRow, second: PlacedRow): boolean {
   return isDeepStrictEqual([first.cells, first.geometry], [second.cells, second.geometry]);
 }

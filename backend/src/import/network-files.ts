@@ -1,5 +1,5 @@
 import type { NewAsset, NewRoad } from '../application/network/save-network';
-import type { Entry } from './entries';
+import { withExternalIds, type Entry } from './entries';
 import type { SkippedRow } from './faults';
 import { readAssetRows, readRoadRows } from './network-rows';
 import { startReading, type Reading } from './reading';
@@ -7,12 +7,6 @@ import { startReading, type Reading } from './reading';
 export interface FileRecords<Record> {
   records: Record[];
   skipped: SkippedRow[];
-}
-
-export function withExternalIds<Content>(
-  entries: Entry<Content>[],
-): (Content & { externalId: string })[] {
-  return entries.map(({ key, content }) => ({ externalId: key, ...content }));
 }
 
 async function readRecords<Content>(

@@ -1,5 +1,6 @@
 import { LIMITS } from '@road-inspect/domain';
 import type { NewAsset, NewRoad } from '../application/network/save-network';
+import { ROAD_NAME_COLUMNS } from './column-names';
 import { wordsOf } from './columns';
 import { readEntries, withinLimit, type Entry } from './entries';
 import { RowFault } from './faults';
@@ -13,12 +14,12 @@ export type AssetContent = Omit<NewAsset, 'externalId'>;
 export function readRoadRows(reading: Reading): Entry<RoadContent>[] {
   const { finder, notices } = reading;
   const rows = placeRows(reading, true);
-  const name = finder.find('street');
+  const name = finder.find('name', () => finder.named(ROAD_NAME_COLUMNS)[0]);
   const ref = finder.find('ref');
   const roadClass = finder.find('class', (named) =>
     finder.mostUnderstood(named, (text) => roadClassOf(text) !== undefined),
   );
-  if (!name) notices.push('No column gives the names. If one does, give --map street=COLUMN.');
+  if (!name) notices.push('No column gives the names. If one does, give --map name=COLUMN.');
   if (!roadClass) notices.push('No column gives the class, so each is a local road.');
 
   return readEntries(reading, rows, {

@@ -1,6 +1,7 @@
 import type { AccountTables } from './schema/accounts';
 import type { DefectTables } from './schema/defects';
 import type { FleetTables } from './schema/fleet';
+import type { ImportTables } from './schema/imports';
 import type { InspectionTables } from './schema/inspections';
 import type { InstallationTables } from './schema/installation';
 import type { NetworkTables } from './schema/network';
@@ -16,6 +17,7 @@ export type Tables =
   & AccountTables
   & ReportTables
   & FleetTables
+  & ImportTables
   & WorkOrderTables
   & BacklogTables
   & ScanTables

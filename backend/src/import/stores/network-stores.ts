@@ -2,8 +2,7 @@ import { anchorOf, type Geometry } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
 import { markRevised } from '../../application/network/revisions';
 import { saveAssets, saveRoads } from '../../application/network/save-network';
-import type { Entry } from '../entries';
-import { withExternalIds } from '../network-files';
+import { withExternalIds, type Entry } from '../entries';
 import type { AssetContent, RoadContent } from '../network-rows';
 import type { Store } from './store';
 
@@ -15,19 +14,33 @@ const NETWORK_RULES = {
   findDecided: () => Promise.resolve(new Set<string>()),
 };
 
-function saveRoadEntries(transaction: Transaction, orgId: string, entries: Entry<RoadContent>[]): Promise<unknown> {
+function saveRoadEntries(
+  transaction: Transaction,
+  orgId: string,
+  entries: Entry<RoadContent>[],
+): Promise<unknown> {
   return saveRoads(transaction, orgId, withExternalIds(entries));
 }
 
-function saveAssetEntries(transaction: Transaction, orgId: string, entries: Entry<AssetContent>[]): Promise<unknown> {
+function saveAssetEntries(
+  transaction: Transaction,
+  orgId: string,
+  entries: Entry<AssetContent>[],
+): Promise<unknown> {
   return saveAssets(transaction, orgId, withExternalIds(entries));
 }
 
 export const roadStore: Store<RoadContent> = {
   ...NETWORK_RULES,
-  fingerprintOf: ({ name, roadClass, geometry }) => [name, roadClass, JSON.stringify(geometry)].join('\t'),
+  fingerprintOf: ({ name, roadClass, geometry }) =>
+    [name, roadClass, JSON.stringify(geometry)].join('\t'),
   async find(db, orgId, keys) {
-    const rows = await db.selectFrom('roads').selectAll().where('orgId', '=', orgId).where('externalId', 'in', keys).execute();
+    const rows = await db
+      .selectFrom('roads')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where('externalId', 'in', keys)
+      .execute();
     return rows.map(({ externalId, name, roadClass, geometry }) => ({
       key: externalId,
       at: anchorOf(JSON.parse(geometry) as Geometry),
@@ -38,7 +51,11 @@ export const roadStore: Store<RoadContent> = {
   add: saveRoadEntries,
   change: saveRoadEntries,
   async remove(transaction, orgId, keys) {
-    await transaction.db.deleteFrom('roads').where('orgId', '=', orgId).where('externalId', 'in', keys).execute();
+    await transaction.db
+      .deleteFrom('roads')
+      .where('orgId', '=', orgId)
+      .where('externalId', 'in', keys)
+      .execute();
     await markRevised(transaction, orgId, 'roads');
   },
 };
@@ -47,7 +64,12 @@ export const assetStore: Store<AssetContent> = {
   ...NETWORK_RULES,
   fingerprintOf: ({ name, type, geometry }) => [name, type, JSON.stringify(geometry)].join('\t'),
   async find(db, orgId, keys) {
-    const rows = await db.selectFrom('assets').selectAll().where('orgId', '=', orgId).where('externalId', 'in', keys).execute();
+    const rows = await db
+      .selectFrom('assets')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where('externalId', 'in', keys)
+      .execute();
     return rows.map(({ externalId, name, type, geometry, lat, lng }) => ({
       key: externalId,
       at: { lat, lng },

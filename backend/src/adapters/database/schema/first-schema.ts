@@ -2,6 +2,7 @@ import type { Engine, Queries } from '../database';
 import { createAccountTables } from './accounts';
 import { createDefectTables } from './defects';
 import { createFleetTables } from './fleet';
+import { createImportTables } from './imports';
 import { createInspectionTables } from './inspections';
 import { createInstallationTables } from './installation';
 import { createNetworkTables } from './network';
@@ -15,6 +16,7 @@ export async function createFirstSchema(db: Queries, engine: Engine): Promise<vo
   await createInstallationTables(db, engine);
   await createAccountTables(db, engine);
   await createFleetTables(db, engine);
+  await createImportTables(db, engine);
   await createNetworkTables(db, engine);
   await createInspectionTables(db, engine);
   await createDefectTables(db, engine);
