@@ -12,7 +12,11 @@ function project(
 }
 
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
+  resolve: {
+    alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) },
+    // Outside Jest's phone presets, the app's modules load as they do in a browser.
+    extensions: ['.web.ts', '.ts', '.mjs', '.js', '.json'],
+  },
   test: {
     // Generous, since no test measures time and a busy machine must not fail one.
     testTimeout: 120_000,

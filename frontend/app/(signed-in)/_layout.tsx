@@ -1,0 +1,5 @@
+export { CrashScreen as ErrorBoundary } from '@/src/components/shell/DeadEnds';
+export { SignedInShell as default } from '@/src/components/shell/SignedInShell';
+
+// A screen opened by a link has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };

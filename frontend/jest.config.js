@@ -1,0 +1,26 @@
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@rnmapbox',
+  '@gorhom',
+  '@shopify',
+  '@formatjs',
+  'standard-navigation',
+];
+
+function project(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/native-stand-ins.tsx'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`],
+  };
+}
+
+// The timeout is generous, since the first test of a file also compiles the app.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000, maxWorkers: 2 };

@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// three's CommonJS build calls process.emitWarning, which phones do not have.
+const threeModule = path.join(path.dirname(require.resolve('three')), 'three.module.js');
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === 'three'
+    ? { type: 'sourceFile', filePath: threeModule }
+    : context.resolveRequest(context, name, platform);
+
+module.exports = config;

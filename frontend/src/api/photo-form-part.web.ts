@@ -1,0 +1,3 @@
+export async function photoFormPart(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}

@@ -1,0 +1,7 @@
+/**
+ * The queries that are kept on the phone, by the first part of their key. When room runs out, the
+ * oldest `recent` ones go first, and `essential` ones only after them.
+ */
+export const STORED_QUERIES: Record<string, 'recent' | 'essential'> = {
+  today: 'essential',
+};

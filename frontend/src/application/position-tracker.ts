@@ -1,0 +1,56 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Fix, Gps } from '@/src/services/gps';
+
+export interface PositionState {
+  status: 'off' | 'searching' | 'found' | 'denied';
+  /** The latest fix, however old. Check `takenAt` before recording it. */
+  fix: Fix | null;
+}
+
+/** One GPS watch shared by all screens, running only while one of them wants it. */
+export class PositionTracker {
+  readonly store: StoreApi<PositionState> = createStore<PositionState>(() => ({
+    status: 'off',
+    fix: null,
+  }));
+  private holders = 0;
+  private stopWatching: (() => void) | null = null;
+
+  constructor(private readonly gps: Gps) {}
+
+  /** Tracks until released. Without `ask`, it never raises the permission prompt. */
+  hold({ ask }: { ask: boolean }): () => void {
+    this.holders += 1;
+    void this.gps
+      .permission()
+      .catch(() => 'denied' as const)
+      .then((permission) => {
+        if (permission === 'granted' || (ask && permission === 'unasked')) this.ask();
+        else if (permission === 'denied') this.deny();
+      });
+    return () => {
+      this.holders -= 1;
+      if (this.holders === 0) this.stop();
+    };
+  }
+
+  /** Starts tracking for the current holders, prompting for permission if the system still allows it. */
+  ask(): void {
+    if (this.holders === 0 || this.stopWatching) return;
+    this.store.setState(({ fix }) => ({ status: fix ? 'found' : 'searching' }));
+    this.stopWatching = this.gps.watch(
+      (fix) => this.store.setState({ status: 'found', fix }),
+      () => this.deny(),
+    );
+  }
+
+  private deny(): void {
+    this.stop();
+    this.store.setState({ status: 'denied', fix: null });
+  }
+
+  private stop(): void {
+    this.stopWatching?.();
+    this.stopWatching = null;
+  }
+}

@@ -1,0 +1,19 @@
+export type AddressResult = { address: string } | { fault: 'invalid' | 'needs_https' };
+
+const ADDRESS =
+  /^(https?):\/\/([\p{L}\d._-]+|\[[\da-f:]+\])(:\d{1,5})?((?:\/[^\s/?#]+)*?)(?:\/api)?\/*$/iu;
+
+/** The server's address from what a person typed or pasted. A bare host name means HTTPS. */
+export function parseServerAddress(
+  typed: string,
+  allowsPlainHttp: (address: string) => boolean,
+): AddressResult {
+  const text = typed.trim();
+  const match = ADDRESS.exec(text.includes('://') ? text : `https://${text}`);
+  if (!match) return { fault: 'invalid' };
+  const [, scheme = '', host = '', port = '', path = ''] = match;
+  const address = `${scheme}://${host}${port}`.toLowerCase() + path;
+  return address.startsWith('https') || allowsPlainHttp(address)
+    ? { address }
+    : { fault: 'needs_https' };
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppCore } from '@/src/context/app-core';
+import { askToConfirm } from '@/src/context/overlays';
+import { LinkRow } from '../ui';
+
+export function SignOutRow(): ReactNode {
+  const { t } = useTranslation();
+  const { sessions } = useAppCore();
+
+  async function signOut(): Promise<void> {
+    const question = {
+      title: t('more.signOutQuestion'),
+      message: t('more.signOutHint'),
+      confirmLabel: t('more.signOut'),
+      isDestructive: true,
+    };
+    if (await askToConfirm(question)) await sessions.signOut();
+  }
+
+  return (
+    <LinkRow
+      icon="log-out"
+      tone="danger"
+      title={t('more.signOut')}
+      trailing={null}
+      onPress={() => void signOut()}
+      testID="more-sign-out"
+    />
+  );
+}

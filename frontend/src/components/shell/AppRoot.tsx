@@ -1,0 +1,59 @@
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { AppCoreContext, startAppCore } from '@/src/context/app-core';
+import { useFormat } from '@/src/hooks/use-format';
+import { applyPageChrome } from '@/src/services/page-chrome';
+import { ThemeContext, THEMES, type Theme } from '@/src/theme';
+import { FONT_FILES } from '@/src/theme/font-files';
+import { Overlays } from './Overlays';
+
+function navigationThemeOf({ isDark, ground }: Theme): typeof DarkTheme {
+  const base = isDark ? DarkTheme : DefaultTheme;
+  return { ...base, colors: { ...base.colors, background: ground } };
+}
+
+export function AppRoot(): ReactNode {
+  const [core] = useState(startAppCore);
+  const theme = THEMES[useStore(core.preferences, ({ appearance }) => appearance)];
+  const { isRestoring, session } = useStore(core.sessions.store);
+  const { language } = useFormat();
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
+  useEffect(
+    () => applyPageChrome({ language, isDark: theme.isDark, background: theme.ground }),
+    [language, theme],
+  );
+
+  return (
+    <AppCoreContext value={core}>
+      <ThemeContext value={theme}>
+        <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.ground }]}>
+          <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+          {isReady && (
+            // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <ThemeProvider value={navigationThemeOf(theme)}>
+                <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+                  <Stack.Protected guard={session !== null}>
+                    <Stack.Screen name="(signed-in)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={session === null}>
+                    <Stack.Screen name="sign-in" />
+                  </Stack.Protected>
+                </Stack>
+              </ThemeProvider>
+              <Overlays />
+            </KeyboardAvoidingView>
+          )}
+        </GestureHandlerRootView>
+      </ThemeContext>
+    </AppCoreContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

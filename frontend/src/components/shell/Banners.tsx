@@ -1,0 +1,80 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '@/src/hooks/use-session';
+import { faded, space, useTheme, type Tone } from '@/src/theme';
+import { AppText, Icon, IconButton, Row, type IconName } from '../ui';
+
+export interface Banner {
+  testID: string;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  hint?: string;
+  onDismiss?: () => void;
+}
+
+function useOfflineBanner(): Banner | null {
+  const { t } = useTranslation();
+  if (useOnline()) return null;
+  return {
+    testID: 'banner-offline',
+    icon: 'wifi-off',
+    tone: 'warning',
+    title: t('offline.banner'),
+    hint: t('offline.bannerHint'),
+  };
+}
+
+function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number }): ReactNode {
+  const { t } = useTranslation();
+  const backgroundColor = faded(useTheme().tones[banner.tone], 0.13);
+  return (
+    <Row
+      role="status"
+      testID={banner.testID}
+      style={[styles.strip, { backgroundColor, paddingTop: topInset }]}
+    >
+      <Icon name={banner.icon} tone={banner.tone} size={16} />
+      <Row fill wrap style={styles.words}>
+        <AppText variant="label" tone={banner.tone}>
+          {banner.title}
+        </AppText>
+        {banner.hint ? (
+          <AppText variant="caption" tone="secondary">
+            {banner.hint}
+          </AppText>
+        ) : null}
+      </Row>
+      {banner.onDismiss && (
+        <IconButton kind="bare" icon="x" label={t('common.close')} onPress={banner.onDismiss} />
+      )}
+    </Row>
+  );
+}
+
+/** Strips above every signed-in screen. They take the status bar's inset, so the screens below need none. */
+export function Banners({ children }: { children: ReactNode }): ReactNode {
+  const banners = [useOfflineBanner()].filter((banner) => banner !== null);
+  const insets = useSafeAreaInsets();
+  const hasBanner = banners.length > 0;
+  const insetsBelow = useMemo(
+    () => (hasBanner ? { ...insets, top: 0 } : insets),
+    [hasBanner, insets],
+  );
+  return (
+    <View style={styles.fill}>
+      {banners.map((banner, index) => (
+        <BannerStrip key={banner.testID} banner={banner} topInset={index === 0 ? insets.top : 0} />
+      ))}
+      <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  strip: { paddingLeft: space.lg, paddingRight: space.sm },
+  words: { paddingVertical: space.sm, rowGap: 0 },
+});

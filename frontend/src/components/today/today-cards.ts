@@ -1,0 +1,13 @@
+import type { Role, Today } from '@road-inspect/domain';
+import type { ComponentType } from 'react';
+
+/** Each role's briefing, most pressing first. A card with nothing to say renders nothing. */
+// prettier-ignore
+export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
+  inspector: [
+  ],
+  engineer: [
+  ],
+  operations: [
+  ],
+};

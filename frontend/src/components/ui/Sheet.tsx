@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, space, themedStyles } from '@/src/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  testID?: string;
+}
+
+/** A question or a few choices under the thumb. Android's back button and a tap outside close it. */
+export function Sheet({ isOpen, title, onClose, children, footer, testID }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animation}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + space.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View testID={testID} style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
+          <Row spread style={styles.header}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} testID="sheet-close" />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: theme.scrim,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.column,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: theme.edge,
+    backgroundColor: theme.isDark ? theme.cardTint[1] : theme.ground,
+  },
+  header: {
+    paddingTop: 20,
+    paddingBottom: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
+  scroll: { flexGrow: 0 },
+  content: { gap: 20, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: 12 },
+}));

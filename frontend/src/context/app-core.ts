@@ -1,0 +1,49 @@
+import { createContext, useContext } from 'react';
+import { connectHttpApi } from '@/src/api/http-api';
+import { PositionTracker } from '@/src/application/position-tracker';
+import {
+  createPreferences,
+  keepPreferences,
+  type PreferenceStore,
+} from '@/src/application/preferences';
+import { syncLanguage } from '@/src/application/session/language-sync';
+import { SessionManager } from '@/src/application/session/session-manager';
+import { applyLanguage } from '@/src/i18n/i18n';
+import { cacheFiles } from '@/src/services/cache-files';
+import { deviceSignals } from '@/src/services/device-signals';
+import { gps } from '@/src/services/gps';
+import { deviceStorage } from '@/src/services/key-value-store';
+import { secretStore } from '@/src/services/secret-store';
+
+/** What lives as long as the app does, whoever is signed in. */
+export interface AppCore {
+  preferences: PreferenceStore;
+  sessions: SessionManager;
+  position: PositionTracker;
+}
+
+export function startAppCore(): AppCore {
+  const preferences = createPreferences();
+  const sessions = new SessionManager({
+    connectApi: connectHttpApi,
+    storage: deviceStorage,
+    secrets: secretStore,
+    cacheFiles,
+    signals: deviceSignals,
+  });
+  applyLanguage(null);
+  preferences.subscribe(({ language }) => applyLanguage(language));
+  sessions.store.subscribe(({ session }, before) => {
+    if (session && session !== before.session) syncLanguage(session, preferences);
+  });
+  void keepPreferences(preferences, deviceStorage).then(() => sessions.restore());
+  return { preferences, sessions, position: new PositionTracker(gps) };
+}
+
+export const AppCoreContext = createContext<AppCore | null>(null);
+
+export function useAppCore(): AppCore {
+  const core = useContext(AppCoreContext);
+  if (!core) throw new Error('useAppCore needs the root layout above it');
+  return core;
+}

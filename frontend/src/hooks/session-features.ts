@@ -1,0 +1,8 @@
+import type { Session } from '@/src/application/session/session';
+import { keepTodayLive } from './use-today';
+
+/** What runs for as long as someone is signed in, whichever screen is open. Each returns the way to stop. */
+// prettier-ignore
+export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
+  keepTodayLive,
+];

@@ -1,0 +1,22 @@
+import { isProblem } from '@road-inspect/domain';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Unreachable } from '@/src/application/unreachable';
+import errors from '@/src/i18n/locales/en/errors.json';
+
+function isTranslated(code: string): code is keyof typeof errors {
+  return code in errors;
+}
+
+/** Known error codes are translated; any other message of the server's is shown as sent. */
+export function useErrorText(): (error: unknown) => string {
+  const { t } = useTranslation();
+  return useCallback(
+    (error) => {
+      if (error instanceof Unreachable) return t('errors.unreachable');
+      if (!isProblem(error)) return t('errors.unexpected');
+      return isTranslated(error.code) ? t(`errors.${error.code}`) : error.message;
+    },
+    [t],
+  );
+}

@@ -1,0 +1,37 @@
+import { MINUTE_MS, SECOND_MS, type LiveEvent, type Today } from '@road-inspect/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { refetchOnEvents } from '@/src/application/live/refetch-on-events';
+import type { Session } from '@/src/application/session/session';
+import { useRoughPosition } from './use-position';
+import { useApi } from './use-session';
+
+const TODAY_KEY = ['today'];
+const POSITION_STEP_M = 200;
+const TODAY_EVENTS: LiveEvent['type'][] = ['defect', 'inspection', 'work_order'];
+
+export function keepTodayLive(session: Session): () => void {
+  return refetchOnEvents(session, TODAY_EVENTS, TODAY_KEY, 2 * SECOND_MS);
+}
+
+export function useToday(): UseQueryResult<Today> {
+  const api = useApi();
+  const position = useRoughPosition(POSITION_STEP_M);
+  // The position stays out of the key, so that the last briefing still shows offline somewhere else.
+  const query = useQuery({
+    queryKey: TODAY_KEY,
+    queryFn: ({ signal }) => api.getToday(position ?? {}, { signal }),
+    subscribed: useIsFocused(),
+    refetchInterval: MINUTE_MS,
+  });
+  const { refetch } = query;
+  const askedFrom = useRef(position);
+  useEffect(() => {
+    if (askedFrom.current === position) return;
+    askedFrom.current = position;
+    // A first fetch that is under way is joined, not restarted, and it did not know the position.
+    void refetch({ cancelRefetch: false }).then(() => refetch());
+  }, [position, refetch]);
+  return query;
+}

@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+import type { KeyValueStore } from './key-value-store';
+
+export type SecretStore = Omit<KeyValueStore, 'keys'>;
+
+// Readable while the phone is locked in a pocket, and never restored to another phone.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secretStore: SecretStore = {
+  get: (key) => SecureStore.getItemAsync(key, options),
+  set: (key, value) => SecureStore.setItemAsync(key, value, options),
+  remove: (key) => SecureStore.deleteItemAsync(key, options),
+};

@@ -1,0 +1,2 @@
+// A browser has no keychain.
+export { deviceStorage as secretStore } from './key-value-store';

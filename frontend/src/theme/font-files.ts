@@ -1,0 +1,6 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import Feather from '@expo/vector-icons/Feather';
+
+export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Feather.font };

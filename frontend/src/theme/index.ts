@@ -1,0 +1,3 @@
+export * from './themes';
+export * from './tokens';
+export * from './use-theme';

@@ -1,0 +1,9 @@
+import type { Endpoints } from '@road-inspect/domain';
+import { accountHandlers } from './accounts';
+import type { FakeHandlers } from './handler';
+import { todayHandlers } from './today';
+
+export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
+  ...accountHandlers,
+  ...todayHandlers,
+};
