@@ -11,9 +11,13 @@ export const defectHandlers: Handlers<typeof defectEndpoints> = {
   createDefect: reportDefect,
   getDefect: (services, { orgId }, { id }) => loadDefectDetail(services, orgId, id),
   listNearbyDefects,
-  validateDefect: (services, caller, { id, ...correction }) => reviewDefect(services, caller, id, { action: 'validated', ...correction }),
-  rejectDefect: (services, caller, { id, reason }) => reviewDefect(services, caller, id, { action: 'rejected', reason }),
-  reopenDefect: (services, caller, { id }) => reviewDefect(services, caller, id, { action: 'reopened' }),
-  undoDecision: (services, caller, { id }) => reviewDefect(services, caller, id, { action: 'undone' }),
+  validateDefect: (services, caller, { id, ...correction }) =>
+    reviewDefect(services, caller, id, { action: 'validated', ...correction }),
+  rejectDefect: (services, caller, { id, reason }) =>
+    reviewDefect(services, caller, id, { action: 'rejected', reason }),
+  reopenDefect: (services, caller, { id }) =>
+    reviewDefect(services, caller, id, { action: 'reopened' }),
+  undoDecision: (services, caller, { id }) =>
+    reviewDefect(services, caller, id, { action: 'undone' }),
   ingestDetections: (services, { orgId }, { items }) => ingestDetections(services, orgId, items),
 };

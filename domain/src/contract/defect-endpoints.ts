@@ -1,9 +1,25 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { defectDetailSchema, defectFilterSchema, defectSchema, defectTypeSchema, severitySchema } from './defect';
+import {
+  defectDetailSchema,
+  defectFilterSchema,
+  defectSchema,
+  defectTypeSchema,
+  severitySchema,
+} from './defect';
 import { detectionSchema, isRealPosition, UNREAL_POSITION } from './detection';
 import type { EndpointTable } from './endpoint';
-import { byIdSchema, dateSchema, idSchema, latSchema, lngSchema, noteSchema, pageOf, pageQuerySchema, timestampSchema } from './fields';
+import {
+  byIdSchema,
+  dateSchema,
+  idSchema,
+  latSchema,
+  lngSchema,
+  noteSchema,
+  pageOf,
+  pageQuerySchema,
+  timestampSchema,
+} from './fields';
 import { ingestBatchOf, ingestReplySchema } from './ingest';
 import { mediaKeySchema } from './media';
 

@@ -18,7 +18,10 @@ export const PROBLEMS = {
   not_found: [404, 'Not found'],
   id_conflict: [409, 'This id already belongs to a record with other content'],
   already_decided: [409, 'Someone has already decided on this finding'],
-  undo_expired: [409, 'Only your own decision can be undone, for 30 seconds and before any work order'],
+  undo_expired: [
+    409,
+    'Only your own decision can be undone, for 30 seconds and before any work order',
+  ],
   open_order_exists: [409, 'This defect already has an open work order'],
   defect_not_validated: [409, 'Only a validated defect can have a work order'],
   not_allowed_now: [409, 'The record is not in a state that allows this'],

@@ -26,12 +26,28 @@ export function mortonRangeOfTile(tile: Tile): MortonRange {
   return [start, start + size];
 }
 
-/** At most nine ranges that together hold every point of the bounds, and some outside them. */
-export function mortonRangesCovering(bounds: Bounds): MortonRange[] {
+/** The tiles that hold every point of the bounds: up to 3 by 3, or 5 by 5 when one level finer. */
+export function tilesAround(bounds: Bounds, levelsFiner = 0): Tile[] {
   const [west, south, east, north] = bounds;
   const first = tileAt({ lat: north, lng: west }, MORTON_ZOOM);
   const last = tileAt({ lat: south, lng: east }, MORTON_ZOOM);
   const span = Math.max(last.x - first.x, last.y - first.y, 2);
-  const zoom = MORTON_ZOOM - Math.ceil(Math.log2(span)) + 1;
-  return tilesCovering(bounds, zoom).map(mortonRangeOfTile);
+  const zoom = MORTON_ZOOM - Math.ceil(Math.log2(span)) + 1 + levelsFiner;
+  return tilesCovering(bounds, Math.min(zoom, MORTON_ZOOM));
+}
+
+/** The ranges of some tiles, in order, with those that touch joined. */
+export function mortonRangesOfTiles(tiles: Tile[]): MortonRange[] {
+  const joined: MortonRange[] = [];
+  for (const range of tiles.map(mortonRangeOfTile).sort((a, b) => a[0] - b[0])) {
+    const previous = joined.at(-1);
+    if (previous?.[1] === range[0]) previous[1] = range[1];
+    else joined.push(range);
+  }
+  return joined;
+}
+
+/** At most nine ranges that together hold every point of the bounds, and some outside them. */
+export function mortonRangesCovering(bounds: Bounds): MortonRange[] {
+  return mortonRangesOfTiles(tilesAround(bounds));
 }

@@ -72,7 +72,10 @@ export function defectMatcher(query: DefectQuery, timeZone: string): (defect: De
       (!query.failedRepair || defect.failedRepairOf !== null) &&
       seenAt >= (seenFrom ?? seenAt) &&
       seenAt <= (seenTo ?? seenAt) &&
-      lng >= west && lng <= east && lat >= south && lat <= north &&
+      lng >= west &&
+      lng <= east &&
+      lat >= south &&
+      lat <= north &&
       (!circle || distanceM(circle, defect) <= circle.radiusM)
     );
   };

@@ -6,17 +6,24 @@ import { SECOND_MS } from '../time';
 export const UNDO_WINDOW_MS = 30 * SECOND_MS;
 
 export type Verdict =
-  | ({ action: 'validated' } & Correction)
-  | { action: 'rejected'; reason: string };
+  ({ action: 'validated' } & Correction) | { action: 'rejected'; reason: string };
 /** What a reviewer can do to a finding. */
 export type ReviewStep = Verdict | { action: 'undone' | 'reopened' };
 
-type Decided = Pick<Defect, 'status' | 'decidedBy' | 'openWorkOrderId'> & { decidedAt: number | null };
+type Decided = Pick<Defect, 'status' | 'decidedBy' | 'openWorkOrderId'> & {
+  decidedAt: number | null;
+};
 type Reviewed = Decided &
-  Pick<Defect, 'source' | 'type' | 'severity' | 'aiType' | 'aiSeverity' | 'rejectReason' | 'decidedByName'>;
+  Pick<
+    Defect,
+    'source' | 'type' | 'severity' | 'aiType' | 'aiSeverity' | 'rejectReason' | 'decidedByName'
+  >;
 
 export interface ReviewOutcome {
-  patch: Pick<Reviewed, 'status' | 'type' | 'severity' | 'rejectReason' | 'decidedBy' | 'decidedAt'> &
+  patch: Pick<
+    Reviewed,
+    'status' | 'type' | 'severity' | 'rejectReason' | 'decidedBy' | 'decidedAt'
+  > &
     Partial<Pick<Reviewed, 'aiType' | 'aiSeverity'>>;
   entry: Pick<DefectHistoryEntry, 'action'> &
     Partial<Pick<DefectHistoryEntry, 'reason' | 'type' | 'severity'>>;
@@ -40,7 +47,12 @@ function repeats(defect: Reviewed, verdict: Verdict): boolean {
   return type === defect.type && severity === defect.severity;
 }
 
-function decide(defect: Reviewed, verdict: Verdict, userId: string, now: number): ReviewOutcome | null {
+function decide(
+  defect: Reviewed,
+  verdict: Verdict,
+  userId: string,
+  now: number,
+): ReviewOutcome | null {
   if (defect.source !== 'ai')
     throw problem('not_allowed_now', 'Only AI findings are validated or rejected');
   if (!awaitsReview(defect)) {
@@ -57,7 +69,13 @@ function decide(defect: Reviewed, verdict: Verdict, userId: string, now: number)
 
   const corrected = { type: verdict.type ?? type, severity: verdict.severity ?? severity };
   return {
-    patch: { ...decided, ...corrected, rejectReason: null, aiType: aiType ?? type, aiSeverity: aiSeverity ?? severity },
+    patch: {
+      ...decided,
+      ...corrected,
+      rejectReason: null,
+      aiType: aiType ?? type,
+      aiSeverity: aiSeverity ?? severity,
+    },
     entry: {
       action: 'validated',
       type: corrected.type === type ? null : corrected.type,
@@ -70,11 +88,18 @@ function decide(defect: Reviewed, verdict: Verdict, userId: string, now: number)
  * What a step changes, or null when the same user repeats their decision, as after a lost reply.
  * Throws the API's refusal when the finding's state does not allow the step.
  */
-export function applyReviewStep(defect: Reviewed, step: ReviewStep, userId: string, now: number): ReviewOutcome | null {
-  if (step.action === 'validated' || step.action === 'rejected') return decide(defect, step, userId, now);
+export function applyReviewStep(
+  defect: Reviewed,
+  step: ReviewStep,
+  userId: string,
+  now: number,
+): ReviewOutcome | null {
+  if (step.action === 'validated' || step.action === 'rejected')
+    return decide(defect, step, userId, now);
   if (step.action === 'reopened' && !(defect.status === 'rejected' && defect.source === 'ai'))
     throw problem('not_allowed_now', 'Only a rejected AI finding can be reopened');
-  if (step.action === 'undone' && undoTimeLeftMs(defect, userId, now) === 0) throw problem('undo_expired');
+  if (step.action === 'undone' && undoTimeLeftMs(defect, userId, now) === 0)
+    throw problem('undo_expired');
   return {
     patch: {
       status: 'pending',

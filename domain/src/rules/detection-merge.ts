@@ -10,8 +10,7 @@ type Known = Pick<Defect, 'id' | 'type' | 'aiType' | 'severity' | 'status' | 'la
 };
 
 export type Merge<Candidate> =
-  | { sightingOf: Candidate }
-  | { sightingOf: null; failedRepairOf: string | null };
+  { sightingOf: Candidate } | { sightingOf: null; failedRepairOf: string | null };
 
 /** An imported defect may be resolved with no date of repair. */
 function repairTime({ resolvedAt, lastSeenAt }: Known): number {
@@ -33,8 +32,12 @@ export function mergeDetection<Candidate extends Known>(
 
   const sightingOf =
     nearestFirst.find(({ status }) => OPEN_DEFECT_STATUSES.includes(status)) ??
-    nearestFirst.find(({ status, severity }) => status === 'rejected' && seen.severity <= severity) ??
+    nearestFirst.find(
+      ({ status, severity }) => status === 'rejected' && seen.severity <= severity,
+    ) ??
     // Footage from before a repair that is uploaded after it.
     repairs.find((defect) => seen.seenAt <= repairTime(defect));
-  return sightingOf ? { sightingOf } : { sightingOf: null, failedRepairOf: repairs.at(-1)?.id ?? null };
+  return sightingOf
+    ? { sightingOf }
+    : { sightingOf: null, failedRepairOf: repairs.at(-1)?.id ?? null };
 }

@@ -1,4 +1,10 @@
-import { toTimestamp, type Defect, type DefectDetail, type DefectHistoryEntry, type Sighting } from '@road-inspect/domain';
+import {
+  toTimestamp,
+  type Defect,
+  type DefectDetail,
+  type DefectHistoryEntry,
+  type Sighting,
+} from '@road-inspect/domain';
 import { presentPhotos } from '../media/photos';
 import type { Services } from '../services';
 import { loadDefect } from './defect-records';
@@ -9,7 +15,15 @@ async function loadHistory({ database }: Services, defect: Defect): Promise<Defe
   const rows = await database.read
     .selectFrom('defectHistory')
     .leftJoin('users', 'users.id', 'actorId')
-    .select(['action', 'displayName as actorName', 'at', 'reason', 'type', 'severity', 'workOrderId'])
+    .select([
+      'action',
+      'displayName as actorName',
+      'at',
+      'reason',
+      'type',
+      'severity',
+      'workOrderId',
+    ])
     .where('defectId', '=', defect.id)
     .orderBy('version')
     .orderBy('at')
@@ -30,11 +44,22 @@ async function loadSightings(services: Services, defectId: string): Promise<Sigh
     .orderBy('seenAt', 'desc')
     .limit(LATEST_SIGHTINGS)
     .execute();
-  return rows.map((row) => ({ ...row, seenAt: toTimestamp(row.seenAt), photos: presentPhotos(services, row.photos).photos }));
+  return rows.map((row) => ({
+    ...row,
+    seenAt: toTimestamp(row.seenAt),
+    photos: presentPhotos(services, row.photos).photos,
+  }));
 }
 
-export async function loadDefectDetail(services: Services, orgId: string, id: string): Promise<DefectDetail> {
+export async function loadDefectDetail(
+  services: Services,
+  orgId: string,
+  id: string,
+): Promise<DefectDetail> {
   const defect = await loadDefect(services, orgId, id);
-  const [history, sightings] = await Promise.all([loadHistory(services, defect), loadSightings(services, id)]);
+  const [history, sightings] = await Promise.all([
+    loadHistory(services, defect),
+    loadSightings(services, id),
+  ]);
   return { ...defect, history, sightings };
 }

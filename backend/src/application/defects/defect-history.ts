@@ -5,10 +5,21 @@ import { updateDefect, type DefectPatch } from './defect-writes';
 
 type Details = Partial<Pick<DefectHistoryRow, 'reason' | 'type' | 'severity' | 'workOrderId'>>;
 export type HistoryEntry = Pick<DefectHistoryRow, 'action' | 'actorId'> & Details;
-export type DatedHistoryEntry = HistoryEntry & Pick<DefectHistoryRow, 'defectId' | 'at'> & { version?: number };
+export type DatedHistoryEntry = HistoryEntry &
+  Pick<DefectHistoryRow, 'defectId' | 'at'> & { version?: number };
 
-export async function insertDefectHistory({ db }: Transaction, entries: readonly DatedHistoryEntry[]): Promise<void> {
-  const rows = entries.map((entry) => ({ version: 1, reason: null, type: null, severity: null, workOrderId: null, ...entry }));
+export async function insertDefectHistory(
+  { db }: Transaction,
+  entries: readonly DatedHistoryEntry[],
+): Promise<void> {
+  const rows = entries.map((entry) => ({
+    version: 1,
+    reason: null,
+    type: null,
+    severity: null,
+    workOrderId: null,
+    ...entry,
+  }));
   for (const batch of batchesOf(rows)) await db.insertInto('defectHistory').values(batch).execute();
 }
 
@@ -21,6 +32,8 @@ export async function changeDefect(
   now: number,
 ): Promise<DefectRow> {
   const after = await updateDefect(transaction, before, patch, now);
-  await insertDefectHistory(transaction, [{ ...entry, defectId: after.id, version: after.version, at: now }]);
+  await insertDefectHistory(transaction, [
+    { ...entry, defectId: after.id, version: after.version, at: now },
+  ]);
   return after;
 }

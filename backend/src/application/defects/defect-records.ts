@@ -22,7 +22,13 @@ export async function loadDefects(
   return ids.flatMap((id) => {
     const row = ownRows.get(id);
     if (!row) return [];
-    const { morton: _morton, facet: _facet, requestHash: _requestHash, resolvedAt: _resolvedAt, ...shown } = row;
+    const {
+      morton: _morton,
+      facet: _facet,
+      requestHash: _requestHash,
+      resolvedAt: _resolvedAt,
+      ...shown
+    } = row;
     return {
       ...shown,
       ...presentPhotos(services, row.photos),

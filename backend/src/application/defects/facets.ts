@@ -28,7 +28,6 @@ const EVERY_COMBINATION: DefectTraits[] = DEFECT_STATUSES.flatMap((status) =>
     ),
   ),
 );
-export const FACET_COUNT = EVERY_COMBINATION.length;
 
 export function traitsByFacet(filter: DefectFilter): Map<number, DefectTraits> {
   const matching = EVERY_COMBINATION.filter((traits) => matchesDefectFilter(traits, filter));

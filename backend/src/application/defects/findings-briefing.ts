@@ -1,26 +1,56 @@
-import { BRIEFING_QUERIES, dateInZone, may, startOfDateInZone, WAITING_RADIUS_M, type DefectQuery, type FindingsBriefing, type FindingsPreview, type LatLng } from '@road-inspect/domain';
+import {
+  BRIEFING_QUERIES,
+  dateInZone,
+  may,
+  startOfDateInZone,
+  WAITING_RADIUS_M,
+  type DefectQuery,
+  type FindingsBriefing,
+  type FindingsPreview,
+  type LatLng,
+} from '@road-inspect/domain';
 import type { Caller } from '../accounts/callers';
 import type { Services } from '../services';
 import { listDefects } from './list-defects';
 
 const PREVIEW_ROWS = 3;
 
-async function preview(services: Services, caller: Caller, query: DefectQuery): Promise<FindingsPreview> {
-  const { nextCursor: _rest, ...first } = await listDefects(services, caller, { ...query, limit: PREVIEW_ROWS });
+async function preview(
+  services: Services,
+  caller: Caller,
+  query: DefectQuery,
+): Promise<FindingsPreview> {
+  const { nextCursor: _rest, ...first } = await listDefects(services, caller, {
+    ...query,
+    limit: PREVIEW_ROWS,
+  });
   return first;
 }
 
-async function waitingFor(services: Services, caller: Caller, { lat, lng }: Partial<LatLng>): Promise<FindingsBriefing['waiting']> {
+async function waitingFor(
+  services: Services,
+  caller: Caller,
+  { lat, lng }: Partial<LatLng>,
+): Promise<FindingsBriefing['waiting']> {
   const { pending } = BRIEFING_QUERIES;
-  if (lat === undefined || lng === undefined) return { ...(await preview(services, caller, pending)), radiusM: null };
+  if (lat === undefined || lng === undefined)
+    return { ...(await preview(services, caller, pending)), radiusM: null };
   const nearest: DefectQuery = { ...pending, lat, lng, sort: 'distance' };
   const near = await preview(services, caller, { ...nearest, radiusM: WAITING_RADIUS_M });
   // With nothing close by, the next job is the nearest one anywhere.
-  return near.total > 0 ? { ...near, radiusM: WAITING_RADIUS_M } : { ...(await preview(services, caller, nearest)), radiusM: null };
+  return near.total > 0
+    ? { ...near, radiusM: WAITING_RADIUS_M }
+    : { ...(await preview(services, caller, nearest)), radiusM: null };
 }
 
-async function doneToday({ database, now }: Services, { user, organization }: Caller): Promise<FindingsBriefing['done']> {
-  const midnight = startOfDateInZone(dateInZone(now(), organization.timeZone), organization.timeZone);
+async function doneToday(
+  { database, now }: Services,
+  { user, organization }: Caller,
+): Promise<FindingsBriefing['done']> {
+  const midnight = startOfDateInZone(
+    dateInZone(now(), organization.timeZone),
+    organization.timeZone,
+  );
   const [entries, inspections] = await Promise.all([
     database.read
       .selectFrom('defectHistory')
@@ -42,11 +72,20 @@ async function doneToday({ database, now }: Services, { user, organization }: Ca
   // Only the last action on each defect counts, so that an undone decision does not.
   const actions = [...new Map(entries.map(({ defectId, action }) => [defectId, action])).values()];
   const count = (action: string): number => actions.filter((done) => done === action).length;
-  return { validated: count('validated'), rejected: count('rejected'), reported: count('reported'), inspected: inspections.count };
+  return {
+    validated: count('validated'),
+    rejected: count('rejected'),
+    reported: count('reported'),
+    inspected: inspections.count,
+  };
 }
 
 /** Today's section on findings, for the roles that review them. */
-export async function findingsBriefing(services: Services, caller: Caller, position: Partial<LatLng>): Promise<FindingsBriefing | null> {
+export async function findingsBriefing(
+  services: Services,
+  caller: Caller,
+  position: Partial<LatLng>,
+): Promise<FindingsBriefing | null> {
   if (!may(caller.user.role, 'review_defect')) return null;
   const isEngineer = caller.user.role === 'engineer';
   const [waiting, severe, failedRepairs, done] = await Promise.all([

@@ -1,4 +1,12 @@
-import { detectionSchema, isProblem, MINUTE_MS, parseOrRefuse, problem, type IngestReply, type IngestResult } from '@road-inspect/domain';
+import {
+  detectionSchema,
+  isProblem,
+  MINUTE_MS,
+  parseOrRefuse,
+  problem,
+  type IngestReply,
+  type IngestResult,
+} from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import { requireOwnPhotos, storePhoto } from '../media/photos';
 import { requestHashOf } from '../repeated-create';
@@ -14,14 +22,28 @@ function idFromHash(hash: string): string {
 }
 
 async function check(services: Services, orgId: string, row: unknown): Promise<CheckedDetection> {
-  const { id, photo, photoKey, box = null, seenAt, ...finding } = parseOrRefuse(detectionSchema, row);
+  const {
+    id,
+    photo,
+    photoKey,
+    box = null,
+    seenAt,
+    ...finding
+  } = parseOrRefuse(detectionSchema, row);
   const now = services.now();
   const seenAtMs = seenAt ? Date.parse(seenAt) : now;
-  if (seenAtMs > now + CLOCK_TOLERANCE_MS) throw problem('invalid_input', 'seenAt: lies in the future');
+  if (seenAtMs > now + CLOCK_TOLERANCE_MS)
+    throw problem('invalid_input', 'seenAt: lies in the future');
   if (photoKey) await requireOwnPhotos(services, orgId, [photoKey]);
   const key = photoKey ?? (await storePhoto(services, orgId, Buffer.from(photo ?? '', 'base64')));
   const requestHash = requestHashOf(orgId, { ...finding, seenAt, key, box });
-  return { ...finding, id: id ?? idFromHash(requestHash), seenAt: Math.min(seenAtMs, now), photo: { key, box }, requestHash };
+  return {
+    ...finding,
+    id: id ?? idFromHash(requestHash),
+    seenAt: Math.min(seenAtMs, now),
+    photo: { key, box },
+    requestHash,
+  };
 }
 
 function refusalOf(error: unknown): IngestResult {
@@ -29,11 +51,21 @@ function refusalOf(error: unknown): IngestResult {
   return { outcome: 'refused', reason: error.message };
 }
 
-export async function ingestDetections(services: Services, orgId: string, rows: unknown[]): Promise<IngestReply> {
+export async function ingestDetections(
+  services: Services,
+  orgId: string,
+  rows: unknown[],
+): Promise<IngestReply> {
   const results: IngestResult[] = [];
   for (const batch of batchesOf(rows, ROWS_PER_TRANSACTION)) {
-    const checked = await Promise.all(batch.map((row) => check(services, orgId, row).catch(refusalOf)));
-    results.push(...(await services.database.write((transaction) => mergeSightings(transaction, orgId, checked, services.now()))));
+    const checked = await Promise.all(
+      batch.map((row) => check(services, orgId, row).catch(refusalOf)),
+    );
+    results.push(
+      ...(await services.database.write((transaction) =>
+        mergeSightings(transaction, orgId, checked, services.now()),
+      )),
+    );
   }
   return { results };
 }

@@ -1,4 +1,12 @@
-import { LIMITS, mergeDetection, mortonRangesCovering, PROBLEMS, SAME_SPOT_RADIUS_M, type Detection, type IngestResult } from '@road-inspect/domain';
+import {
+  LIMITS,
+  mergeDetection,
+  mortonRangesCovering,
+  PROBLEMS,
+  SAME_SPOT_RADIUS_M,
+  type Detection,
+  type IngestResult,
+} from '@road-inspect/domain';
 import { sql } from 'kysely';
 import type { Queries, Transaction } from '../../adapters/database/database';
 import type { DefectRow, SightingRow } from '../../adapters/database/schema/defects';
@@ -7,7 +15,10 @@ import { loadRoadLocator } from '../network/road-locator';
 import { insertDefects, updateDefect, type NewDefect } from './defect-writes';
 import { boundsOfCircle } from './search/great-circle';
 
-export interface CheckedDetection extends Pick<Detection, 'type' | 'severity' | 'confidence' | 'lat' | 'lng'> {
+export interface CheckedDetection extends Pick<
+  Detection,
+  'type' | 'severity' | 'confidence' | 'lat' | 'lng'
+> {
   id: string;
   seenAt: number;
   photo: StoredPhoto;
@@ -18,10 +29,16 @@ type Seen = Pick<DefectRow, 'firstSeenAt' | 'lastSeenAt' | 'sightingCount' | 'ph
 type Candidate = NewDefect & Seen & Pick<DefectRow, 'aiType' | 'resolvedAt'>;
 type Receipt = Pick<SightingRow, 'defectId' | 'requestHash'>;
 
-async function defectsAround(db: Queries, orgId: string, detection: CheckedDetection): Promise<DefectRow[]> {
+async function defectsAround(
+  db: Queries,
+  orgId: string,
+  detection: CheckedDetection,
+): Promise<DefectRow[]> {
   const bounds = boundsOfCircle(detection, SAME_SPOT_RADIUS_M);
   const [west, south, east, north] = bounds;
-  const ranges = mortonRangesCovering(bounds).map(([first, past]) => sql`(${sql.lit(first)}, ${sql.lit(past)})`);
+  const ranges = mortonRangesCovering(bounds).map(
+    ([first, past]) => sql`(${sql.lit(first)}, ${sql.lit(past)})`,
+  );
   const { rows } = await sql<DefectRow>`with ranges (first, past) as (values ${sql.join(ranges)})
     select defects.* from ranges cross join defects
     where org_id = ${orgId} and morton >= ranges.first and morton < ranges.past
@@ -32,7 +49,11 @@ async function defectsAround(db: Queries, orgId: string, detection: CheckedDetec
 /** What each id was used for before. A defect that took the id some other way matches no request. */
 async function receiptsFor(db: Queries, ids: string[]): Promise<Map<string, Receipt>> {
   const defects = await db.selectFrom('defects').select('id').where('id', 'in', ids).execute();
-  const sightings = await db.selectFrom('sightings').select(['id', 'defectId', 'requestHash']).where('id', 'in', ids).execute();
+  const sightings = await db
+    .selectFrom('sightings')
+    .select(['id', 'defectId', 'requestHash'])
+    .where('id', 'in', ids)
+    .execute();
   return new Map<string, Receipt>([
     ...defects.map(({ id }) => [id, { defectId: id, requestHash: null }] as const),
     ...sightings.map((sighting) => [sighting.id, sighting] as const),
@@ -57,7 +78,12 @@ function seenAgain(defect: Candidate, { seenAt, photo }: CheckedDetection): Seen
   };
 }
 
-function newFinding({ seenAt, photo, requestHash: _requestHash, ...finding }: CheckedDetection): Candidate {
+function newFinding({
+  seenAt,
+  photo,
+  requestHash: _requestHash,
+  ...finding
+}: CheckedDetection): Candidate {
   return {
     ...finding,
     source: 'ai',
@@ -73,7 +99,12 @@ function newFinding({ seenAt, photo, requestHash: _requestHash, ...finding }: Ch
 }
 
 /** Merges detections in the order given, each seeing those before it. Refused rows pass through. */
-export async function mergeSightings(transaction: Transaction, orgId: string, rows: (CheckedDetection | IngestResult)[], now: number): Promise<IngestResult[]> {
+export async function mergeSightings(
+  transaction: Transaction,
+  orgId: string,
+  rows: (CheckedDetection | IngestResult)[],
+  now: number,
+): Promise<IngestResult[]> {
   const { db } = transaction;
   const ids = rows.flatMap((row) => ('outcome' in row ? [] : row.id));
   if (ids.length === 0) return rows as IngestResult[];
@@ -90,15 +121,29 @@ export async function mergeSightings(transaction: Transaction, orgId: string, ro
     if (receipt?.requestHash === requestHash) return { outcome: 'duplicate', id: receipt.defectId };
     if (receipt) return { outcome: 'refused', reason: PROBLEMS.id_conflict[1] };
 
-    const untouched = (await defectsAround(db, orgId, detection)).filter((row) => !touched.has(row.id));
+    const untouched = (await defectsAround(db, orgId, detection)).filter(
+      (row) => !touched.has(row.id),
+    );
     for (const row of untouched) stored.set(row.id, row);
     const merged = mergeDetection(detection, [...untouched, ...touched.values()]);
     const defect = merged.sightingOf
       ? { ...merged.sightingOf, ...seenAgain(merged.sightingOf, detection) }
-      : { ...newFinding(detection), failedRepairOf: merged.failedRepairOf, roadId: locator.roadIdAt(detection) };
+      : {
+          ...newFinding(detection),
+          failedRepairOf: merged.failedRepairOf,
+          roadId: locator.roadIdAt(detection),
+        };
     touched.set(defect.id, defect);
     receipts.set(id, { defectId: defect.id, requestHash });
-    sightings.push({ id, defectId: defect.id, seenAt, severity, confidence, photos: JSON.stringify([photo]), requestHash });
+    sightings.push({
+      id,
+      defectId: defect.id,
+      seenAt,
+      severity,
+      confidence,
+      photos: JSON.stringify([photo]),
+      requestHash,
+    });
     return { outcome: merged.sightingOf ? 'updated' : 'created', id: defect.id };
   }
 
@@ -109,7 +154,13 @@ export async function mergeSightings(transaction: Transaction, orgId: string, ro
   if (created.length > 0) await insertDefects(transaction, orgId, created, now);
   for (const { id, firstSeenAt, lastSeenAt, sightingCount, photos } of touched.values()) {
     const before = stored.get(id);
-    if (before) await updateDefect(transaction, before, { firstSeenAt, lastSeenAt, sightingCount, photos }, now);
+    if (before)
+      await updateDefect(
+        transaction,
+        before,
+        { firstSeenAt, lastSeenAt, sightingCount, photos },
+        now,
+      );
   }
   if (sightings.length > 0) await db.insertInto('sightings').values(sightings).execute();
   return results;

@@ -8,7 +8,11 @@ import { insertDefectHistory } from './defect-history';
 import { loadDefect } from './defect-records';
 import { insertDefects } from './defect-writes';
 
-export async function reportDefect(services: Services, { orgId, user }: Caller, report: DefectReport): Promise<Defect> {
+export async function reportDefect(
+  services: Services,
+  { orgId, user }: Caller,
+  report: DefectReport,
+): Promise<Defect> {
   const { id, photoKeys, capturedAt, placedByHand, ...fields } = report;
   await requireOwnPhotos(services, orgId, photoKeys);
   const requestHash = requestHashOf(user.id, report);
@@ -16,7 +20,11 @@ export async function reportDefect(services: Services, { orgId, user }: Caller, 
 
   await services.database.write(async (transaction) => {
     await transaction.lock(orgId);
-    const existing = await transaction.db.selectFrom('defects').select('requestHash').where('id', '=', id).executeTakeFirst();
+    const existing = await transaction.db
+      .selectFrom('defects')
+      .select('requestHash')
+      .where('id', '=', id)
+      .executeTakeFirst();
     if (isRepeatedCreate(existing, requestHash)) return;
     const now = services.now();
     // A phone whose clock runs fast must not lose its report, nor pin it to the top of every list.
@@ -25,10 +33,25 @@ export async function reportDefect(services: Services, { orgId, user }: Caller, 
     await insertDefects(
       transaction,
       orgId,
-      [{ ...fields, id, source: 'manual', status: 'validated', placedByHand: placedByHand ? 1 : 0, reportedBy: user.id, firstSeenAt, photos, roadId, requestHash }],
+      [
+        {
+          ...fields,
+          id,
+          source: 'manual',
+          status: 'validated',
+          placedByHand: placedByHand ? 1 : 0,
+          reportedBy: user.id,
+          firstSeenAt,
+          photos,
+          roadId,
+          requestHash,
+        },
+      ],
       now,
     );
-    await insertDefectHistory(transaction, [{ defectId: id, action: 'reported', actorId: user.id, at: firstSeenAt }]);
+    await insertDefectHistory(transaction, [
+      { defectId: id, action: 'reported', actorId: user.id, at: firstSeenAt },
+    ]);
   });
   return loadDefect(services, orgId, id);
 }

@@ -8,7 +8,11 @@ import { lockDefect } from './defect-writes';
 
 async function nameOf(db: Queries, userId: string | null): Promise<string | null> {
   if (userId === null) return null;
-  const user = await db.selectFrom('users').select('displayName').where('id', '=', userId).executeTakeFirst();
+  const user = await db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', userId)
+    .executeTakeFirst();
   return user?.displayName ?? null;
 }
 
@@ -24,7 +28,12 @@ async function wasEverOrdered(db: Queries, defectId: string): Promise<boolean> {
 }
 
 /** Validates, rejects, reopens or undoes. The lock makes the first of two decisions the one that counts. */
-export async function reviewDefect(services: Services, { orgId, user }: Caller, id: string, step: ReviewStep): Promise<Defect> {
+export async function reviewDefect(
+  services: Services,
+  { orgId, user }: Caller,
+  id: string,
+  step: ReviewStep,
+): Promise<Defect> {
   await services.database.write(async (transaction) => {
     const { db } = transaction;
     const row = await lockDefect(transaction, orgId, id);
@@ -33,7 +42,14 @@ export async function reviewDefect(services: Services, { orgId, user }: Caller, 
     const now = services.now();
     const decidedByName = await nameOf(db, row.decidedBy);
     const outcome = applyReviewStep({ ...row, decidedByName }, step, user.id, now);
-    if (outcome) await changeDefect(transaction, row, outcome.patch, { ...outcome.entry, actorId: user.id }, now);
+    if (outcome)
+      await changeDefect(
+        transaction,
+        row,
+        outcome.patch,
+        { ...outcome.entry, actorId: user.id },
+        now,
+      );
   });
   return loadDefect(services, orgId, id);
 }

@@ -111,22 +111,20 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
     .addColumn('version', 'integer', required)
     .execute();
 
-  // Each of these two holds every column that a list filters or sorts by, so a search reads no rows.
-  await schema
-    .createIndex('defectsByPlace')
-    .on('defects')
-    .columns(['orgId', 'morton', 'facet', 'lastSeenAt', 'lat', 'lng', 'id'])
-    .execute();
-  await schema
-    .createIndex('defectsByFacet')
-    .on('defects')
-    .columns(['orgId', 'facet', 'lastSeenAt', 'id', 'lat', 'lng'])
-    .execute();
-  await schema.createIndex('defectsByRoad').on('defects').columns(['roadId', 'orgId', 'facet']).execute();
+  // Those that end in every column a list filters or sorts by let a search read no rows at all.
+  const byTime = ['orgId', 'facet', 'lastSeenAt', 'id', 'lat', 'lng'];
+  const indexes = {
+    defectsByPlace: ['orgId', 'morton'],
+    defectsByRoad: ['roadId'],
+    defectsByFacetAndTime: byTime,
+    defectsByFacetAndPlace: ['orgId', 'facet', 'morton', 'lastSeenAt', 'lat', 'lng', 'id'],
+  };
+  for (const [name, columns] of Object.entries(indexes))
+    await schema.createIndex(name).on('defects').columns(columns).execute();
   await schema
     .createIndex('defectsAfterRepair')
     .on('defects')
-    .columns(['orgId', 'facet', 'failedRepairOf', 'lastSeenAt', 'id', 'lat', 'lng'])
+    .columns([...byTime, 'failedRepairOf'])
     .where(sql.ref('failedRepairOf'), 'is not', null)
     .execute();
 
@@ -142,8 +140,16 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
     .addColumn('severity', 'integer')
     .addColumn('workOrderId', id)
     .execute();
-  await schema.createIndex('defectHistoryByDefect').on('defectHistory').column('defectId').execute();
-  await schema.createIndex('defectHistoryByActor').on('defectHistory').columns(['actorId', 'at']).execute();
+  await schema
+    .createIndex('defectHistoryByDefect')
+    .on('defectHistory')
+    .column('defectId')
+    .execute();
+  await schema
+    .createIndex('defectHistoryByActor')
+    .on('defectHistory')
+    .columns(['actorId', 'at'])
+    .execute();
 
   await schema
     .createTable('sightings')
@@ -155,5 +161,9 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
     .addColumn('photos', 'text', required)
     .addColumn('requestHash', 'text')
     .execute();
-  await schema.createIndex('sightingsByDefect').on('sightings').columns(['defectId', 'seenAt']).execute();
+  await schema
+    .createIndex('sightingsByDefect')
+    .on('sightings')
+    .columns(['defectId', 'seenAt'])
+    .execute();
 }

@@ -20,9 +20,4 @@ export async function createRollupTables({ schema }: Queries, engine: Engine): P
     .addColumn('tallies', 'text', required)
     .addPrimaryKeyConstraint('defectRollupsKey', ['orgId', 'square'])
     .execute();
-  await schema
-    .createIndex('defectPins')
-    .on('defects')
-    .columns(['orgId', 'facet', 'morton'])
-    .execute();
 }

@@ -1,4 +1,11 @@
-import { distanceM, METRES_PER_DEGREE, type Bounds, type LatLng } from '@road-inspect/domain';
+import {
+  distanceM,
+  METRES_PER_DEGREE,
+  tileBounds,
+  type Bounds,
+  type LatLng,
+  type Tile,
+} from '@road-inspect/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 const RADIANS = Math.PI / 180;
@@ -23,7 +30,9 @@ export function haversineOf(metres: number): number {
 export function boundsOfCircle({ lat, lng }: LatLng, radiusM: number): Bounds {
   const reach = radiusM / METRES_PER_DEGREE;
   const holdsPole = Math.abs(lat) + reach >= 90;
-  const width = holdsPole ? 360 : Math.asin(Math.sin(reach * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
+  const width = holdsPole
+    ? 360
+    : Math.asin(Math.sin(reach * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
   return Math.abs(lng) + width > 180
     ? [-180, lat - reach, 180, lat + reach]
     : [lng - width, lat - reach, lng + width, lat + reach];
@@ -44,4 +53,10 @@ export function nearestWithinM(origin: LatLng, [west, south, east, north]: Bound
 export function farthestWithinM({ lat, lng }: LatLng, bounds: Bounds): number {
   const antipode = { lat: -lat, lng: lng > 0 ? lng - 180 : lng + 180 };
   return HALF_WAY_ROUND_M - nearestWithinM(antipode, bounds);
+}
+
+/** The tiles along the top and bottom of the map also hold whatever lies nearer the poles. */
+export function reachOf(tile: Tile): Bounds {
+  const [west, south, east, north] = tileBounds(tile);
+  return [west, tile.y === 2 ** tile.z - 1 ? -90 : south, east, tile.y === 0 ? 90 : north];
 }

@@ -1,10 +1,31 @@
-import { MORTON_ZOOM, mortonRangeOfTile, tileBounds, type Bounds, type LatLng, type Tile } from '@road-inspect/domain';
+import {
+  LIMITS,
+  MORTON_ZOOM,
+  mortonRangeOfTile,
+  type Bounds,
+  type LatLng,
+  type Tile,
+} from '@road-inspect/domain';
 import { sql } from 'kysely';
-import { farthestWithinM, haversineFrom, haversineOf, nearestWithinM } from './great-circle';
-import { areaOf, hasFewByFacet, matches, matchesInRange, rowsOf, type Route, type Search, type Sql } from './search';
+import {
+  farthestWithinM,
+  haversineFrom,
+  haversineOf,
+  nearestWithinM,
+  reachOf,
+} from './great-circle';
+import {
+  areaOf,
+  matches,
+  matchesInRanges,
+  rowsOf,
+  type Plan,
+  type Search,
+  type Sql,
+} from './search';
 
 /** A tile with more defects than this is split, not read. */
-const MOST_READ_AT_ONCE = 2000;
+const MOST_READ_AT_ONCE = 3000;
 /** Covers the rounding that differs between JavaScript and the database. */
 const SLACK_M = 1;
 
@@ -20,13 +41,11 @@ interface Extent {
 }
 
 function quartersOf({ z, x, y }: Tile): Tile[] {
-  return [0, 1, 2, 3].map((corner) => ({ z: z + 1, x: 2 * x + (corner & 1), y: 2 * y + (corner >> 1) }));
-}
-
-/** The tiles along the top and bottom of the map also hold whatever lies nearer the poles. */
-function reachOf(tile: Tile): Bounds {
-  const [west, south, east, north] = tileBounds(tile);
-  return [west, tile.y === 2 ** tile.z - 1 ? -90 : south, east, tile.y === 0 ? 90 : north];
+  return [0, 1, 2, 3].map((corner) => ({
+    z: z + 1,
+    x: 2 * x + (corner & 1),
+    y: 2 * y + (corner >> 1),
+  }));
 }
 
 function overlaps(a: Bounds, b: Bounds): boolean {
@@ -45,8 +64,11 @@ function smallestHolding(tile: Tile, first: number, last: number): Tile {
 async function extentOf(search: Search, tile: Tile): Promise<Extent | undefined> {
   const [start, past] = mortonRangeOfTile(tile);
   const codes = sql`select morton from defects where org_id = ${search.orgId} and morton >= ${start} and morton < ${past} order by morton`;
-  const [extent] = await rowsOf<Extent>(search, sql`select (${codes} limit 1) as first, (${codes} desc limit 1) as last,
-    (${codes} limit 1 offset ${sql.lit(MOST_READ_AT_ONCE)}) as crowded`);
+  const [extent] = await rowsOf<Extent>(
+    search,
+    sql`select (${codes} limit 1) as first, (${codes} desc limit 1) as last,
+    (${codes} limit 1 offset ${sql.lit(MOST_READ_AT_ONCE)}) as crowded`,
+  );
   return extent;
 }
 
@@ -54,17 +76,26 @@ async function extentOf(search: Search, tile: Tile): Promise<Extent | undefined>
  * With many matches, walks the quadtree that the Morton codes describe, nearest tile first, until
  * no tile left can better the page. The cost is then the same from inside the town or a continent away.
  */
-export async function nearestFirst(search: Search, origin: LatLng, after: DistancePosition | undefined, count: number, route: Route): Promise<DistancePosition[]> {
+export async function nearestFirst(
+  search: Search,
+  origin: LatLng,
+  after: DistancePosition | undefined,
+  count: number,
+  { route, total }: Plan,
+): Promise<DistancePosition[]> {
   const haversine = haversineFrom(origin);
   const pastCursor = after
     ? sql`where ${haversine} >= ${after.haversine} and (id < ${after.id} or ${haversine} > ${after.haversine})`
     : sql``;
   const nearestOf = (rows: Sql): Promise<DistancePosition[]> =>
-    rowsOf(search, sql`select id, ${haversine} as haversine from (${rows}) as found ${pastCursor}
-      order by haversine, id desc limit ${sql.lit(count)}`);
+    rowsOf(
+      search,
+      sql`select id, ${haversine} as haversine from (${rows}) as found ${pastCursor}
+      order by haversine, id desc limit ${sql.lit(count)}`,
+    );
 
   const area = areaOf(search);
-  const isShort = route === 'road' || search.query.failedRepair || (route === 'facet' && (area || (await hasFewByFacet(search))));
+  const isShort = route === 'road' || search.query.failedRepair || total <= LIMITS.exactTotal;
   if (isShort) return nearestOf(matches(search, route));
 
   let page: DistancePosition[] = [];
@@ -73,7 +104,10 @@ export async function nearestFirst(search: Search, origin: LatLng, after: Distan
     const bounds = reachOf(tile);
     if (area && !overlaps(area, bounds)) return;
     if (after && haversineOf(farthestWithinM(origin, bounds) + SLACK_M) < after.haversine) return;
-    waiting.push({ tile, nearest: haversineOf(Math.max(0, nearestWithinM(origin, bounds) - SLACK_M)) });
+    waiting.push({
+      tile,
+      nearest: haversineOf(Math.max(0, nearestWithinM(origin, bounds) - SLACK_M)),
+    });
     waiting.sort((a, b) => b.nearest - a.nearest);
   }
 
@@ -88,7 +122,7 @@ export async function nearestFirst(search: Search, origin: LatLng, after: Distan
       quartersOf(tile).forEach(enqueue);
       continue;
     }
-    page = [...page, ...(await nearestOf(matchesInRange(search, [first, last + 1])))]
+    page = [...page, ...(await nearestOf(matchesInRanges(search, [[first, last + 1]])))]
       .sort((a, b) => a.haversine - b.haversine || (a.id < b.id ? 1 : -1))
       .slice(0, count);
   }

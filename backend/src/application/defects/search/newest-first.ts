@@ -1,7 +1,7 @@
 import { SEVERITIES } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import { facetsMatching } from '../facets';
-import { areaOf, chooseRoute, matches, rowsOf, withinFacet, type Route, type Search, type Sql } from './search';
+import { areaOf, matches, rowsOf, rowsOn, type Route, type Search, type Sql } from './search';
 
 /** The newest page of a sample this many pages long starts a fortieth of the way down the list. */
 const SAMPLED_PAGES = 40;
@@ -17,13 +17,22 @@ export interface SeverityPosition extends TimePosition {
 
 function limited(search: Search, operator: '<' | '>=', position: TimePosition | undefined): Search {
   if (!position) return search;
-  const limit = sql`(last_seen_at, id) ${sql.raw(operator)} (${position.lastSeenAt}, ${position.id})`;
+  const limit = (seenAt: Sql): Sql =>
+    sql`(${seenAt}, id) ${sql.raw(operator)} (${position.lastSeenAt}, ${position.id})`;
   return { ...search, limits: [...search.limits, limit] };
 }
 
-function newestOf<Row = TimePosition>(search: Search, rows: Sql, count: number, extra: Sql = sql``): Promise<Row[]> {
-  return rowsOf(search, sql`select id, last_seen_at ${extra} from (${rows}) as found
-    order by last_seen_at desc, id desc limit ${sql.lit(count)}`);
+function newestOf<Row = TimePosition>(
+  search: Search,
+  rows: Sql,
+  count: number,
+  extra: Sql = sql``,
+): Promise<Row[]> {
+  return rowsOf(
+    search,
+    sql`select id, last_seen_at ${extra} from (${rows}) as found
+    order by last_seen_at desc, id desc limit ${sql.lit(count)}`,
+  );
 }
 
 /** No page reaches back past the point where one facet alone would fill it. */
@@ -31,7 +40,7 @@ async function floorByFacet(search: Search, count: number): Promise<TimePosition
   const facets = facetsMatching(search.query).map((facet) => `(${facet})`);
   const lastOfEach = sql`with wanted (value) as (values ${sql.raw(facets.join(', '))})
     select id, last_seen_at from defects where id in (
-      select (select id from defects where ${withinFacet(search)} and facet = wanted.value
+      select (select id from ${rowsOn(search, 'time')} and facet = wanted.value
         order by last_seen_at desc, id desc limit 1 offset ${sql.lit(count - 1)})
       from wanted)`;
   return (await newestOf(search, lastOfEach, 1))[0];
@@ -40,28 +49,51 @@ async function floorByFacet(search: Search, count: number): Promise<TimePosition
 async function newestByPlace(search: Search, count: number): Promise<TimePosition[]> {
   const size = count * SAMPLED_PAGES;
   const sample = matches(search, 'place', size);
-  const newest = await newestOf<TimePosition & { sampled: number }>(search, sample, count, sql`, count(*) over () as sampled`);
+  const newest = await newestOf<TimePosition & { sampled: number }>(
+    search,
+    sample,
+    count,
+    sql`, count(*) over () as sampled`,
+  );
   if ((newest[0]?.sampled ?? 0) < size) return newest;
-  // The page is at least as new as the sample's, which leaves little of the facet index to read.
-  return newestOf(search, matches(limited(search, '>=', newest.at(-1)), 'facet'), count);
+  // The page is at least as new as the sample's, which leaves little of the time index to read.
+  return newestOf(search, matches(limited(search, '>=', newest.at(-1)), 'time'), count);
 }
 
-export async function newestFirst(whole: Search, after: TimePosition | undefined, count: number, known?: Route): Promise<TimePosition[]> {
+export async function newestFirst(
+  whole: Search,
+  after: TimePosition | undefined,
+  count: number,
+  route: Route,
+): Promise<TimePosition[]> {
   const search = limited(whole, '<', after);
-  const route = known ?? (await chooseRoute(search));
   if (route === 'place') return newestByPlace(search, count);
-  const floor = route === 'facet' && !areaOf(search) ? await floorByFacet(search, count) : undefined;
+  const floor = route === 'time' && !areaOf(search) ? await floorByFacet(search, count) : undefined;
   return newestOf(search, matches(limited(search, '>=', floor), route), count);
 }
 
 /** One severity after another, each newest first, until the page is full. */
-export async function worstFirst(search: Search, after: SeverityPosition | undefined, count: number): Promise<SeverityPosition[]> {
+export async function worstFirst(
+  search: Search,
+  after: SeverityPosition | undefined,
+  count: number,
+  route: Route,
+): Promise<SeverityPosition[]> {
   const wanted = search.query.severity?.length ? search.query.severity : SEVERITIES;
   const found: SeverityPosition[] = [];
-  for (let severity = after?.severity ?? SEVERITIES.length; severity > 0 && found.length < count; severity--) {
+  for (
+    let severity = after?.severity ?? SEVERITIES.length;
+    severity > 0 && found.length < count;
+    severity--
+  ) {
     if (!wanted.some((value) => value === severity)) continue;
     const ofSeverity = { ...search, query: { ...search.query, severity: [severity] } };
-    const rows = await newestFirst(ofSeverity, severity === after?.severity ? after : undefined, count - found.length);
+    const rows = await newestFirst(
+      ofSeverity,
+      severity === after?.severity ? after : undefined,
+      count - found.length,
+      route,
+    );
     found.push(...rows.map((row) => ({ ...row, severity })));
   }
   return found;
