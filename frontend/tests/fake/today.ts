@@ -9,7 +9,7 @@ export const todayHandlers: FakeHandlers<typeof todayEndpoints> = {
     fleet: null,
 
     orders: {
-      mineDue: { total: 0, items: [] },
+      mineDue: { count: 0, items: [] },
       mineOpenCount: 0,
       overdue: null,
       backlog: null,
