@@ -152,6 +152,7 @@ test('bad input, the wrong role and another organization are refused, with nothi
     { photoKeys: Array(21).fill(key) },
     { result: 'fine' },
     { lat: 91 },
+    { lat: 0, lng: 0 },
     { notes: 'x'.repeat(5001) },
     { notes: 'a\0b' },
     { capturedAt: 'yesterday' },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { isRealPosition, UNREAL_POSITION } from './detection';
 import type { EndpointTable } from './endpoint';
 import {
   idSchema,
@@ -39,18 +40,20 @@ export const inspectionSchema = z.object({
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
 
-export const newInspectionSchema = z.object({
-  id: idSchema,
-  assetId: idSchema.nullable().default(null),
-  lat: latSchema,
-  lng: lngSchema,
-  accuracyM: z.number().nonnegative().nullable().default(null),
-  placedByHand: z.boolean().default(false),
-  result: inspectionResultSchema,
-  notes: noteSchema.default(''),
-  photoKeys: z.array(mediaKeySchema).min(1).max(LIMITS.inspectionPhotos),
-  capturedAt: timestampSchema.optional(),
-});
+export const newInspectionSchema = z
+  .object({
+    id: idSchema,
+    assetId: idSchema.nullable().default(null),
+    lat: latSchema,
+    lng: lngSchema,
+    accuracyM: z.number().nonnegative().nullable().default(null),
+    placedByHand: z.boolean().default(false),
+    result: inspectionResultSchema,
+    notes: noteSchema.default(''),
+    photoKeys: z.array(mediaKeySchema).min(1).max(LIMITS.inspectionPhotos),
+    capturedAt: timestampSchema.optional(),
+  })
+  .refine(isRealPosition, UNREAL_POSITION);
 export type NewInspection = z.output<typeof newInspectionSchema>;
 
 export const inspectionQuerySchema = pageQuerySchema.extend({

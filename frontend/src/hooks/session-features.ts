@@ -1,8 +1,10 @@
 import type { Session } from '@/src/application/session/session';
+import { keepSending } from './use-field-work';
 import { keepTodayLive } from './use-today';
 
 /** What runs for as long as someone is signed in, whichever screen is open. Each returns the way to stop. */
 // prettier-ignore
 export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
   keepTodayLive,
+  keepSending,
 ];

@@ -1,5 +1,6 @@
 import { problem, type Inspection, type NewInspection } from '@road-inspect/domain';
-import type { Queries } from '../../adapters/database/database';
+import type { Queries, Transaction } from '../../adapters/database/database';
+import type { InspectionRow } from '../../adapters/database/schema/inspections';
 import { requireOwnPhotos } from '../media/photos';
 import { recordAssetResult } from '../network/asset-records';
 import { loadRoadLocator } from '../network/road-locator';
@@ -34,7 +35,25 @@ async function roadIdOf(
   return asset.roadId;
 }
 
-async function insertInspection(
+/** False, with nothing changed, if the id is taken. */
+export async function storeInspection(
+  transaction: Transaction,
+  row: InspectionRow,
+): Promise<boolean> {
+  const inserted = await transaction.db
+    .insertInto('inspections')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) return false;
+  const { id, orgId, assetId, result, createdAt } = row;
+  if (assetId !== null) await recordAssetResult(transaction, orgId, assetId, result, createdAt);
+  transaction.announce({ kind: 'inspection', orgId, ids: [id] });
+  return true;
+}
+
+async function fileFirstTime(
   services: Services,
   { orgId, userId }: Author,
   request: NewInspection,
@@ -47,28 +66,18 @@ async function insertInspection(
   const createdAt = Math.min(services.now(), capturedAt ? Date.parse(capturedAt) : Infinity);
 
   await services.database.write(async (transaction) => {
-    const inserted = await transaction.db
-      .insertInto('inspections')
-      .values({
-        ...fields,
-        orgId,
-        roadId,
-        placedByHand: placedByHand ? 1 : 0,
-        photos: JSON.stringify(photoKeys.map((key) => ({ key }))),
-        createdBy: userId,
-        createdAt,
-        requestHash,
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!inserted) {
-      isRepeatedCreate(await storedRequest(transaction.db, request.id), requestHash);
-      return;
-    }
-    if (request.assetId !== null)
-      await recordAssetResult(transaction, orgId, request.assetId, request.result, createdAt);
-    transaction.announce({ kind: 'inspection', orgId, ids: [request.id] });
+    const isNew = await storeInspection(transaction, {
+      ...fields,
+      orgId,
+      roadId,
+      placedByHand: placedByHand ? 1 : 0,
+      photos: JSON.stringify(photoKeys.map((key) => ({ key }))),
+      createdBy: userId,
+      createdAt,
+      requestHash,
+    });
+    // Another request with this id got there first.
+    if (!isNew) isRepeatedCreate(await storedRequest(transaction.db, request.id), requestHash);
   });
 }
 
@@ -80,7 +89,7 @@ export async function fileInspection(
   const requestHash = requestHashOf(author.userId, request);
   // Asked first, so that a repeat succeeds even if its asset has gone since.
   if (!isRepeatedCreate(await storedRequest(services.database.read, request.id), requestHash))
-    await insertInspection(services, author, request, requestHash);
+    await fileFirstTime(services, author, request, requestHash);
   const [inspection] = await loadInspections(services, author.orgId, [request.id]);
   if (!inspection) throw problem('not_found');
   return inspection;

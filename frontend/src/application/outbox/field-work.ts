@@ -1,0 +1,117 @@
+import { createStore } from 'zustand/vanilla';
+import type { PhotoSource } from '../photos/photo-ports';
+import { awaitPicked, keepPicked, type PhotoTrouble } from '../photos/take-photos';
+import { Draft, type DraftForm } from './draft';
+import type { UploadKind } from './kinds';
+import { Outbox } from './outbox';
+import { serializeWork, type StoredDraft, type UnreadableWork } from './stored-work';
+import type { WorkPorts } from './work-ports';
+import { WorkShelf } from './work-shelf';
+
+export interface FieldWorkState {
+  /** `unavailable`: storage could not be listed, so there may be work that is not shown. */
+  shelf: 'loading' | 'ready' | 'unavailable';
+  drafts: StoredDraft[];
+  unreadable: UnreadableWork[];
+}
+
+/** One user's drafts and outbox, for as long as they are signed in. */
+export class FieldWork {
+  readonly outbox: Outbox;
+  readonly store = createStore<FieldWorkState>(() => ({
+    shelf: 'loading',
+    drafts: [],
+    unreadable: [],
+  }));
+  private readonly shelf: WorkShelf;
+  /** A draft has one object, so that a photo still being prepared lands in a reopened form. */
+  private readonly openDrafts = new Map<string, unknown>();
+
+  constructor(readonly ports: WorkPorts) {
+    this.shelf = new WorkShelf(ports.storage, ports.photos, ports.owner);
+    this.outbox = new Outbox(this.shelf, ports);
+  }
+
+  /** Reads what earlier runs left, and starts sending it. May be called again after a failure. */
+  async load(): Promise<void> {
+    const contents = await this.shelf.readAll().catch(() => null);
+    if (!contents) return this.store.setState({ shelf: 'unavailable' });
+    // Only now can no form hold a photo whose draft is not in storage.
+    if (this.store.getState().shelf === 'loading')
+      await this.shelf.sweepPhotos().catch(() => undefined);
+    const { work, unreadable } = contents;
+    this.outbox.adopt(work.filter((entry) => entry.stage === 'queued'));
+    const found = work.filter((entry) => entry.stage === 'draft');
+    this.store.setState(({ drafts }) => ({
+      shelf: 'ready',
+      unreadable,
+      drafts: [...drafts, ...found.filter(({ id }) => !this.openDrafts.has(id))],
+    }));
+  }
+
+  /** The form's unfinished draft, or else a blank one. */
+  openDraft<Kind extends UploadKind, Fields>(form: DraftForm<Kind, Fields>): Draft<Kind, Fields> {
+    const stored = this.store.getState().drafts.find(({ href }) => href === form.href);
+    if (!stored) return this.startDraft(form);
+    const open = this.openDrafts.get(stored.id);
+    if (open) return open as Draft<Kind, Fields>;
+
+    const fields = form.schema.safeParse(stored.fields);
+    if (!fields.success) {
+      this.setAside(stored);
+      return this.openDraft(form);
+    }
+    const draft = this.startDraft(form, { ...stored, fields: fields.data });
+    this.openDrafts.set(draft.id, draft);
+    if (stored.isPicking) void draft.recoverPhotos();
+    return draft;
+  }
+
+  async discardDraft(stored: StoredDraft): Promise<void> {
+    const open = this.openDrafts.get(stored.id);
+    if (open instanceof Draft) return open.discard();
+    await this.shelf.remove(stored);
+    this.list(stored.id, null);
+  }
+
+  /** Picks a photo to stand in for a queued item's faulty one. */
+  async retakePhoto(uploadId: string, source: PhotoSource): Promise<PhotoTrouble | null> {
+    const { uris, trouble } = await awaitPicked(this.ports.picker.pick(source, 1));
+    if (uris[0] === undefined) return trouble;
+    const kept = await keepPicked(this.ports, uploadId, uris[0]);
+    if ('trouble' in kept) return kept.trouble;
+    await this.outbox.replaceFaultyPhoto(uploadId, [kept.name]);
+    return null;
+  }
+
+  close(): void {
+    this.outbox.close();
+  }
+
+  private startDraft<Kind extends UploadKind, Fields>(
+    form: DraftForm<Kind, Fields>,
+    stored?: StoredDraft & { fields: Fields },
+  ): Draft<Kind, Fields> {
+    const { ports, shelf, outbox } = this;
+    const onChange = (id: string, current: StoredDraft | null): void => {
+      if (current) this.openDrafts.set(id, draft);
+      else this.openDrafts.delete(id);
+      this.list(id, current);
+    };
+    const draft = new Draft(form, { ports, shelf, outbox, onChange }, stored);
+    return draft;
+  }
+
+  private list(id: string, current: StoredDraft | null): void {
+    this.store.setState(({ drafts }) => ({
+      drafts: [...(current ? [current] : []), ...drafts.filter((draft) => draft.id !== id)],
+    }));
+  }
+
+  private setAside(stored: StoredDraft): void {
+    this.list(stored.id, null);
+    this.store.setState(({ unreadable }) => ({
+      unreadable: [...unreadable, { id: stored.id, text: serializeWork(stored) }],
+    }));
+  }
+}

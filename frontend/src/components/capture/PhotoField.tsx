@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { DraftHandle } from '@/src/application/outbox/draft';
+import { useFormat } from '@/src/hooks/use-format';
+import { useLocalPhotos } from '@/src/hooks/use-local-photos';
+import { radii, space, themedStyles, useTheme } from '@/src/theme';
+import { Button, Field, Icon, Row, Thumbnail, Touchable } from '../ui';
+import { PhotoTroubleNotice } from './PhotoTroubleNotice';
+
+const TILE_SIZE = 98;
+
+/** A draft's photos, with the ways to add and remove them. */
+export function PhotoField({
+  draft,
+  error,
+}: {
+  draft: DraftHandle;
+  error?: string | undefined;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { photos: names, preparing, photoTrouble } = useStore(draft.store);
+  const photos = useLocalPhotos(names);
+  const { maxPhotos } = draft.form;
+  const count = names.length + preparing;
+  const label =
+    count === 0
+      ? t('capture.photos.label')
+      : t('capture.photos.labelWithCount', { taken: number(count), most: number(maxPhotos) });
+
+  return (
+    <Field label={label} error={error}>
+      {count > 0 && (
+        <Row wrap>
+          {names.map((name, index) => (
+            <Thumbnail
+              key={name}
+              photo={photos.find(({ key }) => key === name)}
+              size={TILE_SIZE}
+              testID="photo-tile"
+            >
+              <Touchable
+                aria-label={t('capture.photos.remove', { position: index + 1 })}
+                onPress={() => void draft.removePhoto(name)}
+                style={styles.remove}
+                testID={`photo-remove-${index}`}
+              >
+                <View style={styles.removeDisc}>
+                  <Icon name="x" tone="text" size={16} />
+                </View>
+              </Touchable>
+            </Thumbnail>
+          ))}
+          {Array.from({ length: preparing }, (_, index) => (
+            <View key={index} style={styles.preparing} testID="photo-preparing">
+              <ActivityIndicator aria-label={t('capture.photos.preparing')} color={tones.muted} />
+            </View>
+          ))}
+        </Row>
+      )}
+      {count < maxPhotos && (
+        <Row wrap>
+          <Button
+            kind="tinted"
+            tone="text"
+            icon="camera"
+            label={t('capture.photos.camera')}
+            onPress={() => void draft.addPhotos('camera')}
+            style={styles.camera}
+            testID="photo-camera"
+          />
+          <Button
+            kind="tinted"
+            icon="image"
+            label={t('capture.photos.library')}
+            onPress={() => void draft.addPhotos('library')}
+            style={styles.library}
+            testID="photo-library"
+          />
+        </Row>
+      )}
+      <PhotoTroubleNotice trouble={photoTrouble} />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  preparing: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm + 2,
+    backgroundColor: theme.raised,
+  },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 48,
+    height: 48,
+    alignItems: 'flex-end',
+    padding: space.xs,
+  },
+  removeDisc: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: theme.frost,
+  },
+  camera: { flexGrow: 3 },
+  library: { flexGrow: 1 },
+}));

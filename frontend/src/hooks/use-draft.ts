@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Draft, DraftForm } from '@/src/application/outbox/draft';
+import type { PayloadOf, UploadKind } from '@/src/application/outbox/kinds';
+import { haptics } from '@/src/services/haptics';
+import { useFieldWork } from './use-field-work';
+
+/** The form's draft: the one left unfinished, or a blank one. Null until storage has been read. */
+export function useDraft<Kind extends UploadKind, Fields>(
+  form: DraftForm<Kind, Fields>,
+): Draft<Kind, Fields> | null {
+  const work = useFieldWork();
+  const isLoading = useStore(work.store, ({ shelf }) => shelf === 'loading');
+  const [draft, setDraft] = useState<Draft<Kind, Fields> | null>(null);
+  const open = useEffectEvent(() => setDraft(work.openDraft(form)));
+
+  useEffect(() => {
+    if (!isLoading) open();
+  }, [work, isLoading, form.href]);
+  useEffect(() => draft?.store.subscribe(({ phase }) => phase === 'discarded' && open()), [draft]);
+  return draft;
+}
+
+export interface DraftSaver<Kind extends UploadKind> {
+  /** True for the one call that queued the record. */
+  run(payload: PayloadOf<Kind>): Promise<boolean>;
+  hasFailed: boolean;
+}
+
+export function useSaveDraft<Kind extends UploadKind, Fields>(
+  draft: Draft<Kind, Fields>,
+): DraftSaver<Kind> {
+  const [hasFailed, setFailed] = useState(false);
+  const savingId = useRef<string | null>(null);
+
+  async function run(payload: PayloadOf<Kind>): Promise<boolean> {
+    if (savingId.current === draft.id) return false;
+    savingId.current = draft.id;
+    setFailed(false);
+    try {
+      await draft.submit(payload);
+      haptics.success();
+      return true;
+    } catch {
+      savingId.current = null;
+      haptics.error();
+      setFailed(true);
+      return false;
+    }
+  }
+  return { run, hasFailed };
+}

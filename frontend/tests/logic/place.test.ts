@@ -1,0 +1,40 @@
+import { offsetByMetres } from '@road-inspect/domain';
+import { expect, test } from 'vitest';
+import { followFix, placedByHand } from '@/src/application/place';
+
+const HERE = { lat: 40.63, lng: 22.95 };
+const fix = (eastM: number, accuracyM: number, second: number) => ({
+  ...offsetByMetres(HERE, eastM, 0),
+  accuracyM,
+  takenAt: second * 1000,
+});
+const at = (second: number, isAnchored = false) => ({ now: second * 1000, isAnchored });
+
+test('C1: a fix over 30 s old is not used, and a pin that has aged that much is taken back', () => {
+  const place = followFix(null, fix(0, 5, 0), at(30));
+
+  expect(place).toMatchObject({ ...HERE, accuracyM: 5, placedByHand: false });
+  expect(followFix(null, fix(0, 5, 0), at(31))).toBeNull();
+  expect(followFix(place, fix(0, 5, 0), at(31))).toBeNull();
+});
+
+test('the pin follows the user up to the first photo, and then only takes a better fix of that spot', () => {
+  const atTheVan = followFix(null, fix(0, 5, 0), at(0));
+  const atTheHole = followFix(atTheVan, fix(40, 12, 20), at(20));
+  expect(atTheHole?.lng).toBe(fix(40, 0, 0).lng);
+
+  expect(followFix(atTheHole, fix(0, 3, 60), at(60, true))).toBe(atTheHole);
+  expect(followFix(atTheHole, fix(42, 20, 60), at(60, true))).toBe(atTheHole);
+  expect(followFix(atTheHole, null, at(600, true))).toBe(atTheHole);
+  expect(followFix(atTheHole, fix(43, 4, 60), at(60, true))?.accuracyM).toBe(4);
+});
+
+test('C3: a pin placed by hand stays put when a better fix arrives', () => {
+  const dragged = placedByHand(HERE);
+
+  expect(followFix(dragged, fix(3, 1, 5), at(5))).toBe(dragged);
+});
+
+test('C4: a fix at 0,0 is no position', () => {
+  expect(followFix(null, { lat: 0, lng: 0, accuracyM: 5, takenAt: 0 }, at(0))).toBeNull();
+});
