@@ -89,7 +89,7 @@ export const THEMES: Record<Appearance, Theme> = {
       action: '#5A4200',
       live: '#06502A',
       warning: '#693700',
-      danger: '#8E1219',
+      danger: '#860F16',
       info: '#12408A',
     },
     gold: '#E2BC3F',
