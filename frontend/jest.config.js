@@ -16,7 +16,7 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: [
+    setupFilesAfterEnv: ['<rootDir>/tests/support/map-stand-ins.ts', 
       '<rootDir>/tests/support/native-stand-ins.tsx',
       '<rootDir>/tests/support/photo-stand-ins.ts',
     ],

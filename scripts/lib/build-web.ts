@@ -1,10 +1,12 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { FRONTEND, packageFile, ROOT, runNode } from './run';
 import { buildWhenChanged } from './when-changed';
 
 export const WEB_FOLDER = join(ROOT, 'dist/web');
+/** MapLibre's worker cannot be bundled, so it is served beside the page. */
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
 export async function exportApp(args: string[]): Promise<void> {
   const status = await runNode([packageFile('expo', 'bin/cli'), 'export', ...args], {
@@ -45,6 +47,7 @@ export function buildWeb(): Promise<void> {
     output: join(WEB_FOLDER, 'index.html'),
     async build() {
       await exportApp(['--platform', 'web', '--output-dir', WEB_FOLDER]);
+      copyFileSync(packageFile('maplibre-gl', `dist/${MAP_WORKER}`), join(WEB_FOLDER, MAP_WORKER));
       precompress(WEB_FOLDER);
     },
   });

@@ -1,9 +1,11 @@
 import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
 import type { FakeHandlers } from './handler';
+import { networkHandlers } from './network';
 import { todayHandlers } from './today';
 
 export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
   ...accountHandlers,
+  ...networkHandlers,
   ...todayHandlers,
 };

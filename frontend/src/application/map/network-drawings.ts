@@ -1,0 +1,83 @@
+import {
+  decodeTileLine,
+  KNOWN_ASSET_TYPES,
+  ROAD_CLASSES,
+  type Asset,
+  type AssetTile,
+  type KnownAssetType,
+  type RoadTile,
+} from '@road-inspect/domain';
+import type { Feature } from 'geojson';
+import { pointFeature } from './map-source';
+import type { Drawing } from './tile-feed';
+
+/** Street zoom: from here the assets show. */
+export const ASSETS_FROM_ZOOM = 16;
+
+const decoded = new WeakMap<RoadTile, Feature[]>();
+
+function roadFeatures(content: RoadTile): Feature[] {
+  const features =
+    decoded.get(content) ??
+    content.roads.map(({ id, name, roadClass, condition, lines }): Feature => ({
+      type: 'Feature',
+      geometry: {
+        type: 'MultiLineString',
+        coordinates: lines.map((line) => decodeTileLine(line, content.scale)),
+      },
+      properties: { kind: 'road', id, name, rank: ROAD_CLASSES.indexOf(roadClass), condition },
+    }));
+  decoded.set(content, features);
+  return features;
+}
+
+export const ROAD_DRAWING: Drawing<RoadTile> = {
+  refetchEveryMs: 15_000,
+  levelAt: () => 0,
+  draw: (tiles) => [...new Set(tiles.map(({ held }) => held.content))].flatMap(roadFeatures),
+};
+
+/** "Street lamp" and "street-lamp" are the known type `street_lamp`. */
+export function knownAssetType(type: string): KnownAssetType | undefined {
+  const plain = type
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, '_');
+  return KNOWN_ASSET_TYPES.find((known) => known === plain);
+}
+
+export function assetIconName(type: string): `asset-${KnownAssetType | 'other'}` {
+  return `asset-${knownAssetType(type) ?? 'other'}`;
+}
+
+const assetsOfFeatures = new WeakMap<Feature, Asset>();
+
+export function assetOf(feature: Feature): Asset | undefined {
+  return assetsOfFeatures.get(feature);
+}
+
+/** An icon for every asset, and its outline too if it is more than a point. */
+function assetFeatures(asset: Asset): Feature[] {
+  const { id, type, geometry, lastResult } = asset;
+  const properties = { kind: 'asset', id };
+  const pin = pointFeature(asset, {
+    ...properties,
+    icon: assetIconName(type),
+    ...(lastResult && { badge: `result-${lastResult}` }),
+  });
+  const features: Feature[] =
+    geometry.type === 'Point' ? [pin] : [{ type: 'Feature', geometry, properties }, pin];
+  for (const feature of features) assetsOfFeatures.set(feature, asset);
+  return features;
+}
+
+export const ASSET_DRAWING: Drawing<AssetTile> = {
+  refetchEveryMs: 3000,
+  levelAt: (zoom) => (zoom >= ASSETS_FROM_ZOOM ? 0 : null),
+  draw(tiles) {
+    const assets = new Map(
+      tiles.flatMap(({ held }) => held.content.assets).map((asset) => [asset.id, asset]),
+    );
+    return [...assets.values()].flatMap(assetFeatures);
+  },
+};

@@ -1,0 +1,30 @@
+import type { FileFolder } from '@/src/services/file-folder';
+import { boundedFolder } from '../cache/bounded-folder';
+import { perSession, type Session } from '../session/session';
+import { MapTiles } from './map-tiles';
+import { tileStoreIn } from './tile-store';
+
+const MOST_RECENT_BYTES = 30 * 1024 * 1024;
+
+/** The tiles of saved areas, which stay until their area is removed. */
+export function savedTilesFolder({ cacheFiles }: Session): FileFolder {
+  return cacheFiles.folder('saved-tiles', 'durable');
+}
+
+export const mapTilesOf = perSession((session) => {
+  const recent = boundedFolder(session.cacheFiles.folder('tiles', 'purgeable'), MOST_RECENT_BYTES);
+  const tiles = new MapTiles(
+    session.api,
+    tileStoreIn(recent, savedTilesFolder(session)),
+    session.now,
+  );
+  const stops = [
+    session.live.on('defect', (events) => tiles.defectsChanged(events.map(({ record }) => record))),
+    session.live.on('asset', (events) => tiles.assetsChanged(events.map(({ record }) => record))),
+    session.live.on('stale', () => tiles.markAllStale()),
+    session.connection.onReconnect(() => tiles.markAllStale()),
+    () => tiles.stop(),
+  ];
+  for (const stop of stops) session.onEnd(stop);
+  return tiles;
+});

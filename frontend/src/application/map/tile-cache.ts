@@ -1,0 +1,200 @@
+import { TILE_ZOOMS, type Tile, type TileKind } from '@road-inspect/domain';
+import debounce from 'lodash.debounce';
+import { tileName, type StoredTile, type TileStore } from './tile-store';
+
+const MOST_TILES_IN_MEMORY = 120;
+const STORE_CHANGES_AFTER_MS = 2000;
+
+/** One kind of tile under one filter. */
+export interface TileSet<Content> {
+  kind: TileKind;
+  /** Part of each tile's file name. */
+  name: string;
+  fetch(tile: Tile): Promise<Content>;
+  /** Holds all that the tiles inside it would, so that they need not be fetched. */
+  isComplete?(content: Content): boolean;
+  /** With no connection, makes a tile that was never fetched from those of another set. */
+  standIn?: { name: string; adapt(content: Content): Content | null };
+}
+
+export interface HeldTile<Content> extends StoredTile<Content> {
+  tile: Tile;
+}
+
+/** Gives the changed content, or null when only the server can work it out. */
+export type TilePatch<Content> = (content: Content) => Content | null;
+
+interface Entry<Content> {
+  tile: Tile;
+  held?: HeldTile<Content>;
+  state: 'stale' | 'loading' | 'fresh' | 'failed';
+  /** Events that came during the request, which its reply may not reflect. */
+  missed: TilePatch<Content>[];
+}
+
+const keyOf = ({ z, x, y }: Tile): number => 4 ** z + y * 2 ** z + x;
+
+/** The tiles of one set: from memory, then the store, and always from the server when they may be old. */
+export class TileCache<Content> {
+  private readonly entries = new Map<number, Entry<Content>>();
+  private readonly listeners = new Set<() => void>();
+  private readonly unstored = new Set<Entry<Content>>();
+  private readonly storeChangesSoon = debounce(() => this.storeChanges(), STORE_CHANGES_AFTER_MS, {
+    maxWait: 5 * STORE_CHANGES_AFTER_MS,
+  });
+
+  constructor(
+    readonly set: TileSet<Content>,
+    private readonly store: TileStore,
+    private readonly now: () => number,
+  ) {}
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  /** The tile, or the one around it that stands in for it. */
+  find(tile: Tile): HeldTile<Content> | undefined {
+    return (this.completeAround(tile) ?? this.around(tile).find(({ held }) => held))?.held;
+  }
+
+  stateOf(tile: Tile): Entry<Content>['state'] {
+    return (this.completeAround(tile) ?? this.entries.get(keyOf(tile)))?.state ?? 'stale';
+  }
+
+  /** Fetches the tile unless it is fresh or on its way. */
+  want(tile: Tile): void {
+    const entry = this.completeAround(tile) ?? this.touch(tile);
+    if (entry.state === 'stale' || entry.state === 'failed') void this.load(entry);
+  }
+
+  /** Takes a tile that came with another reply. */
+  seed(tile: Tile, content: Content): void {
+    this.accept(this.touch(tile), content);
+  }
+
+  /** Applies a live change to every held tile around `tiles`. Call `announce` after a batch. */
+  patch(tiles: Tile[], patch: TilePatch<Content>): void {
+    for (const entry of tiles.flatMap((tile) => this.around(tile))) {
+      if (entry.state === 'loading') entry.missed.push(patch);
+      this.apply(entry, patch);
+    }
+  }
+
+  markAllStale(): void {
+    for (const entry of this.entries.values()) {
+      if (entry.state === 'loading') entry.missed.push(() => null);
+      else entry.state = 'stale';
+    }
+    this.announce();
+  }
+
+  announce(): void {
+    for (const listener of this.listeners) listener();
+  }
+
+  stop(): void {
+    this.storeChangesSoon.cancel();
+    this.entries.clear();
+  }
+
+  /** The tile and those that contain it, the closest first. */
+  private lineage({ z, x, y }: Tile): Tile[] {
+    const tiles: Tile[] = [];
+    for (let up = 0; z - up >= TILE_ZOOMS[this.set.kind].min; up++)
+      tiles.push({ z: z - up, x: x >> up, y: y >> up });
+    return tiles;
+  }
+
+  private around(tile: Tile): Entry<Content>[] {
+    return this.lineage(tile).flatMap((outer) => this.entries.get(keyOf(outer)) ?? []);
+  }
+
+  private completeAround(tile: Tile): Entry<Content> | undefined {
+    return this.around(tile).find(
+      ({ state, held }) => state === 'fresh' && held && this.set.isComplete?.(held.content),
+    );
+  }
+
+  /** A Map keeps its keys in order of insertion, so the first is the one unused for longest. */
+  private touch(tile: Tile): Entry<Content> {
+    const key = keyOf(tile);
+    const entry = this.entries.get(key) ?? { tile, state: 'stale', missed: [] };
+    this.entries.delete(key);
+    this.entries.set(key, entry);
+    for (const oldest of this.entries.keys()) {
+      if (this.entries.size <= MOST_TILES_IN_MEMORY) break;
+      this.entries.delete(oldest);
+    }
+    return entry;
+  }
+
+  private async load(entry: Entry<Content>): Promise<void> {
+    entry.state = 'loading';
+    const restoring = entry.held ? undefined : this.restore(entry, [entry.tile]);
+    try {
+      const content = await this.set.fetch(entry.tile);
+      if (this.entries.get(keyOf(entry.tile)) === entry) this.accept(entry, content);
+    } catch {
+      await restoring;
+      if (!entry.held) await this.restore(entry, this.lineage(entry.tile).slice(1));
+      if (!entry.held) await this.restoreStandIn(entry);
+      entry.state = 'failed';
+      entry.missed = [];
+    }
+    this.announce();
+  }
+
+  private accept(entry: Entry<Content>, content: Content): void {
+    entry.held = { tile: entry.tile, content, savedAt: this.now() };
+    entry.state = 'fresh';
+    for (const patch of entry.missed.splice(0)) this.apply(entry, patch);
+    this.write(entry);
+  }
+
+  private apply(entry: Entry<Content>, patch: TilePatch<Content>): void {
+    if (!entry.held) return;
+    const content = patch(entry.held.content);
+    if (content === null) {
+      if (entry.state === 'fresh') entry.state = 'stale';
+    } else if (content !== entry.held.content) {
+      entry.held = { ...entry.held, content };
+      if (entry.state !== 'fresh') return;
+      this.unstored.add(entry);
+      this.storeChangesSoon();
+    }
+  }
+
+  private async restore(
+    entry: Entry<Content>,
+    candidates: Tile[],
+    from = { name: this.set.name, adapt: (content: Content): Content | null => content },
+  ): Promise<void> {
+    for (const tile of candidates) {
+      const stored = await this.store.read<Content>(tileName(from.name, tile));
+      const content = stored && from.adapt(stored.content);
+      if (entry.held) return;
+      if (!stored || content === null) continue;
+      entry.held = { tile, content, savedAt: stored.savedAt };
+      return this.announce();
+    }
+  }
+
+  private async restoreStandIn(entry: Entry<Content>): Promise<void> {
+    if (this.set.standIn) await this.restore(entry, this.lineage(entry.tile), this.set.standIn);
+  }
+
+  private write({ held }: Entry<Content>): void {
+    if (held)
+      void this.store.write(tileName(this.set.name, held.tile), {
+        savedAt: this.now(),
+        content: held.content,
+      });
+  }
+
+  private storeChanges(): void {
+    for (const entry of this.unstored) this.write(entry);
+    this.unstored.clear();
+  }
+}

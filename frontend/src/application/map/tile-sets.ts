@@ -1,0 +1,48 @@
+import {
+  asMapFilter,
+  matchesDefectFilter,
+  type AssetTile,
+  type DefectFilter,
+  type DefectTile,
+  type RoadTile,
+} from '@road-inspect/domain';
+import type { Api } from '@/src/api/api';
+import type { TileSet } from './tile-cache';
+
+export type TileApi = Pick<Api, 'getRoadTile' | 'getAssetTile' | 'getDefectTile' | 'getMapStart'>;
+
+export function roadTiles(api: TileApi, withCondition = false): TileSet<RoadTile> {
+  if (!withCondition)
+    return { kind: 'roads', name: 'roads', fetch: (tile) => api.getRoadTile(tile) };
+  return {
+    kind: 'roads',
+    name: 'condition',
+    fetch: (tile) => api.getRoadTile({ ...tile, condition: true }),
+    standIn: { name: 'roads', adapt: (content) => content },
+  };
+}
+
+export function assetTiles(api: TileApi): TileSet<AssetTile> {
+  return { kind: 'assets', name: 'assets', fetch: (tile) => api.getAssetTile(tile) };
+}
+
+function nameFor(filter: DefectFilter): string {
+  const { status = [], severity = [], type = [], source = [] } = asMapFilter(filter);
+  return ['defects', ...[...status, ...severity, ...type, ...source].sort()].join('.');
+}
+
+export function defectTiles(api: TileApi, filter: DefectFilter = {}): TileSet<DefectTile> {
+  return {
+    kind: 'defects',
+    name: nameFor(filter),
+    fetch: (tile) => api.getDefectTile({ ...tile, ...asMapFilter(filter) }),
+    isComplete: ({ cells }) => cells.length === 0,
+    standIn: {
+      name: nameFor({}),
+      adapt: ({ pins, cells }) =>
+        cells.length > 0
+          ? null
+          : { cells, pins: pins.filter((pin) => matchesDefectFilter(pin, asMapFilter(filter))) },
+    },
+  };
+}

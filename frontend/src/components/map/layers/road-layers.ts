@@ -1,0 +1,137 @@
+import type { RoadCondition } from '@road-inspect/domain';
+import type { ExpressionSpecification as Expression } from 'maplibre-gl';
+import type { MapLayer } from '@/src/application/map/map-source';
+import type { Theme } from '@/src/theme';
+import { mapPalette, type ByRoadClass } from './map-palette';
+
+export interface RoadLook {
+  showsNames: boolean;
+  showsCondition: boolean;
+}
+
+const WIDTHS: [zoom: number, ByRoadClass<number>][] = [
+  [8, [1.2, 0.9, 0.6, 0.4, 0.3, 0.3]],
+  [12, [2.6, 2, 1.4, 1, 0.6, 0.4]],
+  [14, [5.5, 4.5, 3.6, 2.8, 1.7, 0.9]],
+  [16, [17, 15, 13, 11, 8.5, 4.5]],
+  [20, [170, 150, 130, 110, 90, 48]],
+];
+
+/** A worse road is also drawn wider, so that colour is not the only sign. */
+export const CONDITION_WIDENING: Record<RoadCondition, number> = {
+  good: 0,
+  fair: 0.5,
+  poor: 1,
+  bad: 1.7,
+};
+
+function byClass<Value extends string | number>([
+  a,
+  b,
+  c,
+  d,
+  e,
+  f,
+]: ByRoadClass<Value>): Expression {
+  return ['match', ['get', 'rank'], 0, a, 1, b, 2, c, 3, d, 4, e, f];
+}
+
+function byCondition<Value extends string | number>(
+  values: Record<RoadCondition, Value>,
+  otherwise: Expression | Value,
+): Expression {
+  return [
+    'match',
+    ['get', 'condition'],
+    'good',
+    values.good,
+    'fair',
+    values.fair,
+    'poor',
+    values.poor,
+    'bad',
+    values.bad,
+    otherwise,
+  ];
+}
+
+/** A road's width at every zoom, with `extra` points added. */
+export function roadWidth(extra: Expression | number = 0): Expression {
+  const stops = WIDTHS.flatMap(([zoom, widths]): [number, Expression] => [
+    zoom,
+    ['max', 0, ['+', byClass(widths), extra]],
+  ]);
+  return ['interpolate', ['exponential', 1.6], ['zoom'], ...stops];
+}
+
+const fadeIn = (from: number, to: number, opacity = 1): Expression => [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  from,
+  0,
+  to,
+  opacity,
+];
+
+export const ROUND_LINES = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
+export function roadLayers(theme: Theme, { showsNames, showsCondition }: RoadLook): MapLayer[] {
+  const palette = mapPalette(theme);
+  const layout = { ...ROUND_LINES, 'line-sort-key': ['-', 0, ['get', 'rank']] as Expression };
+  const widening = showsCondition ? byCondition(CONDITION_WIDENING, 0) : 0;
+  return [
+    {
+      id: 'road-districts',
+      type: 'line',
+      layout: ROUND_LINES,
+      paint: {
+        'line-color': palette.district,
+        'line-width': ['interpolate', ['exponential', 1.8], ['zoom'], 10, 5, 14, 44, 17, 250],
+        'line-blur': ['interpolate', ['exponential', 1.8], ['zoom'], 10, 2, 14, 14, 17, 80],
+      },
+    },
+    {
+      id: 'road-lines',
+      type: 'line',
+      layout,
+      paint: {
+        'line-color': showsCondition
+          ? byCondition(palette.condition, byClass(palette.roadLines))
+          : byClass(palette.roadLines),
+        'line-width': roadWidth(widening),
+      },
+    },
+    {
+      id: 'road-fills',
+      type: 'line',
+      minzoom: 14.2,
+      layout,
+      paint: {
+        'line-color': byClass(palette.roadFills),
+        'line-width': roadWidth(-2),
+        'line-opacity': fadeIn(14.2, 15.2, showsCondition ? 0 : 1),
+      },
+    },
+    {
+      id: 'road-names',
+      type: 'symbol',
+      minzoom: 11,
+      layout: {
+        visibility: showsNames ? 'visible' : 'none',
+        'symbol-placement': 'line',
+        'symbol-sort-key': ['get', 'rank'],
+        'symbol-spacing': 320,
+        'text-field': ['get', 'name'],
+        'text-size': ['interpolate', ['linear'], ['zoom'], 15, 12, 18, 14],
+        'text-max-angle': 32,
+        'text-padding': 6,
+      },
+      paint: {
+        'text-color': palette.label,
+        'text-halo-color': palette.labelHalo,
+        'text-halo-width': 1.4,
+      },
+    },
+  ];
+}

@@ -1,0 +1,157 @@
+import {
+  CONDITION_FROM,
+  INSPECTION_RESULTS,
+  ROAD_CONDITIONS,
+  SEVERITIES,
+} from '@road-inspect/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Column, Row, Section, SeverityBadge } from '@/src/components/ui';
+import { severityColour, space, themedStyles, useTheme } from '@/src/theme';
+import { mapPalette } from '../layers/map-palette';
+import { CONDITION_WIDENING } from '../layers/road-layers';
+import { MapIcon } from '../MapIcon';
+
+/** A symbol and its meaning. Two fit side by side in a wrapping `Row`. */
+export function LegendEntry({
+  symbol,
+  label,
+  isWide,
+}: {
+  symbol: ReactNode;
+  label: string;
+  isWide?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row style={isWide ? styles.wideEntry : styles.entry}>
+      <View style={styles.symbol}>{symbol}</View>
+      <AppText variant="small" tone="secondary">
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+export function ConditionScale({ showsScores }: { showsScores?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colours = mapPalette(useTheme()).condition;
+  return (
+    <Row gap={space.xs} style={styles.scale} testID="condition-scale">
+      {ROAD_CONDITIONS.map((condition) => (
+        <Column key={condition} fill gap={2}>
+          <View style={styles.bandLane}>
+            <View
+              style={[
+                styles.band,
+                {
+                  height: 3 + 3 * CONDITION_WIDENING[condition],
+                  backgroundColor: colours[condition],
+                },
+              ]}
+            />
+          </View>
+          <AppText variant="caption" tone="secondary" centred>
+            {t(`map.condition.${condition}`)}
+          </AppText>
+          {showsScores && (
+            <AppText variant="caption" tone="muted" centred>
+              {CONDITION_FROM[condition]}+
+            </AppText>
+          )}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function SampleCluster(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.cluster}>
+      <AppText variant="caption" allowFontScaling={false}>
+        12
+      </AppText>
+      <View style={styles.worst}>
+        <MapIcon name="severity-4" />
+      </View>
+    </View>
+  );
+}
+
+export function DefectLegend(): ReactElement {
+  const { t } = useTranslation();
+  const looks = {
+    pending: t('terms.defectStatus.pending'),
+    validated: t('terms.defectStatus.validated'),
+    ordered: t('map.legend.ordered'),
+    waiting: t('map.legend.waiting'),
+    resolved: t('terms.defectStatus.resolved'),
+    rejected: t('terms.defectStatus.rejected'),
+  };
+  return (
+    <>
+      <Section title={t('map.legend.pins')}>
+        <Row wrap>
+          {Object.entries(looks).map(([look, label]) => (
+            <LegendEntry key={look} symbol={<MapIcon name={`${look}-4`} />} label={label} />
+          ))}
+          <LegendEntry isWide symbol={<SampleCluster />} label={t('map.legend.cluster')} />
+        </Row>
+      </Section>
+      <Section title={t('common.severity')}>
+        <Row wrap>
+          {SEVERITIES.map((severity) => (
+            <LegendEntry
+              key={severity}
+              symbol={<SeverityBadge severity={severity} size={24} />}
+              label={t(`terms.severity.${severity}`)}
+            />
+          ))}
+        </Row>
+      </Section>
+      <Section title={t('map.layers.showsCondition')}>
+        <ConditionScale showsScores />
+        <AppText variant="small" tone="muted">
+          {t('map.legend.condition')}
+        </AppText>
+      </Section>
+      <Section title={t('map.assets')}>
+        <Row wrap>
+          {INSPECTION_RESULTS.map((result) => (
+            <LegendEntry
+              key={result}
+              symbol={<MapIcon name={`result-${result}`} height={20} />}
+              label={t(`terms.inspectionResult.${result}`)}
+            />
+          ))}
+        </Row>
+        <AppText variant="small" tone="muted">
+          {t('map.legend.assets')}
+        </AppText>
+      </Section>
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  entry: { width: '48%', minHeight: 28 },
+  wideEntry: { width: '100%', minHeight: 44 },
+  symbol: { width: 42, alignItems: 'center' },
+  scale: { alignItems: 'flex-start' },
+  bandLane: { height: 10, justifyContent: 'center' },
+  band: { borderRadius: 4 },
+  cluster: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 16,
+    borderWidth: 2,
+    borderColor: severityColour(4),
+    backgroundColor: theme.surface,
+  },
+  worst: { position: 'absolute', top: -9, right: -8 },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button, ErrorNotice, type QueryProgress } from '@/src/components/ui';
+import { sizes, useTheme } from '@/src/theme';
+
+/** In a panel whose record has not come: a spinner, or why not and a way to try again. */
+export function PanelFallback({ query }: { query: QueryProgress }): ReactElement {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  if (!query.error)
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={tones.muted}
+        style={styles.spinner}
+      />
+    );
+  return (
+    <>
+      <ErrorNotice error={query.error} />
+      <Button
+        kind="tinted"
+        icon="rotate-cw"
+        label={t('common.retry')}
+        onPress={() => void query.refetch()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { height: 2 * sizes.fieldTarget } });
