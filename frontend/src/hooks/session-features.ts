@@ -1,4 +1,5 @@
 import type { Session } from '@/src/application/session/session';
+import { reopenInterruptedForm } from './use-draft';
 import { keepSending } from './use-field-work';
 import { keepTodayLive } from './use-today';
 
@@ -7,4 +8,5 @@ import { keepTodayLive } from './use-today';
 export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
   keepTodayLive,
   keepSending,
+  reopenInterruptedForm,
 ];

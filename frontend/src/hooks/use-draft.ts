@@ -1,9 +1,12 @@
+import { router, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import type { Draft, DraftForm } from '@/src/application/outbox/draft';
 import type { PayloadOf, UploadKind } from '@/src/application/outbox/kinds';
+import type { Session } from '@/src/application/session/session';
 import { haptics } from '@/src/services/haptics';
-import { useFieldWork } from './use-field-work';
+import { fieldWorkOf, useFieldWork } from './use-field-work';
 
 /** The form's draft: the one left unfinished, or a blank one. Null until storage has been read. */
 export function useDraft<Kind extends UploadKind, Fields>(
@@ -19,6 +22,19 @@ export function useDraft<Kind extends UploadKind, Fields>(
   }, [work, isLoading, form.href]);
   useEffect(() => draft?.store.subscribe(({ phase }) => phase === 'discarded' && open()), [draft]);
   return draft;
+}
+
+/** A phone that killed the app behind its camera comes back to the form that was waiting for the photo. */
+export function reopenInterruptedForm(session: Session): () => void {
+  const { store } = fieldWorkOf(session);
+  const stop = store.subscribe(({ shelf, drafts }) => {
+    if (shelf === 'loading') return;
+    stop();
+    const interrupted = drafts.find(({ isPicking }) => isPicking);
+    // A browser reloads at the address that it had.
+    if (interrupted && Platform.OS !== 'web') router.push(interrupted.href as Href);
+  });
+  return stop;
 }
 
 export interface DraftSaver<Kind extends UploadKind> {

@@ -100,8 +100,10 @@ class File extends Entry {
   }
   bytes = async () => Uint8Array.from(camera.files.get(this.uri)!.content);
   delete = () => void camera.files.delete(this.uri);
+  copy = async (destination: File) =>
+    void camera.files.set(destination.uri, camera.files.get(this.uri)!);
   async move(destination: File) {
-    camera.files.set(destination.uri, camera.files.get(this.uri)!);
+    await this.copy(destination);
     this.delete();
   }
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { photoNameFor } from '../photos/photo-names';
 import type { PhotoPicker, PhotoSource } from '../photos/photo-ports';
 import { awaitPicked, keepPicked, type PhotoTrouble } from '../photos/take-photos';
 import { UPLOAD_KINDS, type PayloadOf, type UploadKind } from './kinds';
@@ -82,6 +83,18 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     await this.change({ isPicking: true, isTouched: true, photoTrouble: null });
     await this.attach(this.context.ports.picker.pick(source, this.room));
     if (!isTouched) await this.dropIfBlank();
+  }
+
+  /** Starts from copies of another record's photos. One that cannot be copied is left out. */
+  async borrowPhotos(names: readonly string[]): Promise<void> {
+    const { photos, newId } = this.context.ports;
+    for (const name of names.slice(0, this.room)) {
+      const copyName = photoNameFor(this.id, newId());
+      await photos.copy(name, copyName).then(
+        () => this.change({ photos: [...this.state.photos, copyName] }),
+        () => undefined,
+      );
+    }
   }
 
   /** Attaches what the camera took while the app was dead. */

@@ -109,9 +109,10 @@ export class FieldWork {
   }
 
   private setAside(stored: StoredDraft): void {
-    this.list(stored.id, null);
+    const { id, localPhotoPaths } = stored;
+    this.list(id, null);
     this.store.setState(({ unreadable }) => ({
-      unreadable: [...unreadable, { id: stored.id, text: serializeWork(stored) }],
+      unreadable: [...unreadable, { id, localPhotoPaths, text: serializeWork(stored) }],
     }));
   }
 }

@@ -57,6 +57,7 @@ export type StoredWork = StoredDraft | PendingUpload;
 export interface UnreadableWork {
   id: string;
   text: string;
+  localPhotoPaths: string[];
 }
 
 const envelopeSchema = z.object({

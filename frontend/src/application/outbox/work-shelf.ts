@@ -44,7 +44,10 @@ export class WorkShelf {
         text = await this.storage.get(key);
         if (text !== null) contents.work.push(parseStoredWork(text));
       } catch {
-        contents.unreadable.push({ id: idOfKey(key), text: text ?? '' });
+        const id = idOfKey(key);
+        const names = await this.photos.names().catch(() => []);
+        const localPhotoPaths = names.filter((name) => recordIdOfPhoto(name) === id);
+        contents.unreadable.push({ id, text: text ?? '', localPhotoPaths });
       }
     }
     return contents;

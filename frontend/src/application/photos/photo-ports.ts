@@ -7,6 +7,7 @@ import type { LocalPhoto } from '@/src/api/api';
 export interface PhotoFiles {
   /** Stores an upright JPEG copy within the size limit. Rejects if the phone has no room for it. */
   keep(pickedUri: string, name: string): Promise<'kept' | 'unusable'>;
+  copy(name: string, copyName: string): Promise<void>;
   /** Null when the file is gone or empty. */
   open(name: string): Promise<LocalPhoto | null>;
   names(): Promise<string[]>;

@@ -2,16 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppCore } from '@/src/context/app-core';
 import { askToConfirm } from '@/src/context/overlays';
+import { useUnsentCounts } from '@/src/hooks/use-field-work';
 import { LinkRow } from '../ui';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const { sessions } = useAppCore();
+  const unsent = useUnsentCounts().total;
 
   async function signOut(): Promise<void> {
+    const warning = unsent > 0 ? `${t('outbox.signOutWarning', { count: unsent })}\n\n` : '';
     const question = {
       title: t('more.signOutQuestion'),
-      message: t('more.signOutHint'),
+      message: warning + t('more.signOutHint'),
       confirmLabel: t('more.signOut'),
       isDestructive: true,
     };

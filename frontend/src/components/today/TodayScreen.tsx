@@ -5,6 +5,7 @@ import { useNow } from '@/src/hooks/use-now';
 import { useAccount } from '@/src/hooks/use-session';
 import { useToday } from '@/src/hooks/use-today';
 import { space } from '@/src/theme';
+import { UnsentWorkCard } from '../outbox/UnsentWorkCard';
 import { SimulatedTag } from '../shell/SimulatedTag';
 import { Column, DataAge, Page, QueryFallback } from '../ui';
 import { TODAY_CARDS } from './today-cards';
@@ -25,6 +26,7 @@ export function TodayScreen(): ReactNode {
     <Page heading={heading} onRefresh={query.refetch} testID="today">
       <Column gap={space.md}>
         <DataAge query={query} />
+        <UnsentWorkCard />
         {today ? (
           TODAY_CARDS[role]?.map((TodayCard, index) => <TodayCard key={index} today={today} />)
         ) : (

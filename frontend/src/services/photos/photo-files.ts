@@ -15,6 +15,7 @@ export const photoFiles: PhotoFiles = {
     await new File(jpegUri).move(new File(folder(), name));
     return 'kept';
   },
+  copy: (name, copyName) => new File(folder(), name).copy(new File(folder(), copyName)),
   async open(name) {
     const file = new File(folder(), name);
     return file.exists && file.size > 0 ? { uri: file.uri, sizeBytes: file.size } : null;

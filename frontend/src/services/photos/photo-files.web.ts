@@ -16,6 +16,7 @@ export const photoFiles: PhotoFiles = {
     void navigator.storage?.persist();
     return 'kept';
   },
+  copy: async (name, copyName) => set(copyName, await get<Blob>(name, store), store),
   async open(name) {
     const blob = await get<Blob>(name, store);
     if (!blob?.size) return null;

@@ -192,6 +192,8 @@ export class SimulatedPhone {
           perform('file', name, () =>
             files.has(name) ? { uri: files.get(name)!, sizeBytes: 1 } : null,
           ),
+        copy: (name, copyName) =>
+          perform('file', name, () => void files.set(copyName, files.get(name)!)),
         names: () => perform('file', 'names', () => [...files.keys()]),
         remove: (name) => perform('file', name, () => void files.delete(name)),
       },

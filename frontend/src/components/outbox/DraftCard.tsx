@@ -1,0 +1,31 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StoredDraft } from '@/src/application/outbox/stored-work';
+import { useConfirmedDiscard } from '@/src/hooks/use-confirmed-discard';
+import { useFieldWork } from '@/src/hooks/use-field-work';
+import { Button, Card } from '../ui';
+import { LocalThumbnails } from './LocalThumbnails';
+import { WorkHeading } from './WorkHeading';
+
+export function DraftCard({ draft }: { draft: StoredDraft }): ReactNode {
+  const { t } = useTranslation();
+  const work = useFieldWork();
+  const confirmDiscard = useConfirmedDiscard();
+  return (
+    <Card padding="row" style={{ gap: 12 }} testID="outbox-draft">
+      <WorkHeading
+        work={draft}
+        onDiscard={() => void confirmDiscard('draft', () => work.discardDraft(draft))}
+      />
+      <LocalThumbnails names={draft.localPhotoPaths} />
+      <Button
+        kind="tinted"
+        icon="edit-3"
+        label={t('outbox.continue')}
+        onPress={() => router.push(draft.href as Href)}
+        testID="outbox-continue"
+      />
+    </Card>
+  );
+}
