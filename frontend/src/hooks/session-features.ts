@@ -1,3 +1,4 @@
+import { keepFleetLive } from '@/src/application/fleet/live-fleet';
 import type { Session } from '@/src/application/session/session';
 import { reopenInterruptedForm } from './use-draft';
 import { keepSending } from './use-field-work';
@@ -6,6 +7,7 @@ import { keepTodayLive } from './use-today';
 /** What runs for as long as someone is signed in, whichever screen is open. Each returns the way to stop. */
 // prettier-ignore
 export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
+  keepFleetLive,
   keepTodayLive,
   keepSending,
   reopenInterruptedForm,

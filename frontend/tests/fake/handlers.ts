@@ -1,5 +1,6 @@
 import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
+import { fleetHandlers } from './fleet';
 import type { FakeHandlers } from './handler';
 import { networkHandlers } from './network';
 import { todayHandlers } from './today';
@@ -7,5 +8,6 @@ import { todayHandlers } from './today';
 export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
   ...accountHandlers,
   ...networkHandlers,
+  ...fleetHandlers,
   ...todayHandlers,
 };

@@ -1,12 +1,15 @@
-import { toTimestamp, type todayEndpoints } from '@road-inspect/domain';
+import { fleetTodayOf, may, toTimestamp, type todayEndpoints } from '@road-inspect/domain';
+import { fleetOf } from './fleet';
 import type { FakeHandlers } from './handler';
 
 export const todayHandlers: FakeHandlers<typeof todayEndpoints> = {
-  getToday: (backend, _user, _position) => ({
+  getToday: (backend, user, _position) => ({
     asOf: toTimestamp(backend.now()),
     findings: null,
 
-    fleet: null,
+    fleet: may(user.role, 'monitor_fleet')
+      ? fleetTodayOf(fleetOf(backend).vehicles, fleetOf(backend).devices, backend.now())
+      : null,
 
     orders: {
       mineDue: { count: 0, items: [] },

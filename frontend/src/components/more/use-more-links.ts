@@ -1,5 +1,6 @@
 import type { Action } from '@road-inspect/domain';
 import type { Href } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import type { IconName } from '../ui';
 
 export const MORE_SECTIONS = ['tools', 'phone', 'account'] as const;
@@ -18,5 +19,25 @@ export interface MoreLink {
 }
 
 export function useMoreLinks(): MoreLink[] {
-  return [];
+  const { t } = useTranslation();
+  return [
+    {
+      name: 'vehicles',
+      section: 'tools',
+      icon: 'truck',
+      title: t('fleet.vehicles'),
+      hint: t('fleet.vehiclesHint'),
+      href: '/vehicles',
+      action: 'monitor_fleet',
+    },
+    {
+      name: 'devices',
+      section: 'tools',
+      icon: 'video',
+      title: t('devices.title'),
+      hint: t('devices.hint'),
+      href: '/devices',
+      action: 'monitor_fleet',
+    },
+  ];
 }

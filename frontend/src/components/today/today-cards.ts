@@ -1,5 +1,6 @@
 import type { Role, Today } from '@road-inspect/domain';
 import type { ComponentType } from 'react';
+import { FleetPulseCard, FleetTroubleCards } from '../fleet/FleetTodayCards';
 
 /** Each role's briefing, most pressing first. A card with nothing to say renders nothing. */
 // prettier-ignore
@@ -9,5 +10,7 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   engineer: [
   ],
   operations: [
+    FleetTroubleCards,
+    FleetPulseCard,
   ],
 };

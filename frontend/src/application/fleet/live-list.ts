@@ -1,0 +1,142 @@
+import { SECOND_MS, type Page } from '@road-inspect/domain';
+import { QueryObserver, type QueryKey } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Session } from '../session/session';
+
+const LEAST_PUBLISH_MS = 250;
+/** A fleet of 2,000 is redrawn once a second, which leaves a phone time to answer the thumb. */
+const PUBLISH_MS_PER_ITEM = 0.5;
+const POLL_SECONDS = 15;
+
+export interface LiveListState<Item> {
+  /** Undefined until the first reply. An item keeps its identity until it changes. */
+  byId: ReadonlyMap<string, Item> | undefined;
+  /** The server's time that ages count to. It stands still while events may be missed. */
+  now: number;
+  error: unknown;
+}
+
+interface LiveListOptions<Item, Update> {
+  queryKey: QueryKey;
+  fetch(signal: AbortSignal): Promise<Page<Item>>;
+  /** The item with the update applied, or the item itself when it is the newer. */
+  merge(item: Item, update: Update): Item;
+  onWatchChange?(): void;
+}
+
+/**
+ * A list that changes many times a second. Its events are gathered outside the query cache and
+ * published together with a ticking clock, and only while a screen watches.
+ */
+export class LiveList<Item extends { id: string }, Update = unknown> {
+  readonly store: StoreApi<LiveListState<Item>>;
+  private readonly observer: QueryObserver<Page<Item>>;
+  /** The last event of each item, for a slow reply to be brought up to. */
+  private readonly updates = new Map<string, Update>();
+  private items: Map<string, Item> | undefined;
+  private hasChanged = false;
+  /** Whether the list was fetched since the socket began to deliver its events. */
+  private isCurrent = false;
+  private now: number;
+  private watchers = 0;
+  private stopWatching: (() => void) | undefined;
+  private coolingDown: ReturnType<typeof setTimeout> | undefined;
+  private isPublishDue = false;
+
+  constructor(
+    private readonly session: Session,
+    private readonly options: LiveListOptions<Item, Update>,
+  ) {
+    this.now = session.now();
+    this.store = createStore<LiveListState<Item>>(() => ({
+      byId: undefined,
+      now: this.now,
+      error: null,
+    }));
+    this.observer = new QueryObserver(session.queryClient, {
+      queryKey: options.queryKey,
+      queryFn: ({ signal }) => options.fetch(signal),
+      staleTime: 0,
+      structuralSharing: false,
+    });
+  }
+
+  get isWatched(): boolean {
+    return this.watchers > 0;
+  }
+
+  readonly refetch = (): Promise<unknown> => this.observer.refetch({ cancelRefetch: false });
+
+  /** Returns the way to stop. */
+  watch(): () => void {
+    if (this.watchers++ === 0) this.stopWatching = this.start();
+    return () => {
+      if (--this.watchers === 0) this.stopWatching?.();
+    };
+  }
+
+  receive(events: { id: string; record: Update }[]): void {
+    if (!this.isWatched) return;
+    for (const { id, record } of events) {
+      this.updates.set(id, record);
+      const item = this.items?.get(id);
+      if (item) this.items?.set(id, this.options.merge(item, record));
+    }
+    this.hasChanged = true;
+    this.publish();
+  }
+
+  private start(): () => void {
+    this.options.onWatchChange?.();
+    let seconds = 0;
+    const ticker = setInterval(() => {
+      if (this.isCurrent) this.publish();
+      // Behind a proxy that blocks sockets, this is all that keeps the list fresh.
+      else if (++seconds % POLL_SECONDS === 0) void this.refetch();
+    }, SECOND_MS);
+    let lastReply = this.observer.getCurrentResult().data;
+    const stopObserving = this.observer.subscribe(({ data, error, isFetching }) => {
+      if (data && data !== lastReply) this.replace(data.items);
+      lastReply = data;
+      if (!isFetching && error !== this.store.getState().error) this.store.setState({ error });
+    });
+    const stopListening = this.session.connection.store.subscribe(({ live }) => {
+      if (live !== 'live') this.isCurrent = false;
+    });
+    return () => {
+      clearInterval(ticker);
+      stopObserving();
+      stopListening();
+      this.isCurrent = false;
+      this.options.onWatchChange?.();
+    };
+  }
+
+  private replace(fetched: Item[]): void {
+    this.items = new Map();
+    for (const item of fetched) {
+      const update = this.updates.get(item.id);
+      this.items.set(item.id, update ? this.options.merge(item, update) : item);
+    }
+    this.hasChanged = true;
+    this.isCurrent = this.session.connection.store.getState().live === 'live';
+    this.now = this.session.now();
+    this.publish();
+  }
+
+  private publish(): void {
+    this.isPublishDue = this.coolingDown !== undefined;
+    if (this.isPublishDue || !this.items) return;
+    if (this.isCurrent) this.now = this.session.now();
+    const byId = this.hasChanged ? new Map(this.items) : this.store.getState().byId;
+    this.hasChanged = false;
+    this.coolingDown = setTimeout(
+      () => {
+        this.coolingDown = undefined;
+        if (this.isPublishDue) this.publish();
+      },
+      Math.max(LEAST_PUBLISH_MS, this.items.size * PUBLISH_MS_PER_ITEM),
+    );
+    this.store.setState({ byId, now: this.now });
+  }
+}
