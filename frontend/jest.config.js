@@ -16,8 +16,10 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/map-stand-ins.ts', 
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/map-stand-ins.ts',
       '<rootDir>/tests/support/native-stand-ins.tsx',
+      '<rootDir>/tests/support/report-stand-ins.tsx',
       '<rootDir>/tests/support/photo-stand-ins.ts',
     ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

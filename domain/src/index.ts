@@ -1,4 +1,5 @@
 export * from './contract/accounts';
+export * from './contract/dashboard';
 export * from './contract/defect';
 export * from './contract/defect-endpoints';
 export * from './contract/detection';

@@ -7,6 +7,8 @@ import { buildWhenChanged } from './when-changed';
 export const WEB_FOLDER = join(ROOT, 'dist/web');
 /** MapLibre's worker cannot be bundled, so it is served beside the page. */
 const MAP_WORKER = 'maplibre-gl-worker.mjs';
+/** Nor can PDF.js, which the report viewer fetches when it opens. */
+const PDF_RENDERER = 'pdfjs.mjs';
 
 export async function exportApp(args: string[]): Promise<void> {
   const status = await runNode([packageFile('expo', 'bin/cli'), 'export', ...args], {
@@ -48,6 +50,7 @@ export function buildWeb(): Promise<void> {
     async build() {
       await exportApp(['--platform', 'web', '--output-dir', WEB_FOLDER]);
       copyFileSync(packageFile('maplibre-gl', `dist/${MAP_WORKER}`), join(WEB_FOLDER, MAP_WORKER));
+      copyFileSync(new URL(import.meta.resolve('unpdf/pdfjs')), join(WEB_FOLDER, PDF_RENDERER));
       precompress(WEB_FOLDER);
     },
   });

@@ -1,5 +1,6 @@
 import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
+import { dashboardHandlers } from './dashboard';
 import { fleetHandlers } from './fleet';
 import { defectHandlers } from './defects';
 import type { Handlers } from './handler';
@@ -20,6 +21,7 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...scanHandlers,
   ...defectHandlers,
   ...reportHandlers,
+  ...dashboardHandlers,
   ...todayHandlers,
   ...workOrderHandlers,
 };

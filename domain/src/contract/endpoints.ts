@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { dashboardEndpoints } from './dashboard';
 import { defectEndpoints } from './defect-endpoints';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
 import { fleetEndpoints } from './fleet';
@@ -21,6 +22,7 @@ export const ENDPOINTS = {
   ...scanEndpoints,
   ...defectEndpoints,
   ...reportEndpoints,
+  ...dashboardEndpoints,
   ...todayEndpoints,
   ...workOrderEndpoints,
   ...planningEndpoints,

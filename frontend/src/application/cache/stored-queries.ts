@@ -4,4 +4,7 @@
  */
 export const STORED_QUERIES: Record<string, 'recent' | 'essential'> = {
   today: 'essential',
+  dashboard: 'recent',
+  reports: 'recent',
+  scan: 'recent',
 };

@@ -8,6 +8,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useSignIn } from '@/src/hooks/use-sign-in';
 import { LANGUAGE_NAMES } from '@/src/i18n/i18n';
 import { space } from '@/src/theme';
+import { Logo } from '../brand/Logo';
 import { LanguageSheet } from '../shell/LanguageSheet';
 import {
   AppText,
@@ -40,7 +41,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Page isRoot testID="sign-in">
       <Row spread>
-        <Row />
+        <Logo size={52} />
         <Chip
           icon="globe"
           label={LANGUAGE_NAMES[language]}

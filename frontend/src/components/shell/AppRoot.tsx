@@ -10,6 +10,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { applyPageChrome } from '@/src/services/page-chrome';
 import { ThemeContext, THEMES, type Theme } from '@/src/theme';
 import { FONT_FILES } from '@/src/theme/font-files';
+import { LaunchAnimation } from '../brand/LaunchAnimation';
 import { Overlays } from './Overlays';
 
 function navigationThemeOf({ isDark, ground }: Theme): typeof DarkTheme {
@@ -50,6 +51,7 @@ export function AppRoot(): ReactNode {
               <Overlays />
             </KeyboardAvoidingView>
           )}
+          <LaunchAnimation isAppReady={isReady} />
         </GestureHandlerRootView>
       </ThemeContext>
     </AppCoreContext>

@@ -2,6 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccessReminder } from '@/src/hooks/use-access-reminder';
+import { useFormat } from '@/src/hooks/use-format';
 import { useOnline } from '@/src/hooks/use-session';
 import { faded, space, useTheme, type Tone } from '@/src/theme';
 import { AppText, Icon, IconButton, Row, type IconName } from '../ui';
@@ -27,6 +29,21 @@ function useOfflineBanner(): Banner | null {
   };
 }
 
+function useAccessBanner(): Banner | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reminder = useAccessReminder();
+  if (!reminder) return null;
+  return {
+    testID: 'banner-access',
+    icon: 'clock',
+    tone: 'warning',
+    title: t('account.access.endsIn', { count: reminder.daysLeft }),
+    hint: t('account.access.hint', { date: format.dateTime(reminder.endsAt) }),
+    onDismiss: reminder.dismiss,
+  };
+}
+
 function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number }): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = faded(useTheme().tones[banner.tone], 0.13);
@@ -48,7 +65,13 @@ function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number })
         ) : null}
       </Row>
       {banner.onDismiss && (
-        <IconButton kind="bare" icon="x" label={t('common.close')} onPress={banner.onDismiss} />
+        <IconButton
+          kind="bare"
+          icon="x"
+          label={t('common.close')}
+          onPress={banner.onDismiss}
+          testID={`${banner.testID}-close`}
+        />
       )}
     </Row>
   );
@@ -56,7 +79,7 @@ function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number })
 
 /** Strips above every signed-in screen. They take the status bar's inset, so the screens below need none. */
 export function Banners({ children }: { children: ReactNode }): ReactNode {
-  const banners = [useOfflineBanner()].filter((banner) => banner !== null);
+  const banners = [useAccessBanner(), useOfflineBanner()].filter((banner) => banner !== null);
   const insets = useSafeAreaInsets();
   const hasBanner = banners.length > 0;
   const insetsBelow = useMemo(

@@ -1,5 +1,6 @@
 import type { Role, Today } from '@road-inspect/domain';
 import type { ComponentType } from 'react';
+import { DashboardEntry } from '../dashboard/DashboardEntry';
 import { FleetPulseCard, FleetTroubleCards } from '../fleet/FleetTodayCards';
 
 /** Each role's briefing, most pressing first. A card with nothing to say renders nothing. */
@@ -8,9 +9,11 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   inspector: [
   ],
   engineer: [
+    DashboardEntry,
   ],
   operations: [
     FleetTroubleCards,
     FleetPulseCard,
+    DashboardEntry,
   ],
 };

@@ -12,6 +12,7 @@ export * from './IconButton';
 export * from './Layout';
 export * from './LinkRow';
 export * from './ListPage';
+export * from './LoadOnDemand';
 export * from './Notice';
 export * from './OptionSheet';
 export * from './Page';

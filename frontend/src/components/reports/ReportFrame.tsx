@@ -1,0 +1,30 @@
+import type { Report } from '@road-inspect/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/src/hooks/use-format';
+import { space } from '@/src/theme';
+import { PageFrame, PageHeading, type PageFrameProps } from '../ui';
+import { periodText } from './ReportCard';
+
+export function ReportFrame({
+  report,
+  children,
+  footer,
+}: PageFrameProps & { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <PageFrame footer={footer} testID="report">
+      <View style={styles.heading}>
+        <PageHeading
+          title={t(`terms.reportTemplate.${report.template}`)}
+          subtitle={periodText(report, format)}
+        />
+      </View>
+      {children}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: space.lg, paddingVertical: 12 } });

@@ -1,0 +1,1 @@
+export { Canvas, useFrame, useThree } from '@react-three/fiber/native';

@@ -1,0 +1,13 @@
+import { HOUR_MS, type Scan } from '@road-inspect/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from './use-session';
+
+export function useScan(id: string): UseQueryResult<Scan> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['scan', id],
+    queryFn: ({ signal }) => api.getScan({ id }, { signal }),
+    // A scan never changes; only the signature of its mesh's URL runs out.
+    staleTime: HOUR_MS,
+  });
+}
