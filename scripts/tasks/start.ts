@@ -1,4 +1,6 @@
-process.argv.splice(2, 0, 'demo');
-await import('./cli');
+import { join } from 'node:path';
+import { ROOT } from '../lib/run';
 
-export {};
+// A --data of the user's own comes later, and wins.
+process.argv.splice(2, 0, 'demo', '--data', join(ROOT, '.demo'));
+await import('./cli');

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { messageOf } from '../import/faults';
 import { addBackupCommands } from './commands/backup';
+import { addDemoCommand } from './commands/demo';
 import { addExportCommand } from './commands/export';
 import { addFleetCommands } from './commands/fleet';
 import { addImportCommand } from './commands/import';
@@ -33,6 +34,7 @@ To start a server of your own:
 Data is kept in the --data folder. With DATABASE_URL set, the database is PostgreSQL.`,
   );
 
+addDemoCommand(program);
 addServeCommand(program);
 addOrgCommands(program);
 addTeamCommands(program);

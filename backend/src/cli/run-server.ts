@@ -10,7 +10,7 @@ export interface ListenOptions extends ServerOptions {
 }
 
 /** The browser build lies beside the bundled command. */
-function bundledWebFolder(): string | undefined {
+export function bundledWebFolder(): string | undefined {
   const folder = join(dirname(realpathSync(process.argv[1] ?? '.')), 'web');
   return existsSync(folder) ? folder : undefined;
 }
