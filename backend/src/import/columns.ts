@@ -17,6 +17,11 @@ export function wordsOf(text: string): string[] {
   return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Fixed-width exports pad with NUL, which PostgreSQL cannot store; pasted text brings no-break spaces. */
+function cleaned(cell: string): string {
+  return cell.replaceAll('\0', '').replaceAll('\u00a0', ' ').trim();
+}
+
 /** A column name without case, accents, separators or a unit in brackets. */
 function bareName(name: string): string {
   return wordsOf(name.replace(/\s*[([].*[)\]]$/, '')).join('');
@@ -54,7 +59,7 @@ export class ColumnFinder {
   ) {
     this.columns = table.columns.map((name, index) => ({
       name,
-      read: ({ cells }) => cells[index]?.trim() ?? '',
+      read: ({ cells }) => cleaned(cells[index] ?? ''),
     }));
   }
 

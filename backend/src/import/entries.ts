@@ -28,7 +28,6 @@ export interface EntryRules<Content> {
 
 export function withinLimit(text: string, limit: number, field: string): string {
   if (text.length > limit) throw new RowFault(`has a ${field} of over ${limit} characters`);
-  if (text.includes('\0')) throw new RowFault(`has a NUL character in its ${field}`);
   return text;
 }
 

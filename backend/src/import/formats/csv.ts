@@ -5,6 +5,7 @@ import type { SourceRow, SourceTable } from './source-table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 30;
+const TOTAL = /^\s*(grand total|total[es]?|sum|σύνολο|всього|разом):?\s*$/i;
 const LENIENT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -60,5 +61,7 @@ export function readCsv(text: string, mapped: string[]): SourceTable {
     }
     rows.push(row);
   });
+  const last = rows.at(-1);
+  if (last && TOTAL.test(last.cells[0] ?? '')) last.fault = 'is a line of totals';
   return { columns, rows, hasGeometry: false };
 }

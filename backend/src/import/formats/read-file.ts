@@ -22,7 +22,8 @@ export async function readSourceTable(file: string, options: ReadOptions): Promi
   const bytes = await readFile(file);
   if (/\.zip$/i.test(file)) return readZippedShapefile(bytes, options.encoding);
   const text = decodeText(bytes, options.encoding);
-  if (text.includes('\0')) throw encodingRefusal(options.encoding ?? 'UTF-8');
+  // UTF-16 with no BOM passes for UTF-8 with a NUL in every other byte.
+  if (text.slice(0, 2).includes('\0')) throw encodingRefusal(options.encoding ?? 'UTF-8');
   if (text.trim() === '') throw refusal('The file is empty.');
   return /\.(geo)?json$/i.test(file) || /^\s*\{/.test(text)
     ? readGeoJson(text)
