@@ -19,7 +19,8 @@ export function wordsOf(text: string): string[] {
 
 /** Fixed-width exports pad with NUL, which PostgreSQL cannot store; pasted text brings no-break spaces. */
 function cleaned(cell: string): string {
-  return cell.replaceAll('\0', '').replaceAll('\u00a0', ' ').trim();
+  const isPlain = !cell.includes('\0') && !cell.includes('\u00a0');
+  return (isPlain ? cell : cell.replaceAll('\0', '').replaceAll('\u00a0', ' ')).trim();
 }
 
 /** A column name without case, accents, separators or a unit in brackets. */

@@ -8,8 +8,8 @@ import { keepAdded, noteAdded, writeStep } from './journal';
 import { DECIDED_IN_APP, type Plan } from './plan';
 import type { Store } from './stores/store';
 
-/** About a tenth of a second's work, which is the longest that a phone's write then waits. */
-const ROWS_PER_STEP = 2000;
+/** A phone's write waits for at most one step. Smaller ones rewrite the same index pages more often. */
+const ROWS_PER_STEP = 5000;
 
 export interface WriteControls {
   onProgress?: (written: number, total: number) => void;
@@ -26,10 +26,19 @@ function inPlaceOrder<Content>(entries: Entry<Content>[]): Entry<Content>[] {
 }
 
 /** Returns the entries that someone decided on in the app after the plan was made. */
-async function writeChanges<Content>(transaction: Transaction, { orgId }: ImportRow, store: Store<Content>, entries: Entry<Content>[], now: number): Promise<Set<Entry<Content>>> {
+async function writeChanges<Content>(
+  transaction: Transaction,
+  { orgId }: ImportRow,
+  store: Store<Content>,
+  entries: Entry<Content>[],
+  now: number,
+): Promise<Set<Entry<Content>>> {
   const overtaken = new Set<Entry<Content>>();
   for (const batch of batchesOf(entries)) {
-    const decided = await store.findDecided(transaction.db, batch.map(({ key }) => key));
+    const decided = await store.findDecided(
+      transaction.db,
+      batch.map(({ key }) => key),
+    );
     for (const entry of batch) if (decided.has(entry.key)) overtaken.add(entry);
     const undecided = batch.filter((entry) => !overtaken.has(entry));
     if (undecided.length > 0) await store.change(transaction, orgId, undecided, now);
@@ -51,7 +60,12 @@ export async function writePlan<Content>(
     signal?.throwIfAborted();
     await writeStep(services, run, async (transaction) => {
       await store.add(transaction, run.orgId, batch, now);
-      await noteAdded(transaction, run, number, batch.map(({ key }) => key));
+      await noteAdded(
+        transaction,
+        run,
+        number,
+        batch.map(({ key }) => key),
+      );
     });
     onProgress?.(number * ROWS_PER_STEP + batch.length, total);
   }
@@ -66,6 +80,8 @@ export async function writePlan<Content>(
   return {
     ...plan,
     changed: plan.changed.filter((entry) => !overtaken.has(entry)),
-    skipped: plan.skipped.concat([...overtaken].map(({ row }) => ({ row, reason: DECIDED_IN_APP }))),
+    skipped: plan.skipped.concat(
+      [...overtaken].map(({ row }) => ({ row, reason: DECIDED_IN_APP })),
+    ),
   };
 }

@@ -19,6 +19,10 @@ function connect(file: string, busyTimeoutMs: number): Queries {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Each insert of many rows keeps a journal of its own, which would otherwise go to a file.
+  connection.pragma('temp_store = MEMORY');
+  // A page that a large transaction changes many times is then written once.
+  connection.pragma('cache_spill = OFF');
   connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
   const statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
     max: 300,

@@ -1,6 +1,7 @@
 import { mortonOf, type LatLng } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
+import { insertMany } from '../../adapters/database/insert-many';
 import type { DefectRow } from '../../adapters/database/schema/defects';
 import { recount, type CountedDefect } from '../map/rollup-writes';
 import { tallyBacklog } from '../work-orders/backlog-tallies';
@@ -63,8 +64,7 @@ export async function insertDefects(
 ): Promise<void> {
   await transaction.lock(orgId);
   const rows = defects.map((defect) => toRow(orgId, defect, now));
-  for (const batch of batchesOf(rows))
-    await transaction.db.insertInto('defects').values(batch).execute();
+  await insertMany(transaction.db, 'defects', rows);
   await keepCountsInStep(transaction, orgId, [], rows);
   transaction.announce({ kind: 'defect', orgId, ids: rows.map(({ id }) => id) });
 }
