@@ -2,12 +2,14 @@ import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
 import { fleetHandlers } from './fleet';
 import type { FakeHandlers } from './handler';
+import { inspectionHandlers } from './inspections';
 import { networkHandlers } from './network';
 import { todayHandlers } from './today';
 
 export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
   ...accountHandlers,
   ...networkHandlers,
+  ...inspectionHandlers,
   ...fleetHandlers,
   ...todayHandlers,
 };

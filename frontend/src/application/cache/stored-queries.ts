@@ -4,6 +4,8 @@
  */
 export const STORED_QUERIES: Record<string, 'recent' | 'essential'> = {
   today: 'essential',
+  asset: 'recent',
+  inspections: 'recent',
   dashboard: 'recent',
   reports: 'recent',
   scan: 'recent',

@@ -59,6 +59,17 @@ export class TileCache<Content> {
     return (this.completeAround(tile) ?? this.around(tile).find(({ held }) => held))?.held;
   }
 
+  /** As `find`, looking in the store too. It asks nothing of the server. */
+  async recall(tile: Tile): Promise<Content | undefined> {
+    const entry: Entry<Content> = { tile, held: this.find(tile), state: 'stale', missed: [] };
+    if (!entry.held) await this.restore(entry, this.lineage(tile));
+    return entry.held?.content;
+  }
+
+  inMemory(): Content[] {
+    return [...this.entries.values()].flatMap(({ held }) => (held ? [held.content] : []));
+  }
+
   stateOf(tile: Tile): Entry<Content>['state'] {
     return (this.completeAround(tile) ?? this.entries.get(keyOf(tile)))?.state ?? 'stale';
   }
