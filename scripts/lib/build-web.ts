@@ -1,6 +1,7 @@
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { buildServiceWorker } from './build-service-worker';
 import { FRONTEND, packageFile, ROOT, runNode } from './run';
 import { buildWhenChanged } from './when-changed';
 
@@ -31,6 +32,7 @@ export function buildWeb(): Promise<void> {
     'src',
     'assets',
     'public',
+    'service-worker',
     'app.config.ts',
     'metro.config.js',
     'babel.config.js',
@@ -41,7 +43,7 @@ export function buildWeb(): Promise<void> {
       ...appInputs.map((name) => `frontend/${name}`),
       'domain/src',
       'package-lock.json',
-      'scripts/lib/build-web.ts',
+      'scripts/lib',
     ],
     settings: JSON.stringify(
       Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
@@ -51,6 +53,7 @@ export function buildWeb(): Promise<void> {
       await exportApp(['--platform', 'web', '--output-dir', WEB_FOLDER]);
       copyFileSync(packageFile('maplibre-gl', `dist/${MAP_WORKER}`), join(WEB_FOLDER, MAP_WORKER));
       copyFileSync(new URL(import.meta.resolve('unpdf/pdfjs')), join(WEB_FOLDER, PDF_RENDERER));
+      await buildServiceWorker(WEB_FOLDER);
       precompress(WEB_FOLDER);
     },
   });

@@ -13,6 +13,7 @@ import { cacheFiles } from '@/src/services/cache-files';
 import { deviceSignals } from '@/src/services/device-signals';
 import { gps } from '@/src/services/gps';
 import { deviceStorage } from '@/src/services/key-value-store';
+import { prepareOfflineStart } from '@/src/services/offline-start';
 import { secretStore } from '@/src/services/secret-store';
 
 /** What lives as long as the app does, whoever is signed in. */
@@ -31,6 +32,7 @@ export function startAppCore(): AppCore {
     cacheFiles,
     signals: deviceSignals,
   });
+  prepareOfflineStart();
   applyLanguage(null);
   preferences.subscribe(({ language }) => applyLanguage(language));
   sessions.store.subscribe(({ session }, before) => {
