@@ -21,6 +21,7 @@ function project(platform) {
       '<rootDir>/tests/support/native-stand-ins.tsx',
       '<rootDir>/tests/support/report-stand-ins.tsx',
       '<rootDir>/tests/support/photo-stand-ins.ts',
+      '<rootDir>/tests/support/video-stand-ins.ts',
     ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`],

@@ -1,4 +1,4 @@
-import { heartbeatBadgeOf, type Device } from '@road-inspect/domain';
+import { heartbeatBadgeOf, isDeviceOffline, type Device } from '@road-inspect/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -70,6 +70,7 @@ export function DeviceTags({ device, now }: { device: Device; now: number }): Re
   const { t } = useTranslation();
   const words = useFleetWords();
   const { id, lastHeartbeatAt, health } = device;
+  const isOffline = isDeviceOffline(device, now);
   const badge = heartbeatBadgeOf(device, now);
   return (
     <Row wrap gap={6}>
@@ -78,7 +79,9 @@ export function DeviceTags({ device, now }: { device: Device; now: number }): Re
         label={lastHeartbeatAt ? words.age(lastHeartbeatAt, now) : t('fleet.neverReported')}
         testID={`device-${badge}-${id}`}
       />
-      {lastHeartbeatAt && (
+      {isOffline && lastHeartbeatAt && <Tag label={t('terms.vehicleStatus.offline')} />}
+      {/* An "OK" from hours ago says nothing about now. */}
+      {(!isOffline || health !== 'ok') && (
         <Tag tone={HEALTH_TONES[health]} label={t(`terms.deviceHealth.${health}`)} />
       )}
     </Row>

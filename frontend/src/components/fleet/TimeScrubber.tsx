@@ -1,47 +1,35 @@
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue, type GestureResponderEvent } from 'react-native';
 import type { Stage } from '@/src/application/fleet/journey';
+import { TimeAxis } from '@/src/application/fleet/time-axis';
 import { radii, sizes, themedStyles } from '@/src/theme';
 import { AppText, Column, Row } from '../ui';
 import { useFleetWords } from './use-fleet-words';
 
-const THUMB_WIDTH = 6;
+const THUMB_WIDTH = 10;
 
-interface Span {
-  start: number;
-  end: number;
-}
-
-interface TimeScrubberProps extends Span {
+interface TimeScrubberProps {
   stages: Stage[];
-  time: number;
+  /** Null is the present. */
+  time: number | null;
   /** Read out as the slider's value. */
   description: string;
-  onChange(time: number): void;
+  onChange(time: number | null): void;
   onStep(direction: -1 | 1): void;
 }
 
-function percentOf(milliseconds: number, { start, end }: Span): DimensionValue {
-  return `${(100 * milliseconds) / (end - start)}%`;
-}
+const percent = (share: number): DimensionValue => `${100 * share}%`;
 
 /** Drives stand tall, stops lie low, and gaps leave the bare line. */
-const StageBars = memo(function StageBars({
-  stages,
-  ...span
-}: Span & { stages: Stage[] }): ReactNode {
+const StageBars = memo(function StageBars({ axis }: { axis: TimeAxis }): ReactNode {
   const styles = useStyles();
-  return stages.map(
-    ({ kind, from, to }) =>
+  return axis.stretches.map(
+    ({ stage: { kind, from }, left, width }) =>
       kind !== 'gap' && (
         <View
           key={from}
-          style={[
-            styles.bar,
-            styles[kind],
-            { left: percentOf(from - span.start, span), width: percentOf(to - from, span) },
-          ]}
+          style={[styles.bar, styles[kind], { left: percent(left), width: percent(width) }]}
         />
       ),
   );
@@ -50,8 +38,6 @@ const StageBars = memo(function StageBars({
 /** The day at a glance, and a slider through it. */
 export function TimeScrubber({
   stages,
-  start,
-  end,
   time,
   description,
   onChange,
@@ -60,14 +46,13 @@ export function TimeScrubber({
   const { t } = useTranslation();
   const words = useFleetWords();
   const styles = useStyles();
+  const axis = useMemo(() => new TimeAxis(stages), [stages]);
+  const share = axis.shareAt(time);
   const [width, setWidth] = useState(1);
   // Android measures `locationX` from whichever view the finger is over, so only the first one is used.
   const leftEdge = useRef(0);
   const scrub = ({ nativeEvent }: GestureResponderEvent): void =>
-    onChange(
-      start +
-        (end - start) * Math.min(1, Math.max(0, (nativeEvent.pageX - leftEdge.current) / width)),
-    );
+    onChange(axis.timeAt((nativeEvent.pageX - leftEdge.current) / width));
 
   return (
     <Column gap={0}>
@@ -77,7 +62,7 @@ export function TimeScrubber({
         aria-label={t('fleet.trail.scrubber')}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={Math.round((100 * (time - start)) / (end - start))}
+        aria-valuenow={Math.round(100 * share)}
         aria-valuetext={description}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -98,13 +83,13 @@ export function TimeScrubber({
       >
         <View style={styles.drawing}>
           <View style={styles.line} />
-          <StageBars stages={stages} start={start} end={end} />
-          <View style={[styles.thumb, { left: percentOf(time - start, { start, end }) }]} />
+          <StageBars axis={axis} />
+          <View style={[styles.thumb, { left: percent(share) }]} />
         </View>
       </View>
       <Row spread>
-        {[start, end].map((edge) => (
-          <AppText key={edge} variant="caption" tone="muted" tabular>
+        {[stages[0]?.from, stages.at(-1)?.to].map((edge = 0, index) => (
+          <AppText key={index} variant="caption" tone="muted" tabular>
             {words.clock(edge)}
           </AppText>
         ))}
@@ -118,13 +103,13 @@ const useStyles = themedStyles((theme) => ({
   drawing: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
   line: { height: 2, backgroundColor: theme.strongEdge },
   bar: { position: 'absolute', minWidth: 2 },
-  drive: { height: 28, borderRadius: 1, backgroundColor: theme.tones.live },
-  stop: { height: 8, backgroundColor: theme.tones.warning },
+  drive: { height: 24, borderRadius: 3, backgroundColor: theme.tones.live },
+  stop: { height: 6, backgroundColor: theme.tones.warning },
   thumb: {
     position: 'absolute',
-    width: THUMB_WIDTH + 4,
-    height: 48,
-    marginLeft: -THUMB_WIDTH / 2 - 2,
+    width: THUMB_WIDTH,
+    height: 46,
+    marginLeft: -THUMB_WIDTH / 2,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: theme.surface,

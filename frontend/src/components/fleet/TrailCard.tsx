@@ -1,28 +1,29 @@
-import type { Trail, Vehicle } from '@road-inspect/domain';
+import type { LatLng, Trail, Vehicle } from '@road-inspect/domain';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { drawStages, momentAt, stagesOf } from '@/src/application/fleet/journey';
-import {
-  collectionOf,
-  NO_FEATURES,
-  pointFeature,
-  type MapPress,
-  type MapSource,
-} from '@/src/application/map/map-source';
+import { momentAt, stagesOf } from '@/src/application/fleet/journey';
+import { screenOffset } from '@/src/application/map/hit-test';
+import type { MapPress } from '@/src/application/map/map-source';
 import type { Watched } from '@/src/hooks/fleet/use-live-list';
-import { useTrailTail } from '@/src/hooks/fleet/use-trail';
 import { useVehiclePins } from '@/src/hooks/fleet/use-vehicle-pins';
 import { space, useTheme } from '@/src/theme';
 import { MapCanvas, type MapHandle } from '../map/MapCanvas';
 import { AppText, Card, Column, IconButton, Row } from '../ui';
 import { fitPlaces } from './fit-places';
-import { trailLayers, vehicleLayers } from './fleet-layers';
+import { vehicleLayers } from './fleet-layers';
 import { TimeScrubber } from './TimeScrubber';
 import { useFleetWords } from './use-fleet-words';
-import { STAGE_STATUSES } from './vehicle-looks';
+import { useMomentSources, useTrailSources } from './use-trail-sources';
 
 const MAP_HEIGHT = 280;
+
+function isInSight(map: MapHandle | null, place: LatLng): boolean {
+  const view = map?.view();
+  if (!view) return true;
+  const { x, y } = screenOffset(place, view.camera, view.camera.zoom);
+  return Math.abs(x) < view.size.width / 2 && Math.abs(y) < view.size.height / 2;
+}
 
 /** The day on a map, with a scrubber that moves the vehicle back through it. */
 export function TrailCard({
@@ -39,80 +40,46 @@ export function TrailCard({
   const words = useFleetWords();
   const map = useRef<MapHandle>(null);
   /** Null shows the vehicle as it is now. */
-  const [pickedTime, setPickedTime] = useState<number | null>(null);
+  const [time, setTime] = useState<number | null>(null);
   const stages = useMemo(() => stagesOf(trail), [trail]);
-  const [start, end] = [stages[0]?.from ?? 0, stages.at(-1)?.to ?? 0];
-  const time = Math.max(start, pickedTime ?? end);
-  const moment = useMemo(
-    () => (pickedTime === null ? null : momentAt(stages, time)),
-    [stages, pickedTime, time],
-  );
+  const moment = useMemo(() => (time === null ? null : momentAt(stages, time)), [stages, time]);
   const stage = moment?.stage;
 
   const [firstPlaces] = useState(trail.items);
   useEffect(() => fitPlaces(map.current, firstPlaces), [firstPlaces]);
 
+  const day = useTrailSources(vehicles, vehicleId, trail, stage ? 'faint' : 'usual');
+  const past = useMomentSources(moment);
   const pins = useVehiclePins(vehicles, { shown: 'none', selectedId: stage ? null : vehicleId });
-  const tail = useTrailTail(vehicles, vehicleId, trail);
-  const look = stage ? 'faint' : 'usual';
-  const day = useMemo(
-    (): MapSource[] => [
-      { id: 'tail', features: tail, layers: trailLayers(theme, 'tail', look) },
-      {
-        id: 'trail',
-        features: drawStages(stages),
-        layers: trailLayers(theme, 'trail', look),
-        isPressable: true,
-      },
-    ],
-    [stages, tail, theme, look],
+  const live = useMemo(
+    () => ({ id: 'vehicle', features: pins, layers: vehicleLayers(theme) }),
+    [pins, theme],
   );
-  const picked = useMemo(
-    (): MapSource => ({
-      id: 'stage',
-      features: drawStages(stage ? [stage] : []),
-      layers: trailLayers(theme, 'stage', 'picked'),
-    }),
-    [stage, theme],
-  );
-  const pinLayers = useMemo(
-    () => ({ live: vehicleLayers(theme), past: vehicleLayers(theme, 'past') }),
-    [theme],
-  );
-  const sources = useMemo((): MapSource[] => {
-    const past =
-      moment &&
-      pointFeature(moment, {
-        status: STAGE_STATUSES[moment.stage.kind],
-        heading: moment.heading,
-        isSelected: true,
-      });
-    return [
-      ...day,
-      picked,
-      { id: 'vehicle', features: pins, layers: pinLayers.live },
-      { id: 'past', features: past ? collectionOf([past]) : NO_FEATURES, layers: pinLayers.past },
-    ];
-  }, [day, picked, pins, pinLayers, moment]);
+  const sources = useMemo(() => [...day, ...past, live], [day, past, live]);
 
+  function showWholeDay(): void {
+    setTime(null);
+    fitPlaces(map.current, trail.items);
+  }
+  function scrubTo(scrubbed: number | null): void {
+    setTime(scrubbed);
+    const place = momentAt(stages, scrubbed ?? Infinity);
+    if (place && !isInSight(map.current, place)) fitPlaces(map.current, trail.items);
+  }
   function step(direction: -1 | 1): void {
     const index = (stage ? stages.indexOf(stage) : stages.length) + direction;
-    if (index >= 0) setPickedTime(stages[index]?.from ?? null);
-  }
-  function showWholeDay(): void {
-    setPickedTime(null);
-    fitPlaces(map.current, trail.items);
+    const next = stages[Math.max(0, index)];
+    if (!next) return showWholeDay();
+    setTime(next.kind === 'drive' ? (next.from + next.to) / 2 : next.from);
+    fitPlaces(map.current, next.points);
   }
   function pickStop({ features }: MapPress): void {
     const arrival: unknown = features[0]?.properties?.from;
-    if (typeof arrival === 'number') setPickedTime(arrival);
+    if (typeof arrival === 'number') setTime(arrival);
   }
 
-  const title = !moment
-    ? t('fleet.trail.now')
-    : stage?.kind === 'drive'
-      ? `${words.clock(time)} · ${words.speed(moment.speedKmh)}`
-      : words.clock(time);
+  const speed = moment?.stage.kind === 'drive' ? ` · ${words.speed(moment.speedKmh)}` : '';
+  const title = time === null ? t('fleet.trail.now') : words.clock(time) + speed;
   const hint = stage ? words.stage(stage) : t('fleet.trail.hint');
   return (
     <Card padding="none" testID="trail">
@@ -138,11 +105,9 @@ export function TrailCard({
         <Column gap={space.xs} style={styles.controls}>
           <TimeScrubber
             stages={stages}
-            start={start}
-            end={end}
             time={time}
             description={`${title}, ${hint}`}
-            onChange={(scrubbed) => setPickedTime(scrubbed < end ? scrubbed : null)}
+            onChange={scrubTo}
             onStep={step}
           />
           <Row style={styles.readout}>

@@ -8,10 +8,12 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePicked, useProgress, useVehicles, type Watched } from '@/src/hooks/fleet/use-live-list';
 import { useDebounced } from '@/src/hooks/use-debounced';
 import { useFormat } from '@/src/hooks/use-format';
 import { useMay } from '@/src/hooks/use-session';
+import { radii } from '@/src/theme';
 import { SimulatedTag } from '../shell/SimulatedTag';
 import { BlankSlate, Card, ListPage, SearchField } from '../ui';
 import { LivePause } from './LivePause';
@@ -64,7 +66,7 @@ const LiveVehicleRow = memo(function LiveVehicleRow({
   });
   return (
     row && (
-      <Card padding="none">
+      <Card padding="none" style={styles.row}>
         <VehicleRow
           id={id}
           name={row.name}
@@ -142,3 +144,5 @@ export function VehiclesScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { borderRadius: radii.md } });

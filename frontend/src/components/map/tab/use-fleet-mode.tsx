@@ -2,18 +2,18 @@ import { vehicleStatusOf, type VehiclePosition, type VehicleStatus } from '@road
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { drawStages, stagesOf } from '@/src/application/fleet/journey';
 import type { MapSource } from '@/src/application/map/map-source';
 import { cameraAbovePanel, isBehindPanel } from '@/src/application/map/selection';
 import { useVehicles } from '@/src/hooks/fleet/use-live-list';
-import { useTrail, useTrailTail } from '@/src/hooks/fleet/use-trail';
+import { useTrail } from '@/src/hooks/fleet/use-trail';
 import { useVehiclePins } from '@/src/hooks/fleet/use-vehicle-pins';
 import { useMay } from '@/src/hooks/use-session';
 import { useTheme } from '@/src/theme';
 import { fitPlaces } from '../../fleet/fit-places';
-import { trailLayers, vehicleLayers } from '../../fleet/fleet-layers';
+import { vehicleLayers } from '../../fleet/fleet-layers';
 import { FleetHeader } from '../../fleet/FleetHeader';
 import { FleetLegend } from '../../fleet/FleetLegend';
+import { useTrailSources } from '../../fleet/use-trail-sources';
 import { VehiclePanel } from '../../fleet/VehiclePanel';
 import type { MapHandle } from '../MapCanvas';
 import type { MapModeParts } from './map-mode';
@@ -57,18 +57,13 @@ export function useFleetMode({ isActive, map, vehicleId }: FleetModeOptions): Ma
 
   const pins = useVehiclePins(vehicles, { shown: status ?? 'all', selectedId });
   const trail = useTrail(useMay('monitor_fleet') ? selectedId : null).data;
-  const tail = useTrailTail(vehicles, selectedId, trail);
+  const day = useTrailSources(vehicles, selectedId, trail, 'usual');
   const sources = useMemo(
     (): MapSource[] => [
-      {
-        id: 'trail',
-        features: drawStages(trail ? stagesOf(trail) : []),
-        layers: trailLayers(theme, 'trail'),
-      },
-      { id: 'tail', features: tail, layers: trailLayers(theme, 'tail') },
+      ...day,
       { id: 'vehicles', features: pins, layers: vehicleLayers(theme), isPressable: true },
     ],
-    [trail, tail, pins, theme],
+    [day, pins, theme],
   );
 
   const setFollowing = (isFollowing: boolean): void =>

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { offsetByMetres, toTimestamp } from '@road-inspect/domain';
+import { expect, test } from 'vitest';
+import { addFakeDevice, addFakeVehicle, DEPOT } from '@/tests/fake/fleet';
+import { addDevice, addVehicle } from '../../backend/src/application/fleet/provisioning';
+import { describeContract, type ContractWorld } from '../support/contract';
+
+async function addVanWithCamera({ real, fake }: ContractWorld) {
+  const camera = { name: 'Camera', streamUrl: 'https://cameras.roads.test/1.m3u8' };
+  const deviceId = real
+    ? await addDevice(real.server.services, real.org.id, camera)
+    : addFakeDevice(fake, camera.name, camera).id;
+  const van = { name: 'Van', plate: 'NKA-1234', deviceId };
+  const vehicleId = real
+    ? await addVehicle(real.server.services, real.org.id, van)
+    : addFakeVehicle(fake, van.name, van).id;
+  return { deviceId, vehicleId };
+}
+
+describeContract('the fleet', (open) => {
+  test('pings and heartbeats reach the lists, the trail, Today and the socket', async () => {
+    const world = await open();
+    const { vehicleId, deviceId } = await addVanWithCamera(world);
+    const { api, live, connection } = await world.signIn('operations');
+    await expect.poll(() => connection.store.getState().live).toBe('live');
+    const heard: Record<string, unknown> = {};
+    for (const type of ['position', 'device'] as const)
+      live.on(type, (events) => (heard[type] = events.at(-1)?.record));
+
+    const ping = (secondsAgo: number, eastM: number) => ({
+      vehicleId,
+      ...offsetByMetres(DEPOT, eastM, 0),
+      recordedAt: toTimestamp(Date.now() - secondsAgo * 1000),
+    });
+    await world.ingest('ingestPings', { items: [ping(400, 0), ping(350, 500)] });
+    await world.ingest('ingestHeartbeats', {
+      items: [{ deviceId, health: 'fault', batteryPct: 40 }],
+    });
+
+    const [[vehicle], [device]] = [
+      (await api.listVehicles()).items,
+      (await api.listDevices()).items,
+    ];
+    expect(vehicle).toMatchObject({
+      plate: 'NKA-1234',
+      deviceId,
+      lastPing: { speedKmh: 36, heading: 90 },
+    });
+    expect(device).toMatchObject({
+      health: 'fault',
+      batteryPct: 40,
+      storagePct: null,
+      vehicleName: 'Van',
+    });
+    await expect.poll(() => heard).toEqual({ position: vehicle?.lastPing, device });
+    expect(await api.getTrail({ id: vehicleId })).toMatchObject({ distanceM: 500, pingCount: 2 });
+    expect((await api.listNearestVehicles(DEPOT)).items).toMatchObject([
+      { id: vehicleId, distanceM: 500 },
+    ]);
+    expect((await api.getToday()).fleet).toMatchObject({ silentCount: 1, faultyCount: 1 });
+    await expect(api.getTrail({ id: randomUUID() })).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
