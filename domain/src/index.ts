@@ -16,6 +16,7 @@ export * from './contract/network';
 export * from './contract/problem';
 export * from './contract/scans';
 export * from './contract/today';
+export * from './contract/url-values';
 export * from './contract/planning';
 export * from './contract/reports';
 export * from './contract/work-order';

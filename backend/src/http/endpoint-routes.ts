@@ -2,6 +2,7 @@ import {
   ENDPOINTS,
   LIMITS,
   problemBodySchema,
+  typeUrlValues,
   type Endpoint,
   type EndpointName,
 } from '@road-inspect/domain';
@@ -9,7 +10,6 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { Services } from '../application/services';
 import { HANDLERS } from '../routers/handlers';
 import { authorize } from './authorize';
-import { typeUrlValues } from './url-values';
 
 type AnyHandler = (services: Services, principal: unknown, input: object) => unknown;
 

@@ -1,5 +1,6 @@
 import { keepFleetLive } from '@/src/application/fleet/live-fleet';
 import type { Session } from '@/src/application/session/session';
+import { keepDefectsLive } from './use-defect';
 import { reopenInterruptedForm } from './use-draft';
 import { keepSending } from './use-field-work';
 import { keepTodayLive } from './use-today';
@@ -9,6 +10,7 @@ import { keepTodayLive } from './use-today';
 export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
   keepFleetLive,
   keepTodayLive,
+  keepDefectsLive,
   keepSending,
   reopenInterruptedForm,
 ];

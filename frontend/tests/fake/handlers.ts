@@ -1,6 +1,7 @@
 import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
 import { fleetHandlers } from './fleet';
+import { defectHandlers } from './defects';
 import type { FakeHandlers } from './handler';
 import { inspectionHandlers } from './inspections';
 import { networkHandlers } from './network';
@@ -8,6 +9,7 @@ import { todayHandlers } from './today';
 
 export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
   ...accountHandlers,
+  ...defectHandlers,
   ...networkHandlers,
   ...inspectionHandlers,
   ...fleetHandlers,

@@ -1,1 +1,1 @@
-export { TodayScreen as default } from '@/src/components/today/TodayScreen';
+export { FindingsScreen as default } from '@/src/components/findings/FindingsScreen';

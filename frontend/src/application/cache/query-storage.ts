@@ -30,12 +30,12 @@ function keepingOf(queryKey: readonly unknown[]): 'recent' | 'essential' | undef
   return STORED_QUERIES[String(queryKey[0])];
 }
 
-function firstPagesOf(data: unknown): unknown {
+function firstPagesOf(data: unknown, count: number): unknown {
   const paged = pagedSchema.safeParse(data).data;
   return paged
     ? {
-        pages: paged.pages.slice(0, STORED_PAGES),
-        pageParams: paged.pageParams.slice(0, STORED_PAGES),
+        pages: paged.pages.slice(0, count),
+        pageParams: paged.pageParams.slice(0, count),
       }
     : data;
 }
@@ -125,12 +125,15 @@ export class QueryStorage {
 
   private async write({ queryKey, queryHash, state }: Query): Promise<void> {
     const key = this.prefix + queryHash;
-    const text = JSON.stringify({
-      format: 1,
-      queryKey,
-      updatedAt: state.dataUpdatedAt,
-      data: firstPagesOf(state.data),
-    });
+    const withPages = (count: number): string =>
+      JSON.stringify({
+        format: 1,
+        queryKey,
+        updatedAt: state.dataUpdatedAt,
+        data: firstPagesOf(state.data, count),
+      });
+    const full = withPages(STORED_PAGES);
+    const text = full.length > MOST_CHARACTERS_A_QUERY ? withPages(1) : full;
     if (text.length > MOST_CHARACTERS_A_QUERY) return;
     this.held.set(key, {
       characters: text.length,

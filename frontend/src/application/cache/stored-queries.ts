@@ -9,4 +9,8 @@ export const STORED_QUERIES: Record<string, 'recent' | 'essential'> = {
   dashboard: 'recent',
   reports: 'recent',
   scan: 'recent',
+  defects: 'essential',
+  defectsAround: 'recent',
+  defect: 'recent',
+  nearbyDefects: 'recent',
 };

@@ -1,0 +1,1 @@
+export { DefectScreen as default } from '@/src/components/defects/detail/DefectScreen';

@@ -1,0 +1,39 @@
+import { isProblem, type Defect, type ReviewStep } from '@road-inspect/domain';
+import type { Session } from '../session/session';
+import { defectCacheOf } from './defect-cache';
+
+function send({ api }: Session, id: string, step: ReviewStep): Promise<Defect> {
+  switch (step.action) {
+    case 'validated':
+      return api.validateDefect({ id, type: step.type, severity: step.severity });
+    case 'rejected':
+      return api.rejectDefect({ id, reason: step.reason });
+    case 'reopened':
+      return api.reopenDefect({ id });
+    case 'undone':
+      return api.undoDecision({ id });
+  }
+}
+
+/** Sends a decision, and shows its result on every screen without waiting for the event. */
+export async function sendReviewStep(
+  session: Session,
+  id: string,
+  step: ReviewStep,
+): Promise<Defect> {
+  const cache = defectCacheOf(session);
+  try {
+    const defect = await send(session, id, step);
+    cache.accept([defect]);
+    return defect;
+  } catch (error) {
+    // A conflict means that the phone's copy is behind.
+    if (isProblem(error) && error.status === 409) {
+      session.api.getDefect({ id }).then(
+        ({ history: _history, sightings: _sightings, ...defect }) => cache.accept([defect]),
+        () => undefined,
+      );
+    }
+    throw error;
+  }
+}

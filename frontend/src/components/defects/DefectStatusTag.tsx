@@ -1,0 +1,32 @@
+import type { Defect, DefectStatus } from '@road-inspect/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '@/src/theme';
+import { UnsentBadge } from '../outbox/UnsentBadge';
+import { Tag, type IconName } from '../ui';
+
+export const STATUS_LOOKS: Record<DefectStatus, { tone: Tone; icon: IconName }> = {
+  pending: { tone: 'warning', icon: 'eye' },
+  validated: { tone: 'info', icon: 'check' },
+  rejected: { tone: 'muted', icon: 'x' },
+  resolved: { tone: 'live', icon: 'check-circle' },
+};
+
+/** A defect's status or, until the server has it, how its sending stands. */
+export function DefectStatusTag({
+  defect,
+  testID,
+}: {
+  defect: Pick<Defect, 'id' | 'status' | 'version'>;
+  testID?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (defect.version === 0) return <UnsentBadge id={defect.id} />;
+  return (
+    <Tag
+      {...STATUS_LOOKS[defect.status]}
+      label={t(`terms.defectStatus.${defect.status}`)}
+      testID={testID}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { Defect } from '@road-inspect/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/src/hooks/use-format';
+import { AppText, Card, Fact, Row, SeverityBadge } from '../../ui';
+
+export function DefectFacts({ defect }: { defect: Defect }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { severity, confidence, aiType, aiSeverity } = defect;
+  const wasCorrected =
+    aiType !== null && aiSeverity !== null && (aiType !== defect.type || aiSeverity !== severity);
+  return (
+    <Card testID="defect-facts">
+      <Fact
+        label={t('common.severity')}
+        value={
+          <Row>
+            <AppText variant="label">{t(`terms.severity.${severity as 1}`)}</AppText>
+            <SeverityBadge severity={severity} />
+          </Row>
+        }
+      />
+      {confidence !== null && (
+        <Fact label={t('defects.confidence')} value={format.percent(confidence)} />
+      )}
+      {wasCorrected && (
+        <Fact
+          label={t('defects.aiSaid')}
+          value={`${t(`terms.defectType.${aiType}`)} · ${t('common.severityOf', { severity: aiSeverity })}`}
+          testID="defect-ai-said"
+        />
+      )}
+      <Fact label={t('defects.firstSeen')} value={format.dateTime(defect.firstSeenAt)} />
+      <Fact label={t('defects.lastSeen')} value={format.dateTime(defect.lastSeenAt)} />
+    </Card>
+  );
+}

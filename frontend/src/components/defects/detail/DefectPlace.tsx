@@ -1,0 +1,54 @@
+import { bearingDegrees, type Defect } from '@road-inspect/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { directionText } from '@/src/hooks/use-defect-words';
+import { useFormat } from '@/src/hooks/use-format';
+import { useRoughPosition } from '@/src/hooks/use-position';
+import { MiniMap } from '../../map/MiniMap';
+import { AppText, Column, Icon, Row, Section } from '../../ui';
+
+const DISTANCE_STEP_M = 3;
+
+function Direction({ defect }: { defect: Defect }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const origin = useRoughPosition(DISTANCE_STEP_M);
+  if (!origin) return null;
+  return (
+    <Row testID="defect-direction">
+      {/* North is up, as on the map above it. */}
+      <View style={{ transform: [{ rotate: `${Math.round(bearingDegrees(origin, defect))}deg` }] }}>
+        <Icon name="navigation-2" tone="live" size={16} />
+      </View>
+      <AppText variant="strong">
+        {t('defects.fromYou', { direction: directionText(t, format, origin, defect) })}
+      </AppText>
+    </Row>
+  );
+}
+
+export function DefectPlace({ defect }: { defect: Defect }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, lat, lng, accuracyM, placedByHand } = defect;
+  const precision = placedByHand
+    ? t('defects.placedByHand')
+    : accuracyM !== null && t('defects.accuracy', { distance: format.distance(accuracyM) });
+  return (
+    <Section title={t('defects.location')}>
+      <MiniMap
+        point={defect}
+        defect={defect}
+        onPress={() => router.navigate({ pathname: '/map', params: { lat, lng, defectId: id } })}
+      />
+      <Column gap={2}>
+        <Direction defect={defect} />
+        <AppText variant="small" tone="muted" tabular selectable>
+          {[`${lat.toFixed(5)}, ${lng.toFixed(5)}`, precision].filter(Boolean).join(' · ')}
+        </AppText>
+      </Column>
+    </Section>
+  );
+}

@@ -1,0 +1,113 @@
+import type { Defect } from '@road-inspect/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDefect } from '@/src/hooks/use-defect';
+import { reasonText, roadText } from '@/src/hooks/use-defect-words';
+import { UnsentNotice } from '../../outbox/UnsentNotice';
+import { PhotoCarousel } from '../../photos/PhotoCarousel';
+import { ScanFiguresCard } from '../../scans/ScanFiguresCard';
+import {
+  AppText,
+  Button,
+  DataAge,
+  Notice,
+  Page,
+  PageHeading,
+  QueryFallback,
+  Section,
+  SeverityBadge,
+} from '../../ui';
+import { DefectStatusTag } from '../DefectStatusTag';
+import { DefectFacts } from './DefectFacts';
+import { DefectHistory } from './DefectHistory';
+import { DefectPlace } from './DefectPlace';
+import { DefectSightings } from './DefectSightings';
+import { NearbyHistory } from './NearbyHistory';
+import { useDefectActions } from './use-defect-actions';
+
+function Remarks({ defect }: { defect: Defect }): ReactNode {
+  const { t } = useTranslation();
+  const { failedRepairOf, rejectReason, note } = defect;
+  return (
+    <>
+      <UnsentNotice id={defect.id} />
+      {rejectReason !== null && (
+        <Notice
+          tone="muted"
+          icon="x-circle"
+          message={t('defects.rejectedBecause', {
+            name: defect.decidedByName ?? t('defects.someone'),
+            reason: reasonText(t, rejectReason),
+          })}
+          testID="defect-reject-reason"
+        />
+      )}
+      {failedRepairOf !== null && (
+        <Notice
+          tone="danger"
+          icon="repeat"
+          message={t('defects.failedRepair.hint')}
+          testID="defect-failed-repair"
+        >
+          <Button
+            compact
+            kind="tinted"
+            label={t('defects.failedRepair.open')}
+            onPress={() => router.push(`/defects/${failedRepairOf}`)}
+            testID="defect-open-repair"
+          />
+        </Notice>
+      )}
+      {note !== '' && (
+        <Section title={t('defects.note')}>
+          <AppText selectable>{note}</AppText>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function DefectScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { defect, query, isUnsent } = useDefect(id);
+  const actions = useDefectActions(id, isUnsent ? undefined : defect);
+  if (!defect) {
+    return (
+      <Page testID="defect">
+        <QueryFallback query={query} />
+      </Page>
+    );
+  }
+
+  const detail = query.data;
+  return (
+    <Page
+      testID="defect"
+      footer={actions}
+      barTrailing={<DefectStatusTag defect={defect} testID="defect-status" />}
+      {...(!isUnsent && { onRefresh: query.refetch })}
+    >
+      <PageHeading
+        eyebrow={t(`defects.origin.${defect.source}`)}
+        title={t(`terms.defectType.${defect.type}`)}
+        subtitle={isUnsent ? undefined : roadText(t, defect)}
+        trailing={<SeverityBadge severity={defect.severity} size={40} />}
+      />
+      <DataAge query={query} />
+      <PhotoCarousel photos={defect.photos} />
+      <Remarks defect={defect} />
+      <DefectFacts defect={defect} />
+      {defect.scanId !== null && <ScanFiguresCard scanId={defect.scanId} />}
+      <DefectPlace defect={defect} />
+      {detail && <DefectSightings detail={detail} />}
+      {detail ? (
+        <DefectHistory history={detail.history} />
+      ) : (
+        !isUnsent && <QueryFallback query={query} />
+      )}
+      {!isUnsent && <NearbyHistory defect={defect} />}
+    </Page>
+  );
+}

@@ -1,0 +1,155 @@
+import { BRIEFING_QUERIES, type FindingsPreview, type Today } from '@road-inspect/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { filterToParams } from '@/src/application/defects/findings-filter';
+import { totalValues } from '@/src/hooks/use-defect-words';
+import { useFormat } from '@/src/hooks/use-format';
+import { useRoughPosition } from '@/src/hooks/use-position';
+import { DefectLink } from '../defects/DefectCard';
+import { reviewLink } from '../review/review-link';
+import { TaskCard } from '../today/TaskCard';
+import { FigureStrip } from '../ui';
+
+const DISTANCE_STEP_M = 50;
+const SHOWN_ROWS = 2;
+const DONE_KINDS = ['validated', 'rejected', 'reported', 'inspected'] as const;
+
+function FirstRows({ preview }: { preview: FindingsPreview }): ReactNode {
+  const origin = useRoughPosition(DISTANCE_STEP_M);
+  return preview.items
+    .slice(0, SHOWN_ROWS)
+    .map((defect) => <DefectLink key={defect.id} defect={defect} origin={origin} />);
+}
+
+export function WaitingFindingsCard({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasPosition = useRoughPosition(Infinity) !== null;
+  const waiting = today.findings?.waiting;
+  if (!waiting) return null;
+  const card = {
+    icon: 'eye',
+    eyebrow: t('findings.today.waiting'),
+    testID: 'today-waiting',
+  } as const;
+  if (waiting.total === 0)
+    return (
+      <TaskCard
+        {...card}
+        tone="live"
+        title={t('findings.today.noneWaiting')}
+        hint={t('findings.emptyHint')}
+      />
+    );
+
+  const radiusM = waiting.radiusM ?? undefined;
+  const total = totalValues(format, waiting);
+  return (
+    <TaskCard
+      {...card}
+      tone="action"
+      isPressing
+      title={
+        radiusM
+          ? t('findings.today.waitingNear', { ...total, distance: format.distance(radiusM) })
+          : t('findings.today.waitingAnywhere', total)
+      }
+      hint={
+        radiusM
+          ? undefined
+          : t(hasPosition ? 'findings.today.noneNear' : 'findings.today.noPosition')
+      }
+      action={{
+        kind: 'main',
+        label: t('findings.today.startReview'),
+        onPress: () => router.push(reviewLink({ radiusM }, hasPosition ? 'nearest' : 'worst')),
+      }}
+    >
+      <FirstRows preview={waiting} />
+    </TaskCard>
+  );
+}
+
+export function SevereFindingsCard({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const severe = today.findings?.severe;
+  if (!severe?.total) return null;
+  return (
+    <TaskCard
+      icon="alert-triangle"
+      tone="danger"
+      isPressing
+      eyebrow={t('findings.today.waiting')}
+      title={t('findings.today.severe', totalValues(format, severe))}
+      action={{
+        label: t('findings.today.startReview'),
+        onPress: () =>
+          router.push(reviewLink({ severity: BRIEFING_QUERIES.severe.severity }, 'worst')),
+      }}
+      testID="today-severe"
+    >
+      <FirstRows preview={severe} />
+    </TaskCard>
+  );
+}
+
+export function FailedRepairsCard({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const failed = today.findings?.failedRepairs;
+  if (!failed?.total) return null;
+  return (
+    <TaskCard
+      icon="repeat"
+      tone="warning"
+      eyebrow={t('findings.today.afterRepair')}
+      title={t('findings.today.failedRepairs', totalValues(format, failed))}
+      hint={t('findings.today.failedRepairsHint')}
+      action={{
+        label: t('findings.today.seeAll'),
+        onPress: () =>
+          router.navigate({
+            pathname: '/findings',
+            params: filterToParams(BRIEFING_QUERIES.failedRepairs),
+          }),
+      }}
+      testID="today-failed-repairs"
+    >
+      <FirstRows preview={failed} />
+    </TaskCard>
+  );
+}
+
+export function DoneTodayCard({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const done = today.findings?.done;
+  if (!done) return null;
+  const count = DONE_KINDS.reduce((sum, kind) => sum + done[kind], 0);
+  return (
+    <TaskCard
+      icon="check-circle"
+      tone={count > 0 ? 'live' : 'secondary'}
+      eyebrow={t('findings.today.yourDay')}
+      title={count > 0 ? t('findings.today.done', { count }) : t('findings.today.nothingDone')}
+      action={{
+        icon: 'plus',
+        label: t('findings.today.report'),
+        onPress: () => router.push('/defects/new'),
+      }}
+      testID="today-done"
+    >
+      {count > 0 && (
+        <FigureStrip
+          figures={DONE_KINDS.map((kind) => ({
+            label: t(`findings.today.${kind}`),
+            value: format.number(done[kind]),
+            testID: `today-done-${kind}`,
+          }))}
+        />
+      )}
+    </TaskCard>
+  );
+}

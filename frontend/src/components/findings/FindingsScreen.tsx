@@ -1,0 +1,167 @@
+import { DEFECT_SORTS, type Defect } from '@road-inspect/domain';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  filterToParams,
+  needsPosition,
+  type FindingsFilter,
+} from '@/src/application/defects/findings-filter';
+import { totalValues } from '@/src/hooks/use-defect-words';
+import { useFilterParams, useFindings } from '@/src/hooks/use-findings';
+import { useFormat } from '@/src/hooks/use-format';
+import { useRoughPosition } from '@/src/hooks/use-position';
+import { useAccount } from '@/src/hooks/use-session';
+import { sizes, space } from '@/src/theme';
+import { DefectCard } from '../defects/DefectCard';
+import {
+  BlankSlate,
+  IconButton,
+  ListPage,
+  Notice,
+  RemovableChip,
+  Row,
+  Segmented,
+  useBottomRoom,
+} from '../ui';
+import { activeFilters } from './active-filters';
+import { FilterSheet } from './FilterSheet';
+import { FindingsOverlay } from './FindingsOverlay';
+import { PositionNotice } from './PositionNotice';
+import { useListHold } from './use-list-hold';
+
+const DISTANCE_STEP_M = 20;
+/** FlashList would otherwise scroll a new first row out of sight; rows are kept in place here instead. */
+const NO_ANCHORING = { disabled: true };
+
+export function FindingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { organization } = useAccount();
+  const filter = useFilterParams();
+  const hold = useListHold();
+  const { query, rows, waiting, count, isPartial } = useFindings(filter, hold.isHeld);
+  const origin = useRoughPosition(DISTANCE_STEP_M);
+  const bottomRoom = useBottomRoom();
+  const list = useRef<FlashListRef<Defect>>(null);
+  const [isFiltering, setFiltering] = useState(false);
+  const active = activeFilters(t, format, filter, rows?.[0]?.roadName);
+  const result = count && t('findings.total', totalValues(format, count));
+
+  function goToTop(): void {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    hold.release();
+  }
+
+  function changeFilter(next: FindingsFilter): void {
+    router.setParams(filterToParams(next));
+    goToTop();
+  }
+
+  const controls = (
+    <>
+      <Segmented
+        label={t('findings.sortBy')}
+        choices={DEFECT_SORTS.map((value) => ({ value, label: t(`findings.sort.${value}`) }))}
+        value={filter.sort ?? 'last_seen'}
+        onChange={(sort) => changeFilter({ ...filter, sort })}
+        testID="findings-sort"
+      />
+      {active.length > 0 && (
+        <Row wrap>
+          {active.map(({ id, label, without }) => (
+            <RemovableChip
+              key={id}
+              label={label}
+              onRemove={() => changeFilter(without)}
+              testID={`findings-chip-${id}`}
+            />
+          ))}
+        </Row>
+      )}
+      {needsPosition(filter) && <PositionNotice />}
+      {isPartial && (
+        <Notice
+          tone="warning"
+          icon="wifi-off"
+          message={t('findings.partial')}
+          testID="findings-partial"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.fill} {...hold.touchHandlers} testID="findings-touch-area">
+      <ListPage
+        testID="findings"
+        heading={{
+          eyebrow: organization.name,
+          title: t('common.tabs.findings'),
+          subtitle: result ?? '…',
+          trailing: (
+            <IconButton
+              icon="sliders"
+              label={t('common.filters')}
+              isActive={active.length > 0}
+              count={active.length}
+              onPress={() => setFiltering(true)}
+              testID="findings-filters"
+            />
+          ),
+        }}
+        query={{ ...query, refetch: () => query.refetch().finally(hold.release) }}
+        items={rows}
+        keyOf={({ id }) => id}
+        renderItem={(defect) => <DefectCard defect={defect} origin={origin} />}
+        controls={controls}
+        empty={
+          <BlankSlate
+            icon="search"
+            title={t('findings.empty')}
+            hint={active.length === 0 && !isPartial ? t('findings.emptyHint') : undefined}
+            action={
+              active.length > 0
+                ? {
+                    label: t('common.clearFilters'),
+                    onPress: () => changeFilter({ sort: filter.sort }),
+                  }
+                : undefined
+            }
+            testID="findings-empty"
+          />
+        }
+        overlay={
+          <FindingsOverlay
+            filter={filter}
+            hasRows={Boolean(rows?.length)}
+            waiting={waiting}
+            onShowWaiting={goToTop}
+          />
+        }
+        listRef={list}
+        listProps={{
+          testID: 'findings-list',
+          onScroll: hold.onScroll,
+          maintainVisibleContentPosition: NO_ANCHORING,
+          contentContainerStyle: {
+            paddingHorizontal: space.lg,
+            paddingBottom: bottomRoom + sizes.fieldTarget + space.lg,
+          },
+        }}
+      />
+      {isFiltering && (
+        <FilterSheet
+          filter={filter}
+          result={result}
+          onChange={changeFilter}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import type { FindingsFilter } from '@/src/application/defects/findings-filter';
+import type { Formats } from '@/src/i18n/formats';
+import { DEFECT_FILTER_NAMES, defectFilterGroups } from '../defects/DefectFilterFields';
+
+export interface ActiveFilter {
+  id: string;
+  label: string;
+  without: FindingsFilter;
+}
+
+/** Each choice in force, in words, with the filter that is left when it is taken away. */
+export function activeFilters(
+  t: TFunction,
+  format: Formats,
+  filter: FindingsFilter,
+  roadName: string | null | undefined,
+): ActiveFilter[] {
+  const groups = defectFilterGroups(t);
+  const chosen = DEFECT_FILTER_NAMES.flatMap((name) => {
+    const values: (string | number)[] = filter[name] ?? [];
+    return groups[name].choices
+      .filter(({ value }) => values.includes(value))
+      .map(({ value, label }) => ({
+        id: `${name}-${value}`,
+        label,
+        without: { ...filter, [name]: values.filter((other) => other !== value) },
+      }));
+  });
+  const { from, to, radiusM, roadId, bounds, failedRepair } = filter;
+  const labels = {
+    roadId: roadId && (roadName ?? t('findings.filter.oneRoad')),
+    bounds: bounds && t('findings.filter.mapView'),
+    failedRepair: failedRepair && t('defects.failedRepair.title'),
+    radiusM: radiusM && t('findings.filter.within', { distance: format.distance(radiusM) }),
+    from: from && t('findings.filter.since', { date: format.calendarDate(from) }),
+    to: to && t('findings.filter.until', { date: format.calendarDate(to) }),
+  };
+  const single = Object.entries(labels).flatMap(([id, label]) =>
+    label ? { id, label, without: { ...filter, [id]: undefined } } : [],
+  );
+  return [...single, ...chosen];
+}

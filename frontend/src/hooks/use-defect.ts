@@ -1,0 +1,87 @@
+import {
+  distanceM,
+  defectComparator,
+  NEARBY_RADIUS_M,
+  type Defect,
+  type DefectDetail,
+  type ReviewStep,
+} from '@road-inspect/domain';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { defectCacheOf, defectKeys } from '@/src/application/defects/defect-cache';
+import { sendReviewStep } from '@/src/application/defects/send-review-step';
+import { newerOf } from '@/src/application/live/newer';
+import type { Session } from '@/src/application/session/session';
+import { haptics } from '@/src/services/haptics';
+import { fieldWorkOf } from './use-field-work';
+import { useSession } from './use-session';
+import { useUnsentDefects } from './use-unsent-defects';
+
+export function keepDefectsLive(session: Session): () => void {
+  const cache = defectCacheOf(session);
+  return fieldWorkOf(session).outbox.onSent((sent) => {
+    if (sent.kind === 'defect') cache.accept([sent.record]);
+  });
+}
+
+export interface DefectView {
+  /** At once, from a list or the outbox, where the phone has it already. */
+  defect: Defect | undefined;
+  /** Its `data` adds the history and sightings. */
+  query: UseQueryResult<DefectDetail>;
+  isUnsent: boolean;
+}
+
+export function useDefect(wantedId: string | null): DefectView {
+  const id = wantedId ?? '';
+  const session = useSession();
+  const unsent = useUnsentDefects().find((defect) => defect.id === id);
+  const isUnsent = unsent !== undefined;
+  const query = useQuery({
+    queryKey: defectKeys.detail(id),
+    queryFn: ({ signal }) => session.api.getDefect({ id }, { signal }),
+    enabled: wantedId !== null && !isUnsent,
+  });
+  const known = useMemo(
+    () => (isUnsent ? undefined : defectCacheOf(session).known().get(id)),
+    [session, id, isUnsent],
+  );
+  const defect = query.data ? newerOf<Defect>(known, query.data) : (unsent ?? known);
+  return { defect, query, isUnsent };
+}
+
+/** Other defects within 25 m. When the server cannot be asked, those that the phone knows of. */
+export function useNearbyDefects(defect: Defect): {
+  items: Defect[] | undefined;
+  isPartial: boolean;
+} {
+  const session = useSession();
+  const { id, lat, lng } = defect;
+  const { data, isError } = useQuery({
+    queryKey: defectKeys.nearby(id),
+    queryFn: ({ signal }) => session.api.listNearbyDefects({ id }, { signal }),
+  });
+  const isPartial = !data && isError;
+  const items = useMemo(() => {
+    if (!isPartial) return data?.items;
+    return [...defectCacheOf(session).known().values()]
+      .filter((other) => other.id !== id && distanceM({ lat, lng }, other) <= NEARBY_RADIUS_M)
+      .sort(defectComparator({}));
+  }, [session, data, isPartial, id, lat, lng]);
+  return { items, isPartial };
+}
+
+export function useReviewStep(id: string): UseMutationResult<Defect, Error, ReviewStep> {
+  const session = useSession();
+  return useMutation({
+    mutationFn: (step: ReviewStep) => sendReviewStep(session, id, step),
+    onSuccess: (_defect, { action }) =>
+      action === 'rejected' ? haptics.warning() : haptics.success(),
+    onError: haptics.error,
+  });
+}
