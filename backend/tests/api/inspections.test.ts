@@ -120,7 +120,7 @@ test('work sent late keeps its capture time and replaces no newer result; none i
 });
 
 test('pages run newest first with no gap or repeat, also by author', async () => {
-  const { org, request } = await townWithALamp();
+  const { org, lamp, request } = await townWithALamp();
   const capturedAt = toTimestamp(Date.now() - DAY_MS);
   for (let count = 0; count < 4; count++)
     await org.inspector.call('createInspection', request({ capturedAt }));
@@ -136,8 +136,13 @@ test('pages run newest first with no gap or repeat, also by author', async () =>
 
   expect(seen[0]).toBe(newest.id);
   expect([seen.length, new Set(seen).size]).toEqual([5, 5]);
-  const mine = await org.engineer.call('listInspections', { createdBy: org.engineer.id });
-  expect(mine.items.map(({ id }) => id)).toEqual([newest.id]);
+  for (const assetId of [undefined, lamp.id]) {
+    const mine = await org.engineer.call('listInspections', {
+      assetId,
+      createdBy: org.engineer.id,
+    });
+    expect(mine.items.map(({ id }) => id)).toEqual([newest.id]);
+  }
 });
 
 test('bad input, the wrong role and another organization are refused, with nothing half-saved', async () => {

@@ -3,6 +3,7 @@ import type { Session } from '@/src/application/session/session';
 import { keepDefectsLive } from './use-defect';
 import { reopenInterruptedForm } from './use-draft';
 import { keepSending } from './use-field-work';
+import { keepInspectionsLive } from './use-inspections';
 import { keepTodayLive } from './use-today';
 
 /** What runs for as long as someone is signed in, whichever screen is open. Each returns the way to stop. */
@@ -12,5 +13,6 @@ export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
   keepTodayLive,
   keepDefectsLive,
   keepSending,
+  keepInspectionsLive,
   reopenInterruptedForm,
 ];

@@ -38,8 +38,8 @@ export function reopenInterruptedForm(session: Session): () => void {
 }
 
 export interface DraftSaver<Kind extends UploadKind> {
-  /** True for the one call that queued the record. */
-  run(payload: PayloadOf<Kind>): Promise<boolean>;
+  /** True for the one call that queued the record. `prepare` runs first, in that call alone. */
+  run(payload: PayloadOf<Kind>, prepare?: () => Promise<void>): Promise<boolean>;
   hasFailed: boolean;
 }
 
@@ -49,11 +49,12 @@ export function useSaveDraft<Kind extends UploadKind, Fields>(
   const [hasFailed, setFailed] = useState(false);
   const savingId = useRef<string | null>(null);
 
-  async function run(payload: PayloadOf<Kind>): Promise<boolean> {
+  async function run(payload: PayloadOf<Kind>, prepare?: () => Promise<void>): Promise<boolean> {
     if (savingId.current === draft.id) return false;
     savingId.current = draft.id;
     setFailed(false);
     try {
+      if (prepare) await prepare();
       await draft.submit(payload);
       haptics.success();
       return true;

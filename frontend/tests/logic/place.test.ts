@@ -8,7 +8,10 @@ const fix = (eastM: number, accuracyM: number, second: number) => ({
   accuracyM,
   takenAt: second * 1000,
 });
-const at = (second: number, isAnchored = false) => ({ now: second * 1000, isAnchored });
+const at = (second: number, photoSecond?: number) => ({
+  now: second * 1000,
+  photoAt: photoSecond === undefined ? null : photoSecond * 1000,
+});
 
 test('C1: a fix over 30 s old is not used, and a pin that has aged that much is taken back', () => {
   const place = followFix(null, fix(0, 5, 0), at(30));
@@ -23,10 +26,17 @@ test('the pin follows the user up to the first photo, and then only takes a bett
   const atTheHole = followFix(atTheVan, fix(40, 12, 20), at(20));
   expect(atTheHole?.lng).toBe(fix(40, 0, 0).lng);
 
-  expect(followFix(atTheHole, fix(0, 3, 60), at(60, true))).toBe(atTheHole);
-  expect(followFix(atTheHole, fix(42, 20, 60), at(60, true))).toBe(atTheHole);
-  expect(followFix(atTheHole, null, at(600, true))).toBe(atTheHole);
-  expect(followFix(atTheHole, fix(43, 4, 60), at(60, true))?.accuracyM).toBe(4);
+  expect(followFix(atTheHole, fix(0, 3, 60), at(60, 21))).toBe(atTheHole);
+  expect(followFix(atTheHole, fix(42, 20, 60), at(60, 21))).toBe(atTheHole);
+  expect(followFix(atTheHole, null, at(600, 21))).toBe(atTheHole);
+  expect(followFix(atTheHole, fix(43, 4, 60), at(60, 21))?.accuracyM).toBe(4);
+});
+
+test('a user who walks on with the camera open is pinned where the photo was taken', () => {
+  const atTheVan = followFix(null, fix(0, 5, 0), at(0));
+
+  expect(followFix(atTheVan, fix(0, 5, 0), at(90, 90))).toBe(atTheVan);
+  expect(followFix(atTheVan, fix(40, 8, 92), at(92, 90))?.lng).toBe(fix(40, 0, 0).lng);
 });
 
 test('C3: a pin placed by hand stays put when a better fix arrives', () => {

@@ -58,7 +58,11 @@ export async function listInspections(
     .orderBy('id', 'desc')
     .limit(limit + 1);
   if (assetId) query = query.where('assetId', '=', assetId);
-  if (createdBy) query = query.where('createdBy', '=', createdBy);
+  // The cast keeps SQLite on the asset's index, which holds far fewer rows than an author's.
+  if (createdBy)
+    query = query.where((eb) =>
+      eb(assetId ? eb.cast<string>('createdBy', 'text') : 'createdBy', '=', createdBy),
+    );
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, positionSchema);
     query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(createdAt, id)));

@@ -210,7 +210,10 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
 }
 
 /** What the parts that all forms share need of a draft, whatever its fields. */
-export interface DraftHandle extends Pick<Draft, 'addPhotos' | 'removePhoto' | 'discard'> {
+export interface DraftHandle<Fields = unknown> extends Pick<
+  Draft,
+  'addPhotos' | 'removePhoto' | 'discard'
+> {
   form: { maxPhotos: number };
-  store: Pick<StoreApi<DraftState<unknown>>, 'getState' | 'getInitialState' | 'subscribe'>;
+  store: Pick<StoreApi<DraftState<Fields>>, 'getState' | 'getInitialState' | 'subscribe'>;
 }

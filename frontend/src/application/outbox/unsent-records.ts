@@ -1,6 +1,5 @@
 import {
   toTimestamp,
-  type Asset,
   type Defect,
   type Inspection,
   type Photo,
@@ -82,7 +81,6 @@ export function unsentInspection(
   upload: PendingUpload<'inspection'>,
   author: User,
   localPhotos: Photo[],
-  asset: Asset | undefined,
 ): Inspection {
   const {
     result,
@@ -95,9 +93,8 @@ export function unsentInspection(
     result,
     notes,
     assetId,
-    assetName: asset?.name ?? null,
-    assetType: asset?.type ?? null,
-    roadName: asset?.roadName ?? null,
+    assetName: null,
+    assetType: null,
     createdBy: author.id,
     createdByName: author.displayName,
     createdAt: capturedAt,

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { DraftHandle } from '@/src/application/outbox/draft';
+import { askToConfirm } from '@/src/context/overlays';
 import { useFormat } from '@/src/hooks/use-format';
 import { useLocalPhotos } from '@/src/hooks/use-local-photos';
 import { radii, space, themedStyles, useTheme } from '@/src/theme';
+import { PhotoViewer } from '../photos/PhotoViewer';
 import { Button, Field, Icon, Row, Thumbnail, Touchable } from '../ui';
 import { PhotoTroubleNotice } from './PhotoTroubleNotice';
 
@@ -25,6 +27,8 @@ export function PhotoField({
   const { tones } = useTheme();
   const { photos: names, preparing, photoTrouble } = useStore(draft.store);
   const photos = useLocalPhotos(names);
+  const [viewed, setViewed] = useState<string | null>(null);
+  const viewedIndex = photos.findIndex(({ key }) => key === viewed);
   const { maxPhotos } = draft.form;
   const count = names.length + preparing;
   const label =
@@ -32,20 +36,31 @@ export function PhotoField({
       ? t('capture.photos.label')
       : t('capture.photos.labelWithCount', { taken: number(count), most: number(maxPhotos) });
 
+  // A photo from the camera is nowhere else, and a glove slips easily.
+  async function remove(name: string): Promise<void> {
+    const question = {
+      title: t('capture.photos.removeQuestion'),
+      confirmLabel: t('capture.photos.removeYes'),
+      isDestructive: true,
+    };
+    if (await askToConfirm(question)) await draft.removePhoto(name);
+  }
+
   return (
     <Field label={label} error={error}>
       {count > 0 && (
         <Row wrap>
           {names.map((name, index) => (
-            <Thumbnail
-              key={name}
-              photo={photos.find(({ key }) => key === name)}
-              size={TILE_SIZE}
-              testID="photo-tile"
-            >
+            <View key={name} testID="photo-tile">
+              <Touchable
+                aria-label={t('capture.photos.view', { position: index + 1 })}
+                onPress={() => setViewed(name)}
+              >
+                <Thumbnail photo={photos.find(({ key }) => key === name)} size={TILE_SIZE} />
+              </Touchable>
               <Touchable
                 aria-label={t('capture.photos.remove', { position: index + 1 })}
-                onPress={() => void draft.removePhoto(name)}
+                onPress={() => void remove(name)}
                 style={styles.remove}
                 testID={`photo-remove-${index}`}
               >
@@ -53,7 +68,7 @@ export function PhotoField({
                   <Icon name="x" tone="text" size={16} />
                 </View>
               </Touchable>
-            </Thumbnail>
+            </View>
           ))}
           {Array.from({ length: preparing }, (_, index) => (
             <View key={index} style={styles.preparing} testID="photo-preparing">
@@ -84,6 +99,9 @@ export function PhotoField({
         </Row>
       )}
       <PhotoTroubleNotice trouble={photoTrouble} />
+      {viewedIndex >= 0 && (
+        <PhotoViewer photos={photos} firstIndex={viewedIndex} onClose={() => setViewed(null)} />
+      )}
     </Field>
   );
 }

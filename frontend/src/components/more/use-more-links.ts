@@ -1,6 +1,7 @@
 import type { Action } from '@road-inspect/domain';
 import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useUnsentCounts } from '@/src/hooks/use-field-work';
 import type { IconName } from '../ui';
 
 export const MORE_SECTIONS = ['tools', 'phone', 'account'] as const;
@@ -20,7 +21,25 @@ export interface MoreLink {
 
 export function useMoreLinks(): MoreLink[] {
   const { t } = useTranslation();
+  const unsent = useUnsentCounts().total;
   return [
+    {
+      name: 'outbox',
+      section: 'phone',
+      icon: 'upload-cloud',
+      title: t('outbox.title'),
+      hint: t('outbox.hint'),
+      count: unsent,
+      href: '/outbox',
+    },
+    {
+      name: 'inspections',
+      section: 'tools',
+      icon: 'clipboard',
+      title: t('assets.inspections'),
+      hint: t('assets.inspectionsHint'),
+      href: '/inspections',
+    },
     {
       name: 'vehicles',
       section: 'tools',

@@ -15,13 +15,17 @@ export function Field({
   label,
   hint,
   error,
+  trailing,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+}: FieldProps & { trailing?: ReactNode; children: ReactNode }): ReactNode {
   return (
     <Column>
-      <AppText variant="label" tone="secondary">
-        {label}
-      </AppText>
+      <Row spread>
+        <AppText variant="label" tone="secondary">
+          {label}
+        </AppText>
+        {trailing}
+      </Row>
       {children}
       {error ? (
         <Row role="alert" gap={6}>

@@ -1,0 +1,1 @@
+export { NewDefectScreen as default } from '@/src/components/capture/NewDefectScreen';

@@ -1,0 +1,1 @@
+export { InspectionsScreen as default } from '@/src/components/inspections/InspectionsScreen';

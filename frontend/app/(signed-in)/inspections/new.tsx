@@ -1,0 +1,1 @@
+export { NewInspectionScreen as default } from '@/src/components/inspections/NewInspectionScreen';

@@ -1,0 +1,196 @@
+import { INSPECTION_RESULTS, LIMITS, toTimestamp } from '@road-inspect/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import {
+  defectFormAfter,
+  inspectionForm,
+  parseFormParams,
+  type DefectDraft,
+  type FormParams,
+  type InspectionDraft,
+} from '@/src/application/capture-forms';
+import { placeOfAsset, recordedPlace } from '@/src/application/place';
+import { useAsset } from '@/src/hooks/use-asset';
+import { useAssetTypeName } from '@/src/hooks/map/use-asset-type-name';
+import { useDraft, useSaveDraft } from '@/src/hooks/use-draft';
+import { useFieldWork } from '@/src/hooks/use-field-work';
+import { usePosition, useRoughPosition } from '@/src/hooks/use-position';
+import { useSession } from '@/src/hooks/use-session';
+import { ChoiceTiles } from '../capture/ChoiceTiles';
+import { DraftNotice } from '../capture/DraftNotice';
+import { FormSwitch } from '../capture/FormSwitch';
+import { PhotoField } from '../capture/PhotoField';
+import { PlaceField } from '../capture/PlaceField';
+import { SaveFooter } from '../capture/SaveFooter';
+import { useRequiredFields } from '../capture/use-required-fields';
+import { RoleGate } from '../shell/RoleGate';
+import { Icon, Page, TextField } from '../ui';
+import { InspectionSaved } from './InspectionSaved';
+import { RESULT_LOOKS } from './ResultTag';
+import { SubjectField } from './SubjectField';
+
+const RESORT_AFTER_M = 15;
+
+/** Opened from an asset, the form starts with that asset, once: the user may still change it. */
+function useLinkedAsset(draft: InspectionDraft, assetId: string | undefined): void {
+  const { data: asset } = useAsset(assetId ?? null, useRoughPosition(200));
+  const isApplied = useRef(false);
+  useEffect(() => {
+    if (!asset || isApplied.current) return;
+    isApplied.current = true;
+    const { geometry: _geometry, ...subject } = asset;
+    if (draft.store.getState().fields.subject === null) draft.autofill({ subject });
+  }, [draft, asset]);
+}
+
+function InspectionForm({
+  draft,
+  params,
+}: {
+  draft: InspectionDraft;
+  params: FormParams;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { now } = useSession();
+  const work = useFieldWork();
+  const typeName = useAssetTypeName();
+  const { fields, photos, isTouched, phase } = useStore(draft.store);
+  const { subject, result, notes } = fields;
+  const asset = subject === 'free' ? null : subject;
+  const place = asset ? placeOfAsset(asset) : fields.place;
+  const [isResumed] = useState(isTouched);
+  const [offer, setOffer] = useState<DefectDraft | null>(null);
+  const [isSent, setSent] = useState(false);
+  const save = useSaveDraft(draft);
+  const position = useRoughPosition(RESORT_AFTER_M);
+  useLinkedAsset(draft, params.assetId);
+  usePosition({ ask: true });
+  useEffect(() => work.outbox.onSent(({ id }) => id === draft.id && setSent(true)), [work, draft]);
+  const required = useRequiredFields({
+    subject: {
+      isMissing: !subject,
+      label: t('capture.inspection.subject'),
+      error: t('capture.inspection.subjectRequired'),
+    },
+    result: {
+      isMissing: !result,
+      label: t('capture.inspection.result'),
+      error: t('capture.inspection.resultRequired'),
+    },
+    photos: {
+      isMissing: photos.length === 0,
+      label: t('capture.photos.label'),
+      error: t('capture.photos.required'),
+    },
+    place: {
+      isMissing: subject === 'free' && !place,
+      label: t('capture.place.label'),
+      error: t('capture.place.required'),
+    },
+  });
+
+  async function submit(): Promise<void> {
+    if (!subject || !result || photos.length === 0 || !place) return required.complain();
+    const { id } = draft;
+    const inspection = {
+      id,
+      assetId: asset?.id ?? null,
+      result,
+      notes,
+      ...recordedPlace(place),
+      capturedAt: toTimestamp(now()),
+    };
+    // The defect takes its copies first, since the inspection's photos are deleted once it is sent.
+    await save.run(inspection, async () => {
+      if (result === 'pass') return setOffer(null);
+      const note = [asset && (asset.name || typeName(asset.type)), notes.trim()]
+        .filter(Boolean)
+        .join(': ');
+      const defect = work.openDraft(defectFormAfter({ id, asset, place, note }));
+      await defect.borrowPhotos(photos);
+      setOffer(defect);
+    });
+  }
+
+  if (phase === 'saved' && result)
+    return (
+      <InspectionSaved
+        id={draft.id}
+        asset={asset}
+        result={result}
+        photoCount={photos.length}
+        isSent={isSent}
+        offer={offer}
+      />
+    );
+  return (
+    <Page
+      testID="new-inspection"
+      heading={{ title: t('capture.inspection.title') }}
+      barTrailing={!params.assetId && <FormSwitch current="inspection" point={params.point} />}
+      scrollRef={required.scrollRef}
+      footer={
+        <SaveFooter
+          draft={draft}
+          save={save}
+          obstacle={required.obstacle}
+          label={t('capture.inspection.submit')}
+          onPress={() => void submit()}
+          testID="new-inspection-save"
+        />
+      }
+    >
+      <DraftNotice draft={draft} />
+      <SubjectField
+        subject={subject}
+        near={params.point ?? position}
+        onChange={(chosen) => draft.edit({ subject: chosen })}
+        error={required.errorOf('subject')}
+      />
+      <ChoiceTiles
+        label={t('capture.inspection.result')}
+        error={required.errorOf('result')}
+        tiles={INSPECTION_RESULTS.map((value) => ({
+          value,
+          label: t(`terms.inspectionResult.${value}`),
+          tone: RESULT_LOOKS[value].tone,
+          picture: () => (
+            <Icon name={RESULT_LOOKS[value].icon} tone={RESULT_LOOKS[value].tone} size={24} />
+          ),
+        }))}
+        value={result}
+        onChange={(chosen) => draft.edit({ result: chosen })}
+        testID="new-inspection-result"
+      />
+      <PhotoField draft={draft} error={required.errorOf('photos')} />
+      {subject === 'free' && (
+        <PlaceField draft={draft} isResumed={isResumed} error={required.errorOf('place')} />
+      )}
+      <TextField
+        multiline
+        label={t('capture.inspection.notes')}
+        placeholder={t('capture.inspection.notesPlaceholder')}
+        maxLength={LIMITS.noteLength}
+        value={notes}
+        onChangeText={(text) => draft.edit({ notes: text })}
+        testID="new-inspection-notes"
+      />
+    </Page>
+  );
+}
+
+export function NewInspectionScreen(): ReactNode {
+  const params = parseFormParams(useLocalSearchParams());
+  const draft = useDraft(inspectionForm(params));
+  return (
+    <RoleGate action="inspect_asset">
+      {draft ? (
+        <InspectionForm key={draft.id} draft={draft} params={params} />
+      ) : (
+        <Page>{null}</Page>
+      )}
+    </RoleGate>
+  );
+}

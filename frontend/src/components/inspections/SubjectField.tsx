@@ -1,0 +1,103 @@
+import type { Asset, LatLng } from '@road-inspect/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ChosenAsset } from '@/src/application/capture-forms';
+import { useFoundAssets } from '@/src/hooks/use-asset';
+import { AssetRow } from '../assets/AssetRow';
+import { AssetSearchSheet } from '../assets/AssetSearchSheet';
+import { AppText, Button, Card, Field, LinkRow, Row } from '../ui';
+
+const SUGGESTED_ASSETS = 3;
+
+interface SubjectFieldProps {
+  subject: ChosenAsset | 'free' | null;
+  near: LatLng | null;
+  onChange: (subject: ChosenAsset | 'free' | null) => void;
+  error: string | undefined;
+}
+
+function SubjectChoices({
+  near,
+  onChange,
+}: Pick<SubjectFieldProps, 'near' | 'onChange'>): ReactNode {
+  const { t } = useTranslation();
+  const [isSearching, setSearching] = useState(false);
+  const { data } = useFoundAssets({ q: '', near });
+  // With no position, the first three by name would be no suggestion at all.
+  const nearest = near ? (data?.items.slice(0, SUGGESTED_ASSETS) ?? []) : [];
+  const choose = ({ geometry: _geometry, ...asset }: Asset): void => onChange(asset);
+
+  return (
+    <>
+      <Row wrap>
+        <Button
+          kind="tinted"
+          tone="text"
+          icon="search"
+          label={t('capture.inspection.search')}
+          onPress={() => setSearching(true)}
+          style={{ flexGrow: 1 }}
+          testID="subject-search"
+        />
+        <Button
+          kind="tinted"
+          icon="map-pin"
+          label={t('capture.inspection.free')}
+          onPress={() => onChange('free')}
+          style={{ flexGrow: 1 }}
+          testID="subject-free"
+        />
+      </Row>
+      {nearest.length > 0 && (
+        <Card padding="none">
+          {nearest.map((asset, index) => (
+            <AssetRow
+              key={asset.id}
+              asset={asset}
+              from={near}
+              onPress={() => choose(asset)}
+              testID={`subject-nearest-${index}`}
+            />
+          ))}
+        </Card>
+      )}
+      {isSearching && (
+        <AssetSearchSheet near={near} onChoose={choose} onClose={() => setSearching(false)} />
+      )}
+    </>
+  );
+}
+
+/** What is inspected: one of the nearest assets, any other by search, or a free location. */
+export function SubjectField({ subject, near, onChange, error }: SubjectFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const change = {
+    onPress: () => onChange(null),
+    testID: 'subject-change',
+    trailing: (
+      <AppText variant="label" tone="action">
+        {t('capture.inspection.change')}
+      </AppText>
+    ),
+  };
+  return (
+    <Field label={t('capture.inspection.subject')} error={error}>
+      {subject === null ? (
+        <SubjectChoices near={near} onChange={onChange} />
+      ) : (
+        <Card padding="none">
+          {subject === 'free' ? (
+            <LinkRow
+              icon="map-pin"
+              title={t('capture.inspection.free')}
+              hint={t('capture.inspection.freeHint')}
+              {...change}
+            />
+          ) : (
+            <AssetRow asset={subject} {...change} />
+          )}
+        </Card>
+      )}
+    </Field>
+  );
+}
