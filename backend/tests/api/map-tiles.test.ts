@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   asMapFilter,
   boundsInView,
-  decodeTileLine,
+  decodeTilePath,
   DEFECT_SOURCES,
   DEFECT_STATUSES,
   DEFECT_TYPES,
@@ -149,7 +149,7 @@ describe('road and asset tiles', () => {
 
     const street = await org.inspector.call('getRoadTile', tileAt(TOWN_CENTRE, 14));
     const egnatia = street.roads.find(({ name }) => name === 'Egnatia')!;
-    const drawn = decodeTileLine(egnatia.lines[0]!, street.scale);
+    const drawn = decodeTilePath(egnatia.path, street.scale)[0]!;
     expect(egnatia.id).not.toBeNull();
     expect(
       drawn.map(
@@ -160,7 +160,7 @@ describe('road and asset tiles', () => {
 
     const overview = await org.inspector.call('getRoadTile', tileAt(TOWN_CENTRE, 11));
     expect(overview.roads).toMatchObject([{ id: null, name: '', roadClass: 'local' }]);
-    expect(overview.roads[0]!.lines).toHaveLength(2);
+    expect(decodeTilePath(overview.roads[0]!.path, overview.scale)).toHaveLength(2);
   });
 
   it('rate a road by its open defects a kilometre, weighted by severity', async () => {

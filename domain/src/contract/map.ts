@@ -66,8 +66,8 @@ export const roadTileSchema = z.object({
       name: z.string(),
       roadClass: roadClassSchema,
       condition: z.enum(ROAD_CONDITIONS).optional(),
-      /** Longitudes and latitudes in turn, each as the difference from the one before. */
-      lines: z.array(z.array(z.number())),
+      /** For each line, its number of points, then their longitudes and latitudes as steps from the last. */
+      path: z.array(z.number()),
     }),
   ),
 });

@@ -14,8 +14,6 @@ export interface TileableRoad {
   lines: number[][];
 }
 
-/** Below this zoom a road is too thin to tap, so roads that look alike travel as one. */
-const SEPARATE_ROADS_ZOOM = 14;
 const NAMED_FROM_ZOOM: Record<RoadClass, number> = {
   motorway: 11,
   primary: 12,
@@ -38,48 +36,57 @@ export function roadsWorthDrawing<Road extends TileableRoad>(roads: Road[], tile
     .slice(0, MAX_TILE_ROADS);
 }
 
-/** The runs of a line that touch the bounds, without the points closer together than `step` units. */
-function encodeRuns(
+interface Cut {
+  bounds: Bounds;
+  scale: number;
+  /** Points closer together than this many units are left out. */
+  step: number;
+}
+
+function stretchTouches(line: number[], at: number, bounds: Bounds): boolean {
+  const x1 = line[at] ?? 0;
+  const y1 = line[at + 1] ?? 0;
+  const x2 = line[at + 2] ?? 0;
+  const y2 = line[at + 3] ?? 0;
+  return (
+    Math.max(x1, x2) >= bounds[0] &&
+    Math.min(x1, x2) <= bounds[2] &&
+    Math.max(y1, y2) >= bounds[1] &&
+    Math.min(y1, y2) <= bounds[3]
+  );
+}
+
+function appendRun(
+  path: number[],
   line: number[],
-  [west, south, east, north]: Bounds,
-  scale: number,
-  step: number,
-): number[][] {
-  const runs: number[][] = [];
-  let run: number[] = [];
-  let [lastX, lastY] = [0, 0];
-  function visit(at: number, leastStep: number): void {
+  first: number,
+  last: number,
+  { scale, step }: Cut,
+): void {
+  const countAt = path.push(0) - 1;
+  let lastX = 0;
+  let lastY = 0;
+  for (let at = first; at <= last; at += 2) {
     const x = Math.round((line[at] ?? 0) * scale);
     const y = Math.round((line[at + 1] ?? 0) * scale);
-    if (run.length === 0) run.push(x, y);
-    else if (Math.abs(x - lastX) + Math.abs(y - lastY) >= leastStep) run.push(x - lastX, y - lastY);
-    else return;
+    const moved = Math.abs(x - lastX) + Math.abs(y - lastY);
+    if (at > first && moved < (at === last ? 1 : step)) continue;
+    path.push(x - lastX, y - lastY);
     lastX = x;
     lastY = y;
   }
-  function endRun(at: number): void {
-    if (run.length === 0) return;
-    visit(at, 1);
-    if (run.length > 2) runs.push(run);
-    run = [];
-  }
+  const count = (path.length - countAt - 1) / 2;
+  if (count < 2) path.length = countAt;
+  else path[countAt] = count;
+}
+
+/** Adds each run of the line that touches the tile. */
+function appendLine(path: number[], line: number[], cut: Cut): void {
   for (let at = 0; at + 3 < line.length; at += 2) {
-    const [x1, y1, x2, y2] = [
-      line[at] ?? 0,
-      line[at + 1] ?? 0,
-      line[at + 2] ?? 0,
-      line[at + 3] ?? 0,
-    ];
-    const touches =
-      Math.max(x1, x2) >= west &&
-      Math.min(x1, x2) <= east &&
-      Math.max(y1, y2) >= south &&
-      Math.min(y1, y2) <= north;
-    if (touches) visit(at, step);
-    else endRun(at);
+    const first = at;
+    while (at + 3 < line.length && stretchTouches(line, at, cut.bounds)) at += 2;
+    if (at > first) appendRun(path, line, first, at, cut);
   }
-  endRun(line.length - 2);
-  return runs;
 }
 
 export function cutRoadTile<Road extends TileableRoad>(
@@ -87,34 +94,36 @@ export function cutRoadTile<Road extends TileableRoad>(
   tile: Tile,
   conditionOf?: (road: Road) => RoadCondition,
 ): RoadTile {
-  const bounds = tileBounds(tile);
-  const isDeepest = tile.z === TILE_ZOOMS.roads.max;
-  // Units of a quarter of a point on screen; of 11 cm in the tile that deeper views enlarge.
-  const scale = isDeepest ? 1e6 : (4 * TILE_POINTS * 2 ** tile.z) / 360;
-  const step = isDeepest ? 1 : 6;
-  const separate = tile.z >= SEPARATE_ROADS_ZOOM;
+  const isDetailed = tile.z === TILE_ZOOMS.roads.max;
+  // Units of 11 cm in the tile that deeper views enlarge, and otherwise of a quarter of a point on screen.
+  const scale = isDetailed ? 1e6 : (4 * TILE_POINTS * 2 ** tile.z) / 360;
+  const cut = { bounds: tileBounds(tile), scale, step: isDetailed ? 1 : 6 };
   const drawn = new Map<string, RoadTile['roads'][number]>();
   for (const road of roads) {
-    const lines = road.lines.flatMap((line) => encodeRuns(line, bounds, scale, step));
-    if (lines.length === 0) continue;
     const { roadClass } = road;
     const name = tile.z >= NAMED_FROM_ZOOM[roadClass] ? road.name : '';
     const condition = conditionOf?.(road);
-    const key = separate ? road.id : `${roadClass} ${condition} ${name}`;
-    const alike = drawn.get(key);
-    if (alike) alike.lines.push(...lines);
-    else drawn.set(key, { id: separate ? road.id : null, name, roadClass, condition, lines });
+    // In an overview a road is too thin to tap, so roads that look alike travel as one.
+    const id = isDetailed ? road.id : null;
+    const key = id ?? `${roadClass} ${condition} ${name}`;
+    let alike = drawn.get(key);
+    if (!alike) drawn.set(key, (alike = { id, name, roadClass, condition, path: [] }));
+    for (const line of road.lines) appendLine(alike.path, line, cut);
   }
-  return { scale, roads: [...drawn.values()] };
+  return { scale, roads: [...drawn.values()].filter(({ path }) => path.length > 0) };
 }
 
-export function decodeTileLine(line: readonly number[], scale: number): Position[] {
-  const positions: Position[] = [];
-  for (let at = 0, x = 0, y = 0; at < line.length; at += 2) {
-    x += line[at] ?? 0;
-    y += line[at + 1] ?? 0;
-    // Six decimals, since these are written out as text for the renderer.
-    positions.push([Math.round((x / scale) * 1e6) / 1e6, Math.round((y / scale) * 1e6) / 1e6]);
+export function decodeTilePath(path: readonly number[], scale: number): Position[][] {
+  const lines: Position[][] = [];
+  for (let at = 0; at < path.length;) {
+    const line: Position[] = [];
+    for (let left = path[at++] ?? 0, x = 0, y = 0; left > 0; left--) {
+      x += path[at++] ?? 0;
+      y += path[at++] ?? 0;
+      // Six decimals, since these are written out as text for the renderer.
+      line.push([Math.round((x / scale) * 1e6) / 1e6, Math.round((y / scale) * 1e6) / 1e6]);
+    }
+    lines.push(line);
   }
-  return positions;
+  return lines;
 }

@@ -4,6 +4,7 @@ import { fleetHandlers } from './fleet';
 import { defectHandlers } from './defects';
 import type { FakeHandlers } from './handler';
 import { inspectionHandlers } from './inspections';
+import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { todayHandlers } from './today';
 
@@ -11,6 +12,7 @@ export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
   ...accountHandlers,
   ...defectHandlers,
   ...networkHandlers,
+  ...mapHandlers,
   ...inspectionHandlers,
   ...fleetHandlers,
   ...todayHandlers,

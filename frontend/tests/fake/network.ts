@@ -4,13 +4,16 @@ import {
   distanceM,
   foldForSearch,
   lengthM,
+  OPEN_DEFECT_STATUSES,
   problem,
+  SEVERITIES,
   type Asset,
   type Geometry,
   type networkEndpoints,
   type NetworkQuery,
   type Road,
 } from '@road-inspect/domain';
+import { defectsOf } from './defect-records';
 import type { FakeBackend } from './fake-backend';
 import type { FakeHandlers } from './handler';
 
@@ -79,7 +82,18 @@ function found<Item>(item: Item | undefined): Item {
   return item;
 }
 
-export const roadsOf = (backend: FakeBackend) => [...networkOf(backend).roads.values()];
+export function roadsOf(backend: FakeBackend): Road[] {
+  const open = [...defectsOf(backend).values()].filter(({ status }) =>
+    OPEN_DEFECT_STATUSES.includes(status),
+  );
+  return [...networkOf(backend).roads.values()].map((road) => ({
+    ...road,
+    openBySeverity: SEVERITIES.map(
+      (severity) =>
+        open.filter((defect) => defect.roadId === road.id && defect.severity === severity).length,
+    ),
+  }));
+}
 
 export const networkHandlers: FakeHandlers<typeof networkEndpoints> = {
   listRoads(backend, _user, query) {

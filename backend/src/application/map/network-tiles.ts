@@ -7,27 +7,34 @@ import {
   type RoadTile,
   type Tile,
 } from '@road-inspect/domain';
+import { sql } from 'kysely';
 import type { Queries } from '../../adapters/database/database';
 import { loadAssetIndex } from '../network/asset-index';
 import { loadAssets } from '../network/asset-records';
 import { loadRoadIndex } from '../network/road-index';
 import type { Services } from '../services';
 
+/** Null stands for every road: an overview reads those sooner than it could name thousands. */
 async function openDefectsOn(
   db: Queries,
   orgId: string,
-  roadIds: string[],
+  roadIds: string[] | null,
 ): Promise<Map<string, number[]>> {
-  if (roadIds.length === 0) return new Map();
-  const rows = await db
+  if (roadIds?.length === 0) return new Map();
+  // One text for all of them, since the cost of a row lies in handing it to JavaScript.
+  const { tallies } = await db
     .selectFrom('roadTallies')
-    .select(['roadId', 'open1', 'open2', 'open3', 'open4', 'open5'])
+    .select(
+      sql<
+        string | null
+      >`string_agg('["' || road_id || '",[' || open1 || ',' || open2 || ',' || open3 || ',' || open4 || ',' || open5 || ']]', ',')`.as(
+        'tallies',
+      ),
+    )
     .where('orgId', '=', orgId)
-    .where('roadId', 'in', roadIds)
-    .execute();
-  return new Map(
-    rows.map((row) => [row.roadId, [row.open1, row.open2, row.open3, row.open4, row.open5]]),
-  );
+    .$if(roadIds !== null, (query) => query.where('roadId', 'in', roadIds))
+    .executeTakeFirstOrThrow();
+  return new Map(JSON.parse(`[${tallies ?? ''}]`) as [string, number[]][]);
 }
 
 export async function readRoadTile(
@@ -39,11 +46,8 @@ export async function readRoadTile(
   const index = await loadRoadIndex(db, orgId);
   const roads = roadsWorthDrawing(index.within(tileBounds(tile)), tile);
   if (!withCondition) return cutRoadTile(roads, tile);
-  const open = await openDefectsOn(
-    db,
-    orgId,
-    roads.map(({ id }) => id),
-  );
+  const isMostOfNetwork = roads.length > index.items.length / 3;
+  const open = await openDefectsOn(db, orgId, isMostOfNetwork ? null : roads.map(({ id }) => id));
   return cutRoadTile(roads, tile, ({ id, lengthM }) => conditionOf(open.get(id) ?? [], lengthM));
 }
 

@@ -40,7 +40,7 @@ export class PlaceIndex<Item extends Place> {
   }
 
   private itemsAt(indexes: number[]): Item[] {
-    return indexes.flatMap((index) => this.items[index] ?? []);
+    return indexes.map((index) => this.items[index]).filter((item) => item !== undefined);
   }
 }
 

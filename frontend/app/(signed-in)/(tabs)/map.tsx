@@ -1,1 +1,1 @@
-export { TodayScreen as default } from '@/src/components/today/TodayScreen';
+export { MapScreen as default } from '@/src/components/map/tab/MapScreen';

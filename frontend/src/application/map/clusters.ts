@@ -7,10 +7,8 @@ import {
   type LatLng,
 } from '@road-inspect/domain';
 
-/** From here pins merge only where one would hide another. */
+/** Close enough to tell one side of a street from the other. */
 export const STREET_ZOOM = 17;
-/** The least distance on screen, in points, between two marks. */
-const SPACING = { pins: 30, streetPins: 14, pinAndCluster: 42, streetCluster: 26, clusters: 66 };
 
 /** One pin, or a cluster of them. */
 export interface Mark extends LatLng {
@@ -51,11 +49,10 @@ export function markOfCell(cell: DefectCell): Mark {
   };
 }
 
-/** The least distance between marks of which none, one or both are clusters. */
+/** The least distance on screen, in points, between marks of which none, one or both are clusters. */
 function spacingsAt(zoom: number): [number, number, number] {
-  return zoom >= STREET_ZOOM
-    ? [SPACING.streetPins, SPACING.streetCluster, SPACING.pinAndCluster]
-    : [SPACING.pins, SPACING.pinAndCluster, SPACING.clusters];
+  if (zoom >= STREET_ZOOM + 1) return [12, 24, 40];
+  return zoom >= STREET_ZOOM - 1 ? [18, 30, 46] : [28, 42, 64];
 }
 
 /** Each mark joins the nearest earlier one that it would crowd, which stays where it is. */

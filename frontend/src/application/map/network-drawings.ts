@@ -1,5 +1,5 @@
 import {
-  decodeTileLine,
+  decodeTilePath,
   KNOWN_ASSET_TYPES,
   ROAD_CLASSES,
   type Asset,
@@ -19,11 +19,11 @@ const decoded = new WeakMap<RoadTile, Feature[]>();
 function roadFeatures(content: RoadTile): Feature[] {
   const features =
     decoded.get(content) ??
-    content.roads.map(({ id, name, roadClass, condition, lines }): Feature => ({
+    content.roads.map(({ id, name, roadClass, condition, path }): Feature => ({
       type: 'Feature',
       geometry: {
         type: 'MultiLineString',
-        coordinates: lines.map((line) => decodeTileLine(line, content.scale)),
+        coordinates: decodeTilePath(path, content.scale),
       },
       properties: { kind: 'road', id, name, rank: ROAD_CLASSES.indexOf(roadClass), condition },
     }));

@@ -46,3 +46,9 @@ export function defectTiles(api: TileApi, filter: DefectFilter = {}): TileSet<De
     },
   };
 }
+
+/** In how many ways a filter differs from the map's usual one, which shows every open defect. */
+export function narrowingCount({ status, severity, type, source }: DefectFilter): number {
+  const lists = [severity, type, source].filter((values) => values?.length);
+  return lists.length + (nameFor({ status }) === nameFor({}) ? 0 : 1);
+}

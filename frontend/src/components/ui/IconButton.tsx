@@ -70,7 +70,7 @@ const useStyles = themedStyles((theme) => ({
   floating: {
     borderWidth: 1,
     borderColor: theme.edge,
-    backgroundColor: theme.frost,
+    backgroundColor: theme.surface,
     boxShadow: theme.shadow,
   },
   main: { width: 60, height: 60, backgroundColor: theme.gold, boxShadow: theme.shadow },

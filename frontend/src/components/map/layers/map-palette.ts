@@ -19,8 +19,8 @@ export interface MapPalette {
 }
 
 const DARK: MapPalette = {
-  ground: '#050A12',
-  district: '#0C1524',
+  ground: '#08101C',
+  district: '#101B2D',
   roadLines: ['#A9BEDF', '#8CA4CB', '#667FA8', '#4A6088', '#32445F', '#25334A'],
   roadFills: ['#34486B', '#2C3E5E', '#243450', '#1D2B44', '#18243A', '#131D30'],
   label: '#C7D0DC',
@@ -30,8 +30,8 @@ const DARK: MapPalette = {
 };
 
 const DAYLIGHT: MapPalette = {
-  ground: '#F2F4F7',
-  district: '#E4E9F0',
+  ground: '#ECF0F5',
+  district: '#DFE5EE',
   roadLines: ['#33435F', '#465978', '#667896', '#8494AE', '#A6B2C5', '#BCC6D5'],
   roadFills: ['#FBEFC4', '#FDF5D8', '#FFFFFF', '#FFFFFF', '#FFFFFF', '#F7F9FB'],
   label: '#1F2A3C',

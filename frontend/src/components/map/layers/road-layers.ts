@@ -84,11 +84,13 @@ export function roadLayers(theme: Theme, { showsNames, showsCondition }: RoadLoo
     {
       id: 'road-districts',
       type: 'line',
+      maxzoom: 14,
       layout: ROUND_LINES,
       paint: {
         'line-color': palette.district,
-        'line-width': ['interpolate', ['exponential', 1.8], ['zoom'], 10, 5, 14, 44, 17, 250],
-        'line-blur': ['interpolate', ['exponential', 1.8], ['zoom'], 10, 2, 14, 14, 17, 80],
+        'line-width': ['interpolate', ['exponential', 1.8], ['zoom'], 10, 5, 14, 44],
+        'line-blur': ['interpolate', ['exponential', 1.8], ['zoom'], 10, 2, 14, 14],
+        'line-opacity': ['interpolate', ['linear'], ['zoom'], 12.8, 1, 14, 0],
       },
     },
     {

@@ -1,23 +1,17 @@
-import type { Asset, InspectionResult } from '@road-inspect/domain';
+import type { Asset } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Row, Tag } from '@/src/components/ui';
+import { ResultTag } from '@/src/components/inspections/ResultTag';
+import { AppText, Button, Row } from '@/src/components/ui';
 import { useAssetTypeName } from '@/src/hooks/map/use-asset-type-name';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useMay } from '@/src/hooks/use-session';
-import type { Tone } from '@/src/theme';
 import { AssetIcon } from '../MapIcon';
 import { PanelHeading } from './PanelHeading';
 import { useDistanceAway } from './use-distance-away';
-
-const RESULT_TONES: Record<InspectionResult, Tone> = {
-  pass: 'live',
-  needs_repair: 'warning',
-  fail: 'danger',
-};
 
 export function AssetPanel({ asset }: { asset: Asset }): ReactElement {
   const { t } = useTranslation();
@@ -35,9 +29,7 @@ export function AssetPanel({ asset }: { asset: Asset }): ReactElement {
         lines={[[name && typeName, roadName].filter(Boolean).join(' · '), away]}
       />
       <Row wrap>
-        {lastResult && (
-          <Tag label={t(`terms.inspectionResult.${lastResult}`)} tone={RESULT_TONES[lastResult]} />
-        )}
+        {lastResult && <ResultTag result={lastResult} />}
         <AppText variant="small" tone="muted">
           {lastInspectedAt
             ? t('map.panel.inspected', { ago: format.ago(lastInspectedAt, now) })

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DefectStatusTag } from '@/src/components/defects/DefectStatusTag';
 import { Button, Row, SeverityBadge, Tag, Thumbnail } from '@/src/components/ui';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
@@ -14,10 +15,9 @@ interface DefectPanelProps {
   pin: DefectPin;
   /** Missing while it loads, and with no connection. The pin says the essentials meanwhile. */
   defect: Defect | undefined;
-  isUnsent: boolean;
 }
 
-export function DefectPanel({ pin, defect, isUnsent }: DefectPanelProps): ReactElement {
+export function DefectPanel({ pin, defect }: DefectPanelProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -41,11 +41,7 @@ export function DefectPanel({ pin, defect, isUnsent }: DefectPanelProps): ReactE
         ]}
       />
       <Row wrap gap={6}>
-        {isUnsent ? (
-          <Tag tone="info" icon="upload-cloud" label={t('map.legend.waiting')} />
-        ) : (
-          <Tag label={t(`terms.defectStatus.${pin.status}`)} />
-        )}
+        <DefectStatusTag defect={pin} />
         <Tag label={t(`terms.severity.${pin.severity as 1}`)} />
         <Tag
           label={

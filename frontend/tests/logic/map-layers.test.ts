@@ -1,0 +1,56 @@
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import {
+  DEFECT_STATUSES,
+  INSPECTION_RESULTS,
+  KNOWN_ASSET_TYPES,
+  SEVERITIES,
+} from '@road-inspect/domain';
+import { expect, it, vi } from 'vitest';
+import { countLabel } from '@/src/application/map/defect-drawing';
+import { assetIconName } from '@/src/application/map/network-drawings';
+import * as pins from '@/src/components/map/layers/pin-layers';
+import { roadLayers } from '@/src/components/map/layers/road-layers';
+import { MAP_ICONS } from '@/src/components/map/map-icons';
+import { THEMES } from '@/src/theme/themes';
+
+vi.mock('@/src/theme', () => import('@/src/theme/themes'));
+
+it.each(Object.entries(THEMES))(
+  'the layers are valid style specification in the %s theme',
+  (_name, theme) => {
+    for (const showsCondition of [false, true]) {
+      const layers = [
+        ...roadLayers(theme, { showsNames: true, showsCondition }),
+        ...[
+          pins.assetLayers,
+          pins.defectLayers,
+          pins.selectedRoadLayers,
+          pins.selectedPinLayers,
+          pins.positionLayers,
+        ].flatMap((build) => build(theme)),
+      ].map((layer) => ({ ...layer, source: 'any' }));
+      const sources = { any: { type: 'geojson', data: 'any.json' } };
+      expect(validateStyleMin({ version: 8, sources, layers } as never)).toEqual([]);
+    }
+  },
+);
+
+it('pins, clusters and assets need no font, and every image that they name is bundled', () => {
+  expect(
+    JSON.stringify([pins.defectLayers(THEMES.dark), pins.assetLayers(THEMES.dark)]),
+  ).not.toContain('text-field');
+  const labels = [7, 9999, 10_000, 999_999, 1_234_567_890].map(countLabel);
+  expect(labels.slice(0, 4)).toEqual(['7', '9999', '10k', '999k']);
+
+  const named = [
+    ...SEVERITIES.flatMap((severity) =>
+      [...DEFECT_STATUSES, 'ordered', 'waiting', 'severity'].map((look) => `${look}-${severity}`),
+    ),
+    ...[...KNOWN_ASSET_TYPES, 'Street lamp', 'weighbridge'].map(assetIconName),
+    ...INSPECTION_RESULTS.map((result) => `result-${result}`),
+    ...Object.keys(THEMES).flatMap((theme) =>
+      [...labels.join(''), ...'0123456789'].map((character) => `${theme}-${character}`),
+    ),
+  ];
+  expect(named.filter((name) => !(name in MAP_ICONS))).toEqual([]);
+});

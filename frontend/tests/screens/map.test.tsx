@@ -1,0 +1,285 @@
+import Mapbox, { Camera, Images, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import {
+  offsetByMetres,
+  problem,
+  toPosition,
+  type Camera as MapCamera,
+} from '@road-inspect/domain';
+import { act, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { movedOnScreen, PIN_LIFT } from '@/src/application/map/hit-test';
+import { mapboxToken } from '@/src/services/mapbox-token';
+import { changeDefect, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
+import { addAsset, addRoad } from '../fake/network';
+import { drawn, holdMap, layOutMaps, mapView, panMap, tapMap } from '../support/map-driver';
+import { killApp, openApp, tap, type, wait } from '../support/open-app';
+import { phone } from '../support/test-phone';
+
+const at = (eastM: number, northM: number) => offsetByMetres(FAKE_CENTRE, eastM, northM);
+const STREET: MapCamera = { ...FAKE_CENTRE, zoom: 17 };
+const headOfPin = (place: { lat: number; lng: number }) =>
+  movedOnScreen(place, { x: 0, y: -PIN_LIFT }, STREET.zoom);
+const icons = (sourceId = 'defects') =>
+  drawn(sourceId)
+    .map(({ properties }) => properties!.icon ?? properties!.label)
+    .sort();
+
+function seedStreet() {
+  const { backend } = phone;
+  const road = addRoad(backend, {
+    geometry: { type: 'LineString', coordinates: [at(-400, 0), at(400, 0)].map(toPosition) },
+  });
+  const onRoad = { roadId: road.id, roadName: road.name };
+  return {
+    road,
+    pothole: seedDefect(backend, {
+      ...at(-40, 0),
+      ...onRoad,
+      type: 'pothole',
+      severity: 5,
+      confidence: 0.91,
+    }),
+    crack: seedDefect(backend, {
+      ...at(40, 0),
+      ...onRoad,
+      type: 'crack',
+      severity: 2,
+      status: 'validated',
+    }),
+    stop: addAsset(backend, {
+      type: 'bus_stop',
+      name: 'Kamara',
+      geometry: { type: 'Point', coordinates: toPosition(at(0, 60)) },
+      lastResult: 'fail',
+    }),
+  };
+}
+
+async function openMap(options: Parameters<typeof openApp>[0] = { as: 'inspector' }) {
+  const app = await openApp(options);
+  await layOutMaps();
+  act(() => mapView().props.onDidFinishLoadingStyle());
+  return app;
+}
+
+/** The last place that Mapbox's native camera was sent to. */
+function lastCameraStop() {
+  const stop = jest.mocked(NativeModules.RNMBXCameraModule.updateCameraStop).mock.calls.at(-1)![1];
+  const [lng, lat] = JSON.parse(stop.centerCoordinate).geometry.coordinates;
+  return { lat, lng, zoom: stop.zoom };
+}
+
+it('check 1: opens on the network with its roads and pins in Mapbox, telemetry off', async () => {
+  const telemetry = jest.spyOn(Mapbox, 'setTelemetryEnabled');
+  seedStreet();
+  await openMap();
+
+  expect(drawn('roads')).toHaveLength(1);
+  expect(icons()).toEqual(['pending-5', 'validated-2']);
+  expect(screen.getByText('In view: 2')).toBeOnTheScreen();
+  expect(mapView().props).toMatchObject({
+    styleURL: 'mapbox://styles/mapbox/dark-v11',
+    attributionEnabled: true,
+    logoEnabled: true,
+  });
+  expect(Object.keys(screen.UNSAFE_getByType(Images).props.images)).toEqual(
+    expect.arrayContaining(icons()),
+  );
+  expect(telemetry).toHaveBeenCalledWith(false);
+  // Text waits for glyphs from the network, so no pin or road may share a source with it.
+  for (const source of screen.UNSAFE_getAllByType(ShapeSource)) {
+    const hasText = source.findAllByType(SymbolLayer).some(({ props }) => props.style.textField);
+    expect(hasText).toBe(source.props.id.endsWith('-text'));
+  }
+});
+
+it('an inspector taps a pin, sees it change live, and goes on to its detail', async () => {
+  const { pothole } = seedStreet();
+  phone.gps.moveTo(at(-40, 120));
+  const app = await openMap();
+  await panMap(STREET);
+  expect(drawn('position').map(({ geometry }) => geometry.type)).toEqual(['Polygon', 'Point']);
+
+  await tapMap(headOfPin(pothole));
+  for (const text of [
+    'Pothole',
+    'Egnatia',
+    'Critical',
+    'AI 91%',
+    'Pending',
+    '120 m away',
+    /^Last seen/,
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+
+  act(
+    () =>
+      void changeDefect(phone.backend, pothole.id, {
+        status: 'validated',
+        openWorkOrderId: phone.backend.newId(),
+      }),
+  );
+  await wait(500);
+  expect(icons()).toEqual(['ordered-5', 'validated-2']);
+  expect(screen.getByText('Has a work order')).toBeOnTheScreen();
+
+  await tap('map-panel-open');
+  expect(app.getPathname()).toBe(`/defects/${pothole.id}`);
+});
+
+it('a cluster zooms in, and pins on one spot can each be reached', async () => {
+  const { pothole } = seedStreet();
+  const twin = seedDefect(phone.backend, {
+    lat: pothole.lat,
+    lng: pothole.lng,
+    type: 'rutting',
+    severity: 1,
+  });
+  await openMap();
+  await panMap({ ...FAKE_CENTRE, zoom: 12 });
+  expect(drawn('defects')).toMatchObject([{ properties: { label: '3', worst: 5 } }]);
+  await tapMap(FAKE_CENTRE);
+  expect(lastCameraStop().zoom).toBe(15);
+
+  await panMap(STREET);
+  await tapMap(pothole);
+  expect(screen.getByText('On this spot: 2')).toBeOnTheScreen();
+  await tap(`map-defect-${twin.id}`);
+  expect(icons('selected-pin')).toEqual(['pending-1']);
+});
+
+it('a road gives its length and open defects and leads to them; Condition rates it', async () => {
+  const { road } = seedStreet();
+  const app = await openMap();
+  await panMap({ ...FAKE_CENTRE, zoom: 13 });
+  await tap('map-layers');
+  await tap('map-layer-showsCondition');
+  await tap('sheet-close');
+  await wait(200);
+  expect(drawn('roads')[0]!.properties).toMatchObject({ condition: 'good' });
+
+  await tapMap(at(300, 20));
+  expect(screen.getByText('800 m')).toBeOnTheScreen();
+  expect(screen.getByTestId('road-open-defects')).toHaveTextContent(/^2/);
+  await tap('map-panel-open');
+  expect(app.getPathname()).toBe('/findings');
+  expect(app.getSearchParams()).toMatchObject({ roadId: road.id, status: 'pending,validated' });
+});
+
+it('assets show from street zoom with their latest result, and search leads to one', async () => {
+  const { stop } = seedStreet();
+  const app = await openMap();
+  expect(drawn('assets')).toEqual([]);
+
+  await tap('map-search');
+  await type('map-search-field', 'kamára');
+  await wait(400);
+  await tap(`map-asset-${stop.id}`);
+  await panMap(lastCameraStop());
+  expect(drawn('assets')).toMatchObject([
+    { properties: { icon: 'asset-bus_stop', badge: 'result-fail' } },
+  ]);
+
+  act(() =>
+    phone.backend.emit({
+      type: 'asset',
+      id: stop.id,
+      record: { ...stop, lastResult: 'pass', version: 2 },
+    }),
+  );
+  await wait();
+  expect(drawn('assets')[0]!.properties!.badge).toBe('result-pass');
+  await tap('map-panel-inspect');
+  expect(app.getPathnameWithParams()).toBe(`/inspections/new?assetId=${stop.id}`);
+});
+
+it('D6: reopened offline, with no base style, it keeps its camera, filter, roads and pins, and a pin can be placed', async () => {
+  seedStreet();
+  await openMap();
+  await panMap(STREET);
+  await tap('map-filters');
+  await tap('filter-type-crack');
+  await tap('map-filters-done');
+  await wait(1000);
+  killApp();
+
+  phone.backend.goOffline();
+  const app = await openApp();
+  await layOutMaps();
+  act(() => mapView().props.onMapLoadingError());
+  await wait(500);
+  expect(JSON.parse(mapView().props.styleJSON)).toMatchObject({
+    sources: {},
+    layers: [{ type: 'background' }],
+  });
+  expect(screen.UNSAFE_getByType(Camera.type).props.defaultSettings).toEqual({
+    centerCoordinate: toPosition(STREET),
+    zoomLevel: 17,
+  });
+  expect(drawn('roads')).not.toEqual([]);
+  expect(icons()).toEqual(['validated-2']);
+  expect(screen.getByTestId('map-status')).toHaveTextContent(/Last updated/);
+
+  await holdMap(at(10, 0));
+  expect(app.getPathname()).toBe('/defects/new');
+  expect(Number(app.getSearchParams().lng)).toBeCloseTo(at(10, 0).lng, 5);
+  await layOutMaps();
+  await tapMap(at(14, 3));
+  expect(drawn('picked')).toMatchObject([{ geometry: { coordinates: toPosition(at(14, 3)) } }]);
+});
+
+it('falls back to the plain style when the base style hangs, but not for an error after it has loaded', async () => {
+  await openMap({ as: 'engineer' });
+  act(() => mapView().props.onMapLoadingError());
+  await wait(5000);
+  expect(mapView().props.styleJSON).toBeUndefined();
+  killApp();
+
+  await openApp();
+  await layOutMaps();
+  await wait(5000);
+  expect(mapView().props.styleJSON).toBeDefined();
+});
+
+it('works with location denied; Review opens on the view, and only for those who may', async () => {
+  seedStreet();
+  phone.gps.permission = 'denied';
+  const app = await openMap();
+  await tap('map-recenter');
+  expect(screen.getByText(/Location is off/)).toBeOnTheScreen();
+  expect(drawn('position')).toEqual([]);
+  await tap('map-review');
+  expect(app.getPathname()).toBe('/review');
+  expect(String(app.getSearchParams().bounds).split(',')).toHaveLength(4);
+  killApp();
+
+  const operations = await openMap({ as: 'operations' });
+  await holdMap(FAKE_CENTRE);
+  expect(operations.getPathname()).toBe('/map');
+  expect(screen.queryByTestId('map-report')).toBeNull();
+  expect(screen.queryByTestId('map-review')).toBeNull();
+});
+
+it('a link opens a defect in its place', async () => {
+  const { crack } = seedStreet();
+  await openMap({
+    as: 'engineer',
+    url: `/map?lat=${crack.lat}&lng=${crack.lng}&defectId=${crack.id}`,
+  });
+  expect(screen.getByText('Crack')).toBeOnTheScreen();
+  expect(icons('selected-pin')).toEqual(['validated-2']);
+  expect(drawn('assets')).toHaveLength(1);
+});
+
+it('says why the map is empty: a failed load, no roads yet, or no Mapbox token', async () => {
+  phone.backend.script.failNext('getMapStart', problem('forbidden'));
+  await openMap();
+  await tap('map-retry');
+  expect(screen.getByText(/No roads yet/)).toBeOnTheScreen();
+  killApp();
+
+  jest.mocked(mapboxToken).mockReturnValue('');
+  await openApp();
+  expect(screen.getByTestId('map-unavailable')).toHaveTextContent(/no Mapbox token/);
+  jest.mocked(mapboxToken).mockReturnValue('pk.test');
+});
