@@ -49,7 +49,7 @@ test('check 4: a new defect with 2 photos and GPS is saved, and tops Findings un
   await page.getByTestId('page-back').last().click();
   await page.getByTestId('tab-findings').click();
 
-  const rows = page.getByTestId('findings').getByTestId(/^defect-card/);
+  const rows = page.getByTestId('findings').getByTestId(/^defect-row-/);
   await expectPage(rows).toHaveCount(3);
   await expectPage(page.getByTestId('unsent-badge')).toHaveCount(0);
   const tops = await Promise.all(
