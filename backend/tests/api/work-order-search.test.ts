@@ -55,6 +55,7 @@ test('scopes and filters page in working order, as the phone would list them off
     [{}, 'oldest pressing calm twin undated cancelled done'],
     [{ scope: 'mine' }, 'oldest calm cancelled done'],
     [{ scope: 'mine', status: ['open', 'on_hold'] }, 'oldest calm'],
+    [{ scope: 'organization', status: ['open'] }, 'oldest south pressing calm twin undated'],
     [{ status: ['done'] }, 'done'],
     [{ priority: ['high', 'urgent'] }, 'pressing undated'],
     [{ dueFrom: '2027-01-01', dueTo: '2027-03-01' }, 'cancelled done'],

@@ -124,6 +124,7 @@ test("another organization's orders, defects, team and photos are out of reach",
   for (const filter of [
     { q: id },
     { q: '1' },
+    { scope: 'organization' as const },
     { defectId: order.defectId! },
     { assigneeId: depot.inspector.id },
   ])

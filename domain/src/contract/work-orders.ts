@@ -16,7 +16,7 @@ import {
 import { mediaKeySchema } from './media';
 import { milestoneSchema, orderStatusSchema, prioritySchema, workOrderSchema } from './work-order';
 
-export const ORDER_SCOPES = ['mine', 'team'] as const;
+export const ORDER_SCOPES = ['mine', 'team', 'organization'] as const;
 export type OrderScope = (typeof ORDER_SCOPES)[number];
 
 export const orderFilterSchema = z.object({

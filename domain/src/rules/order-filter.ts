@@ -6,7 +6,7 @@ import { foldForSearch } from '../text/fold';
 import { admits } from './defect-filter';
 import { compareOrders } from './order-schedule';
 
-type Viewer = Pick<User, 'id' | 'teamId'>;
+type Viewer = Pick<User, 'id' | 'teamId' | 'orgId'>;
 
 export type OrderReference = { column: 'number'; value: number } | { column: 'id'; value: string };
 
@@ -23,9 +23,10 @@ export function orderReferenceIn(search: string = ''): OrderReference | null {
 export function ownerOfOrders(
   filter: OrderFilter,
   viewer: Viewer,
-): { column: 'defectId' | 'assigneeId' | 'teamId'; value: string } {
+): { column: 'defectId' | 'assigneeId' | 'teamId' | 'orgId'; value: string } {
   if (filter.defectId) return { column: 'defectId', value: filter.defectId };
   if (filter.assigneeId) return { column: 'assigneeId', value: filter.assigneeId };
+  if (filter.scope === 'organization') return { column: 'orgId', value: viewer.orgId };
   return filter.scope === 'mine'
     ? { column: 'assigneeId', value: viewer.id }
     : { column: 'teamId', value: viewer.teamId };

@@ -5,6 +5,7 @@ import { reopenInterruptedForm } from './use-draft';
 import { keepSending } from './use-field-work';
 import { keepInspectionsLive } from './use-inspections';
 import { keepTodayLive } from './use-today';
+import { keepOrdersLive } from './work-orders/keep-orders-live';
 
 /** What runs for as long as someone is signed in, whichever screen is open. Each returns the way to stop. */
 // prettier-ignore
@@ -14,5 +15,6 @@ export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
   keepDefectsLive,
   keepSending,
   keepInspectionsLive,
+  keepOrdersLive,
   reopenInterruptedForm,
 ];

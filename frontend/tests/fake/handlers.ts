@@ -7,6 +7,8 @@ import { inspectionHandlers } from './inspections';
 import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { todayHandlers } from './today';
+import { planningHandlers } from './planning';
+import { workOrderHandlers } from './work-orders';
 
 export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
   ...accountHandlers,
@@ -16,4 +18,6 @@ export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
   ...inspectionHandlers,
   ...fleetHandlers,
   ...todayHandlers,
+  ...workOrderHandlers,
+  ...planningHandlers,
 };

@@ -2,6 +2,7 @@ import { fleetTodayOf, may, toTimestamp, type todayEndpoints } from '@road-inspe
 import { findingsBriefing } from './defects';
 import { fleetOf } from './fleet';
 import type { FakeHandlers } from './handler';
+import { ordersToday } from './planning';
 
 export const todayHandlers: FakeHandlers<typeof todayEndpoints> = {
   getToday: (backend, user, position) => ({
@@ -12,13 +13,6 @@ export const todayHandlers: FakeHandlers<typeof todayEndpoints> = {
       ? fleetTodayOf(fleetOf(backend).vehicles, fleetOf(backend).devices, backend.now())
       : null,
 
-    orders: {
-      mineDue: { count: 0, items: [] },
-      mineOpenCount: 0,
-      overdue: null,
-      backlog: null,
-      teamLoad: null,
-      unassigned: null,
-    },
+    orders: ordersToday(backend, user),
   }),
 };

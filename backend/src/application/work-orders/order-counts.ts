@@ -5,6 +5,7 @@ import {
   type Organization,
 } from '@road-inspect/domain';
 import type { Services } from '../services';
+import { teamIdsOf } from './team';
 
 /** Due dates are judged by the organization's calendar. */
 export function todayFor({ now }: Services, { timeZone }: Pick<Organization, 'timeZone'>): string {
@@ -23,9 +24,7 @@ export async function countWorkOrders(
       fn.countAll<number>().as('open'),
       fn.countAll<number>().filterWhere('rank', '<', firstOnTime).as('overdue'),
     ])
-    .where('teamId', 'in', (eb) =>
-      eb.selectFrom('teams').select('id').where('teams.orgId', '=', organization.id),
-    )
+    .where('teamId', 'in', teamIdsOf(services, organization.id))
     .where('rank', '<', FIRST_CLOSED_RANK)
     .executeTakeFirstOrThrow();
 }

@@ -16,6 +16,7 @@ import { z } from 'zod';
 import { cutPage, decodeCursor } from '../cursor';
 import type { Services } from '../services';
 import { loadWorkOrder, loadWorkOrders } from './order-records';
+import { teamIdsOf } from './team';
 
 const positionSchema = z.tuple([z.int(), z.int32()]);
 
@@ -47,11 +48,11 @@ export async function listWorkOrders(
   const { status = [], priority = [], dueFrom, dueTo } = filter;
   const owner = ownerOfOrders(filter, viewer);
   const fragment = foldForSearch(filter.q ?? '');
-  let query = services.database.read
-    .selectFrom('workOrders')
-    .select(['id', 'rank', 'number'])
-    .where(owner.column, '=', owner.value)
-    .where('orgId', '=', orgId);
+  let query = services.database.read.selectFrom('workOrders').select(['id', 'rank', 'number']);
+  query =
+    owner.column === 'orgId'
+      ? query.where('teamId', 'in', teamIdsOf(services, orgId))
+      : query.where(owner.column, '=', owner.value).where('orgId', '=', orgId);
   if (status.length > 0) query = query.where('status', 'in', [...new Set(status)]);
   if (status.length > 0 && status.every(isOpenOrderStatus))
     query = query.where('rank', '<', FIRST_CLOSED_RANK);

@@ -1,8 +1,16 @@
 import { FIRST_CLOSED_RANK, firstRankDueOn, problem, type TeamMember } from '@road-inspect/domain';
-import type { ExpressionBuilder } from 'kysely';
+import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../../adapters/database/database';
 import type { Tables } from '../../adapters/database/tables';
 import type { Services } from '../services';
+
+/** A whole organization's orders are read team by team, which is how they are indexed. */
+export function teamIdsOf(
+  { database }: Services,
+  orgId: string,
+): SelectQueryBuilder<Tables, 'teams', { id: string }> {
+  return database.read.selectFrom('teams').select('id').where('teams.orgId', '=', orgId);
+}
 
 /** An order goes only to an active member of its own team. */
 export async function requireAssignable(

@@ -1,1 +1,1 @@
-export { TodayScreen as default } from '@/src/components/today/TodayScreen';
+export { WorkOrdersScreen as default } from '@/src/components/work-orders/list/WorkOrdersScreen';

@@ -13,4 +13,10 @@ export const STORED_QUERIES: Record<string, 'recent' | 'essential'> = {
   defectsAround: 'recent',
   defect: 'recent',
   nearbyDefects: 'recent',
+  'my-orders': 'essential',
+  'my-timelines': 'essential',
+  'work-orders': 'recent',
+  'work-order': 'recent',
+  milestones: 'recent',
+  team: 'recent',
 };

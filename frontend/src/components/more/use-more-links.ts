@@ -41,6 +41,15 @@ export function useMoreLinks(): MoreLink[] {
       href: '/inspections',
     },
     {
+      name: 'planning',
+      section: 'tools',
+      icon: 'layers',
+      title: t('planning.title'),
+      hint: t('planning.hint'),
+      href: '/planning',
+      action: 'manage_work_order',
+    },
+    {
       name: 'vehicles',
       section: 'tools',
       icon: 'truck',

@@ -8,21 +8,35 @@ import {
   WaitingFindingsCard,
 } from '../findings/FindingsCards';
 import { FleetPulseCard, FleetTroubleCards } from '../fleet/FleetTodayCards';
+import {
+  BacklogCard,
+  MyOrdersDueCard,
+  OverdueOrdersCard,
+  TeamLoadCard,
+} from '../work-orders/today/OrderTaskCards';
+import { UnassignedOrdersCard } from '../work-orders/today/UnassignedOrdersCard';
 
 /** Each role's briefing, most pressing first. A card with nothing to say renders nothing. */
 // prettier-ignore
 export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   inspector: [
     WaitingFindingsCard,
+    MyOrdersDueCard,
     DoneTodayCard,
   ],
   engineer: [
     SevereFindingsCard,
+    BacklogCard,
+    OverdueOrdersCard,
     FailedRepairsCard,
+    MyOrdersDueCard,
+    TeamLoadCard,
     DashboardEntry,
   ],
   operations: [
     FleetTroubleCards,
+    UnassignedOrdersCard,
+    MyOrdersDueCard,
     FleetPulseCard,
     DashboardEntry,
   ],

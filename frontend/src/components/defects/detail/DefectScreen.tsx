@@ -18,6 +18,7 @@ import {
   Section,
   SeverityBadge,
 } from '../../ui';
+import { DefectOrders } from '../../work-orders/DefectOrders';
 import { DefectStatusTag } from '../DefectStatusTag';
 import { DefectFacts } from './DefectFacts';
 import { DefectHistory } from './DefectHistory';
@@ -100,6 +101,7 @@ export function DefectScreen(): ReactNode {
       <Remarks defect={defect} />
       <DefectFacts defect={defect} />
       {defect.scanId !== null && <ScanFiguresCard scanId={defect.scanId} />}
+      {detail?.history.some(({ workOrderId }) => workOrderId) && <DefectOrders defectId={id} />}
       <DefectPlace defect={defect} />
       {detail && <DefectSightings detail={detail} />}
       {detail ? (

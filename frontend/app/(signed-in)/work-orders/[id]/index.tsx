@@ -1,0 +1,1 @@
+export { WorkOrderScreen as default } from '@/src/components/work-orders/detail/WorkOrderScreen';

@@ -1,0 +1,1 @@
+export { MilestoneScreen as default } from '@/src/components/work-orders/form/MilestoneScreen';

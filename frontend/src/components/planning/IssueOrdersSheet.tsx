@@ -1,0 +1,87 @@
+import { proposeOrder, TERMS, type BacklogDefect } from '@road-inspect/domain';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/src/hooks/use-format';
+import { useAccount } from '@/src/hooks/use-session';
+import { useIssueOrders } from '@/src/hooks/work-orders/use-order-changes';
+import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
+import { newId } from '@/src/services/new-id';
+import { Button, DateField, ErrorNotice, Field, Sheet } from '../ui';
+import { AssigneePicker } from '../work-orders/form/AssigneePicker';
+import { IssueResults } from './IssueResults';
+
+interface IssueOrdersSheetProps {
+  defects: readonly BacklogDefect[];
+  onIssued: () => void;
+  onClose: () => void;
+}
+
+/** One assignee and one date for all, and then what became of each. */
+export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { language } = useFormat();
+  const today = useOrgDate();
+  const issue = useIssueOrders();
+  const [assigneeId, setAssigneeId] = useState<string | null>(null);
+  const [dueDate, setDueDate] = useState(
+    () =>
+      defects.map((defect) => proposeOrder(defect, TERMS[language], today).dueDate).sort()[0] ??
+      null,
+  );
+  // The ids last as long as the choices do, so that trying again after a lost reply doubles nothing.
+  const items = useMemo(
+    () =>
+      defects.map((defect) => ({
+        ...proposeOrder(defect, TERMS[language], today),
+        id: newId(),
+        defectId: defect.id,
+        assigneeId,
+        dueDate,
+      })),
+    [defects, language, today, assigneeId, dueDate],
+  );
+
+  if (issue.data) {
+    const count = issue.data.filter(({ workOrder }) => workOrder !== null).length;
+    return (
+      <Sheet
+        isOpen
+        title={t('planning.issued', { issued: count, total: defects.length })}
+        onClose={onClose}
+        footer={<Button label={t('common.done')} onPress={onClose} testID="planning-done" />}
+      >
+        <IssueResults defects={defects} results={issue.data} onLeave={onClose} />
+      </Sheet>
+    );
+  }
+  const label = t('planning.issue', { count: defects.length });
+  const footer = (
+    <>
+      <ErrorNotice error={issue.error} />
+      <Button
+        icon="send"
+        label={label}
+        status={issue.status}
+        onPress={() => issue.mutate({ items }, { onSuccess: onIssued })}
+        testID="planning-issue"
+      />
+    </>
+  );
+  return (
+    <Sheet isOpen title={t('planning.assign')} onClose={onClose} footer={footer}>
+      <DateField
+        label={t('orders.field.dueDate')}
+        hint={t('planning.dateHint')}
+        value={dueDate}
+        earliest={today}
+        onChange={setDueDate}
+        onClear={() => setDueDate(null)}
+        testID="planning-due"
+      />
+      <Field label={t('orders.field.assignee')}>
+        <AssigneePicker teamId={user.teamId} value={assigneeId} onChange={setAssigneeId} />
+      </Field>
+    </Sheet>
+  );
+}

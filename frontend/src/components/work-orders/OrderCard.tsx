@@ -1,0 +1,89 @@
+import { isOpenOrderStatus, isOverdue, type WorkOrder } from '@road-inspect/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDueText } from '@/src/hooks/work-orders/use-due-text';
+import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
+import { AppText, Card, Column, Icon, IconDisc, Row, Tag, Thumbnail } from '../ui';
+import { OrderStatusTag, PriorityTag } from './OrderTags';
+
+interface OrderProps {
+  order: WorkOrder;
+  /** In the organization's time zone. */
+  today: string;
+}
+
+export function openOrder(id: string): void {
+  router.push(`/work-orders/${id}`);
+}
+
+export function DueLine({ order, today }: OrderProps): ReactNode {
+  const { text, tone } = useDueText(order, today);
+  return (
+    <Row gap={4} style={styles.shrinks}>
+      <Icon name={isOverdue(order, today) ? 'alert-triangle' : 'calendar'} tone={tone} size={13} />
+      <AppText variant="caption" tone={tone}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+/** An order's picture, number, assignee and title. */
+export function OrderHeadline({
+  order,
+  size = 56,
+  children,
+}: {
+  order: WorkOrder;
+  size?: number;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const photo = order.defect?.photos[0];
+  return (
+    <Row gap={12} style={styles.headline}>
+      {photo ? <Thumbnail photo={photo} size={size} /> : <IconDisc name="tool" size={size} />}
+      <Column fill gap={2}>
+        <AppText variant="caption" tone="muted" tabular numberOfLines={1}>
+          {`#${order.number} · ${order.assigneeName ?? t('orders.unassigned')}`}
+        </AppText>
+        <AppText variant="strong" numberOfLines={2}>
+          {order.title}
+        </AppText>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+export function OrderCard({ order, today }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const { unsent, status } = useUnsentMilestones(order);
+  return (
+    <Card
+      padding="row"
+      edge={isOverdue(order, today) ? 'danger' : undefined}
+      onPress={() => openOrder(order.id)}
+      testID={`order-card-${order.number}`}
+    >
+      <OrderHeadline order={order} />
+      <Row wrap spread>
+        <Row wrap gap={6} style={styles.shrinks}>
+          <OrderStatusTag status={status} />
+          {isOpenOrderStatus(status) && <PriorityTag priority={order.priority} />}
+          {unsent.length > 0 && (
+            <Tag label={t('orders.unsent')} icon="upload-cloud" tone="warning" />
+          )}
+        </Row>
+        <DueLine order={order} today={today} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  headline: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,80 @@
+import { isOverdue, type OrderStatus, type WorkOrder } from '@road-inspect/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/src/hooks/use-format';
+import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
+import { radii, space, themedStyles, useTheme } from '@/src/theme';
+import { AppText, Card, Column, Fact, Row } from '../../ui';
+import { DueLine } from '../OrderCard';
+import { ORDER_STATUS_LOOKS, OrderStatusTag, PriorityTag } from '../OrderTags';
+
+/** How many of issued, started and finished each status has reached. */
+const STAGES_REACHED: Record<OrderStatus, number> = {
+  cancelled: 0,
+  open: 1,
+  in_progress: 2,
+  on_hold: 2,
+  done: 3,
+};
+
+function StageBar({ status }: { status: OrderStatus }): ReactNode {
+  const styles = useStyles();
+  const reached = { backgroundColor: useTheme().tones[ORDER_STATUS_LOOKS[status].tone] };
+  return (
+    <Row aria-hidden gap={space.xs}>
+      {[1, 2, 3].map((stage) => (
+        <View key={stage} style={[styles.stage, stage <= STAGES_REACHED[status] && reached]} />
+      ))}
+    </Row>
+  );
+}
+
+/** `status` counts the milestones that are still in the outbox. */
+export function OrderFacts({
+  order,
+  status,
+}: {
+  order: WorkOrder;
+  status: OrderStatus;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useOrgDate();
+  const { dueDate, description } = order;
+  return (
+    <Card edge={isOverdue({ status, dueDate }, today) ? 'danger' : undefined}>
+      <Row wrap spread>
+        <OrderStatusTag status={status} testID="order-status" />
+        {status !== 'done' && dueDate !== null && <DueLine order={order} today={today} />}
+      </Row>
+      <StageBar status={status} />
+      <Column gap={10}>
+        <Fact
+          label={t('orders.field.priority')}
+          value={<PriorityTag priority={order.priority} />}
+        />
+        <Fact
+          label={t('orders.field.dueDate')}
+          value={dueDate ? format.calendarDate(dueDate) : t('orders.due.none')}
+          testID="order-due-date"
+        />
+        <Fact
+          label={t('orders.field.assignee')}
+          value={order.assigneeName ?? t('orders.unassigned')}
+          testID="order-assignee"
+        />
+        <Fact label={t('orders.scope.team')} value={order.teamName} />
+      </Column>
+      {description ? (
+        <AppText selectable tone="secondary">
+          {description}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  stage: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: theme.edge },
+}));

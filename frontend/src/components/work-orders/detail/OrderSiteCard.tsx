@@ -1,0 +1,38 @@
+import type { OrderSite } from '@road-inspect/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MiniMap } from '../../map/MiniMap';
+import { PhotoStrip } from '../../photos/PhotoStrip';
+import { Card, LinkRow, Section, SeverityBadge } from '../../ui';
+
+/** The linked defect: what it is, its photos, and where. */
+export function OrderSiteCard({
+  site,
+  isRepaired,
+}: {
+  site: OrderSite;
+  isRepaired: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { id, lat, lng, severity } = site;
+  return (
+    <Section title={t('orders.linkedDefect')}>
+      <Card padding="none">
+        <LinkRow
+          leading={<SeverityBadge severity={severity} size={36} />}
+          title={t(`terms.defectType.${site.type}`)}
+          hint={site.roadName ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+          onPress={() => router.push(`/defects/${id}`)}
+          testID="order-defect"
+        />
+      </Card>
+      <PhotoStrip photos={site.photos} testID="order-defect-photos" />
+      <MiniMap
+        point={site}
+        defect={{ severity, status: isRepaired ? 'resolved' : 'validated' }}
+        onPress={() => router.navigate(`/map?lat=${lat}&lng=${lng}&defectId=${id}`)}
+      />
+    </Section>
+  );
+}

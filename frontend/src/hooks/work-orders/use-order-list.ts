@@ -1,0 +1,42 @@
+import { selectOrders, type OrderFilter, type WorkOrder } from '@road-inspect/domain';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { newestOfEach, ORDER_KEYS, orderCacheOf } from '@/src/application/work-orders/order-cache';
+import { useAccount, useOnline, useSession } from '../use-session';
+
+const PAGE_ROWS = 30;
+
+export interface OrderList {
+  query: UseInfiniteQueryResult<unknown>;
+  /** Undefined until there is something to show. */
+  orders: WorkOrder[] | undefined;
+}
+
+/** With no connection, the filter is applied to every order that the phone holds. */
+export function useOrderList(filter: OrderFilter): OrderList {
+  const session = useSession();
+  const { user } = useAccount();
+  const online = useOnline();
+  const cache = orderCacheOf(session);
+  const query = useInfiniteQuery({
+    queryKey: ORDER_KEYS.list(filter),
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const page = await session.api.listWorkOrders(
+        { ...filter, cursor, limit: PAGE_ROWS },
+        { signal },
+      );
+      return { ...page, items: page.items.map(cache.newest) };
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
+    subscribed: useIsFocused(),
+  });
+
+  const fetched = query.data?.pages.flatMap(({ items }) => items);
+  // Filtered again, since a live event may have moved an order within the list or out of it.
+  if (online && fetched)
+    return { query, orders: selectOrders(newestOfEach(fetched), filter, user) };
+  if (online && query.isError) return { query, orders: undefined };
+  const held = selectOrders(cache.all(), filter, user);
+  return { query, orders: held.length > 0 || fetched ? held : undefined };
+}
