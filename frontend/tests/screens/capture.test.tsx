@@ -372,6 +372,20 @@ describe('Assets and New Inspection', () => {
     expect(camera.kept()).toEqual([]);
   });
 
+  test("the picker finds a type by its name in the user's language", async () => {
+    phone.languageTag = 'es-ES';
+    addAssetAt(10, 'S-1');
+    addAssetAt(70, 'B-2', 'bridge');
+    await openForm('/inspections/new');
+    await tap('subject-search');
+    await type('asset-search', 'puente');
+    await wait(300);
+    await wait();
+    await tap('asset-option');
+
+    expect(screen.getByTestId('subject-change')).toHaveTextContent(/B-2.*Puente/);
+  });
+
   test('with no signal after a restart, the picker searches the assets that the map has shown', async () => {
     addAssetAt(90, 'Στάση Καμάρα', 'bus_stop');
     const lamp = addAssetAt(40, 'Lamp 7', 'street_lamp');
@@ -387,6 +401,7 @@ describe('Assets and New Inspection', () => {
     expect(screen.getAllByTestId('asset-option')[0]).toHaveTextContent(/Lamp 7.*40 m/);
     await type('asset-search', 'καμαρα');
     await wait(300);
+    await wait();
     expect(screen.getByTestId('asset-option')).toHaveTextContent(/Στάση Καμάρα/);
 
     act(() => router.replace(`/assets/${lamp.id}`));

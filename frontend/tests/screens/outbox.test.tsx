@@ -48,7 +48,7 @@ test('a report filed with no signal shows as waiting in its detail, Findings, th
   expect(screen.getByTestId('unsent-notice')).toHaveTextContent(/Waiting to send/);
 
   await tap('page-back');
-  expect(drawn('unsent')).toHaveLength(1);
+  expect(drawn('waiting')).toHaveLength(1);
   await tap('tab-findings');
   expect(screen.getByTestId('unsent-badge')).toHaveTextContent(/Waiting to send/);
   await tap('tab-more');

@@ -2,6 +2,7 @@ import {
   boundsAround,
   distanceM,
   foldForSearch,
+  KNOWN_ASSET_TYPES,
   TILE_ZOOMS,
   tilesCovering,
   type Asset,
@@ -31,6 +32,12 @@ export interface FoundAssets {
   isPartial: boolean;
 }
 
+function newestOfEach(copies: readonly Asset[]): Asset[] {
+  const newest = new Map<string, Asset>();
+  for (const asset of copies) newest.set(asset.id, newerOf(newest.get(asset.id), asset));
+  return [...newest.values()];
+}
+
 /** Every asset that the phone holds: in the map's tiles, saved ones included, and from earlier answers. */
 export async function assetsOnPhone(session: Session, near: LatLng | null): Promise<Asset[]> {
   const { assets: tiles } = mapTilesOf(session);
@@ -48,9 +55,7 @@ export async function assetsOnPhone(session: Session, near: LatLng | null): Prom
       .getQueriesData<Asset>({ queryKey: ['asset'] })
       .flatMap(([, asset]) => asset ?? []),
   ];
-  const newest = new Map<string, Asset>();
-  for (const asset of copies) newest.set(asset.id, newerOf(newest.get(asset.id), asset));
-  return [...newest.values()];
+  return newestOfEach(copies);
 }
 
 /** The asset picker's list, nearest first. */
@@ -67,19 +72,29 @@ export function findAssets(
   const order = (a: Asset, b: Asset): number =>
     near ? distanceM(near, a) - distanceM(near, b) : a.name.localeCompare(b.name);
 
+  const firstOf = (assets: Asset[]): Asset[] => assets.sort(order).slice(0, MOST_ASSETS);
+
   return fromServerOrPhone<FoundAssets>(
     session,
     async () => {
-      const { items } = await session.api.listAssets({
-        q: q || undefined,
-        ...near,
-        limit: MOST_ASSETS,
-      });
-      return { items, isPartial: false };
+      // The server knows a type only by its code, and the user types its name in their own language.
+      const namedType = KNOWN_ASSET_TYPES.find(
+        (type) => q.length >= 3 && foldForSearch(typeName(type)).startsWith(foldForSearch(q)),
+      );
+      const texts = new Set([q, namedType?.replaceAll('_', ' ') ?? q]);
+      const pages = await Promise.all(
+        [...texts].map((text) =>
+          session.api.listAssets({ q: text || undefined, ...near, limit: MOST_ASSETS }),
+        ),
+      );
+      return {
+        items: firstOf(newestOfEach(pages.flatMap(({ items }) => items))),
+        isPartial: false,
+      };
     },
     async () => {
       const held = await assetsOnPhone(session, near);
-      return { items: held.filter(matches).sort(order).slice(0, MOST_ASSETS), isPartial: true };
+      return { items: firstOf(held.filter(matches)), isPartial: true };
     },
   );
 }

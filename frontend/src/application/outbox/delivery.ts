@@ -56,8 +56,10 @@ async function post<Kind extends UploadKind>(
   return { kind, id, record: await UPLOAD_KINDS[kind].send(api, payload, photoKeys) };
 }
 
-/** One attempt: the photos that the server lacks, and only then the record. */
-export async function deliver(upload: PendingUpload, context: DeliveryContext): Promise<Outcome> {
+async function sendPhotosThenRecord(
+  upload: PendingUpload,
+  context: DeliveryContext,
+): Promise<Outcome> {
   const { api, photos, signal } = context;
   let currentPhoto: string | null = null;
   try {
@@ -86,4 +88,12 @@ export async function deliver(upload: PendingUpload, context: DeliveryContext): 
   } catch (error) {
     return outcomeOfError(error, currentPhoto);
   }
+}
+
+/** One try: the photos that the server lacks, and only then the record. An abort ends it at once. */
+export function deliver(upload: PendingUpload, context: DeliveryContext): Promise<Outcome> {
+  const aborted = new Promise<Outcome>((resolve) =>
+    context.signal.addEventListener('abort', () => resolve({ type: 'stalled' })),
+  );
+  return Promise.race([sendPhotosThenRecord(upload, context), aborted]);
 }

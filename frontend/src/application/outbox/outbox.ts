@@ -11,6 +11,9 @@ import type { WorkShelf } from './work-shelf';
 const restAfterAttemptMs = (attempts: number): number => 3 * 4 ** (attempts - 1) * SECOND_MS;
 const pauseAfterStallMs = (stalls: number): number => Math.min(2 ** stalls, 60) * SECOND_MS;
 
+/** A request made on a link that has since died hangs until its timeout, which for a photo is minutes. */
+const SILENT_TRY_MS = 10 * SECOND_MS;
+
 export interface NewUpload<Kind extends UploadKind> {
   id: string;
   kind: Kind;
@@ -40,6 +43,7 @@ export class Outbox {
   private stallsInRow = 0;
   private cancelPause: Cancel | null = null;
   private inFlight: AbortController | null = null;
+  private lastProgressAt = 0;
   private nextPosition = 1;
   private isClosed = false;
 
@@ -82,6 +86,7 @@ export class Outbox {
     this.cancelPause?.();
     this.cancelPause = null;
     this.stallsInRow = 0;
+    if (this.ports.clock.now() - this.lastProgressAt > SILENT_TRY_MS) this.inFlight?.abort();
     void this.drain();
   }
 
@@ -156,8 +161,11 @@ export class Outbox {
 
   private attempt(upload: PendingUpload, signal: AbortSignal): Promise<Outcome> {
     const { id } = upload;
-    const show = (photo: string | null, fraction: number): void =>
+    const show = (photo: string | null, fraction: number): void => {
+      if (signal.aborted) return;
+      this.lastProgressAt = this.ports.clock.now();
       this.store.setState({ sending: { id, photo, fraction } });
+    };
     show(null, 0);
     return deliver(upload, {
       api: this.ports.api,

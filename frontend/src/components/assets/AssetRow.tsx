@@ -9,6 +9,11 @@ type Named = Pick<Asset, 'name' | 'type' | 'roadName'>;
 type AssetRowProps = Pick<LinkRowProps, 'onPress' | 'trailing' | 'testID'> &
   ({ asset: Named; from?: undefined } | { asset: Named & LatLng; from: LatLng | null });
 
+/** Many an asset is named after its road, which then needs no second mention. */
+export function roadBeside({ name, roadName }: Named): string | null {
+  return roadName && !name.includes(roadName) ? roadName : null;
+}
+
 /** With `from`, its distance takes the place of the chevron. */
 export function AssetRow(props: AssetRowProps): ReactNode {
   const { asset, from: _from, ...row } = props;
@@ -23,7 +28,7 @@ export function AssetRow(props: AssetRowProps): ReactNode {
     <LinkRow
       leading={<AssetIcon type={asset.type} size={40} />}
       title={asset.name || typeName}
-      hint={[asset.name && typeName, asset.roadName].filter(Boolean).join(' · ')}
+      hint={[asset.name && typeName, roadBeside(asset)].filter(Boolean).join(' · ')}
       trailing={distance ?? undefined}
       {...row}
     />

@@ -14,6 +14,7 @@ import { ResultTag } from '../inspections/ResultTag';
 import { AssetIcon } from '../map/MapIcon';
 import { MiniMap } from '../map/MiniMap';
 import { AppText, BlankSlate, Button, Capitals, ListPage, Page, QueryFallback, Row } from '../ui';
+import { roadBeside } from './AssetRow';
 
 function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | null }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
   const now = useNow();
   const mayInspect = useMay('inspect_asset');
   const typeName = useAssetTypeName()(asset.type);
-  const { id, name, roadName, lat, lng, geometry } = asset;
+  const { id, name, lat, lng, geometry } = asset;
   const { query, items } = useInspections({ assetId: id });
   // The list also knows of an inspection that has not been sent.
   const latest = items?.[0] ?? { result: asset.lastResult, createdAt: asset.lastInspectedAt };
@@ -34,7 +35,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
       heading={{
         eyebrow: name ? typeName : t('capture.inspection.subject'),
         title: name || typeName,
-        subtitle: [roadName, away].filter(Boolean).join(' · '),
+        subtitle: [roadBeside(asset), away].filter(Boolean).join(' · '),
         trailing: <AssetIcon type={asset.type} size={48} />,
       }}
       query={query}

@@ -11,7 +11,7 @@ import { PhotoViewer } from '../photos/PhotoViewer';
 import { Button, Field, Icon, Row, Thumbnail, Touchable } from '../ui';
 import { PhotoTroubleNotice } from './PhotoTroubleNotice';
 
-const TILE_SIZE = 98;
+const TILE_HEIGHT = 92;
 
 /** A draft's photos, with the ways to add and remove them. */
 export function PhotoField({
@@ -51,12 +51,12 @@ export function PhotoField({
       {count > 0 && (
         <Row wrap>
           {names.map((name, index) => (
-            <View key={name} testID="photo-tile">
+            <View key={name} style={styles.tile} testID="photo-tile">
               <Touchable
                 aria-label={t('capture.photos.view', { position: index + 1 })}
                 onPress={() => setViewed(name)}
               >
-                <Thumbnail photo={photos.find(({ key }) => key === name)} size={TILE_SIZE} />
+                <Thumbnail photo={photos.find(({ key }) => key === name)} style={styles.picture} />
               </Touchable>
               <Touchable
                 aria-label={t('capture.photos.remove', { position: index + 1 })}
@@ -71,7 +71,7 @@ export function PhotoField({
             </View>
           ))}
           {Array.from({ length: preparing }, (_, index) => (
-            <View key={index} style={styles.preparing} testID="photo-preparing">
+            <View key={index} style={[styles.tile, styles.preparing]} testID="photo-preparing">
               <ActivityIndicator aria-label={t('capture.photos.preparing')} color={tones.muted} />
             </View>
           ))}
@@ -107,9 +107,9 @@ export function PhotoField({
 }
 
 const useStyles = themedStyles((theme) => ({
+  tile: { width: '31.5%', height: TILE_HEIGHT },
+  picture: { width: '100%', height: TILE_HEIGHT },
   preparing: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.sm + 2,

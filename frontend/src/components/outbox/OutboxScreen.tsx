@@ -31,7 +31,6 @@ export function OutboxScreen(): ReactNode {
   const { shelf, drafts, unreadable } = useStore(work.store);
   const uploads = useUploads();
   const isStalled = useStore(work.outbox.store, (state) => state.isStalled);
-  const isSending = useStore(work.outbox.store, ({ sending }) => sending !== null);
   const waiting = uploads.filter(({ failure }) => !failure);
   const rows = [
     ...section(
@@ -111,7 +110,6 @@ export function OutboxScreen(): ReactNode {
             <Button
               icon="upload-cloud"
               label={t('outbox.sendNow')}
-              status={isSending ? 'pending' : 'idle'}
               onPress={sendNow}
               testID="outbox-send-now"
             />

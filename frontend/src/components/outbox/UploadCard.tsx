@@ -1,8 +1,9 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_ATTEMPTS } from '@/src/application/outbox/outbox-state';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
+import { useAssetTypeName } from '@/src/hooks/map/use-asset-type-name';
+import { useAsset } from '@/src/hooks/use-asset';
 import { useConfirmedDiscard } from '@/src/hooks/use-confirmed-discard';
 import { useFieldWork, useUploadStatus } from '@/src/hooks/use-field-work';
 import { AppText, Card, SeverityBadge } from '../ui';
@@ -10,15 +11,30 @@ import { FailureRemedy } from './FailureRemedy';
 import { UploadProgress } from './UploadProgress';
 import { WorkHeading } from './WorkHeading';
 
-function wordsOf(
-  { kind, payload }: PendingUpload,
-  t: TFunction,
-): { title: string | undefined; note: string | undefined } {
+function useWordsOf({ kind, payload }: PendingUpload): { title?: string; note?: string } {
+  const { t } = useTranslation();
+  const typeName = useAssetTypeName();
+  const inspected = kind === 'inspection' ? payload : null;
+  const { data: asset } = useAsset(
+    inspected?.assetId ?? null,
+    inspected && { lat: inspected.lat, lng: inspected.lng },
+  );
   if (kind === 'defect')
     return { title: t(`terms.defectType.${payload.type}`), note: payload.note };
-  if (kind === 'inspection')
-    return { title: t(`terms.inspectionResult.${payload.result}`), note: payload.notes };
-  return { title: payload.status && t(`terms.orderStatus.${payload.status}`), note: payload.note };
+  if (kind === 'milestone')
+    return {
+      title: payload.status && t(`terms.orderStatus.${payload.status}`),
+      note: payload.note,
+    };
+  const title = payload.assetId
+    ? asset && (asset.name || typeName(asset.type))
+    : t('capture.inspection.free');
+  return {
+    title,
+    note: [t(`terms.inspectionResult.${payload.result}`), payload.notes]
+      .filter(Boolean)
+      .join(' · '),
+  };
 }
 
 export function UploadCard({ upload }: { upload: PendingUpload }): ReactNode {
@@ -26,7 +42,7 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactNode {
   const { outbox } = useFieldWork();
   const confirmDiscard = useConfirmedDiscard();
   const status = useUploadStatus(upload.id);
-  const { title, note } = wordsOf(upload, t);
+  const { title, note } = useWordsOf(upload);
 
   return (
     <Card

@@ -255,6 +255,23 @@ test('B4: behind a captive portal nothing is marked sent, and Send now tries wit
   expect(heard).toEqual([id]);
 });
 
+test('B4: Send now gives up a request that hangs on a dead link, but not one that has just begun', async () => {
+  const phone = await phoneWithSignal();
+  const { api } = phone.work.ports;
+  const { uploadPhoto } = api;
+  api.uploadPhoto = () => new Promise(() => undefined);
+  await phone.save('defect', 'hole');
+  await phone.wait(5);
+  api.uploadPhoto = uploadPhoto;
+
+  phone.work.outbox.sendNow();
+  await phone.wait(10);
+  expect(phone.statuses).toEqual(['sending']);
+  phone.work.outbox.sendNow();
+  await phone.settle();
+  expect(phone.server.notes).toEqual(['hole']);
+});
+
 test('an item discarded while it is being sent is not posted and does not come back', async () => {
   const phone = await phoneWithSignal();
   const id = await phone.save('defect', 'hole', 3);
