@@ -9,8 +9,16 @@ import { phone } from '../support/test-phone';
 const inDays = (days: number) => addDays(dateOf(phone.backend), days);
 const users = () => phone.backend.users;
 const shown = (testID: string) => screen.getByTestId(testID);
-const listedNumbers = () =>
-  screen.queryAllByTestId(/^order-card-/).map(({ props }) => Number(props.testID.split('-')[2]));
+
+/** The list recycles its cells, so a row's place is its cell's index and not its place in the tree. */
+function placeOf(element: ReturnType<typeof shown>): number {
+  return element.props.index ?? placeOf(element.parent!);
+}
+
+function listedNumbers() {
+  const cards = screen.queryAllByTestId(/^order-card-/).sort((a, b) => placeOf(a) - placeOf(b));
+  return cards.map(({ props }) => Number(props.testID.split('-')[2]));
+}
 
 function validated(fields: Partial<Defect> = {}) {
   return seedDefect(phone.backend, { status: 'validated', roadName: 'Egnatia', ...fields });
