@@ -4,6 +4,7 @@ import { keepDefectsLive } from './use-defect';
 import { reopenInterruptedForm } from './use-draft';
 import { keepSending } from './use-field-work';
 import { keepInspectionsLive } from './use-inspections';
+import { openSavedAreas } from './use-saved-areas';
 import { keepTodayLive } from './use-today';
 import { keepOrdersLive } from './work-orders/keep-orders-live';
 
@@ -13,6 +14,7 @@ export const SESSION_FEATURES: ((session: Session) => () => void)[] = [
   keepFleetLive,
   keepTodayLive,
   keepDefectsLive,
+  openSavedAreas,
   keepSending,
   keepInspectionsLive,
   keepOrdersLive,

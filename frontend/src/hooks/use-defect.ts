@@ -19,6 +19,7 @@ import { newerOf } from '@/src/application/live/newer';
 import type { Session } from '@/src/application/session/session';
 import { haptics } from '@/src/services/haptics';
 import { fieldWorkOf } from './use-field-work';
+import { useKnownDefects } from './use-known-defects';
 import { useSession } from './use-session';
 import { useUnsentDefects } from './use-unsent-defects';
 
@@ -47,9 +48,10 @@ export function useDefect(wantedId: string | null): DefectView {
     queryFn: ({ signal }) => session.api.getDefect({ id }, { signal }),
     enabled: wantedId !== null && !isUnsent,
   });
+  const knownDefects = useKnownDefects();
   const known = useMemo(
-    () => (isUnsent ? undefined : defectCacheOf(session).known().get(id)),
-    [session, id, isUnsent],
+    () => (isUnsent ? undefined : knownDefects().get(id)),
+    [knownDefects, id, isUnsent],
   );
   const defect = query.data ? newerOf<Defect>(known, query.data) : (unsent ?? known);
   return { defect, query, isUnsent };
@@ -66,13 +68,14 @@ export function useNearbyDefects(defect: Defect): {
     queryKey: defectKeys.nearby(id),
     queryFn: ({ signal }) => session.api.listNearbyDefects({ id }, { signal }),
   });
+  const known = useKnownDefects();
   const isPartial = !data && isError;
   const items = useMemo(() => {
     if (!isPartial) return data?.items;
-    return [...defectCacheOf(session).known().values()]
+    return [...known().values()]
       .filter((other) => other.id !== id && distanceM({ lat, lng }, other) <= NEARBY_RADIUS_M)
       .sort(defectComparator({}));
-  }, [session, data, isPartial, id, lat, lng]);
+  }, [known, data, isPartial, id, lat, lng]);
   return { items, isPartial };
 }
 

@@ -22,6 +22,7 @@ import {
 } from '@/src/application/defects/findings-filter';
 import { keepSteady, settledRows, type SteadyRows } from '@/src/application/defects/steady-rows';
 import { Unreachable } from '@/src/application/unreachable';
+import { useKnownDefects } from './use-known-defects';
 import { useRoughPosition } from './use-position';
 import { useAccount, useOnline, useSession } from './use-session';
 import { useUnsentDefects } from './use-unsent-defects';
@@ -83,6 +84,7 @@ export function useFindings(filter: FindingsFilter, isHeld: boolean): Findings {
   const online = useOnline();
   const isFocused = useIsFocused();
   const unsent = useUnsentDefects();
+  const known = useKnownDefects();
   const asked = useAnchoredQuery(filter, isHeld);
   const lastAnswered = useRef<FindingsFilter>(undefined);
 
@@ -111,7 +113,7 @@ export function useFindings(filter: FindingsFilter, isHeld: boolean): Findings {
   const { current, count } = useMemo(() => {
     const matches = defectMatcher(asked, timeZone);
     const stored = isPartial
-      ? [...defectCacheOf(session).known().values()].filter(matches).sort(defectComparator(asked))
+      ? [...known().values()].filter(matches).sort(defectComparator(asked))
       : pages && rowsOfPages(pages);
     if (!stored) return {};
     const own = unsent.filter(
@@ -122,7 +124,7 @@ export function useFindings(filter: FindingsFilter, isHeld: boolean): Findings {
       current: [...own, ...stored],
       count: { total: total + (totalIsExact ? own.length : 0), totalIsExact },
     };
-  }, [session, timeZone, asked, pages, isPartial, unsent]);
+  }, [known, timeZone, asked, pages, isPartial, unsent]);
 
   // Another question, or the server's answer in place of a stand-in, is another list.
   const { isPlaceholderData } = query;

@@ -11,6 +11,7 @@ import {
 } from '@road-inspect/domain';
 import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { newerOf } from '../live/newer';
 import { perSession, type Session } from '../session/session';
 import { patchList } from './defect-list';
@@ -49,6 +50,8 @@ function defectsIn(query: Query): Defect[] {
 
 /** Keeps every cached list, detail and total of defects in step with events and the user's own actions. */
 export class DefectCache {
+  /** The findings of the areas saved on the phone. */
+  readonly saved: StoreApi<readonly Defect[]> = createStore<readonly Defect[]>(() => []);
   /** The latest changes, oldest first, each with its number in order of arrival. */
   private readonly recent = new Map<string, { record: Defect; arrival: number }>();
   private readonly arrivalsAtFetch = new WeakMap<Query, number>();
@@ -94,10 +97,11 @@ export class DefectCache {
   /** A defect's record, if it has changed lately. */
   readonly latestOf = (id: string): Defect | undefined => this.recent.get(id)?.record;
 
-  /** The newest copy of every defect that any screen has loaded: all that there is to go on offline. */
-  known(): Map<string, Defect> {
+  /** The newest copy of every defect that is saved or that a screen has loaded: all that there is to go on offline. */
+  known(saved: readonly Defect[] = this.saved.getState()): Map<string, Defect> {
     const known = new Map<string, Defect>();
     const copies = [
+      ...saved,
       ...this.queries().flatMap(defectsIn),
       ...[...this.recent.values()].map(({ record }) => record),
     ];

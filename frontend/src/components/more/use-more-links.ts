@@ -33,6 +33,14 @@ export function useMoreLinks(): MoreLink[] {
       href: '/outbox',
     },
     {
+      name: 'saved-areas',
+      section: 'phone',
+      icon: 'download-cloud',
+      title: t('offline.areas.title'),
+      hint: t('offline.areas.hint'),
+      href: '/saved-areas',
+    },
+    {
       name: 'inspections',
       section: 'tools',
       icon: 'clipboard',

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Row, Sheet, type IconName } from '@/src/components/ui';
+import { Button, Chip, Row, Sheet, type IconName } from '@/src/components/ui';
 import { useChangeMapSettings, useMapSetting } from '@/src/hooks/map/use-map-settings';
 
 type Toggle = 'showsCondition' | 'showsDefects' | 'showsAssets' | 'showsRoadNames';
@@ -25,10 +25,12 @@ function LayerChip({ name, icon }: { name: Toggle; icon: IconName }): ReactEleme
 export function LayersSheet({
   isOpen,
   onClose,
+  onSaveArea,
   legend,
 }: {
   isOpen: boolean;
   onClose(): void;
+  onSaveArea(): void;
   legend: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +40,16 @@ export function LayersSheet({
       isOpen={isOpen}
       title={t('map.layers.title')}
       onClose={onClose}
+      footer={
+        <Button
+          kind="tinted"
+          tone="action"
+          icon="download-cloud"
+          label={t('offline.areas.save')}
+          onPress={onSaveArea}
+          testID="map-save-area"
+        />
+      }
       testID="map-layers-sheet"
     >
       <Row wrap role="group" aria-label={t('map.layers.title')}>

@@ -1,4 +1,4 @@
-import type { LatLng } from '@road-inspect/domain';
+import { boundsInView, type LatLng } from '@road-inspect/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
@@ -62,6 +62,13 @@ export function MapScreen(): ReactElement {
   function reportAt({ lat, lng }: LatLng): void {
     haptics.tap();
     router.push({ pathname: '/defects/new', params: { lat: lat.toFixed(6), lng: lng.toFixed(6) } });
+  }
+
+  function saveArea(): void {
+    const shown = view.getState();
+    const bounds = shown && boundsInView(shown.camera, shown.size).map((edge) => edge.toFixed(5));
+    setLayersOpen(false);
+    router.push({ pathname: '/saved-areas', params: { bounds: bounds?.join(',') } });
   }
 
   return (
@@ -133,6 +140,7 @@ export function MapScreen(): ReactElement {
       <LayersSheet
         isOpen={isLayersOpen}
         onClose={() => setLayersOpen(false)}
+        onSaveArea={saveArea}
         legend={mode.legend}
       />
       {defects.sheets}

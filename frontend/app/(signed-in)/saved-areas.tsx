@@ -1,0 +1,1 @@
+export { SavedAreasScreen as default } from '@/src/components/saved-areas/SavedAreasScreen';

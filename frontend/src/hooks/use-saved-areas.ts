@@ -1,0 +1,32 @@
+import type { Bounds } from '@road-inspect/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { isTooWide } from '@/src/application/saved-areas/area-extent';
+import { openFindingsIn } from '@/src/application/saved-areas/download-area';
+import {
+  savedAreasOf,
+  type SavedAreas,
+  type SavedAreasState,
+} from '@/src/application/saved-areas/saved-areas';
+import type { Session } from '@/src/application/session/session';
+import { useApi, useSession } from './use-session';
+
+export function openSavedAreas(session: Session): () => void {
+  const savedAreas = savedAreasOf(session);
+  return () => savedAreas.cancel();
+}
+
+export function useSavedAreas(): SavedAreasState & { savedAreas: SavedAreas } {
+  const savedAreas = savedAreasOf(useSession());
+  return { ...useStore(savedAreas.store), savedAreas };
+}
+
+export function useOpenFindingCount(bounds: Bounds): UseQueryResult<number> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['open-finding-count', bounds],
+    queryFn: async ({ signal }) =>
+      (await api.listDefects({ ...openFindingsIn(bounds), limit: 1 }, { signal })).total,
+    enabled: !isTooWide(bounds),
+  });
+}
