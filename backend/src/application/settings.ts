@@ -22,7 +22,11 @@ export function settingOrInitial(
 }
 
 export async function readSetting(database: Database, name: string): Promise<string | undefined> {
-  const setting = await database.read.selectFrom('settings').select('value').where('name', '=', name).executeTakeFirst();
+  const setting = await database.read
+    .selectFrom('settings')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirst();
   return setting?.value;
 }
 

@@ -3,7 +3,10 @@ import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
 /** Makes a commander parser of a schema, so that bad values are refused with the flag's name. */
-export function parsedBy<Schema extends z.ZodType>(schema: Schema, hint?: string): (text: string) => z.output<Schema> {
+export function parsedBy<Schema extends z.ZodType>(
+  schema: Schema,
+  hint?: string,
+): (text: string) => z.output<Schema> {
   return (text) => {
     const result = schema.safeParse(text);
     if (!result.success) throw new InvalidArgumentError(hint ?? describeIssues(result.error));

@@ -2,7 +2,10 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { problem } from '@road-inspect/domain';
 import { Option, type Command } from 'commander';
-import { findOrganization, type OrganizationRow } from '../application/administration/organizations';
+import {
+  findOrganization,
+  type OrganizationRow,
+} from '../application/administration/organizations';
 import { markDatabase } from '../application/purpose';
 import { openServices, SQLITE_FILE_NAME, type Services } from '../application/services';
 import { undoAbandonedImports } from '../import/journal';
@@ -25,11 +28,16 @@ export function dataCommand(parent: Command, usage: string, description: string)
   return parent
     .command(usage)
     .description(description)
-    .addOption(new Option('--data <dir>', 'the data folder').env('ROAD_INSPECT_DATA').default('data'));
+    .addOption(
+      new Option('--data <dir>', 'the data folder').env('ROAD_INSPECT_DATA').default('data'),
+    );
 }
 
 export function orgCommand(parent: Command, usage: string, description: string): Command {
-  return dataCommand(parent, usage, description).option('--org <name>', 'the organization; needed once there are several');
+  return dataCommand(parent, usage, description).option(
+    '--org <name>',
+    'the organization; needed once there are several',
+  );
 }
 
 export function jsonOption(): Option {
@@ -43,7 +51,10 @@ export async function withServices(
   { mayCreate = false } = {},
 ): Promise<void> {
   if (!mayCreate && !databaseUrl() && !existsSync(join(data, SQLITE_FILE_NAME))) {
-    throw problem('not_found', `There is no database in ${resolve(data)}. Give --data DIR, or start one with "road-inspect org add NAME".`);
+    throw problem(
+      'not_found',
+      `There is no database in ${resolve(data)}. Give --data DIR, or start one with "road-inspect org add NAME".`,
+    );
   }
   const services = await openServices({ dataFolder: data, databaseUrl: databaseUrl() });
   try {
@@ -55,6 +66,11 @@ export async function withServices(
   }
 }
 
-export function withOrganization(options: OrgOptions, work: (services: Services, organization: OrganizationRow) => Promise<void>): Promise<void> {
-  return withServices(options, async (services) => work(services, await findOrganization(services, options.org)));
+export function withOrganization(
+  options: OrgOptions,
+  work: (services: Services, organization: OrganizationRow) => Promise<void>,
+): Promise<void> {
+  return withServices(options, async (services) =>
+    work(services, await findOrganization(services, options.org)),
+  );
 }

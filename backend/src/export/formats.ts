@@ -3,7 +3,10 @@ import type { Cell, ExportRow } from './datasets';
 
 type Writer = (columns: string[], pages: AsyncIterable<ExportRow[]>) => AsyncGenerator<string>;
 
-async function* geojson(columns: string[], pages: AsyncIterable<ExportRow[]>): AsyncGenerator<string> {
+async function* geojson(
+  columns: string[],
+  pages: AsyncIterable<ExportRow[]>,
+): AsyncGenerator<string> {
   yield '{"type":"FeatureCollection","features":[';
   let separator = '\n';
   for await (const rows of pages) {
@@ -35,7 +38,12 @@ function csvLines(records: Cell[][]): string {
 async function* csv(columns: string[], pages: AsyncIterable<ExportRow[]>): AsyncGenerator<string> {
   yield `\uFEFF${[...columns, 'latitude', 'longitude', 'WKT'].join(',')}\r\n`;
   for await (const rows of pages) {
-    yield csvLines(rows.map(({ at, cells }) => [...cells, ...(at ? [at.lat, at.lng, `POINT (${at.lng} ${at.lat})`] : [null, null, null])]));
+    yield csvLines(
+      rows.map(({ at, cells }) => [
+        ...cells,
+        ...(at ? [at.lat, at.lng, `POINT (${at.lng} ${at.lat})`] : [null, null, null]),
+      ]),
+    );
   }
 }
 

@@ -36,7 +36,10 @@ export interface ImportResult {
 
 async function areaOfRoads({ database }: Services, orgId: string): Promise<Bounds | undefined> {
   const { items } = await loadRoadIndex(database.read, orgId);
-  const corners = items.flatMap(({ bounds: [west, south, east, north] }): Position[] => [[west, south], [east, north]]);
+  const corners = items.flatMap(({ bounds: [west, south, east, north] }): Position[] => [
+    [west, south],
+    [east, north],
+  ]);
   return corners.length > 0 ? boundsOfPositions(corners) : undefined;
 }
 
@@ -46,21 +49,32 @@ async function readFile<Content>(
   request: ImportRequest,
   readRows: (reading: Reading) => Entry<Content>[],
 ): Promise<{ entries: Entry<Content>[]; skipped: SkippedRow[] }> {
-  const reading = await startReading(request.file, request, await areaOfRoads(services, request.organization.id));
+  const reading = await startReading(
+    request.file,
+    request,
+    await areaOfRoads(services, request.organization.id),
+  );
   const entries = readRows(reading);
   const { finder, notices, skipped } = reading;
   for (const field of Object.keys(request.map ?? {}) as Field[]) {
-    if (!finder.wasSought(field)) throw refusal(`--map ${field} has no use in this import of ${request.kind}.`);
+    if (!finder.wasSought(field))
+      throw refusal(`--map ${field} has no use in this import of ${request.kind}.`);
   }
   request.onRead?.(finder.used, notices);
   return { entries, skipped };
 }
 
-async function saveEntries<Content>(services: Services, request: ImportRequest, store: Store<Content>, entries: Entry<Content>[]): Promise<Plan<Content>> {
+async function saveEntries<Content>(
+  services: Services,
+  request: ImportRequest,
+  store: Store<Content>,
+  entries: Entry<Content>[],
+): Promise<Plan<Content>> {
   const { database } = services;
   const orgId = request.organization.id;
   const idSets = `import id sets ${orgId} ${request.kind}`;
-  const idSetCount = async (): Promise<number> => Number((await readSetting(database, idSets)) ?? 1);
+  const idSetCount = async (): Promise<number> =>
+    Number((await readSetting(database, idSets)) ?? 1);
   const destination = { db: database.read, orgId, store };
   if (request.dryRun) return planImport(destination, entries, await idSetCount());
 
@@ -81,7 +95,10 @@ async function saveEntries<Content>(services: Services, request: ImportRequest, 
 }
 
 export function importFile(services: Services, request: ImportRequest): Promise<ImportResult> {
-  async function importAs<Content>(store: Store<Content>, readRows: (reading: Reading) => Entry<Content>[]): Promise<ImportResult> {
+  async function importAs<Content>(
+    store: Store<Content>,
+    readRows: (reading: Reading) => Entry<Content>[],
+  ): Promise<ImportResult> {
     const { entries, skipped } = await readFile(services, request, readRows);
     const plan = await saveEntries(services, request, store, entries);
     return {
@@ -98,6 +115,8 @@ export function importFile(services: Services, request: ImportRequest): Promise<
     case 'assets':
       return importAs(assetStore, readAssetRows);
     case 'defects':
-      return importAs(defectStore, (reading) => readDefectRows(reading, request.organization.timeZone, services.now()));
+      return importAs(defectStore, (reading) =>
+        readDefectRows(reading, request.organization.timeZone, services.now()),
+      );
   }
 }

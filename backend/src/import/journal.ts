@@ -20,7 +20,11 @@ const CHECK_EVERY_MS = 2 * SECOND_MS;
 const PAUSE_MS = 8;
 
 /** Announces nothing: one `bulk` change at the end spares the server an event for each row. */
-async function writeQuietly<Result>({ database }: Services, orgId: string, work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+async function writeQuietly<Result>(
+  { database }: Services,
+  orgId: string,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
   const result = await database.write(async (transaction) => {
     await transaction.lock(orgId);
     return work({ ...transaction, announce: () => undefined });
@@ -29,21 +33,41 @@ async function writeQuietly<Result>({ database }: Services, orgId: string, work:
   return result;
 }
 
-export async function beginImport(services: Services, orgId: string, kind: ImportKind): Promise<ImportRow> {
+export async function beginImport(
+  services: Services,
+  orgId: string,
+  kind: ImportKind,
+): Promise<ImportRow> {
   const begun = await services.database.write(({ db }) =>
     db
       .insertInto('imports')
-      .values({ id: randomUUID(), orgId, kind, host: hostname(), pid: process.pid, aliveAt: services.now(), abandoned: 0 })
+      .values({
+        id: randomUUID(),
+        orgId,
+        kind,
+        host: hostname(),
+        pid: process.pid,
+        aliveAt: services.now(),
+        abandoned: 0,
+      })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst(),
   );
-  if (!begun) throw problem('busy', 'Another import into this organization is running. Try again when it has ended.');
+  if (!begun)
+    throw problem(
+      'busy',
+      'Another import into this organization is running. Try again when it has ended.',
+    );
   return begun;
 }
 
 /** One step of an import. It fails if another process has given the import up. */
-export function writeStep<Result>(services: Services, run: ImportRow, work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+export function writeStep<Result>(
+  services: Services,
+  run: ImportRow,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
   return writeQuietly(services, run.orgId, async (transaction) => {
     await transaction.db
       .updateTable('imports')
@@ -51,13 +75,23 @@ export function writeStep<Result>(services: Services, run: ImportRow, work: (tra
       .where('id', '=', run.id)
       .where('abandoned', '=', 0)
       .returning('id')
-      .executeTakeFirstOrThrow(() => problem('busy', 'The import stalled for too long and was undone.'));
+      .executeTakeFirstOrThrow(() =>
+        problem('busy', 'The import stalled for too long and was undone.'),
+      );
     return work(transaction);
   });
 }
 
-export async function noteAdded({ db }: Transaction, run: ImportRow, number: number, keys: string[]): Promise<void> {
-  await db.insertInto('importBatches').values({ importId: run.id, number, keys: JSON.stringify(keys) }).execute();
+export async function noteAdded(
+  { db }: Transaction,
+  run: ImportRow,
+  number: number,
+  keys: string[],
+): Promise<void> {
+  await db
+    .insertInto('importBatches')
+    .values({ importId: run.id, number, keys: JSON.stringify(keys) })
+    .execute();
 }
 
 /** Once this commits, the import stands. */
@@ -73,18 +107,34 @@ export async function endImport(services: Services, { id, orgId, kind }: ImportR
   });
 }
 
-async function undoOneBatch(transaction: Transaction, { id, orgId, kind }: ImportRow): Promise<boolean> {
+async function undoOneBatch(
+  transaction: Transaction,
+  { id, orgId, kind }: ImportRow,
+): Promise<boolean> {
   const { db } = transaction;
   await db.updateTable('imports').set({ abandoned: 1 }).where('id', '=', id).execute();
-  const batch = await db.selectFrom('importBatches').selectAll().where('importId', '=', id).limit(1).executeTakeFirst();
+  const batch = await db
+    .selectFrom('importBatches')
+    .selectAll()
+    .where('importId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
   if (!batch) return false;
   await STORES[kind].remove(transaction, orgId, JSON.parse(batch.keys) as string[]);
-  await db.deleteFrom('importBatches').where('importId', '=', id).where('number', '=', batch.number).execute();
+  await db
+    .deleteFrom('importBatches')
+    .where('importId', '=', id)
+    .where('number', '=', batch.number)
+    .execute();
   return true;
 }
 
 /** Safe to run in several processes at once, and to stop half-way. */
-export async function undoImport(services: Services, run: ImportRow, signal?: AbortSignal): Promise<void> {
+export async function undoImport(
+  services: Services,
+  run: ImportRow,
+  signal?: AbortSignal,
+): Promise<void> {
   while (await writeQuietly(services, run.orgId, (transaction) => undoOneBatch(transaction, run)))
     if (signal?.aborted) return;
   await endImport(services, run);
@@ -101,7 +151,10 @@ function hasExited(pid: number): boolean {
 }
 
 /** Takes back each import whose process was killed or whose machine went down. */
-export async function undoAbandonedImports(services: Services, signal?: AbortSignal): Promise<void> {
+export async function undoAbandonedImports(
+  services: Services,
+  signal?: AbortSignal,
+): Promise<void> {
   for (const run of await services.database.read.selectFrom('imports').selectAll().execute()) {
     const isSilent = services.now() - run.aliveAt > LONGEST_SILENCE_MS;
     if (run.abandoned === 1 || isSilent || (run.host === hostname() && hasExited(run.pid)))

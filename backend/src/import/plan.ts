@@ -31,24 +31,41 @@ interface Comparison<Content> {
   clashing: number;
 }
 
-async function findStored<Content>({ db, orgId, store }: Destination<Content>, keys: string[]): Promise<Map<string, StoredRecord>> {
+async function findStored<Content>(
+  { db, orgId, store }: Destination<Content>,
+  keys: string[],
+): Promise<Map<string, StoredRecord>> {
   const stored = new Map<string, StoredRecord>();
   for (const batch of batchesOf(keys))
     for (const record of await store.find(db, orgId, batch)) stored.set(record.key, record);
   return stored;
 }
 
-function isSameThing<Content>(store: Store<Content>, entry: Entry<Content>, record: StoredRecord): boolean {
-  return distanceM(entry.at, record.at) <= SAME_PLACE_M || (record.name !== '' && record.name === store.nameOf(entry.content));
+function isSameThing<Content>(
+  store: Store<Content>,
+  entry: Entry<Content>,
+  record: StoredRecord,
+): boolean {
+  return (
+    distanceM(entry.at, record.at) <= SAME_PLACE_M ||
+    (record.name !== '' && record.name === store.nameOf(entry.content))
+  );
 }
 
-async function compare<Content>(destination: Destination<Content>, fileEntries: Entry<Content>[], idSet: number): Promise<Comparison<Content>> {
+async function compare<Content>(
+  destination: Destination<Content>,
+  fileEntries: Entry<Content>[],
+  idSet: number,
+): Promise<Comparison<Content>> {
   const { orgId, store } = destination;
   const entries = fileEntries.map((entry) => ({
     ...entry,
     key: store.keyFor(orgId, entry.hasId && idSet > 1 ? `${idSet}\t\t${entry.key}` : entry.key),
   }));
-  const stored = await findStored(destination, entries.map(({ key }) => key));
+  const stored = await findStored(
+    destination,
+    entries.map(({ key }) => key),
+  );
   const comparison = { idSet, entries, stored, agreeing: 0, clashing: 0 };
   for (const entry of entries) {
     const record = entry.hasId ? stored.get(entry.key) : undefined;
@@ -61,7 +78,11 @@ async function compare<Content>(destination: Destination<Content>, fileEntries: 
  * Unrelated files often use the same ids: signs 1 to 900, then lamps 1 to 400. So ids are kept in
  * numbered sets, and a file takes the set whose records it agrees with, or else one where its ids are free.
  */
-async function chooseIdSet<Content>(destination: Destination<Content>, entries: Entry<Content>[], setCount: number): Promise<Comparison<Content>> {
+async function chooseIdSet<Content>(
+  destination: Destination<Content>,
+  entries: Entry<Content>[],
+  setCount: number,
+): Promise<Comparison<Content>> {
   let free: Comparison<Content> | undefined;
   for (let idSet = 1; idSet <= setCount; idSet++) {
     const comparison = await compare(destination, entries, idSet);
@@ -72,11 +93,17 @@ async function chooseIdSet<Content>(destination: Destination<Content>, entries: 
 }
 
 /** Rows that `export` wrote carry the app's own ids. */
-async function findExported<Content>(destination: Destination<Content>, entries: Entry<Content>[]): Promise<Set<string>> {
+async function findExported<Content>(
+  destination: Destination<Content>,
+  entries: Entry<Content>[],
+): Promise<Set<string>> {
   const { orgId, store } = destination;
   const ids = entries
     .map(({ key }) => key)
-    .filter((key) => key.length === 36 && idSchema.safeParse(key).success && store.keyFor(orgId, key) !== key);
+    .filter(
+      (key) =>
+        key.length === 36 && idSchema.safeParse(key).success && store.keyFor(orgId, key) !== key,
+    );
   return new Set((await findStored(destination, ids)).keys());
 }
 
@@ -90,7 +117,8 @@ export async function planImport<Content>(
   const plan: Plan<Content> = { added: [], changed: [], unchanged: 0, skipped: [] };
   const exported = await findExported(destination, fileEntries);
   const foreign = fileEntries.filter(({ row, key }) => {
-    if (exported.has(key)) plan.skipped.push({ row, reason: 'was exported from this organization' });
+    if (exported.has(key))
+      plan.skipped.push({ row, reason: 'was exported from this organization' });
     return !exported.has(key);
   });
   const { idSet, entries, stored } = await chooseIdSet(destination, foreign, idSetCount);
@@ -101,12 +129,18 @@ export async function planImport<Content>(
     if (!record) plan.added.push(entry);
     else if (!store.canMove && !isSameThing(store, entry, record)) {
       const metres = Math.round(distanceM(entry.at, record.at));
-      plan.skipped.push({ row: entry.row, reason: `has the id of an earlier record ${metres} m away` });
+      plan.skipped.push({
+        row: entry.row,
+        reason: `has the id of an earlier record ${metres} m away`,
+      });
     } else if (record.fingerprint === store.fingerprintOf(entry.content)) plan.unchanged++;
     else differing.push(entry);
   }
   for (const batch of batchesOf(differing)) {
-    const decided = await store.findDecided(db, batch.map(({ key }) => key));
+    const decided = await store.findDecided(
+      db,
+      batch.map(({ key }) => key),
+    );
     for (const entry of batch) {
       if (decided.has(entry.key)) plan.skipped.push({ row: entry.row, reason: DECIDED_IN_APP });
       else plan.changed.push(entry);

@@ -1,11 +1,8 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { isProblem, type Photo } from '@road-inspect/domain';
-import { expect, onTestFinished, test } from 'vitest';
-import { CLI_BUNDLE } from '../../../scripts/lib/build-backend';
+import { expect, test } from 'vitest';
 import { clientOf, type TestClient } from '../support/client';
+import { commandLine } from '../support/command-line';
 import { testJpeg } from '../support/photos';
 import { startTestServer, TOWN_CENTRE } from '../support/test-server';
 
@@ -18,25 +15,6 @@ interface Filing {
   photo: Buffer;
   /** Set once the server has acknowledged the photo. */
   key?: string;
-}
-
-async function serve(dataFolder: string) {
-  const child = spawn(
-    process.execPath,
-    [CLI_BUNDLE, 'serve', '--port', '0', '--data', dataFolder],
-    {
-      env: { ...process.env, DATABASE_URL: '', LOG_LEVEL: 'info' },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
-  const exited = once(child, 'exit');
-  const kill = () => (child.kill('SIGKILL'), exited);
-  onTestFinished(async () => void (await kill()));
-  for await (const line of createInterface(child.stdout)) {
-    const url = /http:\/\/127\.0\.0\.1:\d+/.exec(line)?.[0];
-    if (url) return (child.stdout.resume(), { url, kill });
-  }
-  throw new Error('The server did not start after being killed');
 }
 
 /** As the outbox does it: an acknowledged photo is not sent again, and the id never changes. */
@@ -89,7 +67,7 @@ test(
     }
 
     for (let round = 0; round < KILLS; round++) {
-      const server = await serve(setup.dataFolder);
+      const server = await commandLine(setup).serve();
       const client = clientOf(server.url, token);
       // The kill follows one phone's acknowledgement at once, and finds the others at any point of a write.
       let repliesLeft = 3 + (round % 11);
@@ -110,7 +88,7 @@ test(
       await server.kill();
     }
 
-    const { url } = await serve(setup.dataFolder);
+    const { url } = await commandLine(setup).serve();
     const client = clientOf(url, token);
     for (const filing of interrupted) await send(client, filing, () => undefined);
     const records = await everyRecord(client);

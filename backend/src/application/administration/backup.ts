@@ -10,7 +10,10 @@ import { openServices, SQLITE_FILE_NAME } from '../services';
 const MEDIA = 'media';
 
 /** Beside the destination, so that the last step is a rename, which happens whole or not at all. */
-async function inScratchFolder<Result>(parent: string, work: (scratch: string) => Promise<Result>): Promise<Result> {
+async function inScratchFolder<Result>(
+  parent: string,
+  work: (scratch: string) => Promise<Result>,
+): Promise<Result> {
   const scratch = await mkdtemp(join(parent, '.road-inspect-'));
   return work(scratch).finally(() => rm(scratch, { recursive: true, force: true }));
 }
@@ -36,7 +39,9 @@ export async function backUp(dataFolder: string, file: string): Promise<number> 
   await mkdir(dirname(file), { recursive: true });
   return inScratchFolder(dirname(file), async (scratch) => {
     // The database first: a file is stored before any record names it, so none can then be missing.
-    withSqlite(join(dataFolder, SQLITE_FILE_NAME), (live) => live.prepare('vacuum into ?').run(join(scratch, SQLITE_FILE_NAME)));
+    withSqlite(join(dataFolder, SQLITE_FILE_NAME), (live) =>
+      live.prepare('vacuum into ?').run(join(scratch, SQLITE_FILE_NAME)),
+    );
     await chmod(join(scratch, SQLITE_FILE_NAME), 0o600);
     const media = await listMedia(dataFolder);
     await symlink(resolve(dataFolder, MEDIA), join(scratch, MEDIA), 'junction');
@@ -44,7 +49,10 @@ export async function backUp(dataFolder: string, file: string): Promise<number> 
     const unfinished = join(scratch, 'backup');
     // In the archive it comes last, so that one cut short anywhere lacks a whole database.
     await pipeline(
-      create({ cwd: scratch, strict: true, portable: true, gzip: /\.t?gz$/i.test(file) }, [...media, SQLITE_FILE_NAME]),
+      create({ cwd: scratch, strict: true, portable: true, gzip: /\.t?gz$/i.test(file) }, [
+        ...media,
+        SQLITE_FILE_NAME,
+      ]),
       createWriteStream(unfinished, { mode: 0o600, flush: true }),
     );
     await rename(unfinished, file);
@@ -60,9 +68,14 @@ async function unpackAndCheck(file: string, folder: string): Promise<void> {
       strict: true,
       preserveOwner: false,
       dmode: 0o700,
-      filter: (path, entry) => 'type' in entry && entry.type === 'File' && (path === SQLITE_FILE_NAME || path.startsWith(`${MEDIA}/`)),
+      filter: (path, entry) =>
+        'type' in entry &&
+        entry.type === 'File' &&
+        (path === SQLITE_FILE_NAME || path.startsWith(`${MEDIA}/`)),
     });
-    const verdict = withSqlite(join(folder, SQLITE_FILE_NAME), (copy) => copy.pragma('quick_check', { simple: true }));
+    const verdict = withSqlite(join(folder, SQLITE_FILE_NAME), (copy) =>
+      copy.pragma('quick_check', { simple: true }),
+    );
     if (verdict !== 'ok') throw new Error('its database is damaged');
   } catch (error) {
     throw problem('invalid_input', `${file} is not a whole backup (${(error as Error).message}).`);
@@ -75,11 +88,15 @@ async function unpackAndCheck(file: string, folder: string): Promise<void> {
 export async function restore(file: string, dataFolder: string): Promise<number> {
   if (!existsSync(file)) throw problem('not_found', `There is no file at ${file}.`);
   await mkdir(dataFolder, { recursive: true, mode: 0o700 });
-  const isInUse = (await readdir(dataFolder)).some((name) => name.startsWith(SQLITE_FILE_NAME) || name === MEDIA);
-  if (isInUse) throw problem('id_conflict', `${dataFolder} holds data already. Restore into an empty folder.`);
+  const isInUse = (await readdir(dataFolder)).some(
+    (name) => name.startsWith(SQLITE_FILE_NAME) || name === MEDIA,
+  );
+  if (isInUse)
+    throw problem('id_conflict', `${dataFolder} holds data already. Restore into an empty folder.`);
   return inScratchFolder(dataFolder, async (scratch) => {
     await unpackAndCheck(file, scratch);
-    for (const name of [MEDIA, SQLITE_FILE_NAME]) await rename(join(scratch, name), join(dataFolder, name));
+    for (const name of [MEDIA, SQLITE_FILE_NAME])
+      await rename(join(scratch, name), join(dataFolder, name));
     return (await listMedia(dataFolder)).length;
   });
 }

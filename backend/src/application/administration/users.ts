@@ -1,12 +1,20 @@
 import { randomInt } from 'node:crypto';
-import { emailSchema, parseOrRefuse, passwordFault, problem, type Role } from '@road-inspect/domain';
+import {
+  emailSchema,
+  parseOrRefuse,
+  passwordFault,
+  problem,
+  type Role,
+} from '@road-inspect/domain';
 import type { Queries } from '../../adapters/database/database';
 import type { AccountTables } from '../../adapters/database/schema/accounts';
 import { hashPassword } from '../accounts/passwords';
 import type { Services } from '../services';
 
 export type UserRow = AccountTables['users'];
-export type UserChanges = Partial<Pick<UserRow, 'displayName' | 'email' | 'role' | 'teamId' | 'suspended'>>;
+export type UserChanges = Partial<
+  Pick<UserRow, 'displayName' | 'email' | 'role' | 'teamId' | 'suspended'>
+>;
 
 export interface UserListing {
   id: string;
@@ -21,7 +29,10 @@ export interface UserListing {
 const PASSWORD_CHARACTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 export function generatePassword(): string {
-  const group = (): string => Array.from({ length: 4 }, () => PASSWORD_CHARACTERS.charAt(randomInt(PASSWORD_CHARACTERS.length))).join('');
+  const group = (): string =>
+    Array.from({ length: 4 }, () =>
+      PASSWORD_CHARACTERS.charAt(randomInt(PASSWORD_CHARACTERS.length)),
+    ).join('');
   const password = Array.from({ length: 4 }, group).join('-');
   return passwordFault(password) === null ? password : generatePassword();
 }
@@ -47,25 +58,48 @@ export function findUser({ database }: Services, email: string): Promise<UserRow
 
 /** Only an order's own team may work on it, so a move would strand the user's orders. */
 async function refuseMoveWithOpenOrders(db: Queries, user: UserRow): Promise<void> {
-  const orders = await db.selectFrom('workOrders').select('number').where('assigneeId', '=', user.id).where('closedAt', 'is', null).orderBy('number').limit(20).execute();
+  const orders = await db
+    .selectFrom('workOrders')
+    .select('number')
+    .where('assigneeId', '=', user.id)
+    .where('closedAt', 'is', null)
+    .orderBy('number')
+    .limit(20)
+    .execute();
   if (orders.length === 0) return;
   const numbers = orders.map(({ number }) => `#${number}`).join(', ');
-  throw problem('not_allowed_now', `${user.email} has open work orders (${numbers}). Reassign them before changing the team.`);
+  throw problem(
+    'not_allowed_now',
+    `${user.email} has open work orders (${numbers}). Reassign them before changing the team.`,
+  );
 }
 
 /** Takes effect at once, also for a user who is signed in. */
-export async function changeUser({ database }: Services, user: UserRow, changes: UserChanges): Promise<void> {
+export async function changeUser(
+  { database }: Services,
+  user: UserRow,
+  changes: UserChanges,
+): Promise<void> {
   await database.write(async ({ db, announce }) => {
     if (changes.teamId && changes.teamId !== user.teamId) await refuseMoveWithOpenOrders(db, user);
-    const holder = await db.selectFrom('users').select('id').where('email', '=', changes.email ?? user.email).executeTakeFirst();
-    if (holder && holder.id !== user.id) throw problem('id_conflict', `A user with the email ${changes.email} already exists`);
+    const holder = await db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', changes.email ?? user.email)
+      .executeTakeFirst();
+    if (holder && holder.id !== user.id)
+      throw problem('id_conflict', `A user with the email ${changes.email} already exists`);
     await db.updateTable('users').set(changes).where('id', '=', user.id).execute();
     announce({ kind: 'accounts', orgId: user.orgId });
   });
 }
 
 /** Also signs the user out everywhere, and lifts a lock from failed sign-ins. */
-export async function resetPassword({ database }: Services, user: UserRow, password: string): Promise<void> {
+export async function resetPassword(
+  { database }: Services,
+  user: UserRow,
+  password: string,
+): Promise<void> {
   const passwordHash = await hashPassword(password);
   await database.write(async ({ db, announce }) => {
     await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();

@@ -6,11 +6,18 @@ import { counted } from '../output';
 
 function refusePostgres(): void {
   if (!databaseUrl()) return;
-  throw problem('invalid_input', 'DATABASE_URL is set. For PostgreSQL, use pg_dump and copy the media folder, as docs/deployment.md shows.');
+  throw problem(
+    'invalid_input',
+    'DATABASE_URL is set. For PostgreSQL, use pg_dump and copy the media folder, as docs/deployment.md shows.',
+  );
 }
 
 export function addBackupCommands(program: Command): void {
-  dataCommand(program, 'backup <file>', 'write the SQLite database and the media to one tar file, even while serving')
+  dataCommand(
+    program,
+    'backup <file>',
+    'write the SQLite database and the media to one tar file, even while serving',
+  )
     .hook('preAction', refusePostgres)
     .action((file: string, options: DataOptions) =>
       withServices(options, async () => {

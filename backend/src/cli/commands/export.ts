@@ -25,7 +25,11 @@ async function writeWholeFile(text: AsyncIterable<string>, file: string): Promis
 export function addExportCommand(program: Command): void {
   orgCommand(program, 'export', 'export defects, work orders or inspections')
     .addArgument(new Argument('<kind>', 'what to export').choices(Object.keys(DATASETS)))
-    .addOption(new Option('--format <format>', 'geojson, unless --out ends in .csv').choices(Object.keys(FORMATS)))
+    .addOption(
+      new Option('--format <format>', 'geojson, unless --out ends in .csv').choices(
+        Object.keys(FORMATS),
+      ),
+    )
     .option('--out <file>', 'write here in place of standard output')
     .action((kind: keyof typeof DATASETS, { out, format, ...options }: ExportOptions) =>
       withOrganization(options, async (services, organization) => {

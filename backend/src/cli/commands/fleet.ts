@@ -1,7 +1,14 @@
 import type { Command } from 'commander';
 import { pickByName } from '../../application/administration/organizations';
 import { loadDevices, loadVehicles } from '../../application/fleet/fleet-records';
-import { addDevice, addVehicle, removeDevice, removeVehicle, updateDevice, updateVehicle } from '../../application/fleet/provisioning';
+import {
+  addDevice,
+  addVehicle,
+  removeDevice,
+  removeVehicle,
+  updateDevice,
+  updateVehicle,
+} from '../../application/fleet/provisioning';
 import type { Services } from '../../application/services';
 import { requireChange } from '../arguments';
 import { jsonOption, orgCommand, withOrganization, type OrgOptions } from '../data-command';
@@ -23,7 +30,12 @@ interface FleetKind<Details> {
   detailsOf(services: Services, orgId: string, options: FleetOptions): Promise<Details>;
   list(services: Services, orgId: string): Promise<{ id: string; name: string }[]>;
   add(services: Services, orgId: string, details: Details & { name: string }): Promise<string>;
-  update(services: Services, orgId: string, id: string, changes: Details & { name?: string }): Promise<unknown>;
+  update(
+    services: Services,
+    orgId: string,
+    id: string,
+    changes: Details & { name?: string },
+  ): Promise<unknown>;
   remove(services: Services, orgId: string, id: string): Promise<void>;
 }
 
@@ -31,13 +43,22 @@ const VEHICLES: FleetKind<{ plate?: string; deviceId?: string | null }> = {
   noun: 'vehicle',
   description: 'vehicles, which report their positions',
   addOptions: (command) =>
-    command.option('--plate <plate>', 'the number plate').option('--device <device>', 'the device on board').option('--no-device', 'no device on board'),
+    command
+      .option('--plate <plate>', 'the number plate')
+      .option('--device <device>', 'the device on board')
+      .option('--no-device', 'no device on board'),
   async detailsOf(services, orgId, { plate, device }) {
     if (typeof device !== 'string') return { plate, deviceId: device === false ? null : undefined };
     return { plate, deviceId: pickByName(await loadDevices(services, orgId), device, 'device').id };
   },
   list: async (services, orgId) =>
-    (await loadVehicles(services, orgId)).map(({ id, name, plate, deviceId, lastPing }) => ({ id, name, plate, deviceId, lastPingAt: lastPing?.recordedAt ?? null })),
+    (await loadVehicles(services, orgId)).map(({ id, name, plate, deviceId, lastPing }) => ({
+      id,
+      name,
+      plate,
+      deviceId,
+      lastPingAt: lastPing?.recordedAt ?? null,
+    })),
   add: addVehicle,
   update: updateVehicle,
   remove: removeVehicle,
@@ -46,10 +67,23 @@ const VEHICLES: FleetKind<{ plate?: string; deviceId?: string | null }> = {
 const DEVICES: FleetKind<{ streamUrl?: string | null }> = {
   noun: 'device',
   description: 'cameras and other devices, which send heartbeats',
-  addOptions: (command) => command.option('--stream-url <url>', "the camera's HLS playlist").option('--no-stream-url', 'no camera'),
-  detailsOf: async (_services, _orgId, { streamUrl }) => ({ streamUrl: streamUrl === false ? null : streamUrl }),
+  addOptions: (command) =>
+    command
+      .option('--stream-url <url>', "the camera's HLS playlist")
+      .option('--no-stream-url', 'no camera'),
+  detailsOf: async (_services, _orgId, { streamUrl }) => ({
+    streamUrl: streamUrl === false ? null : streamUrl,
+  }),
   list: async (services, orgId) =>
-    (await loadDevices(services, orgId)).map(({ id, name, vehicleName, lastHeartbeatAt, streamUrl }) => ({ id, name, vehicle: vehicleName, lastHeartbeatAt, streamUrl })),
+    (await loadDevices(services, orgId)).map(
+      ({ id, name, vehicleName, lastHeartbeatAt, streamUrl }) => ({
+        id,
+        name,
+        vehicle: vehicleName,
+        lastHeartbeatAt,
+        streamUrl,
+      }),
+    ),
   add: addDevice,
   update: updateDevice,
   remove: removeDevice,
@@ -60,18 +94,27 @@ function addCommandsFor<Details extends object>(program: Command, kind: FleetKin
   const parent = program.command(noun).description(kind.description);
 
   kind
-    .addOptions(orgCommand(parent, 'add <name>', `add a ${noun}, and print the id that ingest needs`))
+    .addOptions(
+      orgCommand(parent, 'add <name>', `add a ${noun}, and print the id that ingest needs`),
+    )
     .addOption(jsonOption())
     .action((name: string, options: FleetOptions) =>
       withOrganization(options, async (services, { id: orgId }) => {
-        const id = await kind.add(services, orgId, { ...(await kind.detailsOf(services, orgId, options)), name });
+        const id = await kind.add(services, orgId, {
+          ...(await kind.detailsOf(services, orgId, options)),
+          name,
+        });
         printResult(options, { id, name }, `Added the ${noun} "${name}" with the id ${id}`);
       }),
     );
 
   orgCommand(parent, 'list', `list the ${noun}s`)
     .addOption(jsonOption())
-    .action((options: OrgOptions) => withOrganization(options, async (services, { id }) => printList(options, await kind.list(services, id))));
+    .action((options: OrgOptions) =>
+      withOrganization(options, async (services, { id }) =>
+        printList(options, await kind.list(services, id)),
+      ),
+    );
 
   kind
     .addOptions(orgCommand(parent, `set <${noun}>`, `change a ${noun}`))
@@ -86,12 +129,13 @@ function addCommandsFor<Details extends object>(program: Command, kind: FleetKin
       }),
     );
 
-  orgCommand(parent, `remove <${noun}>`, `remove a ${noun} and what it has reported`).action((wanted: string, options: OrgOptions) =>
-    withOrganization(options, async (services, { id: orgId }) => {
-      const { id, name } = pickByName(await kind.list(services, orgId), wanted, noun);
-      await kind.remove(services, orgId, id);
-      console.log(`Removed the ${noun} "${name}".`);
-    }),
+  orgCommand(parent, `remove <${noun}>`, `remove a ${noun} and what it has reported`).action(
+    (wanted: string, options: OrgOptions) =>
+      withOrganization(options, async (services, { id: orgId }) => {
+        const { id, name } = pickByName(await kind.list(services, orgId), wanted, noun);
+        await kind.remove(services, orgId, id);
+        console.log(`Removed the ${noun} "${name}".`);
+      }),
   );
 }
 

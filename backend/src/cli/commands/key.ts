@@ -8,7 +8,9 @@ import { jsonOption, orgCommand, withOrganization, type OrgOptions } from '../da
 import { printList, printResult } from '../output';
 
 export function addKeyCommands(program: Command): void {
-  const keys = program.command('key').description('API keys, with which cameras and trackers send data');
+  const keys = program
+    .command('key')
+    .description('API keys, with which cameras and trackers send data');
 
   orgCommand(keys, 'add', 'make a key, and print it once')
     .argument('<name>', 'what the key is for', parseName)
@@ -16,7 +18,12 @@ export function addKeyCommands(program: Command): void {
     .action((name: string, options: OrgOptions) =>
       withOrganization(options, async (services, organization) => {
         const { id, key } = await addApiKey(services, organization.id, name);
-        printResult(options, { id, name, key }, `Added the key "${name}" to "${organization.name}".`, `Key, shown only now: ${key}`);
+        printResult(
+          options,
+          { id, name, key },
+          `Added the key "${name}" to "${organization.name}".`,
+          `Key, shown only now: ${key}`,
+        );
       }),
     );
 
@@ -24,17 +31,24 @@ export function addKeyCommands(program: Command): void {
     .addOption(jsonOption())
     .action((options: OrgOptions) =>
       withOrganization(options, async (services, { id }) => {
-        const listed = (await listApiKeys(services, id)).map((key) => ({ ...key, createdAt: toTimestamp(key.createdAt), revokedAt: toTimestamp(key.revokedAt) }));
+        const listed = (await listApiKeys(services, id)).map((key) => ({
+          ...key,
+          createdAt: toTimestamp(key.createdAt),
+          revokedAt: toTimestamp(key.revokedAt),
+        }));
         printList(options, listed);
       }),
     );
 
-  orgCommand(keys, 'revoke <key>', 'revoke a key, given its name or id').action((wanted: string, options: OrgOptions) =>
-    withOrganization(options, async (services, organization) => {
-      const active = (await listApiKeys(services, organization.id)).filter(({ revokedAt }) => revokedAt === null);
-      const { id, name } = pickByName(active, wanted, 'active key');
-      await revokeApiKey(services, id);
-      console.log(`Revoked the key "${name}".`);
-    }),
+  orgCommand(keys, 'revoke <key>', 'revoke a key, given its name or id').action(
+    (wanted: string, options: OrgOptions) =>
+      withOrganization(options, async (services, organization) => {
+        const active = (await listApiKeys(services, organization.id)).filter(
+          ({ revokedAt }) => revokedAt === null,
+        );
+        const { id, name } = pickByName(active, wanted, 'active key');
+        await revokeApiKey(services, id);
+        console.log(`Revoked the key "${name}".`);
+      }),
   );
 }

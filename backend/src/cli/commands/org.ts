@@ -2,7 +2,12 @@ import { addDays, dateInZone, dateSchema, startOfDateInZone } from '@road-inspec
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
 import { addOrganization } from '../../application/accounts/provisioning';
-import { findOrganization, listOrganizations, saveOrganization, type OrganizationRow } from '../../application/administration/organizations';
+import {
+  findOrganization,
+  listOrganizations,
+  saveOrganization,
+  type OrganizationRow,
+} from '../../application/administration/organizations';
 import { parsedBy, parseName, requireChange } from '../arguments';
 import { dataCommand, jsonOption, withServices, type DataOptions } from '../data-command';
 import { printList, printResult } from '../output';
@@ -31,23 +36,42 @@ function endOfAccess(lastDay: string, timeZone: string): number | null {
 }
 
 function show({ id, name, timeZone, accessEndsAt }: OrganizationRow): Shown {
-  return { id, name, timeZone, accessEnds: accessEndsAt === null ? NEVER : dateInZone(accessEndsAt - 1, timeZone) };
+  return {
+    id,
+    name,
+    timeZone,
+    accessEnds: accessEndsAt === null ? NEVER : dateInZone(accessEndsAt - 1, timeZone),
+  };
 }
 
 function print(options: DataOptions, verb: string, organization: OrganizationRow): void {
   const shown = show(organization);
-  printResult(options, shown, `${verb} "${shown.name}". Time zone: ${shown.timeZone}. Access ends: ${shown.accessEnds}.`);
+  printResult(
+    options,
+    shown,
+    `${verb} "${shown.name}". Time zone: ${shown.timeZone}. Access ends: ${shown.accessEnds}.`,
+  );
 }
 
 function withSettings(command: Command): Command {
   return command
-    .option('--time-zone <zone>', 'where days begin and end, such as Europe/Athens; at first UTC', parseTimeZone)
-    .option('--access-ends <date>', 'the last day of access, or "never"', parsedBy(z.union([dateSchema, z.literal(NEVER)]), 'Give YYYY-MM-DD or "never".'))
+    .option(
+      '--time-zone <zone>',
+      'where days begin and end, such as Europe/Athens; at first UTC',
+      parseTimeZone,
+    )
+    .option(
+      '--access-ends <date>',
+      'the last day of access, or "never"',
+      parsedBy(z.union([dateSchema, z.literal(NEVER)]), 'Give YYYY-MM-DD or "never".'),
+    )
     .addOption(jsonOption());
 }
 
 export function addOrgCommands(program: Command): void {
-  const org = program.command('org').description('organizations, their time zone and the end of their access');
+  const org = program
+    .command('org')
+    .description('organizations, their time zone and the end of their access');
 
   withSettings(dataCommand(org, 'add', 'add an organization'))
     .argument('<name>', 'its name', parseName)
@@ -56,7 +80,11 @@ export function addOrgCommands(program: Command): void {
         options,
         async (services) => {
           const { timeZone = 'UTC', accessEnds = NEVER } = options;
-          const id = await addOrganization(services, { name, timeZone, accessEndsAt: endOfAccess(accessEnds, timeZone) });
+          const id = await addOrganization(services, {
+            name,
+            timeZone,
+            accessEndsAt: endOfAccess(accessEnds, timeZone),
+          });
           print(options, 'Added', await findOrganization(services, id));
         },
         { mayCreate: true },
@@ -65,7 +93,11 @@ export function addOrgCommands(program: Command): void {
 
   dataCommand(org, 'list', 'list the organizations')
     .addOption(jsonOption())
-    .action((options: DataOptions) => withServices(options, async (services) => printList(options, (await listOrganizations(services)).map(show))));
+    .action((options: DataOptions) =>
+      withServices(options, async (services) =>
+        printList(options, (await listOrganizations(services)).map(show)),
+      ),
+    );
 
   withSettings(dataCommand(org, 'set <org>', 'change an organization'))
     .option('--name <name>', 'a new name', parseName)
@@ -74,8 +106,13 @@ export function addOrgCommands(program: Command): void {
         const { name, timeZone, accessEnds } = options;
         requireChange({ name, timeZone, accessEnds });
         const before = await findOrganization(services, wanted);
-        const after = { ...before, name: name ?? before.name, timeZone: timeZone ?? before.timeZone };
-        if (accessEnds ?? timeZone) after.accessEndsAt = endOfAccess(accessEnds ?? show(before).accessEnds, after.timeZone);
+        const after = {
+          ...before,
+          name: name ?? before.name,
+          timeZone: timeZone ?? before.timeZone,
+        };
+        if (accessEnds ?? timeZone)
+          after.accessEndsAt = endOfAccess(accessEnds ?? show(before).accessEnds, after.timeZone);
         await saveOrganization(services, after);
         print(options, 'Changed', after);
       }),

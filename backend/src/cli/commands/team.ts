@@ -23,7 +23,10 @@ export function addTeamCommands(program: Command): void {
     .action((options: OrgOptions) =>
       withOrganization(options, async (services, organization) => {
         const teams = await listTeams(services, organization.id);
-        printList(options, teams.map(({ id, name }) => ({ id, name })));
+        printList(
+          options,
+          teams.map(({ id, name }) => ({ id, name })),
+        );
       }),
     );
 

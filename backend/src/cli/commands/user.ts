@@ -1,12 +1,37 @@
 import { text } from 'node:stream/consumers';
-import { emailSchema, LIMITS, MIN_PASSWORD_LENGTH, passwordFault, problem, ROLES, type Role } from '@road-inspect/domain';
+import {
+  emailSchema,
+  LIMITS,
+  MIN_PASSWORD_LENGTH,
+  passwordFault,
+  problem,
+  ROLES,
+  type Role,
+} from '@road-inspect/domain';
 import { Option, type Command } from 'commander';
 import { addTeam, addUser } from '../../application/accounts/provisioning';
-import { findOrganization, listTeams, pickByName } from '../../application/administration/organizations';
-import { changeUser, findUser, generatePassword, listUsers, resetPassword, type UserRow } from '../../application/administration/users';
+import {
+  findOrganization,
+  listTeams,
+  pickByName,
+} from '../../application/administration/organizations';
+import {
+  changeUser,
+  findUser,
+  generatePassword,
+  listUsers,
+  resetPassword,
+  type UserRow,
+} from '../../application/administration/users';
 import type { Services } from '../../application/services';
 import { parsedBy, parseName, requireChange } from '../arguments';
-import { jsonOption, orgCommand, withOrganization, withServices, type OrgOptions } from '../data-command';
+import {
+  jsonOption,
+  orgCommand,
+  withOrganization,
+  withServices,
+  type OrgOptions,
+} from '../data-command';
 import { printList, printResult } from '../output';
 
 interface UserOptions extends OrgOptions {
@@ -20,32 +45,56 @@ interface UserOptions extends OrgOptions {
 const FIRST_TEAM = 'Main';
 const parseEmail = parsedBy(emailSchema.regex(/^[^\s@]+@[^\s@]+$/), 'Give an email address.');
 const roleOption = (): Option => new Option('--role <role>', 'what the user may do').choices(ROLES);
-const stdinOption = (): Option => new Option('--password-stdin', 'read the password from standard input, in place of generating one');
+const stdinOption = (): Option =>
+  new Option(
+    '--password-stdin',
+    'read the password from standard input, in place of generating one',
+  );
 
 async function newPassword({ passwordStdin }: UserOptions): Promise<string> {
   if (!passwordStdin) return generatePassword();
   const password = (await text(process.stdin)).replace(/\r?\n$/, '');
   if (passwordFault(password) === null && password.length <= LIMITS.passwordLength) return password;
-  throw problem('invalid_input', `A password needs ${MIN_PASSWORD_LENGTH} to ${LIMITS.passwordLength} characters, with a letter and a digit.`);
+  throw problem(
+    'invalid_input',
+    `A password needs ${MIN_PASSWORD_LENGTH} to ${LIMITS.passwordLength} characters, with a letter and a digit.`,
+  );
 }
 
-function printWithPassword(options: UserOptions, user: { id: string; email: string }, message: string, password: string): void {
+function printWithPassword(
+  options: UserOptions,
+  user: { id: string; email: string },
+  message: string,
+  password: string,
+): void {
   const result = { id: user.id, email: user.email };
   if (options.passwordStdin) printResult(options, result, message);
-  else printResult(options, { ...result, password }, message, `Password, shown only now: ${password}`);
+  else
+    printResult(options, { ...result, password }, message, `Password, shown only now: ${password}`);
 }
 
-async function teamIdFor(services: Services, orgId: string, wanted: string | undefined): Promise<string> {
+async function teamIdFor(
+  services: Services,
+  orgId: string,
+  wanted: string | undefined,
+): Promise<string> {
   const teams = await listTeams(services, orgId);
   if (teams.length === 0 && wanted === undefined) return addTeam(services, orgId, FIRST_TEAM);
   return pickByName(teams, wanted, 'team').id;
 }
 
 /** An email is unique across organizations, so `--org` is only a safeguard here. */
-function withUser(email: string, options: OrgOptions, work: (services: Services, user: UserRow) => Promise<void>): Promise<void> {
+function withUser(
+  email: string,
+  options: OrgOptions,
+  work: (services: Services, user: UserRow) => Promise<void>,
+): Promise<void> {
   return withServices(options, async (services) => {
     const user = await findUser(services, email);
-    if (options.org !== undefined && (await findOrganization(services, options.org)).id !== user.orgId)
+    if (
+      options.org !== undefined &&
+      (await findOrganization(services, options.org)).id !== user.orgId
+    )
       throw problem('not_found', `${user.email} is not in "${options.org}"`);
     await work(services, user);
   });
@@ -56,8 +105,20 @@ function add(email: string, options: UserOptions & { role: Role }): Promise<void
     const { role, name = email } = options;
     const password = await newPassword(options);
     const teamId = await teamIdFor(services, organization.id, options.team);
-    const id = await addUser(services, { orgId: organization.id, teamId, displayName: name, email, role, password });
-    printWithPassword(options, { id, email }, `Added ${email} to "${organization.name}" as ${role}.`, password);
+    const id = await addUser(services, {
+      orgId: organization.id,
+      teamId,
+      displayName: name,
+      email,
+      role,
+      password,
+    });
+    printWithPassword(
+      options,
+      { id, email },
+      `Added ${email} to "${organization.name}" as ${role}.`,
+      password,
+    );
   });
 }
 
@@ -76,7 +137,12 @@ function reset(email: string, options: UserOptions): Promise<void> {
   return withUser(email, options, async (services, user) => {
     const password = await newPassword(options);
     await resetPassword(services, user, password);
-    printWithPassword(options, user, `${user.email} has a new password and is signed out everywhere.`, password);
+    printWithPassword(
+      options,
+      user,
+      `${user.email} has a new password and is signed out everywhere.`,
+      password,
+    );
   });
 }
 
@@ -103,7 +169,9 @@ export function addUserCommands(program: Command): void {
   orgCommand(user, 'list', 'list the users')
     .addOption(jsonOption())
     .action((options: OrgOptions) =>
-      withOrganization(options, async (services, { id }) => printList(options, await listUsers(services, id))),
+      withOrganization(options, async (services, { id }) =>
+        printList(options, await listUsers(services, id)),
+      ),
     );
 
   orgCommand(user, 'set <email>', "change a user's role, team, name or email")
@@ -115,5 +183,8 @@ export function addUserCommands(program: Command): void {
 
   orgCommand(user, 'suspend <email>', 'shut a user out, at once').action(setSuspended(true));
   orgCommand(user, 'resume <email>', 'lift a suspension').action(setSuspended(false));
-  orgCommand(user, 'reset-password <email>', 'give a user a new password, and sign them out').addOption(stdinOption()).addOption(jsonOption()).action(reset);
+  orgCommand(user, 'reset-password <email>', 'give a user a new password, and sign them out')
+    .addOption(stdinOption())
+    .addOption(jsonOption())
+    .action(reset);
 }

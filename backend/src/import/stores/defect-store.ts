@@ -1,12 +1,19 @@
 import type { Queries } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/schema/defects';
 import { sha256 } from '../../adapters/hash';
-import { deleteDefects, insertDefects, updateDefect } from '../../application/defects/defect-writes';
+import {
+  deleteDefects,
+  insertDefects,
+  updateDefect,
+} from '../../application/defects/defect-writes';
 import { loadRoadLocator } from '../../application/network/road-locator';
 import type { DefectContent } from '../defect-rows';
 import type { Store } from './store';
 
-type ImportedColumns = Pick<DefectRow, 'type' | 'severity' | 'status' | 'firstSeenAt' | 'resolvedAt' | 'note' | 'requestHash'>;
+type ImportedColumns = Pick<
+  DefectRow,
+  'type' | 'severity' | 'status' | 'firstSeenAt' | 'resolvedAt' | 'note' | 'requestHash'
+>;
 
 /** A version 8 UUID from the file's key, so that importing it again finds the same defect. */
 function idFor(orgId: string, keyInFile: string): string {
@@ -33,10 +40,18 @@ function columnsOf(content: DefectContent, undatedAt: number): ImportedColumns {
   };
 }
 
-async function referredTo(db: Queries, tables: ('workOrders' | 'defectHistory' | 'sightings')[], ids: string[]): Promise<Set<string>> {
+async function referredTo(
+  db: Queries,
+  tables: ('workOrders' | 'defectHistory' | 'sightings')[],
+  ids: string[],
+): Promise<Set<string>> {
   const found = new Set<string>();
   for (const table of tables) {
-    const rows = await db.selectFrom(table).select('defectId').where('defectId', 'in', ids).execute();
+    const rows = await db
+      .selectFrom(table)
+      .select('defectId')
+      .where('defectId', 'in', ids)
+      .execute();
     for (const { defectId } of rows) if (defectId) found.add(defectId);
   }
   return found;
@@ -49,10 +64,19 @@ export const defectStore: Store<DefectContent> = {
   canMove: false,
 
   async find(db, orgId, ids) {
-    const rows = await db.selectFrom('defects').select(['id', 'orgId', 'lat', 'lng', 'requestHash']).where('id', 'in', ids).execute();
+    const rows = await db
+      .selectFrom('defects')
+      .select(['id', 'orgId', 'lat', 'lng', 'requestHash'])
+      .where('id', 'in', ids)
+      .execute();
     return rows
       .filter((row) => row.orgId === orgId)
-      .map(({ id, lat, lng, requestHash }) => ({ key: id, at: { lat, lng }, name: '', fingerprint: requestHash ?? '' }));
+      .map(({ id, lat, lng, requestHash }) => ({
+        key: id,
+        at: { lat, lng },
+        name: '',
+        fingerprint: requestHash ?? '',
+      }));
   },
 
   findDecided: (db, ids) => referredTo(db, ['workOrders', 'defectHistory'], ids),
@@ -72,18 +96,35 @@ export const defectStore: Store<DefectContent> = {
 
   async change(transaction, _orgId, entries, now) {
     const contents = new Map(entries.map(({ key, content }) => [key, content]));
-    const rows = await transaction.db.selectFrom('defects').selectAll().where('id', 'in', [...contents.keys()]).execute();
+    const rows = await transaction.db
+      .selectFrom('defects')
+      .selectAll()
+      .where('id', 'in', [...contents.keys()])
+      .execute();
     for (const before of rows) {
       const content = contents.get(before.id);
       if (!content) continue;
       const columns = columnsOf(content, before.firstSeenAt);
       const lastSighting = before.sightingCount > 1 ? before.lastSeenAt : 0;
-      await updateDefect(transaction, before, { ...columns, lastSeenAt: Math.max(lastSighting, columns.firstSeenAt) }, now);
+      await updateDefect(
+        transaction,
+        before,
+        { ...columns, lastSeenAt: Math.max(lastSighting, columns.firstSeenAt) },
+        now,
+      );
     }
   },
 
   async remove(transaction, orgId, ids) {
-    const kept = await referredTo(transaction.db, ['workOrders', 'defectHistory', 'sightings'], ids);
-    await deleteDefects(transaction, orgId, ids.filter((id) => !kept.has(id)));
+    const kept = await referredTo(
+      transaction.db,
+      ['workOrders', 'defectHistory', 'sightings'],
+      ids,
+    );
+    await deleteDefects(
+      transaction,
+      orgId,
+      ids.filter((id) => !kept.has(id)),
+    );
   },
 };

@@ -20,8 +20,18 @@ export interface Store<Content> {
   find(db: Queries, orgId: string, keys: string[]): Promise<StoredRecord[]>;
   /** Those that people have worked on in the app, in a way that a file must not overwrite. */
   findDecided(db: Queries, keys: string[]): Promise<Set<string>>;
-  add(transaction: Transaction, orgId: string, entries: Entry<Content>[], now: number): Promise<unknown>;
-  change(transaction: Transaction, orgId: string, entries: Entry<Content>[], now: number): Promise<unknown>;
+  add(
+    transaction: Transaction,
+    orgId: string,
+    entries: Entry<Content>[],
+    now: number,
+  ): Promise<unknown>;
+  change(
+    transaction: Transaction,
+    orgId: string,
+    entries: Entry<Content>[],
+    now: number,
+  ): Promise<unknown>;
   /** Takes back what `add` wrote, except a record that other work refers to by now. */
   remove(transaction: Transaction, orgId: string, keys: string[]): Promise<void>;
 }

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { expect, test } from 'vitest';
+import { commandLine } from '../support/command-line';
+import { fileWith, manyReports } from '../support/import-files';
+import { startTestServer } from '../support/test-server';
+
+/** Starts an import of eight steps, and returns when the first one is stored. */
+async function importUnderWay() {
+  const server = await startTestServer();
+  const org = await server.organization();
+  const cli = commandLine(server);
+  const importing = cli.start('import', 'defects', await fileWith(manyReports(40_000)));
+  const progress = createInterface(importing.child.stderr);
+  const lines: string[] = [];
+  progress.on('line', (line) => lines.push(line));
+  while (!lines.some((line) => line.startsWith('Written'))) await once(progress, 'line');
+  const stored = async () => (await org.engineer.call('listDefects')).total;
+  return { server, org, cli, importing, stored };
+}
+
+test('a server takes writes during an import, and undoes it when it is killed', async () => {
+  const { org, importing, stored } = await importUnderWay();
+  await org.inspector.call('updateAccount', { language: 'el' });
+  expect(await stored()).toBeGreaterThan(0);
+
+  expect(await importing.kill('SIGKILL')).toBeNull();
+
+  await expect.poll(stored, { timeout: 90_000 }).toBe(0);
+});
+
+test('with no server running, the next command undoes a killed import', async () => {
+  const { server, cli, importing } = await importUnderWay();
+  await server.stop();
+  expect(await importing.kill('SIGKILL')).toBeNull();
+
+  expect(JSON.parse(await cli.run('export', 'defects')).features).toEqual([]);
+});
+
+test('Ctrl-C undoes an import before the command ends', async () => {
+  const { importing, stored } = await importUnderWay();
+  expect(await importing.kill('SIGINT')).toBe(1);
+  expect(await stored()).toBe(0);
+});
