@@ -30,8 +30,7 @@ function bareName(name: string): string {
 
 function isNamed(column: string, usualName: string): boolean {
   const [bare, usual] = [bareName(column), bareName(usualName)];
-  const wasCut =
-    column.length === CUT_NAME_LENGTH && bare.length >= 8 && !/[\s_]id$/i.test(usualName);
+  const wasCut = column.length === CUT_NAME_LENGTH && bare.length >= 8 && !KNOWN_NAMES.has(bare);
   return bare === usual || (wasCut && usual.startsWith(bare));
 }
 

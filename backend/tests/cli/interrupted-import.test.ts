@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { expect, test } from 'vitest';
 import { commandLine } from '../support/command-line';
 import { fileWith, manyReports } from '../support/import-files';
@@ -11,10 +9,9 @@ async function importUnderWay() {
   const org = await server.organization();
   const cli = commandLine(server);
   const importing = cli.start('import', 'defects', await fileWith(manyReports(40_000)));
-  const progress = createInterface(importing.child.stderr);
-  const lines: string[] = [];
-  progress.on('line', (line) => lines.push(line));
-  while (!lines.some((line) => line.startsWith('Written'))) await once(progress, 'line');
+  let progress = '';
+  importing.child.stderr.on('data', (chunk) => (progress += chunk));
+  await expect.poll(() => progress, { timeout: 90_000 }).toContain('Written');
   const stored = async () => (await org.engineer.call('listDefects')).total;
   return { server, org, cli, importing, stored };
 }
