@@ -58,7 +58,6 @@ function seedStreet() {
 async function openMap(options: Parameters<typeof openApp>[0] = { as: 'inspector' }) {
   const app = await openApp(options);
   await layOutMaps();
-  act(() => mapView().props.onDidFinishLoadingStyle());
   return app;
 }
 
@@ -205,7 +204,7 @@ it('D6: reopened offline, with no base style, it keeps its camera, filter, roads
 
   phone.backend.goOffline();
   const app = await openApp();
-  await layOutMaps();
+  await layOutMaps({ loadsStyle: false });
   act(() => mapView().props.onMapLoadingError());
   await wait(500);
   expect(JSON.parse(mapView().props.styleJSON)).toMatchObject({
@@ -219,6 +218,13 @@ it('D6: reopened offline, with no base style, it keeps its camera, filter, roads
   expect(drawn('roads')).not.toEqual([]);
   expect(icons()).toEqual(['validated-2']);
   expect(screen.getByTestId('map-status')).toHaveTextContent(/Last updated/);
+
+  await tap('map-search');
+  await type('map-search-field', 'EGN');
+  await wait(400);
+  expect(screen.getByText('Egnatia')).toBeOnTheScreen();
+  expect(screen.getByText(/only what is on the phone/)).toBeOnTheScreen();
+  await tap('sheet-close');
 
   await holdMap(at(10, 0));
   expect(app.getPathname()).toBe('/defects/new');
@@ -236,9 +242,22 @@ it('falls back to the plain style when the base style hangs, but not for an erro
   killApp();
 
   await openApp();
-  await layOutMaps();
+  await layOutMaps({ loadsStyle: false });
   await wait(5000);
   expect(mapView().props.styleJSON).toBeDefined();
+});
+
+it('a first view that arrives before Mapbox is ready is not lost', async () => {
+  seedStreet();
+  await openApp({ as: 'inspector' });
+  await layOutMaps({ loadsStyle: false });
+  const world = { properties: { center: [0, 30], zoom: 1 }, gestures: { isGestureActive: false } };
+  act(() => mapView().props.onCameraChanged(world));
+  act(() => mapView().props.onDidFinishLoadingStyle());
+  await wait(500);
+
+  expect(lastCameraStop().lng).toBeCloseTo(FAKE_CENTRE.lng, 4);
+  expect(icons()).toEqual(['pending-5', 'validated-2']);
 });
 
 it('works with location denied; Review opens on the view, and only for those who may', async () => {

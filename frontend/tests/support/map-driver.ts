@@ -9,13 +9,15 @@ const layout = { x: 0, y: 0, width: 390, height: 844 };
 /** The map that was opened last. */
 export const mapView = () => screen.UNSAFE_getAllByType(MapView).at(-1)!;
 
-/** Jest lays nothing out, and a map loads no tile until it has a size. */
-export async function layOutMaps() {
+/** Jest lays nothing out, and a map loads no tile until it has a size. Then its style loads, unless told not to. */
+export async function layOutMaps({ loadsStyle = true } = {}) {
   await wait();
   for (const canvas of screen.getAllByTestId('map-canvas'))
     fireEvent(canvas, 'layout', { nativeEvent: { layout } });
   for (const map of screen.UNSAFE_queryAllByType(MapView))
     act(() => map.instance._onLayout({ nativeEvent: { layout } }));
+  for (const map of loadsStyle ? screen.UNSAFE_queryAllByType(MapView) : [])
+    act(() => map.props.onDidFinishLoadingStyle());
   await wait(200);
 }
 

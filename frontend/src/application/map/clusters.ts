@@ -52,7 +52,7 @@ export function markOfCell(cell: DefectCell): Mark {
 /** The least distance on screen, in points, between marks of which none, one or both are clusters. */
 function spacingsAt(zoom: number): [number, number, number] {
   if (zoom >= STREET_ZOOM + 1) return [12, 24, 40];
-  return zoom >= STREET_ZOOM - 1 ? [18, 30, 46] : [28, 42, 64];
+  return zoom >= STREET_ZOOM - 1 ? [18, 30, 46] : [28, 42, 58];
 }
 
 /** Each mark joins the nearest earlier one that it would crowd, which stays where it is. */

@@ -1,5 +1,6 @@
 import type { FileFolder } from '@/src/services/file-folder';
 import { boundedFolder } from '../cache/bounded-folder';
+import { defectCacheOf } from '../defects/defect-cache';
 import { perSession, type Session } from '../session/session';
 import { MapTiles } from './map-tiles';
 import { tileStoreIn } from './tile-store';
@@ -19,7 +20,8 @@ export const mapTilesOf = perSession((session) => {
     session.now,
   );
   const stops = [
-    session.live.on('defect', (events) => tiles.defectsChanged(events.map(({ record }) => record))),
+    // Events, and the replies to this user's own changes, which come even when the socket cannot.
+    defectCacheOf(session).onChange((defects) => tiles.defectsChanged(defects)),
     session.live.on('asset', (events) => tiles.assetsChanged(events.map(({ record }) => record))),
     session.live.on('stale', () => tiles.markAllStale()),
     session.connection.onReconnect(() => tiles.markAllStale()),

@@ -1,5 +1,5 @@
-import { toLatLng, toPosition, type Position } from '@road-inspect/domain';
-import Mapbox, { Camera, Images, MapView } from '@rnmapbox/maps';
+import Mapbox, { Camera as MapboxCamera, Images, MapView } from '@rnmapbox/maps';
+import { toLatLng, toPosition, type Camera, type Position } from '@road-inspect/domain';
 import {
   useEffect,
   useImperativeHandle,
@@ -7,32 +7,16 @@ import {
   useState,
   type ComponentRef,
   type ReactElement,
+  type RefObject,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { mapboxToken } from '@/src/services/mapbox-token';
-import { useTheme } from '@/src/theme';
-import { mapPalette } from './layers/map-palette';
 import { MAP_ICONS } from './map-icons';
 import { MapboxSource } from './MapboxSource';
 import { MapUnavailable } from './MapUnavailable';
 import { ZOOM_RANGE, type RendererProps } from './renderer';
-
-const BASE_STYLES = {
-  dark: 'mapbox://styles/mapbox/dark-v11',
-  daylight: 'mapbox://styles/mapbox/light-v11',
-};
-/** On a weak signal the base style may neither load nor fail, and nothing of ours draws until a style has. */
-const STYLE_PATIENCE_MS = 4000;
-
-function plainStyle(ground: string): string {
-  return JSON.stringify({
-    version: 8,
-    glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
-    sources: {},
-    layers: [{ id: 'ground', type: 'background', paint: { 'background-color': ground } }],
-  });
-}
+import { useMapboxStyle } from './use-mapbox-style';
 
 let setUp: Promise<unknown> | undefined;
 
@@ -40,6 +24,7 @@ let setUp: Promise<unknown> | undefined;
 function useMapboxReady(token: string): boolean {
   const [isReady, setReady] = useState(false);
   useEffect(() => {
+    if (!token) return;
     setUp ??= Promise.resolve(Mapbox.setAccessToken(token)).then(() =>
       Mapbox.setTelemetryEnabled(false),
     );
@@ -48,109 +33,96 @@ function useMapboxReady(token: string): boolean {
   return isReady;
 }
 
-function MapboxMap({
-  ref,
-  initialCamera,
-  sources,
-  gestures,
-  label,
-  bottomInset,
-  onCameraChange,
-  onPress,
-  onLongPress,
-}: RendererProps): ReactElement {
-  const theme = useTheme();
-  const camera = useRef<ComponentRef<typeof Camera>>(null);
-  const [start] = useState({
-    centerCoordinate: toPosition(initialCamera),
-    zoomLevel: initialCamera.zoom,
+interface CameraLink {
+  native: ComponentRef<typeof MapboxCamera> | null;
+  /** The native camera may drop a move until a style has loaded, so till then the last one waits here. */
+  waiting: Camera | null;
+}
+
+const stopAt = (camera: Camera): { centerCoordinate: Position; zoomLevel: number } => ({
+  centerCoordinate: toPosition(camera),
+  zoomLevel: camera.zoom,
+});
+
+function move({ native }: CameraLink, camera: Camera, animationDuration: number): void {
+  native?.setCamera({
+    ...stopAt(camera),
+    animationDuration,
+    animationMode: animationDuration > 0 ? 'easeTo' : 'none',
   });
-  const baseStyle = BASE_STYLES[theme.isDark ? 'dark' : 'daylight'];
-  const [outcome, setOutcome] = useState<{ style: string; isLoaded: boolean } | null>(null);
-  const isSettled = outcome?.style === baseStyle;
-  const isPlain = isSettled && !outcome.isLoaded;
-  // Only the first outcome counts: once a style has loaded, errors are those of single tiles.
-  const settle = (isLoaded: boolean): void =>
-    setOutcome((held) => (held?.style === baseStyle ? held : { style: baseStyle, isLoaded }));
+}
 
-  useEffect(() => {
-    if (isSettled) return;
-    const timer = setTimeout(
-      () => setOutcome({ style: baseStyle, isLoaded: false }),
-      STYLE_PATIENCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [baseStyle, isSettled]);
+function MapboxMap({
+  link,
+  ...props
+}: Omit<RendererProps, 'ref'> & { link: RefObject<CameraLink> }): ReactElement {
+  const { gestures, bottomInset } = props;
+  const style = useMapboxStyle();
+  const [start] = useState(() => stopAt(link.current.waiting ?? props.initialCamera));
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      moveTo: (target, durationMs) =>
-        camera.current?.setCamera({
-          centerCoordinate: toPosition(target),
-          zoomLevel: target.zoom,
-          animationDuration: durationMs,
-          animationMode: durationMs > 0 ? 'easeTo' : 'none',
-        }),
-    }),
-    [],
-  );
+  function styleLoaded(): void {
+    const { waiting } = link.current;
+    link.current.waiting = null;
+    if (waiting) move(link.current, waiting, 0);
+    style.settle(true);
+  }
 
   return (
     <MapView
       testID="map-renderer"
-      accessibilityLabel={label}
+      accessibilityLabel={props.label}
       style={StyleSheet.absoluteFill}
-      {...(isPlain ? { styleJSON: plainStyle(mapPalette(theme).ground) } : { styleURL: baseStyle })}
+      {...style.props}
       projection="mercator"
       scrollEnabled={gestures !== 'none'}
       zoomEnabled={gestures !== 'none'}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      logoEnabled
+      attributionEnabled
       // On Android a surface ignores rounded corners, and a scrolling page takes the map's drags.
       surfaceView={gestures === 'full'}
       requestDisallowInterceptTouchEvent={gestures === 'embedded'}
       logoPosition={{ left: 8, bottom: bottomInset + 8 }}
       attributionPosition={{ left: 96, bottom: bottomInset + 8 }}
-      onDidFinishLoadingStyle={() => settle(true)}
-      onMapLoadingError={() => settle(false)}
-      onCameraChanged={({ properties, gestures: { isGestureActive } }) =>
-        onCameraChange(
-          { ...toLatLng(properties.center as Position), zoom: properties.zoom },
-          isGestureActive,
-        )
-      }
-      onPress={({ geometry }) => onPress(toLatLng(geometry.coordinates as Position))}
-      onLongPress={({ geometry }) => onLongPress(toLatLng(geometry.coordinates as Position))}
+      onDidFinishLoadingStyle={styleLoaded}
+      onMapLoadingError={() => style.settle(false)}
+      onCameraChanged={({ properties: { center, zoom }, gestures: { isGestureActive } }) => {
+        if (isGestureActive) link.current.waiting = null;
+        if (!link.current.waiting)
+          props.onCameraChange({ ...toLatLng(center as Position), zoom }, isGestureActive);
+      }}
+      onPress={({ geometry }) => props.onPress(toLatLng(geometry.coordinates as Position))}
+      onLongPress={({ geometry }) => props.onLongPress(toLatLng(geometry.coordinates as Position))}
     >
-      <Camera
-        ref={camera}
+      <MapboxCamera
+        ref={(native) => void (link.current.native = native)}
         defaultSettings={start}
         minZoomLevel={ZOOM_RANGE.min}
         maxZoomLevel={ZOOM_RANGE.max}
       />
       <Images images={MAP_ICONS} />
-      {sources.map((source) => (
+      {props.sources.map((source) => (
         <MapboxSource key={source.id} {...source} />
       ))}
     </MapView>
   );
 }
 
-function MapboxMapOnceReady({
-  token,
-  ...props
-}: RendererProps & { token: string }): ReactElement | null {
-  return useMapboxReady(token) ? <MapboxMap {...props} /> : null;
-}
-
-export function MapRenderer(props: RendererProps): ReactElement {
+export function MapRenderer({ ref, ...props }: RendererProps): ReactElement | null {
   const { t } = useTranslation();
   const token = mapboxToken();
-  return token ? (
-    <MapboxMapOnceReady {...props} token={token} />
-  ) : (
-    <MapUnavailable message={t('map.unavailable.noToken')} />
-  );
+  const isReady = useMapboxReady(token);
+  const link = useRef<CameraLink>({ native: null, waiting: props.initialCamera });
+  useImperativeHandle(ref, () => ({
+    moveTo(camera, durationMs) {
+      if (!link.current.waiting) return move(link.current, camera, durationMs);
+      link.current.waiting = camera;
+      // Mapbox will not report this move, since it may already be there when it starts.
+      props.onCameraChange(camera, false);
+    },
+  }));
+  if (!token) return <MapUnavailable message={t('map.unavailable.noToken')} />;
+  return isReady ? <MapboxMap {...props} link={link} /> : null;
 }

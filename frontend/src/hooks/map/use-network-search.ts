@@ -1,31 +1,22 @@
-import type { Asset, LatLng, Road } from '@road-inspect/domain';
+import type { LatLng } from '@road-inspect/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { searchNetwork, type NetworkMatches } from '@/src/application/map/network-search';
 import { useDebounced } from '../use-debounced';
-import { useApi } from '../use-session';
+import { useOnline, useSession } from '../use-session';
+import { useAssetTypeName } from './use-asset-type-name';
 
-const MOST_RESULTS = 8;
-
-/** Our own roads and assets by name, nearest first. With no text, the nearest named roads. */
 export function useNetworkSearch(
   text: string,
-  near: LatLng | null,
-): UseQueryResult<{ roads: Road[]; assets: Asset[] }> {
-  const api = useApi();
-  const query = {
-    q: useDebounced(text.trim()),
-    lat: near?.lat,
-    lng: near?.lng,
-    limit: MOST_RESULTS,
-  };
+  centre: LatLng | null,
+): UseQueryResult<NetworkMatches> {
+  const session = useSession();
+  const typeName = useAssetTypeName();
+  const q = useDebounced(text.trim());
+  const near = centre && { lat: centre.lat, lng: centre.lng };
   return useQuery({
-    queryKey: ['network-search', query],
-    queryFn: async ({ signal }) => {
-      const [roads, assets] = await Promise.all([
-        api.listRoads({ ...query, onePerName: true }, { signal }),
-        query.q ? api.listAssets(query, { signal }) : { items: [] },
-      ]);
-      return { roads: roads.items.filter(({ name }) => name !== ''), assets: assets.items };
-    },
+    queryKey: ['network-search', q, near, useOnline()],
+    queryFn: () => searchNetwork(session, q, near, typeName),
     placeholderData: keepPreviousData,
+    gcTime: 0,
   });
 }

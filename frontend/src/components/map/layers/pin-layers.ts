@@ -85,11 +85,17 @@ export function defectLayers(theme: Theme): MapLayer[] {
       id: 'cluster-halos',
       type: 'circle',
       filter: IS_CLUSTER,
-      paint: {
-        'circle-radius': byLabelLength((_, radius) => radius + 6),
-        'circle-color': worstColour,
-        'circle-opacity': theme.isDark ? 0.16 : 0.28,
-      },
+      // In the sun a pale ring needs a dark edge; at night it glows.
+      paint: theme.isDark
+        ? {
+            'circle-radius': byLabelLength((_, radius) => radius + 6),
+            'circle-color': worstColour,
+            'circle-opacity': 0.16,
+          }
+        : {
+            'circle-radius': byLabelLength((_, radius) => radius + 3.5),
+            'circle-color': theme.tones.text,
+          },
     },
     {
       id: 'clusters',
@@ -99,7 +105,7 @@ export function defectLayers(theme: Theme): MapLayer[] {
         'circle-radius': byLabelLength((_, radius) => radius - 1),
         'circle-color': theme.surface,
         'circle-stroke-color': worstColour,
-        'circle-stroke-width': 2,
+        'circle-stroke-width': theme.isDark ? 2 : 3.2,
       },
     },
     ...[0, 1, 2, 3].map((index) => countCharacterLayer(theme, index)),
@@ -119,7 +125,7 @@ export function defectLayers(theme: Theme): MapLayer[] {
 
 export function assetLayers(theme: Theme): MapLayer[] {
   const colour = mapPalette(theme).asset;
-  const size: Expression = ['interpolate', ['linear'], ['zoom'], 16, 0.8, 18, 1.1];
+  const size: Expression = ['interpolate', ['linear'], ['zoom'], 16, 0.9, 18, 1.15];
   return [
     {
       id: 'asset-areas',
@@ -153,14 +159,14 @@ export function assetLayers(theme: Theme): MapLayer[] {
   ];
 }
 
-/** The selected road, under the pins. */
+/** An outline, and not in gold, which the Condition view would take for a rating. */
 export function selectedRoadLayers(theme: Theme): MapLayer[] {
   return [
     {
       id: 'selected-road',
       type: 'line',
       layout: ROUND_LINES,
-      paint: { 'line-color': theme.gold, 'line-gap-width': roadWidth(), 'line-width': 3 },
+      paint: { 'line-color': theme.tones.text, 'line-gap-width': roadWidth(), 'line-width': 2.5 },
     },
   ];
 }

@@ -1,4 +1,4 @@
-import type { Asset, LatLng, Road } from '@road-inspect/domain';
+import type { Asset, LatLng } from '@road-inspect/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -7,17 +7,19 @@ import {
   Card,
   Column,
   LinkRow,
+  Notice,
   QueryFallback,
   SearchField,
   Section,
   Sheet,
 } from '@/src/components/ui';
+import type { FoundRoad } from '@/src/application/map/network-search';
 import { useNetworkSearch } from '@/src/hooks/map/use-network-search';
 import { AssetRow } from './SpotPanel';
 
 interface SearchSheetProps {
   near: LatLng | null;
-  onRoad(road: Road): void;
+  onRoad(road: FoundRoad): void;
   onAsset(asset: Asset): void;
   onWholeNetwork(): void;
   onClose(): void;
@@ -57,6 +59,9 @@ export function SearchSheet({
             />
           </Card>
         )}
+        {query.data?.isPartial && (
+          <Notice tone="warning" icon="wifi-off" message={t('map.search.partial')} />
+        )}
         {!query.data && <QueryFallback query={query} />}
         {query.data && !isBrowsing && roads.length + assets.length === 0 && (
           <BlankSlate icon="search" title={t('map.search.none')} hint={t('map.search.noneHint')} />
@@ -66,8 +71,8 @@ export function SearchSheet({
             <Card padding="none">
               {roads.map((road) => (
                 <LinkRow
-                  key={road.id}
-                  icon="git-merge"
+                  key={road.name}
+                  icon="map-pin"
                   title={road.name}
                   hint={t(`map.roadClass.${road.roadClass}`)}
                   onPress={() => onRoad(road)}

@@ -1,11 +1,4 @@
-import {
-  anchorOf,
-  boundsOf,
-  cameraFitting,
-  type Asset,
-  type LatLng,
-  type Road,
-} from '@road-inspect/domain';
+import { anchorOf, boundsOf, cameraFitting, type Asset, type LatLng } from '@road-inspect/domain';
 import { useCallback, useEffect, useMemo, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -20,6 +13,7 @@ import {
   type Pinned,
   type Selection,
 } from '@/src/application/map/selection';
+import type { FoundRoad } from '@/src/application/map/network-search';
 import { narrowingCount } from '@/src/application/map/tile-sets';
 import { IconButton } from '@/src/components/ui';
 import { showToast } from '@/src/context/overlays';
@@ -130,7 +124,7 @@ export function useDefectsMode({
     else setSelection(select);
   }
 
-  function showRoad({ id, name, geometry }: Road): void {
+  function showRoad({ id, name, geometry }: FoundRoad): void {
     const size = map.current?.view()?.size;
     const point = anchorOf(geometry);
     const fitted =

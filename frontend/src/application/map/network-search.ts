@@ -1,0 +1,80 @@
+import {
+  anchorOf,
+  decodeTilePath,
+  distanceM,
+  foldForSearch,
+  type Asset,
+  type LatLng,
+  type Road,
+  type RoadTile,
+} from '@road-inspect/domain';
+import { findAssets } from '../nearby/find-assets';
+import { fromServerOrPhone } from '../nearby/server-or-phone';
+import type { Session } from '../session/session';
+import { mapTilesOf } from './session-tiles';
+
+const MOST_RESULTS = 8;
+
+/** The id is null for a road that was found in an overview tile. */
+export type FoundRoad = Pick<Road, 'name' | 'roadClass' | 'geometry'> & { id: string | null };
+
+export interface NetworkMatches {
+  roads: FoundRoad[];
+  assets: Asset[];
+  /** Answered from the tiles on the phone, which may not hold them all. */
+  isPartial: boolean;
+}
+
+/** The nearest stretch of each street whose name holds every word. */
+export function roadsInTiles(tiles: RoadTile[], q: string, near: LatLng | null): FoundRoad[] {
+  const words = foldForSearch(q).split(' ');
+  const nearest = new Map<string, { road: FoundRoad; awayM: number }>();
+  for (const { roads, scale } of tiles) {
+    for (const { id, name, roadClass, path } of roads) {
+      const text = foldForSearch(name);
+      if (!name || !words.every((word) => text.includes(word))) continue;
+      const geometry = {
+        type: 'MultiLineString' as const,
+        coordinates: decodeTilePath(path, scale),
+      };
+      const awayM = near ? distanceM(near, anchorOf(geometry)) : 0;
+      if (awayM < (nearest.get(text)?.awayM ?? Infinity))
+        nearest.set(text, { road: { id, name, roadClass, geometry }, awayM });
+    }
+  }
+  return [...nearest.values()].sort((a, b) => a.awayM - b.awayM).map(({ road }) => road);
+}
+
+/** Our own roads and assets by name, nearest first. With no text, the nearest named roads. */
+export async function searchNetwork(
+  session: Session,
+  q: string,
+  near: LatLng | null,
+  typeName: (type: string) => string,
+): Promise<NetworkMatches> {
+  const { roads, condition } = mapTilesOf(session);
+  const [found, assets] = await Promise.all([
+    fromServerOrPhone<{ items: FoundRoad[]; isPartial: boolean }>(
+      session,
+      async () => {
+        const { items } = await session.api.listRoads({
+          q,
+          ...near,
+          onePerName: true,
+          limit: MOST_RESULTS + 1,
+        });
+        return { items: items.filter(({ name }) => name !== ''), isPartial: false };
+      },
+      async () => ({
+        items: roadsInTiles([...roads.inMemory(), ...condition.inMemory()], q, near),
+        isPartial: true,
+      }),
+    ),
+    q ? findAssets(session, { q, near }, typeName) : { items: [] },
+  ]);
+  return {
+    roads: found.items.slice(0, MOST_RESULTS),
+    assets: assets.items.slice(0, MOST_RESULTS),
+    isPartial: found.isPartial,
+  };
+}
