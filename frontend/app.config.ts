@@ -23,7 +23,11 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     buildNumber: String(buildNumber),
     supportsTablet: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: prompts.NSLocalNetworkUsageDescription,
+    },
   },
   android: {
     package: appId,

@@ -1,11 +1,26 @@
-import type { TriangleMesh } from '@road-inspect/domain';
+import { randomUUID } from 'node:crypto';
+import type { ScanFigures, TriangleMesh } from '@road-inspect/domain';
 import { writeGlb } from '../../src/adapters/media/glb';
-import { potholeMesh } from '../../src/demo/scans/pothole-mesh';
+import { storeMesh } from '../../src/application/scans/meshes';
 import { Random } from '../../src/demo/random';
+import { potholeMesh } from '../../src/demo/scans/pothole-mesh';
+import type { TestOrganization, TestServer } from './test-server';
 
 export const testMesh = (severity = 4): TriangleMesh => potholeMesh(new Random('mesh'), severity);
 
 export const testGlb = (severity = 4) => writeGlb(testMesh(severity));
+
+export async function attachScan(
+  server: TestServer,
+  org: TestOrganization,
+  defectId: string,
+  figures: ScanFigures,
+) {
+  const id = randomUUID();
+  const meshKey = await storeMesh(server.services, org.id, await testGlb());
+  await org.ingest.call('ingestScans', { items: [{ id, defectId, meshKey, ...figures }] });
+  return id;
+}
 
 /** The same file with its JSON chunk edited. */
 export function editGlb(glb: Uint8Array, edit: (json: Record<string, object[]>) => void) {

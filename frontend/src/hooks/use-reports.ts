@@ -23,8 +23,9 @@ export function useReports(): UseInfiniteQueryResult<Report[]> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: LIST_KEY,
-    queryFn: ({ pageParam: cursor, signal }) => api.listReports({ cursor }, { signal }),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam, signal }) =>
+      api.listReports({ cursor: pageParam ?? undefined }, { signal }),
+    initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     subscribed: useIsFocused(),

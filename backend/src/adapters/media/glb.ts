@@ -3,6 +3,8 @@ import { isProblem, LIMITS, problem, type TriangleMesh } from '@road-inspect/dom
 
 const io = new NodeIO().setLogger(new Logger(Logger.Verbosity.SILENT));
 
+const MISSING_CORNERS = 'The mesh has triangles with missing corners';
+
 interface PlacedPart extends TriangleMesh {
   matrix: mat4;
 }
@@ -42,9 +44,7 @@ function partsOf(document: Document): PlacedPart[] {
       corners += given?.length ?? count;
       if (Math.max(vertices, corners / 3) > LIMITS.meshTriangles) refuseAsTooLarge();
       const indices = given ? new Uint32Array(given) : new Uint32Array(count).map((_, at) => at);
-      const isWhole = Number.isInteger(count) && indices.length % 3 === 0;
-      if (!isWhole || indices.some((index) => index >= count))
-        refuse('The mesh has triangles with missing corners');
+      if (!Number.isInteger(count) || indices.length % 3 !== 0) refuse(MISSING_CORNERS);
       parts.push({ positions, indices, matrix: node.getWorldMatrix() });
     }
   });
@@ -58,7 +58,12 @@ function joinParts(parts: PlacedPart[]): TriangleMesh {
   let corner = 0;
   for (const { matrix: m, ...part } of parts) {
     const firstVertex = written / 3;
-    for (const index of part.indices) indices[corner++] = firstVertex + index;
+    const count = part.positions.length / 3;
+    for (let at = 0; at < part.indices.length; at += 1) {
+      const index = part.indices[at] ?? count;
+      if (index >= count) refuse(MISSING_CORNERS);
+      indices[corner++] = firstVertex + index;
+    }
     for (let start = 0; start < part.positions.length; start += 3) {
       const x = part.positions[start] ?? 0;
       const y = part.positions[start + 1] ?? 0;

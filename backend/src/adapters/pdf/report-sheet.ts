@@ -7,7 +7,7 @@ export const INK = {
   accent: '#B8931F',
   bar: '#33486B',
   alarm: '#B3261E',
-  severity: { 1: '#7D8CA3', 2: '#4C82D0', 3: '#D9A21B', 4: '#E0712B', 5: '#C6362F' },
+  severity: { 1: '#6F9FE6', 2: '#3FB5AC', 3: '#E0B92B', 4: '#EE8435', 5: '#DB4550' },
 } as const;
 
 export interface Figure {

@@ -5,7 +5,7 @@ export interface Orbit {
   distance: number;
 }
 
-export const FIRST_ORBIT: Orbit = { yaw: 0.5, pitch: 0.8, distance: 2.9 };
+export const FIRST_ORBIT: Orbit = { yaw: 0.35, pitch: 0.85, distance: 2.3 };
 
 const RADIANS_PER_POINT = 0.009;
 const SPIN_RADIANS_PER_SECOND = 0.3;

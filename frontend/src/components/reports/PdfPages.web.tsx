@@ -8,7 +8,7 @@ type PdfDocument = PdfJs.PDFDocumentProxy;
 
 // Drawn with PDF.js, since the browsers of phones show no PDF inside a page.
 const RENDERER_URL = '/pdfjs.mjs';
-const PIXELS_PER_POINT = 2;
+const A4_WIDTH_POINTS = 595;
 const A4 = { width: '100%', aspectRatio: '210 / 297', background: 'white' };
 
 async function openPdf(uri: string): Promise<PdfDocument> {
@@ -26,7 +26,8 @@ function Page({
   useEffect(() => {
     async function draw(canvas: HTMLCanvasElement): Promise<void> {
       const page = await pdf.getPage(number);
-      const viewport = page.getViewport({ scale: PIXELS_PER_POINT });
+      const pixels = canvas.clientWidth * Math.max(2, window.devicePixelRatio);
+      const viewport = page.getViewport({ scale: pixels / A4_WIDTH_POINTS });
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
       await page.render({ canvas, viewport }).promise;
       canvas.dataset.testid = 'report-page';

@@ -23,7 +23,7 @@ export function DepthLegend({ depthMm }: { depthMm: number }): ReactNode {
           {t('scans.surface')}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {t('scans.millimetres', { value })}
+          {`${value} ${t('scans.millimetres')}`}
         </AppText>
       </Row>
     </Column>

@@ -16,17 +16,20 @@ export function ScanReadout({
       figures={[
         {
           label: t('scans.depth'),
-          value: t('scans.millimetres', { value: number(depthMm) }),
+          value: number(depthMm),
+          unit: t('scans.millimetres'),
           testID: 'scan-depth',
         },
         {
           label: t('scans.area'),
-          value: t('scans.squareCentimetres', { value: number(areaCm2) }),
+          value: number(areaCm2),
+          unit: t('scans.squareCentimetres'),
           testID: 'scan-area',
         },
         {
           label: t('scans.volume'),
-          value: t('scans.litres', { value: number(volumeL, volumeL < 1 ? 3 : 1) }),
+          value: number(volumeL, volumeL < 1 ? 3 : 1),
+          unit: t('scans.litres'),
           testID: 'scan-volume',
         },
       ]}

@@ -34,6 +34,8 @@ export function Fact({ label, value, tone, testID }: FactProps): ReactNode {
 export interface Figure {
   label: string;
   value: string;
+  /** Set small after the value. */
+  unit?: string;
   tone?: Tone;
   onPress?: (() => void) | undefined;
   testID?: string;
@@ -43,12 +45,13 @@ export interface Figure {
 export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactNode {
   return (
     <Row wrap gap={space.md} style={styles.strip}>
-      {figures.map(({ label, value, tone, onPress, testID }) => {
+      {figures.map(({ label, value, unit, tone, onPress, testID }) => {
         const Frame = onPress ? Touchable : View;
         return (
           <Frame key={label} {...(onPress && { onPress })} style={styles.figure} testID={testID}>
             <AppText variant="heading" tone={tone ?? 'text'} tabular>
               {value}
+              {unit ? <AppText variant="label" tone="secondary">{` ${unit}`}</AppText> : null}
             </AppText>
             <AppText variant="caption" tone="muted">
               {label}

@@ -1,0 +1,32 @@
+import {
+  may,
+  problem,
+  toTimestamp,
+  type Scan,
+  type scanEndpoints,
+  type ScanFigures,
+} from '@road-inspect/domain';
+import { changeDefect } from './defect-records';
+import type { FakeBackend } from './fake-backend';
+import type { FakeHandlers } from './handler';
+
+const createScans = () => new Map<string, Scan>();
+
+export function seedScan(backend: FakeBackend, defectId: string, figures: ScanFigures): string {
+  const id = backend.newId();
+  const meshKey = `${backend.organization.id}/${id}.glb`;
+  const scannedAt = toTimestamp(backend.now());
+  backend
+    .table(createScans)
+    .set(id, { id, defectId, meshKey, meshUrl: `/api/media/${meshKey}`, ...figures, scannedAt });
+  changeDefect(backend, defectId, { scanId: id });
+  return id;
+}
+
+export const scanHandlers: FakeHandlers<typeof scanEndpoints> = {
+  getScan(backend, user, { id }) {
+    const scan = backend.table(createScans).get(id);
+    if (!scan) throw problem('not_found');
+    return may(user.role, 'view_scan') ? scan : { ...scan, meshUrl: null };
+  },
+};
