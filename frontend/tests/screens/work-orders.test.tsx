@@ -81,6 +81,7 @@ describe('issuing an order', () => {
 
     await tap('page-back');
     expect(screen.queryByTestId('defect-create-order')).toBeNull();
+    expect(shown('order-card-2')).toBeOnTheScreen();
     await tap('defect-open-order');
     expect(app.getPathname()).toBe(`/work-orders/${order.id}`);
   });

@@ -51,11 +51,13 @@ export function keepMyOrdersOnPhone(session: Session): () => void {
   const orders = new QueryObserver(queryClient, {
     queryKey: ORDER_KEYS.myOrders,
     queryFn: async ({ signal }) => {
-      const { items } = await api.listWorkOrders(
+      const cache = orderCacheOf(session);
+      const fetching = api.listWorkOrders(
         { ...MY_OPEN_ORDERS, limit: MOST_ORDERS_KEPT },
         { signal },
       );
-      return orderCacheOf(session).myOrdersAmong(items);
+      const [{ items }, changed] = await cache.withChangesDuring(fetching);
+      return cache.myOrdersAmong([...items, ...changed]);
     },
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,

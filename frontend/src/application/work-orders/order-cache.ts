@@ -14,6 +14,7 @@ import { mergeTimelines } from './timeline';
 
 export const ORDER_KEYS = {
   lists: ['work-orders'],
+  /** Apart from the lists, so that they are not stored. */
   searches: ['work-order-search'],
   list: (filter: OrderFilter): QueryKey => [filter.q ? 'work-order-search' : 'work-orders', filter],
   order: (id: string): QueryKey => ['work-order', id],
@@ -27,9 +28,6 @@ export const ORDER_KEYS = {
 type OrderPages = InfiniteData<Page<WorkOrder>>;
 export type TimelinesById = Record<string, Milestone[]>;
 
-/** Only a reply still on its way can be older than an event, so few need remembering. */
-const MOST_REMEMBERED = 500;
-
 export const MY_OPEN_ORDERS: OrderFilter = { scope: 'mine', status: [...OPEN_ORDER_STATUSES] };
 /** As many as one entry of the stored cache holds. */
 export const MOST_ORDERS_KEPT = 150;
@@ -42,46 +40,52 @@ export function newestOfEach(copies: readonly WorkOrder[]): WorkOrder[] {
 
 /** Keeps every cached copy of an order at the newest version that this phone has heard of. */
 export class OrderCache {
-  private readonly heard = new Map<string, WorkOrder>();
+  /** For each fetch under way, the orders that have changed since it began. */
+  private readonly overtaking = new Set<WorkOrder[]>();
 
   constructor(
     private readonly client: QueryClient,
     private readonly user: () => User,
   ) {}
 
-  /** Every order in a reply passes through here. */
-  readonly newest = (order: WorkOrder): WorkOrder => newerOf(this.heard.get(order.id), order);
+  /** A reply, and the changes that overtook it on its way, which it may know nothing of. */
+  async withChangesDuring<Reply>(fetching: Promise<Reply>): Promise<[Reply, WorkOrder[]]> {
+    const changed: WorkOrder[] = [];
+    this.overtaking.add(changed);
+    return [await fetching.finally(() => this.overtaking.delete(changed)), changed];
+  }
 
-  /** The user's open orders among these and those heard of since. */
   myOrdersAmong(orders: readonly WorkOrder[]): WorkOrder[] {
-    return selectOrders(
-      newestOfEach([...this.heard.values(), ...orders]),
-      MY_OPEN_ORDERS,
-      this.user(),
-    ).slice(0, MOST_ORDERS_KEPT);
+    return selectOrders(newestOfEach(orders), MY_OPEN_ORDERS, this.user()).slice(
+      0,
+      MOST_ORDERS_KEPT,
+    );
   }
 
   /** Takes in orders from an event or from the reply to a change. */
   apply(orders: readonly WorkOrder[]): void {
-    if (this.heard.size > MOST_REMEMBERED) this.heard.clear();
+    for (const changed of this.overtaking) changed.push(...orders);
     for (const order of orders) {
-      this.heard.set(order.id, this.newest(order));
       this.client.setQueryData<WorkOrder>(
         ORDER_KEYS.order(order.id),
         (held) => held && newerOf(held, order),
       );
       void this.client.invalidateQueries({ queryKey: ORDER_KEYS.timeline(order.id) });
     }
-    const isChanged = (order: WorkOrder): boolean => orders.some(({ id }) => id === order.id);
+
+    const arrived = new Map(orders.map((order) => [order.id, order]));
+    const isChanged = ({ id }: WorkOrder): boolean => arrived.has(id);
+    const updated = (held: WorkOrder): WorkOrder => newerOf(held, arrived.get(held.id) ?? held);
     for (const [key, list] of this.lists()) {
       if (!list.pages.some(({ items }) => items.some(isChanged))) continue;
-      const pages = list.pages.map((page) => ({ ...page, items: page.items.map(this.newest) }));
+      const pages = list.pages.map((page) => ({ ...page, items: page.items.map(updated) }));
       this.client.setQueryData(key, { ...list, pages });
     }
+
     const mine = this.client.getQueryData<WorkOrder[]>(ORDER_KEYS.myOrders);
-    const isMine = orders.some(({ assigneeId }) => assigneeId === this.user().id);
-    if (mine && (isMine || mine.some(isChanged)))
-      this.client.setQueryData(ORDER_KEYS.myOrders, this.myOrdersAmong(mine));
+    const isGivenToMe = orders.some(({ assigneeId }) => assigneeId === this.user().id);
+    if (mine && (isGivenToMe || mine.some(isChanged)))
+      this.client.setQueryData(ORDER_KEYS.myOrders, this.myOrdersAmong([...mine, ...orders]));
   }
 
   /** The user's own change, shown before any fetch or event confirms it. */

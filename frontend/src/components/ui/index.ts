@@ -26,4 +26,5 @@ export * from './States';
 export * from './Tag';
 export * from './TextField';
 export * from './Thumbnail';
+export * from './TimelineStep';
 export * from './Touchable';

@@ -21,11 +21,12 @@ export function useOrderList(filter: OrderFilter): OrderList {
   const query = useInfiniteQuery({
     queryKey: ORDER_KEYS.list(filter),
     queryFn: async ({ pageParam: cursor, signal }) => {
-      const page = await session.api.listWorkOrders(
+      const fetching = session.api.listWorkOrders(
         { ...filter, cursor, limit: PAGE_ROWS },
         { signal },
       );
-      return { ...page, items: page.items.map(cache.newest) };
+      const [page, changed] = await cache.withChangesDuring(fetching);
+      return { ...page, items: [...page.items, ...changed] };
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
@@ -33,7 +34,7 @@ export function useOrderList(filter: OrderFilter): OrderList {
   });
 
   const fetched = query.data?.pages.flatMap(({ items }) => items);
-  // Filtered again, since a live event may have moved an order within the list or out of it.
+  // Filtered again, since a live event may have moved an order into the list, within it or out of it.
   if (online && fetched)
     return { query, orders: selectOrders(newestOfEach(fetched), filter, user) };
   if (online && query.isError) return { query, orders: undefined };

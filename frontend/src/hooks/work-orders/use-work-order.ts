@@ -1,4 +1,4 @@
-import type { Milestone, WorkOrder } from '@road-inspect/domain';
+import { SECOND_MS, type Milestone, type WorkOrder } from '@road-inspect/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { newerOf } from '@/src/application/live/newer';
 import {
@@ -22,7 +22,12 @@ export function useWorkOrder(id: string): {
   const cache = orderCacheOf(session);
   const query = useQuery({
     queryKey: ORDER_KEYS.order(id),
-    queryFn: async ({ signal }) => cache.newest(await session.api.getWorkOrder({ id }, { signal })),
+    queryFn: async ({ signal }) => {
+      const [order, changed] = await cache.withChangesDuring(
+        session.api.getWorkOrder({ id }, { signal }),
+      );
+      return changed.filter((copy) => copy.id === id).reduce(newerOf, order);
+    },
   });
   const held = cache.all().find((order) => order.id === id);
   return { query, order: query.data ? newerOf(held, query.data) : held };
@@ -44,6 +49,9 @@ export function useTimeline(order: WorkOrder): Timeline {
       return mergeTimelines(queryClient.getQueryData<Milestone[]>(queryKey), fetched);
     },
     staleTime: 0,
+    // A milestone added during the first fetch is in the order's version and not in the reply.
+    refetchInterval: ({ state: { data, error } }) =>
+      data && !error && !isWholeTimeline(data, order) ? SECOND_MS : false,
   });
   const kept = useQuery<TimelinesById>({ queryKey: ORDER_KEYS.myTimelines, queryFn: skipToken })
     .data?.[order.id];

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { reasonText } from '@/src/hooks/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
-import { space, themedStyles, type Tone } from '@/src/theme';
-import { AppText, Card, Column, IconDisc, Row, Section, type IconName } from '../../ui';
+import type { Tone } from '@/src/theme';
+import { AppText, Card, Section, TimelineStep, type IconName } from '../../ui';
 import { STATUS_LOOKS } from '../DefectStatusTag';
 
 const LOOKS: Record<DefectAction, { icon: IconName; tone: Tone }> = {
@@ -24,7 +24,6 @@ const LOOKS: Record<DefectAction, { icon: IconName; tone: Tone }> = {
 function Step({ entry, isLast }: { entry: DefectHistoryEntry; isLast: boolean }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const { action, reason, type, severity } = entry;
   const corrections = [
     type && t(`terms.defectType.${type}`),
@@ -34,23 +33,17 @@ function Step({ entry, isLast }: { entry: DefectHistoryEntry; isLast: boolean })
     ? reasonText(t, reason)
     : corrections.length > 0 && t('defects.correctedTo', { values: corrections.join(' · ') });
   return (
-    <Row gap={12} style={styles.step}>
-      <View style={styles.rail}>
-        <IconDisc name={LOOKS[action].icon} tone={LOOKS[action].tone} size={32} />
-        {!isLast && <View style={styles.thread} />}
-      </View>
-      <Column fill gap={2} style={!isLast && styles.gapBelow}>
-        <AppText variant="label">{t(`defects.history.${action}`)}</AppText>
-        {remark && (
-          <AppText variant="small" tone="secondary">
-            {remark}
-          </AppText>
-        )}
-        <AppText variant="caption" tone="muted">
-          {[entry.actorName, format.dateTime(entry.at)].filter(Boolean).join(' · ')}
+    <TimelineStep {...LOOKS[action]} isLast={isLast} gap={2}>
+      <AppText variant="label">{t(`defects.history.${action}`)}</AppText>
+      {remark && (
+        <AppText variant="small" tone="secondary">
+          {remark}
         </AppText>
-      </Column>
-    </Row>
+      )}
+      <AppText variant="caption" tone="muted">
+        {[entry.actorName, format.dateTime(entry.at)].filter(Boolean).join(' · ')}
+      </AppText>
+    </TimelineStep>
   );
 }
 
@@ -72,10 +65,3 @@ export function DefectHistory({ history }: { history: readonly DefectHistoryEntr
     </Section>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  step: { alignItems: 'stretch' },
-  rail: { alignItems: 'center' },
-  thread: { flex: 1, width: 1, marginVertical: space.xs, backgroundColor: theme.strongEdge },
-  gapBelow: { paddingBottom: space.md + space.xs },
-}));

@@ -1,11 +1,18 @@
-import { isOverdue, type OrderStatus, type WorkOrder } from '@road-inspect/domain';
-import type { ReactNode } from 'react';
+import {
+  isOpenOrderStatus,
+  isOverdue,
+  type OrderStatus,
+  type WorkOrder,
+} from '@road-inspect/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
+import { useMay } from '@/src/hooks/use-session';
 import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
 import { radii, space, themedStyles, useTheme } from '@/src/theme';
-import { AppText, Card, Column, Fact, Row } from '../../ui';
+import { AppText, Button, Card, Column, Fact, Row } from '../../ui';
+import { AssignSheet } from '../form/AssignSheet';
 import { DueLine } from '../OrderCard';
 import { ORDER_STATUS_LOOKS, OrderStatusTag, PriorityTag } from '../OrderTags';
 
@@ -41,6 +48,8 @@ export function OrderFacts({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useOrgDate();
+  const mayManage = useMay('manage_work_order');
+  const [isAssigning, setAssigning] = useState(false);
   const { dueDate, description } = order;
   return (
     <Card edge={isOverdue({ status, dueDate }, today) ? 'danger' : undefined}>
@@ -66,6 +75,17 @@ export function OrderFacts({
         />
         <Fact label={t('orders.scope.team')} value={order.teamName} />
       </Column>
+      {mayManage && order.assigneeId === null && isOpenOrderStatus(status) && (
+        <Button
+          kind="tinted"
+          tone="action"
+          icon="user-plus"
+          label={t('orders.assign.action')}
+          onPress={() => setAssigning(true)}
+          testID="order-assign"
+        />
+      )}
+      {isAssigning && <AssignSheet order={order} onClose={() => setAssigning(false)} />}
       {description ? (
         <AppText selectable tone="secondary">
           {description}

@@ -2,6 +2,8 @@ import type { OrderSite } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/src/theme';
 import { MiniMap } from '../../map/MiniMap';
 import { PhotoStrip } from '../../photos/PhotoStrip';
 import { Card, LinkRow, Section, SeverityBadge } from '../../ui';
@@ -26,8 +28,12 @@ export function OrderSiteCard({
           onPress={() => router.push(`/defects/${id}`)}
           testID="order-defect"
         />
+        {site.photos.length > 0 && (
+          <View style={styles.photos}>
+            <PhotoStrip photos={site.photos} size={96} testID="order-defect-photos" />
+          </View>
+        )}
       </Card>
-      <PhotoStrip photos={site.photos} testID="order-defect-photos" />
       <MiniMap
         point={site}
         defect={{ severity, status: isRepaired ? 'resolved' : 'validated' }}
@@ -36,3 +42,7 @@ export function OrderSiteCard({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  photos: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

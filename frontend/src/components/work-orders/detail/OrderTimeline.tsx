@@ -102,7 +102,7 @@ export function OrderTimeline({
   const waiting = unsent.filter((upload) => !milestones.some(({ id }) => id === upload.id));
   return (
     <Section title={t('orders.timeline.title')}>
-      <View role="list">
+      <View>
         {waiting.map((upload) => <UnsentEntry key={upload.id} upload={upload} />).reverse()}
         {milestones
           .map((milestone) => <SentEntry key={milestone.id} milestone={milestone} />)

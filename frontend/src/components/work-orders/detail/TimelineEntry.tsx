@@ -1,10 +1,9 @@
 import type { Photo } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
-import { space, themedStyles, type Tone } from '@/src/theme';
+import type { Tone } from '@/src/theme';
 import { PhotoStrip } from '../../photos/PhotoStrip';
-import { AppText, Column, IconDisc, type IconName } from '../../ui';
+import { AppText, Column, TimelineStep, type IconName } from '../../ui';
 
 export interface EntryHeadline {
   title: string;
@@ -17,7 +16,6 @@ interface TimelineEntryProps extends EntryHeadline {
   at: string | number;
   note?: string | undefined;
   photos?: Photo[];
-  /** The entry at the bottom has no line below it. */
   isLast?: boolean;
   children?: ReactNode;
 }
@@ -33,42 +31,22 @@ export function TimelineEntry({
   isLast,
   children,
 }: TimelineEntryProps): ReactNode {
-  const styles = useStyles();
   const format = useFormat();
   return (
-    <View role="listitem" style={styles.entry} testID="timeline-entry">
-      <View style={styles.rail}>
-        <IconDisc name={icon} tone={tone} size={32} />
-        {!isLast && <View style={styles.line} />}
-      </View>
-      <Column fill style={!isLast && styles.body}>
-        <Column gap={0}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="caption" tone="muted">
-            {`${authorName} · ${format.dateTime(at)}`}
-          </AppText>
-        </Column>
-        {children}
-        {note ? (
-          <AppText selectable tone="secondary">
-            {note}
-          </AppText>
-        ) : null}
-        {photos.length > 0 && <PhotoStrip photos={photos} testID="timeline-photos" />}
+    <TimelineStep icon={icon} tone={tone} isLast={isLast} testID="timeline-entry">
+      <Column gap={0}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="caption" tone="muted">
+          {`${authorName} · ${format.dateTime(at)}`}
+        </AppText>
       </Column>
-    </View>
+      {children}
+      {note ? (
+        <AppText selectable tone="secondary">
+          {note}
+        </AppText>
+      ) : null}
+      {photos.length > 0 && <PhotoStrip photos={photos} testID="timeline-photos" />}
+    </TimelineStep>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  entry: { flexDirection: 'row', gap: 12 },
-  rail: { alignItems: 'center' },
-  line: {
-    flex: 1,
-    width: 2,
-    marginVertical: space.xs,
-    borderRadius: 1,
-    backgroundColor: theme.edge,
-  },
-  body: { paddingBottom: space.lg },
-}));

@@ -1,0 +1,111 @@
+import type { Photo, WorkOrder } from '@road-inspect/domain';
+import { expect, onTestFinished, test } from 'vitest';
+import { choicesOfLink, filterOfChoices } from '@/src/application/work-orders/list-choices';
+import { keepMyOrdersOnPhone } from '@/src/application/work-orders/my-orders';
+import {
+  ORDER_KEYS,
+  orderCacheOf,
+  type TimelinesById,
+} from '@/src/application/work-orders/order-cache';
+import { beforeAndAfter } from '@/src/application/work-orders/timeline';
+import { FakeBackend } from '../fake/fake-backend';
+import { memoryPhone } from '../support/memory-device';
+
+async function inspectorsPhone() {
+  const backend = new FakeBackend();
+  const { engineer, inspector } = backend.users;
+  const phone = memoryPhone(backend.connectApi);
+  onTestFinished(phone.kill);
+  const session = await phone.signIn('inspector');
+  await expect.poll(() => session.connection.store.getState().live).toBe('live');
+  session.live.on('work_order', (events) =>
+    orderCacheOf(session).apply(events.map(({ record }) => record)),
+  );
+  return {
+    backend,
+    start: () => session.onEnd(keepMyOrdersOnPhone(session)),
+    refetch: () => session.queryClient.invalidateQueries(),
+    mine: () =>
+      session.queryClient.getQueryData<WorkOrder[]>(ORDER_KEYS.myOrders)?.map(({ title }) => title),
+    timelines: () => session.queryClient.getQueryData<TimelinesById>(ORDER_KEYS.myTimelines),
+    issue: (title: string) =>
+      backend.callAs(engineer, 'createWorkOrder', {
+        id: backend.newId(),
+        defectId: null,
+        title,
+        priority: 'low',
+        assigneeId: inspector.id,
+      }),
+    edit: (id: string, fields: { title?: string; assigneeId?: null }) =>
+      backend.callAs(engineer, 'updateWorkOrder', { id, ...fields }),
+  };
+}
+
+test('B5: a slow reply neither undoes a newer change nor hides a new order', async () => {
+  const { backend, start, mine, issue, edit } = await inspectorsPhone();
+  const { id } = issue('Old title');
+  const deliver = backend.script.holdNextReply('listWorkOrders');
+  start();
+  await expect.poll(() => backend.script.callsTo('listWorkOrders')).toHaveLength(1);
+
+  edit(id, { title: 'New title' });
+  issue('Second');
+  deliver();
+
+  await expect.poll(mine).toEqual(['New title', 'Second']);
+});
+
+test('an order given to someone else while the socket was silent leaves the phone, with its timeline', async () => {
+  const { backend, start, refetch, mine, timelines, issue, edit } = await inspectorsPhone();
+  start();
+  const { id } = issue('Mine');
+  edit(id, { title: 'Still mine' });
+  await expect.poll(() => timelines()?.[id]).toHaveLength(1);
+
+  backend.sockets.clear();
+  edit(id, { assigneeId: null });
+  await refetch();
+
+  expect(mine()).toEqual([]);
+  await expect.poll(timelines).toEqual({});
+});
+
+test('only the timelines that have grown are fetched', async () => {
+  const { backend, start, refetch, timelines, issue, edit } = await inspectorsPhone();
+  const [edited, untouched] = [issue('Edited'), issue('Untouched')];
+  edit(edited.id, { title: 'Edited once' });
+  start();
+  await expect.poll(timelines).toMatchObject({ [edited.id]: [{}], [untouched.id]: [] });
+  await refetch();
+  expect(backend.script.callsTo('listMilestones')).toMatchObject([{ workOrderId: edited.id }]);
+});
+
+test('after a second repair, "after" shows that repair and not the first', () => {
+  const step = (status: WorkOrder['status'], key: string) => ({
+    status,
+    photos: [{ key } as Photo],
+  });
+  const timeline = [
+    step('done', 'first patch'),
+    step('open', 'sunk'),
+    step('done', 'second patch'),
+    step('done', 'next day'),
+  ];
+  expect(beforeAndAfter({ defect: null }, timeline).after).toEqual([
+    { key: 'second patch' },
+    { key: 'next day' },
+  ]);
+});
+
+test("a link's unknown values are left out, and overdue means open and due before today", () => {
+  const choices = choicesOfLink(
+    { scope: 'all', priority: 'urgent,soon', due: 'overdue', assigneeId: 'me' },
+    'mine',
+  );
+  expect(filterOfChoices(choices, '  ', '2027-03-01')).toEqual({
+    scope: 'mine',
+    priority: ['urgent'],
+    status: ['open', 'in_progress', 'on_hold'],
+    dueTo: '2027-02-28',
+  });
+});
