@@ -62,6 +62,7 @@ test(
       { status: ['pending', 'validated'], severity: [2, 5] },
       { type: ['sign_damage'] },
       { type: ['crack'], source: ['manual'], from: '2026-08-01', to: '2026-08-20' },
+      { radiusM: 80 },
       { radiusM: 300 },
       { radiusM: 4500, from: '2026-08-10' },
       { radiusM: 4500 },

@@ -62,10 +62,12 @@ function createFormats(language: Language): Formats {
     duration: (milliseconds) => dayjs(0).locale(language).from(milliseconds, true),
     number,
     percent: (fraction) => percents.format(fraction),
+    // The unit never wraps away from its number.
     distance: (metres) =>
-      metres < 999.5
+      (metres < 999.5
         ? t('common.metres', { value: number(metres) })
-        : t('common.kilometres', { value: number(metres / 1000, metres < 100_000 ? 1 : 0) }),
+        : t('common.kilometres', { value: number(metres / 1000, metres < 100_000 ? 1 : 0) })
+      ).replace(' ', '\u00a0'),
     bytes: (count) =>
       count < 1e6
         ? t('common.kilobytes', { value: number(Math.ceil(count / 1e3)) })

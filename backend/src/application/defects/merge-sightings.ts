@@ -14,6 +14,7 @@ import type { StoredPhoto } from '../media/photos';
 import { loadRoadLocator } from '../network/road-locator';
 import { insertDefects, updateDefect, type NewDefect } from './defect-writes';
 import { boundsOfCircle } from './search/great-circle';
+import { rangeTable } from './search/search';
 
 export interface CheckedDetection extends Pick<
   Detection,
@@ -36,12 +37,9 @@ async function defectsAround(
 ): Promise<DefectRow[]> {
   const bounds = boundsOfCircle(detection, SAME_SPOT_RADIUS_M);
   const [west, south, east, north] = bounds;
-  const ranges = mortonRangesCovering(bounds).map(
-    ([first, past]) => sql`(${sql.lit(first)}, ${sql.lit(past)})`,
-  );
-  const { rows } = await sql<DefectRow>`with ranges (first, past) as (values ${sql.join(ranges)})
-    select defects.* from ranges cross join defects
-    where org_id = ${orgId} and morton >= ranges.first and morton < ranges.past
+  const { rows } =
+    await sql<DefectRow>`select defects.* from ${rangeTable(mortonRangesCovering(bounds))}
+    cross join defects where org_id = ${orgId} and morton >= ranges.column1 and morton < ranges.column2
       and lat between ${south} and ${north} and lng between ${west} and ${east}`.execute(db);
   return rows;
 }

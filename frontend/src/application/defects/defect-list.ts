@@ -6,8 +6,15 @@ import {
   type DefectQuery,
 } from '@road-inspect/domain';
 
+/** `end` is the last row as the server gave it, which the next page's cursor follows even if it has since left. */
+type LoadedPage = DefectPage & { end?: Defect | undefined };
+
+function endOf({ end, items }: LoadedPage): Defect | undefined {
+  return end ?? items.at(-1);
+}
+
 export interface PatchedList {
-  pages: DefectPage[];
+  pages: LoadedPage[];
   /** The list could not tell whether a record had been counted in its total. */
   needsRecount: boolean;
 }
@@ -32,7 +39,7 @@ function followsChanges({ status, type, severity, from, to }: DefectQuery): bool
  * out. The same array comes back when nothing changed. The first page carries the total.
  */
 export function patchList(
-  loaded: DefectPage[],
+  loaded: LoadedPage[],
   records: readonly Defect[],
   query: DefectQuery,
   timeZone: string,
@@ -40,13 +47,12 @@ export function patchList(
   const matches = defectMatcher(query, timeZone);
   const order = defectComparator(query);
   const isComplete = loaded.at(-1)?.nextCursor === null;
-  const lastLoaded = loaded.findLast(({ items }) => items.length > 0)?.items.at(-1);
   let pages = loaded;
   let needsRecount = false;
   let gained = 0;
 
   function replaceItems(index: number, items: Defect[]): void {
-    pages = pages.map((page, at) => (at === index ? { ...page, items } : page));
+    pages = pages.map((page, at) => (at === index ? { ...page, items, end: endOf(page) } : page));
   }
 
   function takeOut(id: string): void {
@@ -59,11 +65,14 @@ export function patchList(
     }
   }
 
-  function putIn(record: Defect): void {
-    const follows = (row: Defect | undefined): boolean =>
-      row !== undefined && order(record, row) < 0;
-    const found = pages.findIndex(({ items }) => follows(items.at(-1)));
-    const index = found === -1 ? pages.length - 1 : found;
+  function pageFor(record: Defect): number {
+    return pages.findIndex(
+      (page) => page.nextCursor === null || order(record, endOf(page) ?? record) <= 0,
+    );
+  }
+
+  function putIn(index: number, record: Defect): void {
+    const follows = (row: Defect): boolean => order(record, row) < 0;
     const items = pages[index]?.items ?? [];
     replaceItems(index, [
       ...items.filter((row) => !follows(row)),
@@ -76,9 +85,10 @@ export function patchList(
     const held = pages.flatMap(({ items }) => items.filter(({ id }) => id === record.id));
     if (held.some(({ version }) => version >= record.version)) continue;
     const belongs = matches(record);
-    const isInReach = isComplete || (lastLoaded !== undefined && order(record, lastLoaded) <= 0);
+    const index = pageFor(record);
+    const isInReach = index !== -1;
     if (held.length > 0) takeOut(record.id);
-    if (belongs && isInReach) putIn(record);
+    if (belongs && isInReach) putIn(index, record);
 
     const isNew = record.version === 1;
     if (held.length > 0) gained -= Number(!belongs);

@@ -22,11 +22,16 @@ export async function sendReviewStep(
   step: ReviewStep,
 ): Promise<Defect> {
   const cache = defectCacheOf(session);
+  const before = cache.latestOf(id);
   try {
     const defect = await send(session, id, step);
     cache.accept([defect]);
     return defect;
   } catch (error) {
+    // The reply can be lost while the event gets through.
+    const latest = cache.latestOf(id);
+    const isOwn = latest !== before && latest?.decidedBy === session.account.getState().user.id;
+    if (isOwn && latest.status === step.action && !isProblem(error)) return latest;
     // A conflict means that the phone's copy is behind.
     if (isProblem(error) && error.status === 409) {
       session.api.getDefect({ id }).then(

@@ -1,6 +1,7 @@
 import { addDays, dateInZone } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { FindingsFilter } from '@/src/application/defects/findings-filter';
 import { useFormat } from '@/src/hooks/use-format';
 import { useAccount, useSession } from '@/src/hooks/use-session';
@@ -49,7 +50,7 @@ export function FilterSheet({ filter, result, onChange, onClose }: FilterSheetPr
           <Button
             label={result ?? t('common.done')}
             onPress={onClose}
-            style={{ flex: 1 }}
+            style={styles.done}
             testID="filter-done"
           />
         </Row>
@@ -96,3 +97,5 @@ export function FilterSheet({ filter, result, onChange, onClose }: FilterSheetPr
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ done: { flex: 1 } });

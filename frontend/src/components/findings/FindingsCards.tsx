@@ -2,6 +2,7 @@ import { BRIEFING_QUERIES, type FindingsPreview, type Today } from '@road-inspec
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { filterToParams } from '@/src/application/defects/findings-filter';
 import { totalValues } from '@/src/hooks/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
@@ -9,7 +10,7 @@ import { useRoughPosition } from '@/src/hooks/use-position';
 import { DefectLink } from '../defects/DefectCard';
 import { reviewLink } from '../review/review-link';
 import { TaskCard } from '../today/TaskCard';
-import { FigureStrip } from '../ui';
+import { FigureStrip, Row } from '../ui';
 
 const DISTANCE_STEP_M = 50;
 const SHOWN_ROWS = 2;
@@ -142,14 +143,24 @@ export function DoneTodayCard({ today }: { today: Today }): ReactNode {
       testID="today-done"
     >
       {count > 0 && (
-        <FigureStrip
-          figures={DONE_KINDS.map((kind) => ({
-            label: t(`findings.today.${kind}`),
-            value: format.number(done[kind]),
-            testID: `today-done-${kind}`,
-          }))}
-        />
+        <Row wrap gap={12}>
+          {DONE_KINDS.map((kind) => (
+            <View key={kind} style={styles.half}>
+              <FigureStrip
+                figures={[
+                  {
+                    label: t(`findings.today.${kind}`),
+                    value: format.number(done[kind]),
+                    testID: `today-done-${kind}`,
+                  },
+                ]}
+              />
+            </View>
+          ))}
+        </Row>
       )}
     </TaskCard>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '40%' } });

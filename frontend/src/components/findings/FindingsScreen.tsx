@@ -155,7 +155,7 @@ export function FindingsScreen(): ReactNode {
       {isFiltering && (
         <FilterSheet
           filter={filter}
-          result={result}
+          result={count && t('findings.show', totalValues(format, count))}
           onChange={changeFilter}
           onClose={() => setFiltering(false)}
         />

@@ -114,7 +114,7 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
   // Those that end in every column a list filters or sorts by let a search read no rows at all.
   const byTime = ['orgId', 'facet', 'lastSeenAt', 'id', 'lat', 'lng'];
   const indexes = {
-    defectsByPlace: ['orgId', 'morton'],
+    defectsByPlace: ['orgId', 'morton', 'facet', 'lastSeenAt', 'lat', 'lng', 'id'],
     defectsByRoad: ['roadId'],
     defectsByFacetAndTime: byTime,
     defectsByFacetAndPlace: ['orgId', 'facet', 'morton', 'lastSeenAt', 'lat', 'lng', 'id'],

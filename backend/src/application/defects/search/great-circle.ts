@@ -26,6 +26,10 @@ export function haversineOf(metres: number): number {
   return Math.sin((Math.min(metres, HALF_WAY_ROUND_M) / METRES_PER_DEGREE / 2) * RADIANS) ** 2;
 }
 
+export function metresOf(haversine: number): number {
+  return (2 * Math.asin(Math.sqrt(Math.min(1, haversine))) * METRES_PER_DEGREE) / RADIANS;
+}
+
 /** Holds the whole circle at any size. Past a pole or the 180th meridian, it takes every longitude. */
 export function boundsOfCircle({ lat, lng }: LatLng, radiusM: number): Bounds {
   const reach = radiusM / METRES_PER_DEGREE;

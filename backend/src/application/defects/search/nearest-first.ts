@@ -4,28 +4,17 @@ import {
   mortonRangeOfTile,
   type Bounds,
   type LatLng,
+  type MortonRange,
   type Tile,
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
-import {
-  farthestWithinM,
-  haversineFrom,
-  haversineOf,
-  nearestWithinM,
-  reachOf,
-} from './great-circle';
-import {
-  areaOf,
-  matches,
-  matchesInRanges,
-  rowsOf,
-  type Plan,
-  type Search,
-  type Sql,
-} from './search';
+import { farthestWithinM, haversineFrom, metresOf, nearestWithinM, reachOf } from './great-circle';
+import { areaOf, matches, rangeTable, rowsOf, type Plan, type Search, type Sql } from './search';
 
 /** A tile with more defects than this is split, not read. */
-const MOST_READ_AT_ONCE = 3000;
+const MOST_READ_AT_ONCE = 2000;
+/** Tiles looked into with one query, once the page is full and only its last rows are in doubt. */
+const TILES_AT_ONCE = 24;
 /** Covers the rounding that differs between JavaScript and the database. */
 const SLACK_M = 1;
 
@@ -35,6 +24,7 @@ export interface DistancePosition {
 }
 
 interface Extent {
+  start: number;
   first: number | null;
   last: number | null;
   crowded: number | null;
@@ -61,15 +51,17 @@ function smallestHolding(tile: Tile, first: number, last: number): Tile {
   return inner ? smallestHolding(inner, first, last) : tile;
 }
 
-async function extentOf(search: Search, tile: Tile): Promise<Extent | undefined> {
-  const [start, past] = mortonRangeOfTile(tile);
-  const codes = sql`select morton from defects where org_id = ${search.orgId} and morton >= ${start} and morton < ${past} order by morton`;
-  const [extent] = await rowsOf<Extent>(
+/** Each tile's lowest and highest Morton code in use, and whether it is crowded, in the tiles' order. */
+async function extentsOf(search: Search, tiles: Tile[]): Promise<(Extent | undefined)[]> {
+  const ranges = tiles.map(mortonRangeOfTile);
+  const codes = sql`select morton from defects where org_id = ${search.orgId}
+    and morton >= ranges.column1 and morton < ranges.column2 order by morton`;
+  const extents = await rowsOf<Extent>(
     search,
-    sql`select (${codes} limit 1) as first, (${codes} desc limit 1) as last,
-    (${codes} limit 1 offset ${sql.lit(MOST_READ_AT_ONCE)}) as crowded`,
+    sql`select ranges.column1 as start, (${codes} limit 1) as first, (${codes} desc limit 1) as last,
+      (${codes} limit 1 offset ${sql.lit(MOST_READ_AT_ONCE)}) as crowded from ${rangeTable(ranges)}`,
   );
-  return extent;
+  return ranges.map(([start]) => extents.find((extent) => extent.start === start));
 }
 
 /**
@@ -99,32 +91,41 @@ export async function nearestFirst(
   if (isShort) return nearestOf(matches(search, route));
 
   let page: DistancePosition[] = [];
-  const waiting: { tile: Tile; nearest: number }[] = [];
+  const waiting: { tile: Tile; nearestM: number }[] = [];
   function enqueue(tile: Tile): void {
     const bounds = reachOf(tile);
     if (area && !overlaps(area, bounds)) return;
-    if (after && haversineOf(farthestWithinM(origin, bounds) + SLACK_M) < after.haversine) return;
-    waiting.push({
-      tile,
-      nearest: haversineOf(Math.max(0, nearestWithinM(origin, bounds) - SLACK_M)),
-    });
-    waiting.sort((a, b) => b.nearest - a.nearest);
+    if (after && farthestWithinM(origin, bounds) + SLACK_M < metresOf(after.haversine)) return;
+    waiting.push({ tile, nearestM: nearestWithinM(origin, bounds) - SLACK_M });
+    waiting.sort((a, b) => b.nearestM - a.nearestM);
   }
 
   enqueue({ z: 0, x: 0, y: 0 });
-  const farthestInCircle = search.circle ? haversineOf(search.circle.radiusM) : 1;
-  for (let next = waiting.pop(); next; next = waiting.pop()) {
-    if (next.nearest > (page[count - 1]?.haversine ?? farthestInCircle)) break;
-    const { first = null, last = null, crowded = null } = (await extentOf(search, next.tile)) ?? {};
-    if (first === null || last === null) continue;
-    const tile = smallestHolding(next.tile, first, last);
-    if (crowded !== null && tile.z < MORTON_ZOOM) {
-      quartersOf(tile).forEach(enqueue);
-      continue;
+  for (;;) {
+    const last = page[count - 1];
+    const radiusM = Math.min(
+      last ? metresOf(last.haversine) + SLACK_M : Infinity,
+      search.circle?.radiusM ?? Infinity,
+    );
+    const tiles = waiting
+      .splice(last ? -TILES_AT_ONCE : -2)
+      .filter(({ nearestM }) => nearestM <= radiusM)
+      .map(({ tile }) => tile);
+    if (tiles.length === 0) return page;
+
+    const toRead: MortonRange[] = [];
+    const extents = await extentsOf(search, tiles);
+    for (const [index, whole] of tiles.entries()) {
+      const extent = extents[index];
+      if (!extent || extent.first === null || extent.last === null) continue;
+      const tile = smallestHolding(whole, extent.first, extent.last);
+      if (extent.crowded !== null && tile.z < MORTON_ZOOM) quartersOf(tile).forEach(enqueue);
+      else toRead.push([extent.first, extent.last + 1]);
     }
-    page = [...page, ...(await nearestOf(matchesInRanges(search, [[first, last + 1]])))]
+    if (toRead.length === 0) continue;
+    const narrowed = last ? { ...search, circle: { ...origin, radiusM } } : search;
+    page = [...page, ...(await nearestOf(matches(narrowed, 'spot', toRead)))]
       .sort((a, b) => a.haversine - b.haversine || (a.id < b.id ? 1 : -1))
       .slice(0, count);
   }
-  return page;
 }

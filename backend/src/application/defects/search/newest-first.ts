@@ -48,7 +48,7 @@ async function floorByFacet(search: Search, count: number): Promise<TimePosition
 
 async function newestByPlace(search: Search, count: number): Promise<TimePosition[]> {
   const size = count * SAMPLED_PAGES;
-  const sample = matches(search, 'place', size);
+  const sample = sql`${matches(search, 'place')} limit ${sql.lit(size)}`;
   const newest = await newestOf<TimePosition & { sampled: number }>(
     search,
     sample,

@@ -20,10 +20,10 @@ import {
 // SQLite's planner has no statistics, and PostgreSQL's cannot see how filters go together. So the
 // index is chosen here, and each query is written so that only that index suits it.
 
-/** Reading this many index entries takes a few milliseconds, and three times as many is bearable. */
-const FEW_ROWS = 15_000;
-/** Below this width, a closer fit to the area saves less than its extra index seeks cost. */
-const SMALL_AREA_DEGREES = 0.01;
+/** Reading this many index entries takes a few milliseconds. */
+const FEW_ROWS = 40_000;
+/** In an area this narrow, reading every defect costs less than a seek for each facet. */
+const SMALL_AREA_DEGREES = 0.003;
 
 export type Sql = RawBuilder<unknown>;
 
@@ -37,7 +37,7 @@ export interface Search extends DefectScope {
 }
 
 /** The index that a search reads. */
-export type Route = 'road' | 'time' | 'place';
+export type Route = 'road' | 'time' | 'place' | 'spot';
 
 export interface Plan {
   route: Route;
@@ -49,9 +49,9 @@ const INDEXES = {
   road: 'defects_by_road',
   time: 'defects_by_facet_and_time',
   place: 'defects_by_facet_and_place',
+  spot: 'defects_by_place',
   timeAfterRepair: 'defects_after_repair',
 };
-const COLUMNS = sql`id, last_seen_at, lat, lng`;
 
 export async function rowsOf<Row>({ db }: Search, statement: Sql): Promise<Row[]> {
   return (await statement.execute(db)).rows as Row[];
@@ -89,10 +89,6 @@ export function rowsOn(
     where ${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
 
-function ofFacets({ query }: Search): Sql {
-  return sql.raw(`and facet in (${facetsMatching(query).join(', ')})`);
-}
-
 function inArea(search: Search): Sql {
   const { circle } = search;
   const area = areaOf(search);
@@ -107,46 +103,45 @@ function inArea(search: Search): Sql {
 function rangesOf(search: Search): MortonRange[] {
   const { circle } = search;
   const area = areaOf(search) ?? [-180, -90, 180, 90];
-  const tiles = tilesAround(area, area[2] - area[0] < SMALL_AREA_DEGREES ? 0 : 1).filter(
+  const tiles = tilesAround(area, 1).filter(
     (tile) => !circle || nearestWithinM(circle, reachOf(tile)) <= circle.radiusM + 1,
   );
-  // Two areas that do not meet leave no tile, and a union needs at least one part.
+  // Two areas that do not meet leave no tile, and a list of values needs at least one row.
   return tiles.length > 0 ? mortonRangesOfTiles(tiles) : [[0, 0]];
 }
 
-/** Asking for the index's own order keeps PostgreSQL from scanning the table in hope of early luck. */
-function upTo(most: number | null): Sql {
-  return most === null ? sql`` : sql`order by facet limit ${sql.lit(most)}`;
-}
-
-export function matchesInRanges(
-  search: Search,
-  ranges: MortonRange[],
-  most: number | null = null,
-  columns: Sql = COLUMNS,
-): Sql {
-  const rows = sql`select ${columns} from ${rowsOn(search, 'place')} ${ofFacets(search)} ${inArea(search)}`;
-  const parts = ranges.map(
-    ([first, past]) =>
-      sql`select * from (${rows} and morton >= ${first} and morton < ${past} ${upTo(most)}) as part`,
+/** A table named `ranges`, whose `column1` and `column2` are the ends of each. */
+export function rangeTable(ranges: MortonRange[]): Sql {
+  return sql.raw(
+    `(values ${ranges.map(([first, past]) => `(${first}, ${past})`).join(', ')}) as ranges`,
   );
-  return sql`${sql.join(parts, sql` union all `)} ${most === null ? sql`` : sql`limit ${sql.lit(most)}`}`;
 }
 
-/** Selects the matches, in no order: all of them, or any `most` of them. */
-export function matches(
-  search: Search,
-  route: Route,
-  most: number | null = null,
-  columns: Sql = COLUMNS,
-): Sql {
-  if (route === 'place') return matchesInRanges(search, rangesOf(search), most, columns);
-  const rows = sql`select ${columns} from ${rowsOn(search, route)} ${ofFacets(search)} ${inArea(search)}`;
-  return route === 'time' ? sql`${rows} ${upTo(most)}` : rows;
+/**
+ * Selects the `id`, `last_seen_at`, `lat` and `lng` of the matches, in no order. On PostgreSQL, a
+ * lateral subquery closed by `offset 0` makes each range or facet an index seek, as it is on SQLite.
+ */
+export function matches(search: Search, route: Route, ranges?: MortonRange[]): Sql {
+  const isPostgres = search.engine === 'postgres';
+  const facets = sql.raw(facetsMatching(search.query).join(', '));
+  const select = sql`select id, last_seen_at, lat, lng from`;
+  const rows = sql`${rowsOn(search, route)} ${inArea(search)}`;
+  if (route === 'time' && isPostgres) {
+    return sql`select found.* from unnest(array[${facets}]) as wanted,
+      lateral (${select} ${rows} and facet = wanted offset 0) as found`;
+  }
+  if (route === 'time' || route === 'road') return sql`${select} ${rows} and facet in (${facets})`;
+
+  const table = rangeTable(ranges ?? rangesOf(search));
+  const facet = sql.raw(route === 'spot' ? 'facet + 0' : 'facet');
+  const inRange = sql`${rows} and ${facet} in (${facets}) and morton >= ranges.column1 and morton < ranges.column2`;
+  return isPostgres
+    ? sql`select found.* from ${table}, lateral (${select} ${inRange} offset 0) as found`
+    : sql`${select} ${table} cross join ${inRange}`;
 }
 
 export async function countUpTo(search: Search, route: Route, most: number): Promise<number> {
-  const found = matches(search, route, most, sql`1 as one`);
+  const found = sql`select 1 from (${matches(search, route)}) as matches limit ${sql.lit(most)}`;
   const [row] = await rowsOf<{ count: number }>(
     search,
     sql`select count(*) as count from (${found}) as found`,
@@ -155,7 +150,7 @@ export async function countUpTo(search: Search, route: Route, most: number): Pro
 }
 
 async function hasMoreThan(search: Search, route: Route, most: number): Promise<boolean> {
-  const rows = matches(search, route, most + 1, sql`1 as one`);
+  const rows = matches(search, route);
   const beyond = await rowsOf(
     search,
     sql`select 1 from (${rows}) as found limit 1 offset ${sql.lit(most)}`,
@@ -163,14 +158,14 @@ async function hasMoreThan(search: Search, route: Route, most: number): Promise<
   return beyond.length > 0;
 }
 
-/** Only an area together with dates leaves a choice, which goes to the index with less to read. */
+/** A large area together with dates leaves a real choice, which goes to the dates when they leave few. */
 export async function chooseRoute(search: Search): Promise<Route> {
   const { query, seenFrom, seenTo } = search;
   if (query.roadId !== undefined) return 'road';
-  if (query.failedRepair || !areaOf(search)) return 'time';
+  const area = areaOf(search);
+  if (query.failedRepair || !area) return 'time';
+  if (Math.max(area[2] - area[0], area[3] - area[1]) < SMALL_AREA_DEGREES) return 'spot';
   if (seenFrom === null && seenTo === null) return 'place';
-  const atAnyTime = { ...search, seenFrom: null, seenTo: null };
-  if (!(await hasMoreThan(atAnyTime, 'place', FEW_ROWS))) return 'place';
   const anywhere = { ...search, circle: null, bounds: null };
-  return (await hasMoreThan(anywhere, 'time', 3 * FEW_ROWS)) ? 'place' : 'time';
+  return (await hasMoreThan(anywhere, 'time', FEW_ROWS)) ? 'place' : 'time';
 }
