@@ -66,7 +66,7 @@ describe('B4: real replies decide whether the phone is online', () => {
 
   test('it comes back with no signal from the system, having backed off meanwhile', async () => {
     const { backend, session, fetches } = await watchingToday();
-    const attempts = vi.spyOn(session.api, 'openEvents');
+    const attempts = vi.spyOn(session.api, 'health');
     backend.goOffline();
     await settle(120_000);
     expect(session.connection.store.getState()).toEqual({ online: false, live: 'paused' });

@@ -65,6 +65,7 @@ export class LiveSync {
   connect(): void {
     if (this.stopped) return;
     this.close();
+    if (!this.connection.online) return this.connectOnceInReach();
     if (this.connection.store.getState().live === 'live')
       this.connection.store.setState({ live: 'connecting' });
     const token = this.link.accessToken();
@@ -78,6 +79,11 @@ export class LiveSync {
   stop(): void {
     this.stopped = true;
     this.close();
+  }
+
+  /** A reply to the check puts the phone back online, which opens the socket. */
+  private connectOnceInReach(): void {
+    void this.connection.check().then((online) => online || this.retryLater());
   }
 
   private receive(message: SocketMessage, token: string): void {

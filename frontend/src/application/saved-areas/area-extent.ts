@@ -9,7 +9,7 @@ import {
 
 export const MOST_AREAS = 5;
 export const MOST_AREA_FINDINGS = 3000;
-export const LONGEST_AREA_SIDE_M = 15_000;
+export const LONGEST_AREA_SIDE_M = 25_000;
 /** Saving from street zoom still gives a walk's worth of map. */
 const LEAST_REACH_M = 500;
 
