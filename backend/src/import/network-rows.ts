@@ -69,7 +69,8 @@ export function readAssetRows(reading: Reading): Entry<AssetContent>[] {
         geometry: row.geometry,
       };
     },
-    identity: (_row, content) => content,
+    // Importing again with another --type corrects the assets, and does not double them.
+    identity: (_row, content) => [content.geometry, content.name, type ? content.type : null],
     mayShareId: true,
   });
 }

@@ -10,7 +10,7 @@ export interface Reading {
   table: SourceTable;
   finder: ColumnFinder;
   options: ReadOptions;
-  /** Around the organization's roads, if it has any. */
+  /** Around the organization's roads; undefined before it has some. */
   area: Bounds | undefined;
   skipped: SkippedRow[];
   notices: string[];

@@ -80,6 +80,14 @@ test('importing twice adds nothing, with ids or without, and in any order', asyn
   }
 });
 
+test('importing again with another --type corrects assets that have no ids', async () => {
+  const { load, assets } = await startImporting();
+  const content = 'name,lat,lng\nStop,40.63,22.95';
+  await load('assets', content);
+  expect(await load('assets', content, { type: 'sign' })).toEqual(counts(0, 1, 0));
+  expect(await assets()).toMatchObject([{ type: 'sign' }]);
+});
+
 test('a newer file updates its records, but overwrites no decision made in the app', async () => {
   const { load, defects, issue, engineer } = await startImporting();
   await load('defects', REPORTS);

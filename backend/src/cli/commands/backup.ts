@@ -1,8 +1,10 @@
 import { problem } from '@road-inspect/domain';
 import type { Command } from 'commander';
-import { backUp, restore } from '../../application/administration/backup';
 import { databaseUrl, dataCommand, withServices, type DataOptions } from '../data-command';
 import { counted } from '../output';
+
+// Loaded on use, so that the other commands start sooner.
+const loadBackup = () => import('../../application/administration/backup');
 
 function refusePostgres(): void {
   if (!databaseUrl()) return;
@@ -21,6 +23,7 @@ export function addBackupCommands(program: Command): void {
     .hook('preAction', refusePostgres)
     .action((file: string, options: DataOptions) =>
       withServices(options, async () => {
+        const { backUp } = await loadBackup();
         const mediaCount = await backUp(options.data, file);
         console.log(`Backed up the database and ${counted(mediaCount, 'media file')} to ${file}.`);
       }),
@@ -29,6 +32,7 @@ export function addBackupCommands(program: Command): void {
   dataCommand(program, 'restore <file>', 'unpack a backup into an empty data folder')
     .hook('preAction', refusePostgres)
     .action(async (file: string, { data }: DataOptions) => {
+      const { restore } = await loadBackup();
       const mediaCount = await restore(file, data);
       console.log(`Restored the database and ${counted(mediaCount, 'media file')} to ${data}.`);
     });

@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { Argument, Option, type Command } from 'commander';
-import { DATASETS } from '../../export/datasets';
+import type { DATASETS } from '../../export/datasets';
 import { FORMATS } from '../../export/formats';
 import { orgCommand, withOrganization, type OrgOptions } from '../data-command';
 
@@ -10,6 +10,8 @@ interface ExportOptions extends OrgOptions {
   format?: keyof typeof FORMATS;
   out?: string;
 }
+
+const KINDS: (keyof typeof DATASETS)[] = ['defects', 'work-orders', 'inspections'];
 
 /** An export that fails leaves an earlier file of the same name as it was. */
 async function writeWholeFile(text: AsyncIterable<string>, file: string): Promise<void> {
@@ -24,7 +26,7 @@ async function writeWholeFile(text: AsyncIterable<string>, file: string): Promis
 
 export function addExportCommand(program: Command): void {
   orgCommand(program, 'export', 'export defects, work orders or inspections')
-    .addArgument(new Argument('<kind>', 'what to export').choices(Object.keys(DATASETS)))
+    .addArgument(new Argument('<kind>', 'what to export').choices(KINDS))
     .addOption(
       new Option('--format <format>', 'geojson, unless --out ends in .csv').choices(
         Object.keys(FORMATS),
@@ -33,7 +35,7 @@ export function addExportCommand(program: Command): void {
     .option('--out <file>', 'write here in place of standard output')
     .action((kind: keyof typeof DATASETS, { out, format, ...options }: ExportOptions) =>
       withOrganization(options, async (services, organization) => {
-        const { columns, pages } = DATASETS[kind];
+        const { columns, pages } = (await import('../../export/datasets')).DATASETS[kind];
         const write = FORMATS[format ?? (/\.csv$/i.test(out ?? '') ? 'csv' : 'geojson')];
         const text = write(columns, pages(services, organization.id));
         await (out ? writeWholeFile(text, out) : pipeline(text, process.stdout, { end: false }));
