@@ -102,7 +102,20 @@ test('the demo is seeded once, is current a week later, and starts afresh when i
   expect(now - Date.parse(findings.items[0]!.lastSeenAt)).toBeLessThan(HOUR_MS);
   const operations = await later.signIn('operations');
   const after = await operations.call('getToday', {});
-  expect(after.fleet!.vehicles.moving).toBeGreaterThan(10);
+  expect(after.fleet).toMatchObject({
+    vehicles: { moving: 18, idle: 6, offline: 1 },
+    silentCount: 1,
+    faultyCount: 2,
+  });
+  const camera = (await operations.call('listDevices')).items.find(({ vehicleId }) => vehicleId)!;
+  const trail = await operations.call('getTrail', { id: camera.vehicleId! });
+  expect(now - Date.parse(trail.items[0]!.recordedAt)).toBeGreaterThan(22 * HOUR_MS);
+  expect(trail.stops.length).toBeGreaterThan(5);
+  const playlist = await fetch(later.url + camera.streamUrl);
+  const segment = /^[^#].+$/m.exec(await playlist.text())![0];
+  expect((await fetch(new URL(segment, playlist.url))).headers.get('content-type')).toBe(
+    'video/mp4',
+  );
   expect((await back.call('getToday', {})).orders.overdue!.count).toBe(
     before.orders.overdue!.count,
   );

@@ -6,6 +6,7 @@ import { TimeAxis } from '@/src/application/fleet/time-axis';
 import { radii, sizes, themedStyles } from '@/src/theme';
 import { AppText, Column, Row } from '../ui';
 import { useFleetWords } from './use-fleet-words';
+import { trailColours } from './vehicle-looks';
 
 const THUMB_WIDTH = 10;
 
@@ -103,8 +104,8 @@ const useStyles = themedStyles((theme) => ({
   drawing: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
   line: { height: 2, backgroundColor: theme.strongEdge },
   bar: { position: 'absolute', minWidth: 2 },
-  drive: { height: 24, borderRadius: 3, backgroundColor: theme.tones.live },
-  stop: { height: 6, backgroundColor: theme.tones.warning },
+  drive: { height: 24, borderRadius: 3, backgroundColor: trailColours(theme).drive },
+  stop: { height: 6, backgroundColor: trailColours(theme).stop },
   thumb: {
     position: 'absolute',
     width: THUMB_WIDTH,

@@ -4,14 +4,15 @@ import type { MapHandle } from '../map/MapCanvas';
 /** Keeps a vehicle that never left its yard from filling the map with one doorway. */
 const LEAST_RADIUS_M = 250;
 
-export function fitPlaces(map: MapHandle | null, places: readonly LatLng[]): void {
+/** `headroom` is the share of the places' height to leave above and below, for what floats over the map. */
+export function fitPlaces(map: MapHandle | null, places: readonly LatLng[], headroom = 0): void {
   const [first] = places;
   if (!first) return;
-  const [west, south, east, north] = boundsAround(first, LEAST_RADIUS_M);
-  map?.fit(
-    boundsOf({
-      type: 'LineString',
-      coordinates: [[west, south], [east, north], ...places.map(toPosition)],
-    }),
-  );
+  const least = boundsAround(first, LEAST_RADIUS_M);
+  const [west, south, east, north] = boundsOf({
+    type: 'LineString',
+    coordinates: [[least[0], least[1]], [least[2], least[3]], ...places.map(toPosition)],
+  });
+  const room = (north - south) * headroom;
+  map?.fit([west, south - room, east, north + room]);
 }

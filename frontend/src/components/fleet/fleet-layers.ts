@@ -3,6 +3,7 @@ import type { MapLayer } from '@/src/application/map/map-source';
 import type { Theme } from '@/src/theme';
 import { mapPalette } from '../map/layers/map-palette';
 import { ROUND_LINES } from '../map/layers/road-layers';
+import { trailColours } from './vehicle-looks';
 
 const STATUS: Expression = ['get', 'status'];
 const IS_SELECTED: Expression = ['==', ['get', 'isSelected'], true];
@@ -12,6 +13,36 @@ const kindIs = (kind: string): Expression => ['==', ['get', 'kind'], kind];
 export function vehicleLayers(theme: Theme, prefix = 'vehicle'): MapLayer[] {
   const { label, labelHalo } = mapPalette(theme);
   return [
+    {
+      id: `${prefix}-names`,
+      type: 'symbol',
+      filter: ['has', 'name'],
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-size': 12,
+        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-radial-offset': ['case', IS_SELECTED, 2.3, 1.5],
+        'text-padding': 1,
+        'symbol-sort-key': ['case', IS_SELECTED, 0, 1],
+      },
+      paint: {
+        'text-color': ['case', IS_SELECTED, theme.tones.action, label],
+        'text-halo-color': labelHalo,
+        'text-halo-width': 2,
+      },
+    },
+    // Keeps names off the pins. A pin's own box grows as it turns, and would push its name away.
+    {
+      id: `${prefix}-room`,
+      type: 'symbol',
+      layout: {
+        'icon-image': 'vehicle-idle',
+        'icon-size': 0.75,
+        'icon-allow-overlap': true,
+        'icon-padding': 0,
+      },
+      paint: { 'icon-opacity': 0 },
+    },
     {
       id: `${prefix}-ring`,
       type: 'circle',
@@ -32,26 +63,8 @@ export function vehicleLayers(theme: Theme, prefix = 'vehicle'): MapLayer[] {
         'icon-rotate': ['match', STATUS, 'moving', ['get', 'heading'], 0],
         'icon-size': ['interpolate', ['linear'], ['zoom'], 9, ['case', IS_SELECTED, 1, 0.5], 13, 1],
         'icon-allow-overlap': true,
-        'icon-padding': 0,
+        'icon-ignore-placement': true,
         'symbol-sort-key': ['case', IS_SELECTED, 3, ['match', STATUS, 'moving', 2, 'idle', 1, 0]],
-      },
-    },
-    {
-      id: `${prefix}-names`,
-      type: 'symbol',
-      filter: ['has', 'name'],
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-size': 12,
-        'text-anchor': 'top',
-        'text-offset': ['case', IS_SELECTED, ['literal', [0, 2.1]], ['literal', [0, 1.6]]],
-        'text-padding': 0,
-        'symbol-sort-key': ['case', IS_SELECTED, 0, 1],
-      },
-      paint: {
-        'text-color': ['case', IS_SELECTED, theme.tones.action, label],
-        'text-halo-color': labelHalo,
-        'text-halo-width': 2,
       },
     },
   ];
@@ -64,6 +77,7 @@ export function trailLayers(
   look: 'usual' | 'faint' | 'picked' = 'usual',
 ): MapLayer[] {
   const { ground } = mapPalette(theme);
+  const colours = trailColours(theme);
   const opacity = look === 'faint' ? 0.35 : 1;
   const width = look === 'picked' ? 4.5 : 3;
   return [
@@ -72,7 +86,7 @@ export function trailLayers(
       type: 'line',
       filter: kindIs('gap'),
       paint: {
-        'line-color': theme.tones.secondary,
+        'line-color': colours.gap,
         'line-width': width - 1,
         'line-dasharray': [2, 2],
         'line-opacity': opacity,
@@ -83,7 +97,7 @@ export function trailLayers(
       type: 'line',
       filter: kindIs('drive'),
       layout: ROUND_LINES,
-      paint: { 'line-color': theme.tones.live, 'line-width': width, 'line-opacity': opacity },
+      paint: { 'line-color': colours.drive, 'line-width': width, 'line-opacity': opacity },
     },
     {
       id: `${prefix}-stops`,
@@ -92,7 +106,7 @@ export function trailLayers(
       paint: {
         'circle-radius': 4,
         'circle-color': ground,
-        'circle-stroke-color': theme.tones.warning,
+        'circle-stroke-color': colours.stop,
         'circle-stroke-width': 2.5,
         'circle-stroke-opacity': opacity,
       },

@@ -4,12 +4,13 @@ import type { Stage } from '@/src/application/fleet/journey';
 import { useFormat } from '@/src/hooks/use-format';
 import { useSession } from '@/src/hooks/use-session';
 
+const JUST_NOW_MS = 5 * SECOND_MS;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export interface FleetWords {
   speed(speedKmh: number): string;
   direction(heading: number): string;
-  /** To the second for the first minute, so that a live feed can be seen to be live. */
+  /** To the second for the first minute, and never rounded up past a status's threshold. */
   age(timestamp: string, now: number): string;
   /** To the minute. */
   length(milliseconds: number): string;
@@ -34,9 +35,10 @@ export function useFleetWords(): FleetWords {
       t(`fleet.compass.${COMPASS_POINTS[Math.round(heading / 45) % 8] ?? 'n'}`),
     age(timestamp, now) {
       const ageMs = Math.max(0, now - Date.parse(timestamp));
+      if (ageMs < JUST_NOW_MS) return t('fleet.justNow');
       return ageMs < MINUTE_MS
         ? t('fleet.secondsAgo', { seconds: Math.floor(ageMs / SECOND_MS) })
-        : format.ago(timestamp, now);
+        : format.ago(now - ageMs + (ageMs % MINUTE_MS), now);
     },
     clock: (time) =>
       format.date(time) === format.date(session.now())

@@ -1,6 +1,6 @@
 import type { VehicleStatus } from '@road-inspect/domain';
 import type { StageKind } from '@/src/application/fleet/journey';
-import type { Tone } from '@/src/theme';
+import type { Theme, Tone } from '@/src/theme';
 import type { IconName } from '../ui';
 
 interface Look {
@@ -20,3 +20,12 @@ export const STAGE_STATUSES: Record<StageKind, VehicleStatus> = {
   stop: 'idle',
   gap: 'offline',
 };
+
+/** Daylight's text tones are so dark that, as thin lines, they would pass for roads. */
+export function trailColours({ isDark, tones }: Theme): Record<StageKind, string> {
+  return {
+    drive: isDark ? tones.live : '#0E9450',
+    stop: isDark ? tones.warning : '#C26A00',
+    gap: tones.secondary,
+  };
+}

@@ -81,6 +81,7 @@ export const MapboxSource = memo(function MapboxSource({
     { sourceID: id, own: layers.filter((layer) => !hasText(layer)) },
     { sourceID: `${id}-text`, own: layers.filter(hasText) },
   ].filter(({ own }) => own.length > 0);
+  if (layers[0] && hasText(layers[0])) parts.reverse();
   return (
     <>
       {parts.map(({ sourceID, own }) => (

@@ -19,6 +19,7 @@ import type { MapHandle } from '../MapCanvas';
 import type { MapModeParts } from './map-mode';
 
 const FOLLOW_ZOOM = 15;
+const HEADROOM = 0.25;
 
 export interface FleetModeOptions {
   isActive: boolean;
@@ -78,6 +79,7 @@ export function useFleetMode({ isActive, map, vehicleId }: FleetModeOptions): Ma
     fitPlaces(
       map.current,
       positions.filter((position) => !status || vehicleStatusOf(position, now) === status),
+      HEADROOM,
     );
   }
 
