@@ -8,7 +8,7 @@ it("check 1: signing in shows the organization's roads and defects, live, and co
   const network = networkOf(server, org);
   const [roadId] = await network.saveRoads(
     { name: 'Οδός Εγνατία', roadClass: 'primary', geometry: line([-300, 0], [300, 0]) },
-    { name: 'Olympou', geometry: line([-300, 200], [300, 200]) },
+    { name: 'Ολύμπου', geometry: line([-300, 200], [300, 200]) },
   );
   await network.saveAssets({ type: 'bus_stop', geometry: point(20, 170) });
   await org.seedDefects(
@@ -33,7 +33,7 @@ it("check 1: signing in shows the organization's roads and defects, live, and co
     .poll(() => map.rendered('defect-pins', 'icon'))
     .toEqual(['pending-5', 'validated-2']);
   expect(await map.rendered('clusters', 'label')).toEqual(['2']);
-  await expect.poll(() => map.rendered('road-names', 'name')).toContain('Οδός Εγνατία');
+  await expect.poll(() => map.rendered('road-names', 'name')).toContain('Ολύμπου');
 
   await org.seedDefects({ ...at(-220, 200), severity: 3 });
   await expect.poll(() => map.rendered('defect-pins', 'icon')).toContain('pending-3');

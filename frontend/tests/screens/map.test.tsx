@@ -1,4 +1,4 @@
-import Mapbox, { Camera, Images, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import Mapbox, { Images, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import {
   offsetByMetres,
   problem,
@@ -211,10 +211,8 @@ it('D6: reopened offline, with no base style, it keeps its camera, filter, roads
     sources: {},
     layers: [{ type: 'background' }],
   });
-  expect(screen.UNSAFE_getByType(Camera.type).props.defaultSettings).toEqual({
-    centerCoordinate: toPosition(STREET),
-    zoomLevel: 17,
-  });
+  act(() => mapView().props.onDidFinishLoadingStyle());
+  expect(lastCameraStop()).toEqual(STREET);
   expect(drawn('roads')).not.toEqual([]);
   expect(icons()).toEqual(['validated-2']);
   expect(screen.getByTestId('map-status')).toHaveTextContent(/Last updated/);

@@ -17,10 +17,17 @@ import { loadRoads } from './road-records';
 
 type RoadQuery = NetworkQuery & { onePerName?: boolean | undefined };
 
-function firstOfEachName<Item extends Place>(items: Item[]): Item[] {
-  const first = new Map<string, Item>();
-  for (const item of items) if (!first.has(item.searchText)) first.set(item.searchText, item);
-  return [...first.values()];
+/** Asks for more and more until there are enough different names, or no more to ask for. */
+function firstOfEachName<Item extends Place>(
+  find: (count: number) => Item[],
+  wanted: number,
+): Item[] {
+  for (let count = wanted * 16; ; count *= 16) {
+    const items = find(count);
+    const first = new Map<string, Item>();
+    for (const item of items) if (!first.has(item.searchText)) first.set(item.searchText, item);
+    if (first.size >= wanted || items.length < count) return [...first.values()];
+  }
 }
 
 function findPage<Item extends Place>(
@@ -31,11 +38,11 @@ function findPage<Item extends Place>(
     throw problem('invalid_input', 'lat, lng: give both or neither');
   const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
   const skipped = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
-  const found = onePerName
-    ? firstOfEachName(index.find(q, near, Infinity))
-    : index.find(q, near, skipped + limit + 1);
+  const find = (count: number): Item[] => index.find(q, near, count);
+  const wanted = skipped + limit + 1;
+  const found = onePerName ? firstOfEachName(find, wanted) : find(wanted);
   return cutPage(
-    found.slice(skipped, skipped + limit + 1).map(({ id }) => id),
+    found.slice(skipped, wanted).map(({ id }) => id),
     limit,
     () => skipped + limit,
   );

@@ -117,7 +117,8 @@ export function MapRenderer({ ref, ...props }: RendererProps): ReactElement | nu
   const link = useRef<CameraLink>({ native: null, waiting: props.initialCamera });
   useImperativeHandle(ref, () => ({
     moveTo(camera, durationMs) {
-      if (!link.current.waiting) return move(link.current, camera, durationMs);
+      move(link.current, camera, link.current.waiting ? 0 : durationMs);
+      if (!link.current.waiting) return;
       link.current.waiting = camera;
       // Mapbox will not report this move, since it may already be there when it starts.
       props.onCameraChange(camera, false);
