@@ -274,8 +274,9 @@ describe('New Defect', () => {
       expect(screen.getByTestId('duplicate-warning')).toHaveTextContent(/Pothole · 20 m/);
       expect(
         JSON.stringify(
-          within(screen.getByTestId('duplicate-photo')).UNSAFE_getAllByProps({ alt: '' })[0]!.props
-            .source,
+          within(screen.getByTestId('duplicate-photo')).UNSAFE_getAllByProps({
+            contentFit: 'cover',
+          })[0]!.props.source,
         ),
       ).toContain(twin.photoKeys[0]!.slice(-20));
       await tap('new-defect-type-crack');

@@ -46,6 +46,8 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
   readonly store: StoreApi<DraftState<Fields>>;
   private saving: Promise<void> | null = null;
   private isEdited = false;
+  /** A double tap opens the picker twice, and the second comes back empty at once. */
+  private openPickers = 0;
 
   constructor(
     readonly form: DraftForm<Kind, Fields>,
@@ -156,10 +158,12 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
   }
 
   private async attach(picking: ReturnType<PhotoPicker['pick']>): Promise<void> {
+    this.openPickers += 1;
     const { uris, trouble } = await awaitPicked(picking);
+    this.openPickers -= 1;
     const taken = uris.slice(0, Math.max(0, this.room));
     void this.change({
-      isPicking: false,
+      isPicking: this.openPickers > 0,
       preparing: this.state.preparing + taken.length,
       photoTrouble: taken.length < uris.length ? 'too_many' : trouble,
     });

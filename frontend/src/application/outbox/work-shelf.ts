@@ -72,7 +72,7 @@ export class WorkShelf {
     await Promise.allSettled(names.map((name) => this.photos.remove(name)));
   }
 
-  /** Deletes the files of records that no user of this phone has any longer. */
+  /** Deletes the files of records that are gone for every user of this phone. */
   async sweepPhotos(): Promise<void> {
     const names = await this.photos.names();
     const keys = await this.storage.keys();

@@ -22,7 +22,17 @@ interface ChoiceTilesProps<Value> extends FieldProps {
   testID: string;
 }
 
-const LARGE_TEXT_SCALE = 1.25;
+const LETTER_WIDTH = 8;
+
+/** Room for the label's longest word, which in Greek or in large text is more than a third of the row. */
+function widthFor(label: string, fontScale: number): number {
+  return (
+    Math.max(...label.split(' ').map(({ length }) => length)) *
+      LETTER_WIDTH *
+      Math.min(2, fontScale) +
+    space.sm
+  );
+}
 
 /** Every choice in view and one gloved tap away, where a picker would take two taps and a scroll. */
 export function ChoiceTiles<Value extends string | number>({
@@ -35,7 +45,7 @@ export function ChoiceTiles<Value extends string | number>({
 }: ChoiceTilesProps<Value>): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
+  const { fontScale } = useWindowDimensions();
   return (
     <Field {...field}>
       <View
@@ -55,7 +65,7 @@ export function ChoiceTiles<Value extends string | number>({
               onPress={() => onChange(own)}
               style={[
                 styles.tile,
-                isBare ? styles.bare : { flexBasis: hasLargeText ? '45%' : '30%' },
+                isBare ? styles.bare : { flexBasis: '26%', minWidth: widthFor(label, fontScale) },
                 isOn && [styles.on, { borderColor: colour, backgroundColor: faded(colour, 0.14) }],
               ]}
               testID={`${testID}-${own}`}

@@ -1,5 +1,5 @@
 import { DEFECT_TYPES, LIMITS, SEVERITIES, toTimestamp } from '@road-inspect/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -28,7 +28,7 @@ import { useRequiredFields } from './use-required-fields';
 function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams }): ReactNode {
   const { t } = useTranslation();
   const { now } = useSession();
-  const { fields, photos, isTouched } = useStore(draft.store);
+  const { fields, photos, isTouched, phase } = useStore(draft.store);
   const { type, severity, note, place } = fields;
   const [isResumed] = useState(isTouched);
   const save = useSaveDraft(draft);
@@ -56,7 +56,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
     },
   });
 
-  async function submit(): Promise<void> {
+  function submit(): void {
     if (photos.length === 0 || !type || !severity || !place) return required.complain();
     const report = {
       id: draft.id,
@@ -66,7 +66,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
       ...recordedPlace(place),
       capturedAt: toTimestamp(now()),
     };
-    if (await save.run(report)) router.replace(`/defects/${draft.id}`);
+    void save.run(report);
   }
 
   const severityTiles = SEVERITIES.map((value) => ({
@@ -76,6 +76,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
   }));
   const chosenSeverity = severityTiles.find(({ value }) => value === severity)?.label;
 
+  if (phase === 'saved') return <Redirect href={`/defects/${draft.id}`} />;
   return (
     <Page
       testID="new-defect"
@@ -90,7 +91,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
             save={save}
             obstacle={required.obstacle}
             label={t(duplicate ? 'capture.duplicate.fileAnyway' : 'capture.defect.save')}
-            onPress={() => void submit()}
+            onPress={submit}
             testID="new-defect-save"
           />
         </>

@@ -74,7 +74,7 @@ export function InspectionSaved({
       }
     >
       <Column gap={space.md} style={styles.top}>
-        <IconDisc name="check" tone="live" size={72} />
+        <IconDisc name="check" tone="live" size={56} />
         <AppText
           variant="title"
           role="heading"

@@ -21,7 +21,7 @@ export function UnsentWorkCard(): ReactNode {
       isPressing={counts.failed + counts.waiting > 0}
       eyebrow={t('outbox.today.eyebrow')}
       title={title}
-      hint={others.join(' · ')}
+      hint={others.join('\n')}
       action={{ label: t('outbox.open'), onPress: () => router.push('/outbox') }}
       testID="today-unsent"
     />

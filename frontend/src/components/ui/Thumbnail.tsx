@@ -34,7 +34,7 @@ export function Thumbnail({
       {uri !== null && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={photo?.key}
           cachePolicy="memory"
           contentFit="cover"
