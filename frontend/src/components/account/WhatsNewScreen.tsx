@@ -24,21 +24,24 @@ export function WhatsNewScreen(): ReactNode {
   };
   return (
     <Page heading={heading} barTrailing={<Logo size={40} />} testID="whats-new">
-      <Card style={styles.list}>
-        {NEWS.map(([item, icon]) => (
-          <Row key={item} gap={space.md} style={styles.item}>
-            <IconDisc name={icon} />
-            <Column fill gap={2}>
-              <AppText variant="strong">{t(`account.news.items.${item}.title`)}</AppText>
-              <AppText variant="small" tone="muted">
-                {t(`account.news.items.${item}.text`)}
-              </AppText>
-            </Column>
-          </Row>
-        ))}
+      <Card>
+        {/* Focusable, so that a keyboard can scroll a page that has no controls. */}
+        <Column role="list" tabIndex={0} gap={space.lg}>
+          {NEWS.map(([item, icon]) => (
+            <Row key={item} role="listitem" gap={space.md} style={styles.item}>
+              <IconDisc name={icon} />
+              <Column fill gap={2}>
+                <AppText variant="strong">{t(`account.news.items.${item}.title`)}</AppText>
+                <AppText variant="small" tone="muted">
+                  {t(`account.news.items.${item}.text`)}
+                </AppText>
+              </Column>
+            </Row>
+          ))}
+        </Column>
       </Card>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.lg }, item: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ item: { alignItems: 'flex-start' } });

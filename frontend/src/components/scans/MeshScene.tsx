@@ -27,7 +27,8 @@ export function MeshScene({ geometry, orbit, isSpinning }: MeshSceneProps): Reac
     const { yaw, pitch, distance } = orbit.getState();
     const toFitWidth = Math.max(1, size.height / size.width);
     camera.position.setFromSphericalCoords(distance * toFitWidth, Math.PI / 2 - pitch, yaw);
-    camera.lookAt(0, 0, 0);
+    // A little low, since perspective enlarges the near edge.
+    camera.lookAt(0, -0.15, 0);
   });
 
   return (
