@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findPostgresProgram } from './programs';
@@ -17,9 +17,10 @@ function unprivilegedOwner(): { uid: number; gid: number } | undefined {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
-/** A throwaway cluster in a temporary folder, reached by a Unix socket there and by no port. */
-export function startScratchPostgres(settings: string[] = []): ScratchPostgres {
-  const folder = mkdtempSync(join(tmpdir(), 'road-inspect-pg-'));
+/** A cluster reached by a Unix socket in its folder and by no port. It is thrown away unless it has a `keptFolder`. */
+export function startScratchPostgres(settings: string[] = [], keptFolder?: string): ScratchPostgres {
+  const folder = keptFolder ?? mkdtempSync(join(tmpdir(), 'road-inspect-pg-'));
+  mkdirSync(folder, { recursive: true });
   const owner = unprivilegedOwner();
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const run = (name: 'initdb' | 'pg_ctl', args: string[]): void => {
@@ -30,7 +31,7 @@ export function startScratchPostgres(settings: string[] = []): ScratchPostgres {
     });
   };
 
-  run('initdb', ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync']);
+  if (!existsSync(join(folder, 'data'))) run('initdb', ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync']);
   const options = [
     'listen_addresses=',
     `unix_socket_directories=${folder}`,
@@ -48,8 +49,8 @@ export function startScratchPostgres(settings: string[] = []): ScratchPostgres {
   return {
     url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
     stop() {
-      run('pg_ctl', ['-w', '-m', 'immediate', 'stop']);
-      rmSync(folder, { recursive: true, force: true });
+      run('pg_ctl', ['-w', '-m', keptFolder ? 'fast' : 'immediate', 'stop']);
+      if (!keptFolder) rmSync(folder, { recursive: true, force: true });
     },
   };
 }
