@@ -18,7 +18,10 @@ function unprivilegedOwner(): { uid: number; gid: number } | undefined {
 }
 
 /** A cluster reached by a Unix socket in its folder and by no port. It is thrown away unless it has a `keptFolder`. */
-export function startScratchPostgres(settings: string[] = [], keptFolder?: string): ScratchPostgres {
+export function startScratchPostgres(
+  settings: string[] = [],
+  keptFolder?: string,
+): ScratchPostgres {
   const folder = keptFolder ?? mkdtempSync(join(tmpdir(), 'road-inspect-pg-'));
   mkdirSync(folder, { recursive: true });
   const owner = unprivilegedOwner();
@@ -31,7 +34,8 @@ export function startScratchPostgres(settings: string[] = [], keptFolder?: strin
     });
   };
 
-  if (!existsSync(join(folder, 'data'))) run('initdb', ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync']);
+  if (!existsSync(join(folder, 'data')))
+    run('initdb', ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync']);
   const options = [
     'listen_addresses=',
     `unix_socket_directories=${folder}`,
