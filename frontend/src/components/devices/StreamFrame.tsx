@@ -1,4 +1,4 @@
-import { lazy, Suspense, useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsVisible, useStallWatch } from '@/src/hooks/fleet/use-stream-state';
@@ -6,23 +6,30 @@ import { useApi } from '@/src/hooks/use-session';
 import { radii, space, themedStyles } from '@/src/theme';
 import { BlankSlate, Card, Spinner, Tag } from '../ui';
 
-// Video code is large, and most people never open a camera.
-const StreamPlayer = lazy(async () => ({ default: (await import('./StreamPlayer')).StreamPlayer }));
+type PlayerModule = typeof import('./StreamPlayer');
+
+/** Video code is large and most people never open a camera, so it loads here, which may fail. */
+function usePlayerModule(onFail: () => void): PlayerModule | undefined {
+  const [loaded, setLoaded] = useState<PlayerModule>();
+  useEffect(() => void import('./StreamPlayer').then(setLoaded, onFail), [onFail]);
+  return loaded;
+}
 
 function Playback({ url, name, onFail }: { url: string; name: string; onFail(): void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const StreamPlayer = usePlayerModule(onFail)?.StreamPlayer;
   const { hasPlayed, onTime } = useStallWatch(onFail);
   return (
     <View style={styles.frame}>
-      <Suspense>
+      {StreamPlayer && (
         <StreamPlayer
           url={url}
           label={t('devices.stream.label', { name })}
           onTime={onTime}
           onError={onFail}
         />
-      </Suspense>
+      )}
       {hasPlayed ? (
         <View style={styles.liveMark}>
           <Tag tone="live" icon="radio" label={t('devices.stream.live')} testID="stream-live" />

@@ -1,6 +1,6 @@
 import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue, type GestureResponderEvent } from 'react-native';
+import { Platform, View, type DimensionValue, type GestureResponderEvent } from 'react-native';
 import type { Stage } from '@/src/application/fleet/journey';
 import { TimeAxis } from '@/src/application/fleet/time-axis';
 import { radii, sizes, themedStyles } from '@/src/theme';
@@ -9,6 +9,8 @@ import { useFleetWords } from './use-fleet-words';
 import { trailColours } from './vehicle-looks';
 
 const THUMB_WIDTH = 10;
+/** A browser would otherwise scroll the page, or go back, under the thumb. */
+const KEEPS_THE_DRAG = Platform.select<object>({ web: { touchAction: 'none' } });
 
 interface TimeScrubberProps {
   stages: Stage[];
@@ -79,7 +81,8 @@ export function TimeScrubber({
           return true;
         }}
         onResponderMove={scrub}
-        style={styles.track}
+        onResponderRelease={scrub}
+        style={[styles.track, KEEPS_THE_DRAG]}
         testID="trail-scrubber"
       >
         <View style={styles.drawing}>

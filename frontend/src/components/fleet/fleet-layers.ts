@@ -9,13 +9,22 @@ const STATUS: Expression = ['get', 'status'];
 const IS_SELECTED: Expression = ['==', ['get', 'isSelected'], true];
 const kindIs = (kind: string): Expression => ['==', ['get', 'kind'], kind];
 
-/** For features with a `status` and a `heading`. Each status has its own shape as well as its colour. */
-export function vehicleLayers(theme: Theme, prefix = 'vehicle'): MapLayer[] {
+/**
+ * For features with a `status` and a `heading`. Each status has its own shape as well as its colour.
+ * A crowded fleet shrinks to nameless dots from afar, and idle and offline vehicles lie on top.
+ */
+export function vehicleLayers(
+  theme: Theme,
+  { prefix = 'vehicle', isCrowded = false } = {},
+): MapLayer[] {
+  const fullSizeZoom = isCrowded ? 15 : 13;
+  const namesFromZoom = isCrowded ? 14 : 0;
   const { label, labelHalo } = mapPalette(theme);
   return [
     {
       id: `${prefix}-names`,
       type: 'symbol',
+      minzoom: namesFromZoom,
       filter: ['has', 'name'],
       layout: {
         'text-field': ['get', 'name'],
@@ -35,6 +44,7 @@ export function vehicleLayers(theme: Theme, prefix = 'vehicle'): MapLayer[] {
     {
       id: `${prefix}-room`,
       type: 'symbol',
+      minzoom: namesFromZoom,
       layout: {
         'icon-image': 'vehicle-idle',
         'icon-size': 0.75,
@@ -44,27 +54,35 @@ export function vehicleLayers(theme: Theme, prefix = 'vehicle'): MapLayer[] {
       paint: { 'icon-opacity': 0 },
     },
     {
+      id: `${prefix}-pins`,
+      type: 'symbol',
+      layout: {
+        'icon-image': ['concat', 'vehicle-', STATUS],
+        'icon-rotate': ['match', STATUS, 'moving', ['get', 'heading'], 0],
+        'icon-size': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          fullSizeZoom - 4,
+          ['case', IS_SELECTED, 1, isCrowded ? 0.2 : 0.5],
+          fullSizeZoom,
+          1,
+        ],
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
+        'symbol-sort-key': ['case', IS_SELECTED, 3, ['match', STATUS, 'offline', 2, 'idle', 1, 0]],
+      },
+    },
+    {
       id: `${prefix}-ring`,
       type: 'circle',
       filter: IS_SELECTED,
       paint: {
         'circle-radius': 22,
         'circle-color': theme.gold,
-        'circle-opacity': 0.2,
+        'circle-opacity': 0.12,
         'circle-stroke-color': theme.tones.action,
         'circle-stroke-width': 2.5,
-      },
-    },
-    {
-      id: `${prefix}-pins`,
-      type: 'symbol',
-      layout: {
-        'icon-image': ['concat', 'vehicle-', STATUS],
-        'icon-rotate': ['match', STATUS, 'moving', ['get', 'heading'], 0],
-        'icon-size': ['interpolate', ['linear'], ['zoom'], 9, ['case', IS_SELECTED, 1, 0.5], 13, 1],
-        'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
-        'symbol-sort-key': ['case', IS_SELECTED, 3, ['match', STATUS, 'moving', 2, 'idle', 1, 0]],
       },
     },
   ];

@@ -39,7 +39,7 @@ export function useMomentSources(moment: Moment | null): MapSource[] {
     }),
     [stage, theme],
   );
-  const layers = useMemo(() => vehicleLayers(theme, 'past'), [theme]);
+  const layers = useMemo(() => vehicleLayers(theme, { prefix: 'past' }), [theme]);
   return useMemo(() => {
     const pins = moment
       ? [

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { MapSource } from '@/src/application/map/map-source';
 import { cameraAbovePanel, isBehindPanel } from '@/src/application/map/selection';
-import { useVehicles } from '@/src/hooks/fleet/use-live-list';
+import { usePicked, useVehicles } from '@/src/hooks/fleet/use-live-list';
 import { useTrail } from '@/src/hooks/fleet/use-trail';
 import { useVehiclePins } from '@/src/hooks/fleet/use-vehicle-pins';
 import { useMay } from '@/src/hooks/use-session';
@@ -19,6 +19,7 @@ import type { MapHandle } from '../MapCanvas';
 import type { MapModeParts } from './map-mode';
 
 const FOLLOW_ZOOM = 15;
+const CROWDED_FLEET = 150;
 const HEADROOM = 0.25;
 
 export interface FleetModeOptions {
@@ -59,12 +60,18 @@ export function useFleetMode({ isActive, map, vehicleId }: FleetModeOptions): Ma
   const pins = useVehiclePins(vehicles, { shown: status ?? 'all', selectedId });
   const trail = useTrail(useMay('monitor_fleet') ? selectedId : null).data;
   const day = useTrailSources(vehicles, selectedId, trail, 'usual');
+  const isCrowded = usePicked(vehicles, ({ byId }) => (byId?.size ?? 0) > CROWDED_FLEET);
   const sources = useMemo(
     (): MapSource[] => [
       ...day,
-      { id: 'vehicles', features: pins, layers: vehicleLayers(theme), isPressable: true },
+      {
+        id: 'vehicles',
+        features: pins,
+        layers: vehicleLayers(theme, { isCrowded }),
+        isPressable: true,
+      },
     ],
-    [day, pins, theme],
+    [day, pins, theme, isCrowded],
   );
 
   const setFollowing = (isFollowing: boolean): void =>
