@@ -12,7 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { defectCacheOf, defectKeys } from '@/src/application/defects/defect-cache';
 import { sendReviewStep } from '@/src/application/defects/send-review-step';
 import { newerOf } from '@/src/application/live/newer';
@@ -53,7 +53,10 @@ export function useDefect(wantedId: string | null): DefectView {
     () => (isUnsent ? undefined : knownDefects().get(id)),
     [knownDefects, id, isUnsent],
   );
-  const defect = query.data ? newerOf<Defect>(known, query.data) : (unsent ?? known);
+  const cache = defectCacheOf(session);
+  const changed = useSyncExternalStore(cache.onChange, () => cache.latestOf(id));
+  const copies = [unsent, known, changed, query.data].filter((copy) => copy !== undefined);
+  const defect = copies.reduce<Defect | undefined>(newerOf, undefined);
   return { defect, query, isUnsent };
 }
 

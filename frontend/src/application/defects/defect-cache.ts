@@ -89,10 +89,10 @@ export class DefectCache {
     for (const listener of this.listeners) listener(fresh);
   }
 
-  onChange(listener: (records: Defect[]) => void): () => void {
+  readonly onChange = (listener: (records: Defect[]) => void): (() => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
-  }
+  };
 
   /** A defect's record, if it has changed lately. */
   readonly latestOf = (id: string): Defect | undefined => this.recent.get(id)?.record;
