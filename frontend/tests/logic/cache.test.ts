@@ -87,3 +87,17 @@ test('a bounded folder drops its oldest files, counting those of earlier runs', 
   for (const name of ['newer', 'newer', 'newest']) await bounded.writeText(name, '12345');
   expect((await folder.list()).map(({ name }) => name)).toEqual(['newer', 'newest']);
 });
+
+test('a stored list comes back with its first pages, and the cursors that fetch them again', async () => {
+  const { phone, session } = await signedIn();
+  session.queryClient.setQueryData(['browsed'], {
+    pages: [1, 2, 3, 4],
+    pageParams: [undefined, 'b', 'c', 'd'],
+  });
+  await letItSave();
+  const { queryClient } = (await phone.launch())!;
+  expect(queryClient.getQueryData(['browsed'])).toStrictEqual({
+    pages: [1, 2, 3],
+    pageParams: [undefined, 'b', 'c'],
+  });
+});

@@ -18,7 +18,11 @@ const entrySchema = z.object({
   updatedAt: z.number(),
   data: z.unknown(),
 });
-const pagedSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+const pagedSchema = z.object({
+  pages: z.array(z.unknown()),
+  // JSON turns the first page's undefined cursor into null, which the server would refuse.
+  pageParams: z.array(z.unknown().transform((cursor) => cursor ?? undefined)),
+});
 
 interface Held {
   characters: number;
@@ -107,7 +111,9 @@ export class QueryStorage {
     const text = key.startsWith(this.prefix) ? await this.storage.get(key) : null;
     const entry = await readStored(Promise.resolve(text), entrySchema);
     if (!text || !entry) return this.storage.remove(key);
-    this.client.setQueryData(entry.queryKey, entry.data, { updatedAt: entry.updatedAt });
+    this.client.setQueryData(entry.queryKey, firstPagesOf(entry.data), {
+      updatedAt: entry.updatedAt,
+    });
     this.held.set(key, {
       characters: text.length,
       updatedAt: entry.updatedAt,
