@@ -83,7 +83,14 @@ test('the demo is seeded once, is current a week later, and starts afresh when i
     'image/jpeg',
   );
 
+  const [repair] = (await engineer.call('listWorkOrders', { defectId: repaired.id })).items;
+  const { items: steps } = await engineer.call('listMilestones', { workOrderId: repair!.id });
+  expect(steps.at(-1)).toMatchObject({ status: 'done', createdAt: repair!.closedAt, photos: [{}] });
+  const times = [repaired.firstSeenAt, repair!.createdAt, ...steps.map((step) => step.createdAt)];
+  expect(times).toEqual([...times].sort());
+
   const before = await engineer.call('getToday', {});
+  expect(before.orders.overdue!.count).toBeGreaterThan(0);
   await engineer.call('rejectDefect', { id: failed!.id, reason: 'My own decision' });
   await engineer.call('changePassword', { current: DEMO_PASSWORD, new: 'my-own-password-1' });
   expect(await refusalOfDemo([...data, '--reset'], { databaseUrl })).toMatch(/already running/);

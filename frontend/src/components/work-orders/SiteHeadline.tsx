@@ -1,7 +1,7 @@
 import type { OrderSite } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Row, SeverityBadge, Thumbnail } from '../ui';
 
 /** What is to be repaired, and on which road. */
@@ -16,7 +16,11 @@ export function SiteHeadline({
   const type = t(`terms.defectType.${site.type}`);
   return (
     <Row gap={12} style={styles.row}>
-      <Thumbnail photo={site.photos[0]} size={48} />
+      <Thumbnail photo={site.photos[0]} size={56}>
+        <View style={styles.severity}>
+          <SeverityBadge severity={site.severity} size={24} />
+        </View>
+      </Thumbnail>
       <Column fill gap={2}>
         <AppText variant="strong">{site.roadName ? `${type} · ${site.roadName}` : type}</AppText>
         {hint ? (
@@ -25,9 +29,11 @@ export function SiteHeadline({
           </AppText>
         ) : null}
       </Column>
-      <SeverityBadge severity={site.severity} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1 },
+  severity: { position: 'absolute', top: 3, left: 3 },
+});
