@@ -159,6 +159,7 @@ describe('road and asset tiles', () => {
     ).toEqual([true, true, true]);
 
     const overview = await org.inspector.call('getRoadTile', tileAt(TOWN_CENTRE, 11));
+    expect(overview.isUnclassified).toBe(false);
     expect(overview.roads).toMatchObject([{ id: null, name: '', roadClass: 'local' }]);
     expect(decodeTilePath(overview.roads[0]!.path, overview.scale)).toHaveLength(2);
   });

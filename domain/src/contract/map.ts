@@ -59,6 +59,8 @@ export type DefectTile = z.infer<typeof defectTileSchema>;
 export const roadTileSchema = z.object({
   /** Coordinates are whole multiples of one degree divided by this. */
   scale: z.number(),
+  /** Every road of the network is local, as after an import with no classes. */
+  isUnclassified: z.boolean().optional(),
   roads: z.array(
     z.object({
       /** Null in an overview, where roads that look alike are merged. */

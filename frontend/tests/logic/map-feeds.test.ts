@@ -3,6 +3,7 @@ import { offsetByMetres, type Defect, type DefectFilter } from '@road-inspect/do
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { countsWithin, DEFECT_DRAWING, markOf } from '@/src/application/map/defect-drawing';
 import { MapTiles } from '@/src/application/map/map-tiles';
+import { outcomeOf } from '@/src/application/map/selection';
 import { TileFeed } from '@/src/application/map/tile-feed';
 import { tileStoreIn } from '@/src/application/map/tile-store';
 import { Unreachable } from '@/src/application/unreachable';
@@ -105,6 +106,19 @@ it('counts each defect once at every zoom, whether it comes as a pin or in a cel
     await map.lookAt(zoom, offsetByMetres(TOWN, 130, 90));
     expect(map.total()).toBe(600);
   }
+});
+
+it('a tap on a cell zooms in, even on a cell of one', async () => {
+  const map = openMap(serverWith([...crowd(300), defectAt(2000, 0)]));
+  await map.lookAt(12);
+  const lone = map.feed.features
+    .getState()
+    .features.find((feature) => markOf(feature)!.total === 1)!;
+  expect(lone.properties!.kind).toBe('cluster');
+  const view = { camera: { ...TOWN, zoom: 12 }, size: SIZE };
+  expect(outcomeOf({ point: markOf(lone)!, features: [lone] }, view)).toMatchObject({
+    zoomTo: { zoom: 14 },
+  });
 });
 
 it('adds, changes and removes pins on live events without a request, and ignores an older event', async () => {

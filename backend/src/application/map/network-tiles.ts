@@ -45,10 +45,14 @@ export async function readRoadTile(
 ): Promise<RoadTile> {
   const index = await loadRoadIndex(db, orgId);
   const roads = roadsWorthDrawing(index.within(tileBounds(tile)), tile);
-  if (!withCondition) return cutRoadTile(roads, tile);
+  const isUnclassified = index.items.every(({ roadClass }) => roadClass === 'local');
+  if (!withCondition) return { ...cutRoadTile(roads, tile), isUnclassified };
   const isMostOfNetwork = roads.length > index.items.length / 3;
   const open = await openDefectsOn(db, orgId, isMostOfNetwork ? null : roads.map(({ id }) => id));
-  return cutRoadTile(roads, tile, ({ id, lengthM }) => conditionOf(open.get(id) ?? [], lengthM));
+  const rated = cutRoadTile(roads, tile, ({ id, lengthM }) =>
+    conditionOf(open.get(id) ?? [], lengthM),
+  );
+  return { ...rated, isUnclassified };
 }
 
 export async function readAssetTile(

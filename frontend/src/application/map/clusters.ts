@@ -55,43 +55,64 @@ function spacingsAt(zoom: number): [number, number, number] {
   return zoom >= STREET_ZOOM - 1 ? [18, 30, 46] : [28, 42, 58];
 }
 
+/** The widest of those distances, on the Mercator square. */
+export function reachAt(zoom: number): number {
+  return spacingsAt(zoom)[2] / (TILE_POINTS * 2 ** zoom);
+}
+
+export const largestFirst = (a: Mark, b: Mark): number => b.total - a.total;
+
+/** `first` as it was given, until another joins it and it becomes a copy. */
+interface Gathering {
+  first: Mark;
+  mark: Mark;
+}
+
+function join(gathering: Gathering, other: Mark): void {
+  if (gathering.mark === gathering.first)
+    gathering.mark = { ...gathering.first, pins: gathering.first.pins.slice() };
+  const { mark } = gathering;
+  mark.total += other.total;
+  mark.pending += other.pending;
+  mark.worst = Math.max(mark.worst, other.worst);
+  for (const pin of other.pins) mark.pins.push(pin);
+}
+
 /** Each mark joins the nearest earlier one that it would crowd, which stays where it is. */
 export function mergeCrowded(marks: readonly Mark[], zoom: number): Mark[] {
-  const scale = TILE_POINTS * 2 ** zoom;
-  const spacings = spacingsAt(zoom).map((points) => (points / scale) ** 2);
-  // Squares twice the widest spacing: all that can crowd a mark is in the four around its nearest corner.
-  const squares = scale / (2 * spacingsAt(zoom)[2]);
-  const grid = new Map<number, Mark[]>();
-  const merged: Mark[] = [];
+  const spacings = spacingsAt(zoom).map((points) => (points / (TILE_POINTS * 2 ** zoom)) ** 2);
+  // Squares twice the reach: all that can crowd a mark is in the four around its nearest corner.
+  const squares = 1 / (2 * reachAt(zoom));
+  // Keys need only differ between neighbours, and small ones are the quickest to look up.
+  const keyOf = (column: number, row: number): number => ((column & 0x3fff) << 14) | (row & 0x3fff);
+  const grid = new Map<number, Gathering[]>();
+  const gatherings: Gathering[] = [];
   for (const mark of marks) {
-    const [column, row] = [Math.round(mark.x * squares), Math.round(mark.y * squares)];
-    let nearest: Mark | undefined;
+    const { x, y } = mark;
+    const column = Math.round(x * squares);
+    const row = Math.round(y * squares);
+    let nearest: Gathering | undefined;
     let least = Infinity;
     for (let corner = 0; corner < 4; corner++) {
-      const neighbours = grid.get((column - (corner & 1)) * 2 ** 26 + row - (corner >> 1));
+      const neighbours = grid.get(keyOf(column - (corner & 1), row - (corner >> 1)));
       if (!neighbours) continue;
-      for (const other of neighbours) {
-        const distance = (other.x - mark.x) ** 2 + (other.y - mark.y) ** 2;
-        if (
-          distance >= least ||
-          distance >= (spacings[Number(other.total > 1) + Number(mark.total > 1)] ?? 0)
-        )
-          continue;
-        nearest = other;
+      for (const neighbour of neighbours) {
+        const other = neighbour.mark;
+        const distance = (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y);
+        const clusters = (other.total > 1 ? 1 : 0) + (mark.total > 1 ? 1 : 0);
+        if (distance >= least || distance >= (spacings[clusters] ?? 0)) continue;
+        nearest = neighbour;
         least = distance;
       }
     }
     if (nearest) {
-      nearest.total += mark.total;
-      nearest.pending += mark.pending;
-      nearest.worst = Math.max(nearest.worst, mark.worst);
-      nearest.pins.push(...mark.pins);
-    } else {
-      const kept = { ...mark, pins: mark.pins.slice() };
-      const key = Math.floor(mark.x * squares) * 2 ** 26 + Math.floor(mark.y * squares);
-      grid.set(key, [...(grid.get(key) ?? []), kept]);
-      merged.push(kept);
+      join(nearest, mark);
+      continue;
     }
+    const gathering = { first: mark, mark };
+    const key = keyOf(Math.floor(x * squares), Math.floor(y * squares));
+    if (!grid.get(key)?.push(gathering)) grid.set(key, [gathering]);
+    gatherings.push(gathering);
   }
-  return merged;
+  return gatherings.map(({ mark }) => mark);
 }

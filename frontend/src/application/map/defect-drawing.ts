@@ -1,15 +1,13 @@
 import {
   pinOf,
-  tileAt,
   type Bounds,
   type Defect,
   type DefectPin,
   type DefectTile,
-  type LatLng,
   type Tile,
 } from '@road-inspect/domain';
 import type { Feature, FeatureCollection } from 'geojson';
-import { markOfCell, markOfPin, mergeCrowded, type Mark } from './clusters';
+import { largestFirst, markOfCell, markOfPin, mergeCrowded, reachAt, type Mark } from './clusters';
 import { PIN_LIFT } from './hit-test';
 import { pointFeature } from './map-source';
 import type { Drawing, ShownTile } from './tile-feed';
@@ -62,38 +60,62 @@ export function waitingFeature(defect: Defect): Feature {
   return featureOf(markOfPin(pinOf(defect)), 'waiting');
 }
 
-const marksOfTiles = new WeakMap<DefectTile, Map<string, Mark[]>>();
-
-/** Remembered for each tile, so that a live event costs the clustering of one tile and not of the view. */
-function marksIn({ tile, held }: ShownTile<DefectTile>, level: number): Mark[] {
-  const known = marksOfTiles.get(held.content) ?? new Map<string, Mark[]>();
-  const key = `${level}/${tile.x}/${tile.y}`;
-  let marks = known.get(key);
-  if (!marks) {
-    const { pins, cells } = held.content;
-    const isInside = (place: LatLng): boolean =>
-      held.tile.z === tile.z || isSameTile(tileAt(place, tile.z), tile);
-    marks = [
-      ...cells.filter(isInside).map(markOfCell),
-      ...mergeCrowded(pins.filter(isInside).map(markOfPin), level),
-    ];
-    marksOfTiles.set(held.content, known.set(key, marks));
-  }
-  return marks;
+/** The results of `make`, kept for as long as their argument lives. */
+function remembered<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new WeakMap<Key, Value>();
+  return (key) => {
+    let value = made.get(key);
+    if (value === undefined) made.set(key, (value = make(key)));
+    return value;
+  };
 }
 
-function isSameTile(a: Tile, b: Tile): boolean {
-  return a.x === b.x && a.y === b.y;
+interface TileMarks {
+  inner: Feature[];
+  /** Close enough to the tile's edge to crowd a mark of the next one. */
+  outer: Mark[];
+}
+
+// With these, a live event costs the clustering of one tile and of the seams, not of the whole view.
+const markOfHeldPin = remembered(markOfPin);
+const featureOfMark = remembered((mark: Mark) => featureOf(mark));
+const clusteredParts = remembered((_content: DefectTile) => new Map<string, TileMarks>());
+
+function clusterTile({ pins, cells }: DefectTile, tile: Tile, level: number): TileMarks {
+  const side = 2 ** tile.z;
+  // What is held may be a larger tile that stands in for this one.
+  const inside = [...cells.map(markOfCell), ...pins.map(markOfHeldPin)].filter(
+    ({ x, y }) => Math.floor(x * side) === tile.x && Math.floor(y * side) === tile.y,
+  );
+  // Twice, since pins that have become a cluster need more room.
+  const clustered = mergeCrowded(
+    mergeCrowded(inside.sort(largestFirst), level).sort(largestFirst),
+    level,
+  );
+  const innerHalf = 0.5 - reachAt(level) * side;
+  const isInner = ({ x, y }: Mark): boolean =>
+    Math.abs(x * side - tile.x - 0.5) < innerHalf && Math.abs(y * side - tile.y - 0.5) < innerHalf;
+  return {
+    inner: clustered.filter(isInner).map(featureOfMark),
+    outer: clustered.filter((mark) => !isInner(mark)),
+  };
+}
+
+function marksIn({ tile, held }: ShownTile<DefectTile>, level: number): TileMarks {
+  const parts = clusteredParts(held.content);
+  const key = `${level}/${tile.x}/${tile.y}`;
+  const marks = parts.get(key) ?? clusterTile(held.content, tile, level);
+  parts.set(key, marks);
+  return marks;
 }
 
 export const DEFECT_DRAWING: Drawing<DefectTile> = {
   refetchEveryMs: 3000,
   levelAt: (zoom) => Math.floor(zoom * 2) / 2,
   draw(tiles, level) {
-    const largestFirst = tiles
-      .flatMap((tile) => marksIn(tile, level))
-      .sort((a, b) => b.total - a.total);
-    return mergeCrowded(largestFirst, level).map((mark) => featureOf(mark));
+    const parts = tiles.map((tile) => marksIn(tile, level));
+    const seams = mergeCrowded(parts.flatMap(({ outer }) => outer).sort(largestFirst), level);
+    return seams.map(featureOfMark).concat(...parts.map(({ inner }) => inner));
   },
 };
 

@@ -14,6 +14,9 @@ import type { Drawing } from './tile-feed';
 /** Street zoom: from here the assets show. */
 export const ASSETS_FROM_ZOOM = 16;
 
+/** Local roads are drawn to recede behind the others, which would leave a network of nothing else faint. */
+const UNCLASSIFIED_RANK = ROAD_CLASSES.indexOf('secondary');
+
 const decoded = new WeakMap<RoadTile, Feature[]>();
 
 function roadFeatures(content: RoadTile): Feature[] {
@@ -25,7 +28,13 @@ function roadFeatures(content: RoadTile): Feature[] {
         type: 'MultiLineString',
         coordinates: decodeTilePath(path, content.scale),
       },
-      properties: { kind: 'road', id, name, rank: ROAD_CLASSES.indexOf(roadClass), condition },
+      properties: {
+        kind: 'road',
+        id,
+        name,
+        rank: content.isUnclassified ? UNCLASSIFIED_RANK : ROAD_CLASSES.indexOf(roadClass),
+        condition,
+      },
     }));
   decoded.set(content, features);
   return features;

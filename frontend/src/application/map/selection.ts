@@ -63,8 +63,7 @@ export function outcomeOf({ point, features }: MapPress, view: MapView): PressOu
     const { id, name } = nearest.properties as { id: string | null; name: string };
     return { select: { kind: 'road', id, name, point } };
   }
-  if (mark && mark.total > 1 && !cannotBeParted(mark, view.camera.zoom))
-    return { zoomTo: cameraInto(mark, view) };
+  if (mark && !cannotBeParted(mark, view.camera.zoom)) return { zoomTo: cameraInto(mark, view) };
 
   // Whatever the nearest one hides is offered beside it.
   const isHidden = (other: LatLng | undefined): boolean => {

@@ -21,7 +21,7 @@ export interface MapPalette {
 const DARK: MapPalette = {
   ground: '#08101C',
   district: '#101B2D',
-  roadLines: ['#A9BEDF', '#8CA4CB', '#667FA8', '#4A6088', '#32445F', '#25334A'],
+  roadLines: ['#A9BEDF', '#8CA4CB', '#667FA8', '#506791', '#3A4E6D', '#293850'],
   roadFills: ['#34486B', '#2C3E5E', '#243450', '#1D2B44', '#18243A', '#131D30'],
   label: '#C7D0DC',
   labelHalo: '#09111E',

@@ -10,7 +10,7 @@ export interface RoadLook {
 }
 
 const WIDTHS: [zoom: number, ByRoadClass<number>][] = [
-  [8, [1.2, 0.9, 0.6, 0.4, 0.3, 0.3]],
+  [8, [1.4, 1.1, 0.8, 0.6, 0.4, 0.3]],
   [12, [2.6, 2, 1.4, 1, 0.6, 0.4]],
   [14, [5.5, 4.5, 3.6, 2.8, 1.7, 0.9]],
   [16, [17, 15, 13, 11, 8.5, 4.5]],
@@ -123,7 +123,7 @@ export function roadLayers(theme: Theme, { showsNames, showsCondition }: RoadLoo
         visibility: showsNames ? 'visible' : 'none',
         'symbol-placement': 'line',
         'symbol-sort-key': ['get', 'rank'],
-        'symbol-spacing': 320,
+        'symbol-spacing': 240,
         'text-field': ['get', 'name'],
         'text-size': ['interpolate', ['linear'], ['zoom'], 15, 12, 18, 14],
         'text-max-angle': 32,
