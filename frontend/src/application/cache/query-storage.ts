@@ -9,6 +9,7 @@ const CACHE_PREFIX = 'cache/';
 // outbox and drafts at least half.
 const MOST_CHARACTERS = 1_500_000;
 const MOST_CHARACTERS_A_QUERY = 400_000;
+const MOST_CHARACTERS_IF_ESSENTIAL = 900_000;
 const STORED_PAGES = 3;
 const WRITE_DELAY_MS = 500;
 
@@ -140,11 +141,13 @@ export class QueryStorage {
       });
     const full = withPages(STORED_PAGES);
     const text = full.length > MOST_CHARACTERS_A_QUERY ? withPages(1) : full;
-    if (text.length > MOST_CHARACTERS_A_QUERY) return;
+    const isEssential = keepingOf(queryKey) === 'essential';
+    if (text.length > (isEssential ? MOST_CHARACTERS_IF_ESSENTIAL : MOST_CHARACTERS_A_QUERY))
+      return;
     this.held.set(key, {
       characters: text.length,
       updatedAt: state.dataUpdatedAt,
-      isEssential: keepingOf(queryKey) === 'essential',
+      isEssential,
     });
     await this.trimToBudget();
     if (this.held.has(key)) await this.storage.set(key, text);

@@ -49,7 +49,7 @@ export function OrderHeadline({
         <AppText variant="caption" tone="muted" tabular numberOfLines={1}>
           {`#${order.number} · ${order.assigneeName ?? t('orders.unassigned')}`}
         </AppText>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={4}>
           {order.title}
         </AppText>
         {children}
