@@ -112,7 +112,7 @@ export class QueryStorage {
     const text = key.startsWith(this.prefix) ? await this.storage.get(key) : null;
     const entry = await readStored(Promise.resolve(text), entrySchema);
     if (!text || !entry) return this.storage.remove(key);
-    this.client.setQueryData(entry.queryKey, firstPagesOf(entry.data), {
+    this.client.setQueryData(entry.queryKey, firstPagesOf(entry.data, STORED_PAGES), {
       updatedAt: entry.updatedAt,
     });
     this.held.set(key, {
