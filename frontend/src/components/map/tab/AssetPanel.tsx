@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ResultTag } from '@/src/components/inspections/ResultTag';
+import { UnsentInspectionBadge } from '@/src/components/outbox/UnsentInspectionBadge';
 import { AppText, Button, Row } from '@/src/components/ui';
 import { useAssetTypeName } from '@/src/hooks/map/use-asset-type-name';
 import { useFormat } from '@/src/hooks/use-format';
@@ -29,6 +30,7 @@ export function AssetPanel({ asset }: { asset: Asset }): ReactElement {
         lines={[[name && typeName, roadName].filter(Boolean).join(' · '), away]}
       />
       <Row wrap>
+        <UnsentInspectionBadge assetId={id} />
         {lastResult && <ResultTag result={lastResult} />}
         <AppText variant="small" tone="muted">
           {lastInspectedAt

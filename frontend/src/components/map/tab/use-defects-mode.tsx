@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { STREET_ZOOM } from '@/src/application/map/clusters';
 import { DEFECT_DRAWING, waitingFeature } from '@/src/application/map/defect-drawing';
-import { collectionOf, type MapPress, type MapSource } from '@/src/application/map/map-source';
+import {
+  collectionOf,
+  NO_FEATURES,
+  type MapPress,
+  type MapSource,
+} from '@/src/application/map/map-source';
 import { ASSET_DRAWING, ASSETS_FROM_ZOOM } from '@/src/application/map/network-drawings';
 import {
   cameraAbovePanel,
@@ -15,6 +20,7 @@ import {
 } from '@/src/application/map/selection';
 import type { FoundRoad } from '@/src/application/map/network-search';
 import { narrowingCount } from '@/src/application/map/tile-sets';
+import { useUnsentInspectionRings } from '@/src/components/outbox/use-unsent-inspection-rings';
 import { IconButton } from '@/src/components/ui';
 import { showToast } from '@/src/context/overlays';
 import { useChangeMapSettings, useMapSetting } from '@/src/hooks/map/use-map-settings';
@@ -90,15 +96,17 @@ export function useDefectsMode({
     () => collectionOf(showsDefects ? unsent.map(waitingFeature) : []),
     [showsDefects, unsent],
   );
+  const rings = useUnsentInspectionRings();
   const sources = useMemo(
     (): MapSource[] => [
       roadSource,
+      isActive ? rings : { ...rings, features: NO_FEATURES },
       { id: 'assets', features: assets.features, layers: layers.assets, isPressable: true },
       { id: 'defects', features: feed.features, layers: layers.defects, isPressable: true },
       { id: 'waiting', features: waiting, layers: WAITING_LAYERS, isPressable: true },
       pinSource,
     ],
-    [roadSource, assets, feed, waiting, layers, pinSource],
+    [roadSource, rings, isActive, assets, feed, waiting, layers, pinSource],
   );
 
   function selectAt(next: Selection, place: LatLng, zoom: number): void {
