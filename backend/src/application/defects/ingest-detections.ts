@@ -63,7 +63,7 @@ export async function ingestDetections(
     );
     results.push(
       ...(await services.database.write((transaction) =>
-        mergeSightings(transaction, orgId, checked, services.now()),
+        mergeSightings(transaction, services.database.engine, orgId, checked, services.now()),
       )),
     );
   }

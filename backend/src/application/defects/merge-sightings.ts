@@ -1,20 +1,17 @@
 import {
   LIMITS,
   mergeDetection,
-  mortonRangesCovering,
   PROBLEMS,
   SAME_SPOT_RADIUS_M,
   type Detection,
   type IngestResult,
 } from '@road-inspect/domain';
-import { sql } from 'kysely';
-import type { Queries, Transaction } from '../../adapters/database/database';
+import type { Engine, Queries, Transaction } from '../../adapters/database/database';
 import type { DefectRow, SightingRow } from '../../adapters/database/schema/defects';
 import type { StoredPhoto } from '../media/photos';
 import { loadRoadLocator } from '../network/road-locator';
 import { insertDefects, updateDefect, type NewDefect } from './defect-writes';
-import { boundsOfCircle } from './search/great-circle';
-import { rangeTable } from './search/search';
+import { defectsAround } from './search/defects-around';
 
 export interface CheckedDetection extends Pick<
   Detection,
@@ -29,20 +26,6 @@ export interface CheckedDetection extends Pick<
 type Seen = Pick<DefectRow, 'firstSeenAt' | 'lastSeenAt' | 'sightingCount' | 'photos'>;
 type Candidate = NewDefect & Seen & Pick<DefectRow, 'aiType' | 'resolvedAt'>;
 type Receipt = Pick<SightingRow, 'defectId' | 'requestHash'>;
-
-async function defectsAround(
-  db: Queries,
-  orgId: string,
-  detection: CheckedDetection,
-): Promise<DefectRow[]> {
-  const bounds = boundsOfCircle(detection, SAME_SPOT_RADIUS_M);
-  const [west, south, east, north] = bounds;
-  const { rows } =
-    await sql<DefectRow>`select defects.* from ${rangeTable(mortonRangesCovering(bounds))}
-    cross join defects where org_id = ${orgId} and morton >= ranges.column1 and morton < ranges.column2
-      and lat between ${south} and ${north} and lng between ${west} and ${east}`.execute(db);
-  return rows;
-}
 
 /** What each id was used for before. A defect that took the id some other way matches no request. */
 async function receiptsFor(db: Queries, ids: string[]): Promise<Map<string, Receipt>> {
@@ -99,31 +82,31 @@ function newFinding({
 /** Merges detections in the order given, each seeing those before it. Refused rows pass through. */
 export async function mergeSightings(
   transaction: Transaction,
+  engine: Engine,
   orgId: string,
   rows: (CheckedDetection | IngestResult)[],
   now: number,
 ): Promise<IngestResult[]> {
   const { db } = transaction;
-  const ids = rows.flatMap((row) => ('outcome' in row ? [] : row.id));
-  if (ids.length === 0) return rows as IngestResult[];
+  const detections = rows.flatMap((row) => ('outcome' in row ? [] : row));
+  if (detections.length === 0) return rows as IngestResult[];
   await transaction.lock(orgId);
-  const receipts = await receiptsFor(db, ids);
+  const receipts = await receiptsFor(
+    db,
+    detections.map(({ id }) => id),
+  );
   const locator = await loadRoadLocator(db, orgId);
-  const stored = new Map<string, DefectRow>();
-  const touched = new Map<string, Candidate>();
+  const stored = await defectsAround({ db, engine, orgId }, detections, SAME_SPOT_RADIUS_M);
+  const current = new Map<string, Candidate>(stored.map((row) => [row.id, row]));
   const sightings: SightingRow[] = [];
 
-  async function merge(detection: CheckedDetection): Promise<IngestResult> {
+  function merge(detection: CheckedDetection): IngestResult {
     const { id, seenAt, severity, confidence, photo, requestHash } = detection;
     const receipt = receipts.get(id);
     if (receipt?.requestHash === requestHash) return { outcome: 'duplicate', id: receipt.defectId };
     if (receipt) return { outcome: 'refused', reason: PROBLEMS.id_conflict[1] };
 
-    const untouched = (await defectsAround(db, orgId, detection)).filter(
-      (row) => !touched.has(row.id),
-    );
-    for (const row of untouched) stored.set(row.id, row);
-    const merged = mergeDetection(detection, [...untouched, ...touched.values()]);
+    const merged = mergeDetection(detection, [...current.values()]);
     const defect = merged.sightingOf
       ? { ...merged.sightingOf, ...seenAgain(merged.sightingOf, detection) }
       : {
@@ -131,7 +114,7 @@ export async function mergeSightings(
           failedRepairOf: merged.failedRepairOf,
           roadId: locator.roadIdAt(detection),
         };
-    touched.set(defect.id, defect);
+    current.set(defect.id, defect);
     receipts.set(id, { defectId: defect.id, requestHash });
     sightings.push({
       id,
@@ -145,14 +128,11 @@ export async function mergeSightings(
     return { outcome: merged.sightingOf ? 'updated' : 'created', id: defect.id };
   }
 
-  const results: IngestResult[] = [];
-  for (const row of rows) results.push('outcome' in row ? row : await merge(row));
-
-  const created = [...touched.values()].filter(({ id }) => !stored.has(id));
-  if (created.length > 0) await insertDefects(transaction, orgId, created, now);
-  for (const { id, firstSeenAt, lastSeenAt, sightingCount, photos } of touched.values()) {
-    const before = stored.get(id);
-    if (before)
+  const results = rows.map((row) => ('outcome' in row ? row : merge(row)));
+  for (const before of stored) {
+    const { firstSeenAt, lastSeenAt, sightingCount, photos } = current.get(before.id) ?? before;
+    current.delete(before.id);
+    if (sightingCount > before.sightingCount)
       await updateDefect(
         transaction,
         before,
@@ -160,6 +140,7 @@ export async function mergeSightings(
         now,
       );
   }
+  if (current.size > 0) await insertDefects(transaction, orgId, [...current.values()], now);
   if (sightings.length > 0) await db.insertInto('sightings').values(sightings).execute();
   return results;
 }

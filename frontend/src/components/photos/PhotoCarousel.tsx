@@ -60,5 +60,5 @@ export function PhotoCarousel({ photos }: { photos: readonly Photo[] }): ReactNo
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: 4 / 3, borderRadius: radii.lg, borderWidth: 1, overflow: 'hidden' },
-  position: { position: 'absolute', right: 12, bottom: 12, pointerEvents: 'none' },
+  position: { position: 'absolute', right: 12, top: 12, pointerEvents: 'none' },
 });
