@@ -416,5 +416,8 @@ describe('Assets and New Inspection', () => {
     ])
       await tap(control);
     expect(screen.getByTestId('inspection-card')).toHaveTextContent(/Pass.*Waiting to send/);
+    act(() => router.dismissTo('/map'));
+    await layOutMaps();
+    expect(drawn('waiting-inspections')).toMatchObject([{ geometry: lamp.geometry }]);
   });
 });
