@@ -1,6 +1,7 @@
 import { addDays, DAY_MS, SECOND_MS } from '@road-inspect/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
+import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { seedDefect } from '../fake/defect-records';
 import { addFakeVehicle } from '../fake/fleet';
@@ -41,6 +42,8 @@ test('the dashboard opens from Today, follows new findings, and leads to their l
   expect(screen.getByTestId('dashboard-severity-5')).toHaveTextContent(/Critical2$/);
   await tap('dashboard-severity-5');
   expect(app.getPathname()).toBe('/findings');
+  // Back in the tabs that were open, and not in a second copy of them above the dashboard.
+  expect(router.canDismiss()).toBe(false);
   expect(phone.backend.script.callsTo('listDefects').at(-1)).toMatchObject({
     severity: [5],
     status: ['pending', 'validated'],

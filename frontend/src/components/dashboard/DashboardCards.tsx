@@ -8,7 +8,7 @@ import { space } from '@/src/theme';
 import { AppText, Capitals, Card, Column, FigureStrip, Icon, ProgressRing, Row } from '../ui';
 
 function openOrders(filter: { status: string } | { due: 'overdue' }): void {
-  router.navigate({ pathname: '/work-orders', params: { scope: 'organization', ...filter } });
+  router.dismissTo({ pathname: '/work-orders', params: { scope: 'organization', ...filter } });
 }
 
 export function OrderFigures({ open, overdue }: Dashboard['workOrders']): ReactNode {

@@ -21,7 +21,7 @@ const WORST_FIRST = [...SEVERITIES].reverse();
 
 function openFindings(severity?: number): void {
   const status = OPEN_DEFECT_STATUSES.join(',');
-  router.navigate({ pathname: '/findings', params: { status, ...(severity && { severity }) } });
+  router.dismissTo({ pathname: '/findings', params: { status, ...(severity && { severity }) } });
 }
 
 export function SeverityBars({ total, bySeverity }: Dashboard['openDefects']): ReactNode {
