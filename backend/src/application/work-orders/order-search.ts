@@ -48,11 +48,10 @@ export async function listWorkOrders(
   const { status = [], priority = [], dueFrom, dueTo } = filter;
   const owner = ownerOfOrders(filter, viewer);
   const fragment = foldForSearch(filter.q ?? '');
-  let query = services.database.read.selectFrom('workOrders').select(['id', 'rank', 'number']);
-  query =
-    owner.column === 'orgId'
-      ? query.where('teamId', 'in', teamIdsOf(services, orgId))
-      : query.where(owner.column, '=', owner.value).where('orgId', '=', orgId);
+  let query = services.database.read
+    .selectFrom('workOrders')
+    .select(['id', 'rank', 'number'])
+    .where('orgId', '=', orgId);
   if (status.length > 0) query = query.where('status', 'in', [...new Set(status)]);
   if (status.length > 0 && status.every(isOpenOrderStatus))
     query = query.where('rank', '<', FIRST_CLOSED_RANK);
@@ -68,11 +67,17 @@ export async function listWorkOrders(
     query = query.where((eb) => eb(eb.refTuple('rank', 'number'), '>', eb.tuple(rank, number)));
   }
 
-  const rows = await query
+  query = query
     .orderBy('rank')
     .orderBy('number')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit + 1);
+  const parts =
+    owner.column === 'orgId'
+      ? (await teamIdsOf(services, orgId).execute()).map(({ id }) => query.where('teamId', '=', id))
+      : [query.where(owner.column, '=', owner.value)];
+  const rows = (await Promise.all(parts.map((part) => part.execute())))
+    .flat()
+    .sort((first, second) => first.rank - second.rank || first.number - second.number);
   const { items, nextCursor } = cutPage(rows, limit, ({ rank, number }) => [rank, number]);
   return {
     items: await loadWorkOrders(
