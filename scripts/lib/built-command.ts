@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { CLI_BUNDLE } from '../../scripts/lib/build-backend';
+import { CLI_BUNDLE } from './build-backend';
 
 const execute = promisify(execFile);
 
