@@ -60,8 +60,8 @@ async function findPage(
       nearestFirst(search, origin, after, count, plan),
     );
   if (query.sort === 'severity')
-    return paged(severityPosition, (after, count) => worstFirst(search, after, count, plan.route));
-  return paged(timePosition, (after, count) => newestFirst(search, after, count, plan.route));
+    return paged(severityPosition, (after, count) => worstFirst(search, after, count, plan));
+  return paged(timePosition, (after, count) => newestFirst(search, after, count, plan));
 }
 
 async function listMatches(
