@@ -33,8 +33,9 @@ function findTextFaults() {
       range.setStart(node, index);
       range.setEnd(node, index + text.length);
       const box = range.getBoundingClientRect();
-      if (box.height > 1.5 * range.getClientRects()[0]!.height)
-        faults.add(`broken in two: ${text}`);
+      const [firstLine] = range.getClientRects();
+      if (!firstLine) continue;
+      if (box.height > 1.5 * firstLine.height) faults.add(`broken in two: ${text}`);
       const isClipped = clippers.some((element) => {
         const frame = element.getBoundingClientRect();
         const middle = box.top + box.height / 2;

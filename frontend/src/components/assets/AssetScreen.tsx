@@ -56,7 +56,9 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
             point={asset}
             geometry={geometry}
             height={160}
-            onPress={() => router.navigate({ pathname: '/map', params: { lat, lng, assetId: id } })}
+            onPress={() =>
+              router.dismissTo({ pathname: '/map', params: { lat, lng, assetId: id } })
+            }
           />
           <Capitals role="heading" aria-level={2} style={{ paddingTop: 8 }}>
             {t('assets.inspections')}

@@ -22,7 +22,7 @@ function SubjectRow({ inspection }: { inspection: Inspection }): ReactNode {
       icon="map-pin"
       title={t(assetId === null ? 'capture.inspection.free' : 'capture.inspection.subject')}
       hint={roadName ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`}
-      onPress={() => router.navigate({ pathname: '/map', params: { lat, lng } })}
+      onPress={() => router.dismissTo({ pathname: '/map', params: { lat, lng } })}
     />
   );
 }

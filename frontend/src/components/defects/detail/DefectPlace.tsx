@@ -41,7 +41,7 @@ export function DefectPlace({ defect }: { defect: Defect }): ReactNode {
       <MiniMap
         point={defect}
         defect={defect}
-        onPress={() => router.navigate({ pathname: '/map', params: { lat, lng, defectId: id } })}
+        onPress={() => router.dismissTo({ pathname: '/map', params: { lat, lng, defectId: id } })}
       />
       <Column gap={2}>
         <Direction defect={defect} />

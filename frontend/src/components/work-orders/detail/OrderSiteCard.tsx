@@ -37,7 +37,7 @@ export function OrderSiteCard({
       <MiniMap
         point={site}
         defect={{ severity, status: isRepaired ? 'resolved' : 'validated' }}
-        onPress={() => router.navigate(`/map?lat=${lat}&lng=${lng}&defectId=${id}`)}
+        onPress={() => router.dismissTo(`/map?lat=${lat}&lng=${lng}&defectId=${id}`)}
       />
     </Section>
   );
