@@ -43,6 +43,7 @@ export * from './rules/defect-states';
 export * from './rules/detection-merge';
 export * from './rules/passwords';
 export * from './rules/permissions';
+export * from './rules/reported-times';
 export * from './rules/tracking';
 export * from './rules/trail';
 export * from './terms';

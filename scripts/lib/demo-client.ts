@@ -14,6 +14,13 @@ export function credentialsOf(role: Role): { email: string; password: string } {
   return { email: `${role}@demo.test`, password: DEMO_PASSWORD };
 }
 
+/** A refusal rejects with a `Problem`. */
+export async function replyOf<Reply>(response: Response): Promise<Reply> {
+  const reply: unknown = await response.json();
+  if (!response.ok) throw new Problem(response.status, problemBodySchema.parse(reply));
+  return reply as Reply;
+}
+
 /** Calls a server over HTTP, with an access token or an API key. */
 export class Client {
   constructor(
@@ -34,9 +41,7 @@ export class Client {
       },
       body: body && JSON.stringify(body),
     });
-    const reply: unknown = await response.json();
-    if (!response.ok) throw new Problem(response.status, problemBodySchema.parse(reply));
-    return reply as OutputOf<Name>;
+    return replyOf(response);
   }
 }
 

@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, problem, SECOND_MS } from '@road-inspect/domain';
 import type { Transaction } from '../adapters/database/database';
 import type { ImportKind, ImportRow } from '../adapters/database/schema/imports';
-import type { BackgroundJob } from '../application/background-jobs';
 import { relinkToRoads } from '../application/network/relink';
+import { repeatingJob } from '../application/repeating-job';
 import type { Services } from '../application/services';
 import { defectStore } from './stores/defect-store';
 import { assetStore, roadStore } from './stores/network-stores';
@@ -162,17 +162,4 @@ export async function undoAbandonedImports(
   }
 }
 
-export const abandonedImportUndoing: BackgroundJob = (services, onError) => {
-  const stopping = new AbortController();
-  const { signal } = stopping;
-  const running = (async () => {
-    while (!signal.aborted) {
-      await undoAbandonedImports(services, signal).catch(onError);
-      await sleep(CHECK_EVERY_MS, undefined, { signal }).catch(() => undefined);
-    }
-  })();
-  return () => {
-    stopping.abort();
-    return running;
-  };
-};
+export const abandonedImportUndoing = repeatingJob(CHECK_EVERY_MS, undoAbandonedImports);

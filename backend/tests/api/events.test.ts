@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { MINUTE_MS, SOCKET_HEARTBEAT_MS } from '@road-inspect/domain';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { openServices } from '../../src/application/services';
 import { clientOf } from '../support/client';
 import { startTestServer } from '../support/test-server';
@@ -52,4 +53,42 @@ test('a role change and a suspension made by another process take effect on an o
   await expect(org.inspector.call('getAccount')).rejects.toMatchObject({
     code: 'account_suspended',
   });
+});
+
+test('the end of access closes an open socket by the clock alone, and refuses calls and keys', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const server = await startTestServer();
+  const org = await server.organization('roads.test', {
+    accessEndsAt: Date.now() + 10 * MINUTE_MS,
+  });
+  const { socket, messages } = await org.inspector.listen();
+
+  server.clock.offsetMs = 11 * MINUTE_MS;
+  vi.advanceTimersByTime(SOCKET_HEARTBEAT_MS);
+
+  await expect.poll(() => socket.readyState).toBe(socket.CLOSED);
+  const ended = { code: 'access_ended' };
+  expect(messages.at(-1)).toMatchObject({ type: 'refused', status: 403, problem: ended });
+  await expect(org.inspector.call('getAccount')).rejects.toMatchObject(ended);
+  await expect(org.ingest.call('ingestPings', { items: [] })).rejects.toMatchObject(ended);
+});
+
+test('a socket that cannot keep up is dropped, and its colleagues miss nothing', async () => {
+  const org = await (await startTestServer()).organization();
+  const [stalled, healthy] = [await org.inspector.listen(), await org.engineer.listen()];
+  // Enough megabytes to fill the system's own buffers first.
+  const megabytes = 24;
+  const note = 'x'.repeat(2 ** 20);
+
+  stalled.socket.pause();
+  for (let sent = 1; sent <= megabytes; sent++) {
+    await org.seedDefects({ note });
+    await expect.poll(() => healthy.events.length, { interval: 5 }).toBe(sent);
+  }
+  stalled.socket.resume();
+
+  await expect.poll(() => stalled.socket.readyState).toBe(stalled.socket.CLOSED);
+  expect(stalled.events.length).toBeLessThan(megabytes);
+  expect(healthy.socket.readyState).toBe(healthy.socket.OPEN);
 });

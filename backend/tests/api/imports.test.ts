@@ -2,8 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { ImportKind } from '../../src/adapters/database/schema/imports';
 import { importFile, type ImportRequest } from '../../src/import/import-file';
-import { beginImport, undoAbandonedImports, writeStep } from '../../src/import/journal';
+import {
+  beginImport,
+  noteAdded,
+  undoAbandonedImports,
+  undoImport,
+  writeStep,
+} from '../../src/import/journal';
 import { fileWith, MAIN_STREET, manyReports } from '../support/import-files';
+import { attachScan } from '../support/meshes';
 import { testJpeg } from '../support/photos';
 import { TOWN_CENTRE } from '../support/test-server';
 import { addMilestone, startDepot } from '../support/work-orders';
@@ -156,6 +163,20 @@ test.each(['defects', 'assets'] as const)(
     expect(await load(kind, manyReports(3))).toEqual(counts(1, 0, 2));
   },
 );
+
+test('an import that is taken back keeps a defect that was scanned meanwhile', async () => {
+  const depot = await startImporting();
+  const { services } = depot.server;
+  const ids = await depot.seedDefects({ note: 'scanned' }, { note: 'untouched' });
+  const run = await beginImport(services, depot.id, 'defects');
+  await writeStep(services, run, (transaction) => noteAdded(transaction, run, 0, ids));
+  await attachScan(depot.server, depot, ids[0]!, { depthMm: 40, areaCm2: 900, volumeL: 2 });
+
+  await undoImport(services, run);
+
+  expect(await depot.defects()).toMatchObject([{ note: 'scanned' }]);
+  expect(await depot.load('defects', REPORTS)).toEqual(counts(3, 0, 0));
+});
 
 test('one import runs at a time, and one that has gone silent is given up', async () => {
   const { load, server, id } = await startImporting();

@@ -1,48 +1,23 @@
-import {
-  ENDPOINTS,
-  Problem,
-  toHttpCall,
-  type EndpointName,
-  type InputOf,
-  type LiveEvent,
-  type OutputOf,
-  type SocketMessage,
-} from '@road-inspect/domain';
+import type { LiveEvent, SocketMessage } from '@road-inspect/domain';
 import { expect, onTestFinished } from 'vitest';
 import WebSocket from 'ws';
-
-async function jsonOrProblem(response: Response) {
-  const body = await response.json();
-  if (!response.ok) throw new Problem(response.status, body);
-  return body;
-}
+import { Client, replyOf } from '../../../scripts/lib/demo-client';
 
 /** Calls a test server over HTTP. A refusal rejects with a `Problem`. */
 export function clientOf(url: string, token?: string) {
-  const authorization: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+  const client = new Client(url, token);
   return {
     token,
-    async call<Name extends EndpointName>(
-      name: Name,
-      input?: InputOf<Name>,
-    ): Promise<OutputOf<Name>> {
-      const { path, body } = toHttpCall(ENDPOINTS[name], input as object);
-      const response = await fetch(`${url}/api${path}`, {
-        method: ENDPOINTS[name].method,
-        headers: { ...authorization, ...(body && { 'content-type': 'application/json' }) },
-        body: body && JSON.stringify(body),
-      });
-      return jsonOrProblem(response);
-    },
+    call: client.call.bind(client),
     async upload(content: Uint8Array): Promise<string> {
       const body = new FormData();
       body.append('file', new Blob([content]), 'photo.jpg');
       const response = await fetch(`${url}/api/media`, {
         method: 'POST',
-        headers: authorization,
+        headers: { authorization: `Bearer ${client.token}` },
         body,
       });
-      return (await jsonOrProblem(response)).key;
+      return (await replyOf<{ key: string }>(response)).key;
     },
     /** Opens the event socket and waits for the server's first answer. */
     async listen() {

@@ -191,6 +191,17 @@ test('each row that is left out is listed with its number and cause', async () =
   });
 });
 
+test('a last line of totals is listed and left out, even when its sums look like a position', async () => {
+  const rows = 'note,severity,lat,lng\nTotal,2,40.635,22.945\nLeft lane,2,40.63,22.95\n';
+
+  for (const label of ['Total', 'GRAND TOTAL:', 'Σύνολο', 'Разом']) {
+    const { defects, skipped } = await readDefects(`${rows}${label},4,81.265,45.895\n,,,\n`);
+    expect(defects.map(({ note }) => note)).toEqual(['Total', 'Left lane']);
+    expect(skipped).toEqual([{ row: 4, reason: 'is a line of totals' }]);
+  }
+  expect((await readDefects(`${rows}Total collapse,5,40.64,22.95\n`)).defects).toHaveLength(3);
+});
+
 test('degrees are preferred to projected columns, and the type is read where it is understood', async () => {
   const { defects, finder } = await readDefects(
     'x_coordinate,y_coordinate,request_type,request_reason,state,latitude,longitude\n1168321.5,1918084.1,Roads,Pothole in Street,IL,40.63,22.95\n',

@@ -1,6 +1,7 @@
 import {
   applyReviewStep,
   BRIEFING_QUERIES,
+  captureTimeOf,
   DEFAULT_PAGE_ROWS,
   defectComparator,
   defectMatcher,
@@ -166,9 +167,7 @@ export const defectHandlers: FakeHandlers<typeof defectEndpoints> = {
     if (receipt && receipt.request !== request) throw problem('id_conflict');
     if (receipt) return defectOf(backend, report.id);
     const { capturedAt, ...fields } = report;
-    const lastSeenAt = toTimestamp(
-      Math.min(backend.now(), capturedAt ? Date.parse(capturedAt) : Infinity),
-    );
+    const lastSeenAt = toTimestamp(captureTimeOf(capturedAt, backend.now()));
     const defect = seedDefect(backend, { ...fields, source: 'manual', lastSeenAt }, user);
     backend.table(createReceipts).set(report.id, { request, defectId: report.id });
     return defect;

@@ -1,4 +1,5 @@
 import {
+  captureTimeOf,
   DEFAULT_PAGE_ROWS,
   problem,
   toTimestamp,
@@ -47,9 +48,7 @@ export const inspectionHandlers: FakeHandlers<typeof inspectionEndpoints> = {
       roadName: asset?.roadName ?? null,
       createdBy: user.id,
       createdByName: user.displayName,
-      createdAt: toTimestamp(
-        Math.min(backend.now(), capturedAt ? Date.parse(capturedAt) : Infinity),
-      ),
+      createdAt: toTimestamp(captureTimeOf(capturedAt, backend.now())),
     };
     backend.table(createInspections).set(record.id, { record, request });
     if (asset && (asset.lastInspectedAt ?? '') <= record.createdAt) {

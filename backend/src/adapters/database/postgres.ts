@@ -10,24 +10,33 @@ import type { Tables } from './tables';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+const CONNECTIONS_PER_POOL = 10;
+
 async function lock(db: Queries, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
 }
 
-export function openPostgres(url: string): Database {
-  const pool = new pg.Pool({ connectionString: url, max: 16 });
-  // An idle connection that breaks is dropped from the pool; the next query opens another.
+function connect(url: string): Queries {
+  const pool = new pg.Pool({ connectionString: url, max: CONNECTIONS_PER_POOL });
+  // A connection that breaks, idle or in use, fails only its own query; the next one opens another.
   pool.on('error', () => undefined);
-  const read = new Kysely<Tables>({
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
+}
+
+export function openPostgres(url: string): Database {
+  // Two pools, or writers that wait for a lock could take every connection, also from a read that its holder awaits.
+  const read = connect(url);
+  const writer = connect(url);
 
   return {
     engine: 'postgres',
     read,
     write: (work) =>
-      read.transaction().execute(async (db) => {
+      writer.transaction().execute(async (db) => {
         const changes: Change[] = [];
         const result = await work({
           db,
@@ -39,10 +48,13 @@ export function openPostgres(url: string): Database {
       }),
     listen: (listener) => listenForNotifications(url, listener),
     migrate: () =>
-      read.transaction().execute(async (db) => {
+      writer.transaction().execute(async (db) => {
         await lock(db, 'migrations');
         await migrateToLatest(db, 'postgres');
       }),
-    close: () => read.destroy(),
+    async close() {
+      await read.destroy();
+      await writer.destroy();
+    },
   };
 }

@@ -1,5 +1,6 @@
-import { problem, toTimestamp, type Defect } from '@road-inspect/domain';
+import { toTimestamp, type Defect } from '@road-inspect/domain';
 import { presentPhotos } from '../media/photos';
+import { firstOrNotFound, ownRowsInOrder } from '../own-records';
 import type { Services } from '../services';
 
 /** Defects as the API shows them, in the order of `ids`. Unknown ids are left out. */
@@ -17,11 +18,8 @@ export async function loadDefects(
     .select(['roads.name as roadName', 'users.displayName as decidedByName'])
     .where('defects.id', 'in', ids)
     .execute();
-  // Scoped here, since given the organization SQLite may walk its index instead of the primary key.
-  const ownRows = new Map(rows.filter((row) => row.orgId === orgId).map((row) => [row.id, row]));
-  return ids.flatMap((id) => {
-    const row = ownRows.get(id);
-    if (!row) return [];
+
+  return ownRowsInOrder(rows, orgId, ids).map((row) => {
     const {
       morton: _morton,
       facet: _facet,
@@ -43,7 +41,5 @@ export async function loadDefects(
 }
 
 export async function loadDefect(services: Services, orgId: string, id: string): Promise<Defect> {
-  const [defect] = await loadDefects(services, orgId, [id]);
-  if (!defect) throw problem('not_found');
-  return defect;
+  return firstOrNotFound(await loadDefects(services, orgId, [id]));
 }

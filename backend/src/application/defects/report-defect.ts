@@ -1,6 +1,6 @@
-import type { Defect, DefectReport } from '@road-inspect/domain';
+import { captureTimeOf, type Defect, type DefectReport } from '@road-inspect/domain';
 import type { Caller } from '../accounts/callers';
-import { requireOwnPhotos } from '../media/photos';
+import { requireOwnPhotos, storedPhotosOf } from '../media/photos';
 import { loadRoadLocator } from '../network/road-locator';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
@@ -20,16 +20,9 @@ export async function reportDefect(
 
   await services.database.write(async (transaction) => {
     await transaction.lock(orgId);
-    const existing = await transaction.db
-      .selectFrom('defects')
-      .select('requestHash')
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (isRepeatedCreate(existing, requestHash)) return;
+    if (await isRepeatedCreate(transaction.db, 'defects', id, requestHash)) return;
     const now = services.now();
-    // A phone whose clock runs fast must not lose its report, nor pin it to the top of every list.
-    const firstSeenAt = Math.min(now, capturedAt ? Date.parse(capturedAt) : now);
-    const photos = JSON.stringify([...new Set(photoKeys)].map((key) => ({ key })));
+    const firstSeenAt = captureTimeOf(capturedAt, now);
     await insertDefects(
       transaction,
       orgId,
@@ -42,7 +35,7 @@ export async function reportDefect(
           placedByHand: placedByHand ? 1 : 0,
           reportedBy: user.id,
           firstSeenAt,
-          photos,
+          photos: storedPhotosOf(photoKeys),
           roadId,
           requestHash,
         },

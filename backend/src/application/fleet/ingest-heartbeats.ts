@@ -1,10 +1,10 @@
-import { heartbeatRowSchema, type IngestReply } from '@road-inspect/domain';
+import { clockFault, heartbeatRowSchema, type IngestReply } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
 import type { DeviceRow } from '../../adapters/database/schema/fleet';
+import { refuse, screenRows } from '../ingest/screening';
 import type { Services } from '../services';
 import { fleetLockOf } from './provisioning';
-import { futureFault, refuse, screenRows } from './screening';
 
 function wholePercent(value: number | null = null): number | null {
   return value === null ? null : Math.round(value);
@@ -50,7 +50,7 @@ export async function ingestHeartbeats(
   const { results, accepted } = screenRows(items, heartbeatRowSchema, (row) => {
     const lastHeartbeatAt = row.recordedAt ? Date.parse(row.recordedAt) : arrivedAt;
     return (
-      futureFault(lastHeartbeatAt, arrivedAt) ?? {
+      clockFault('recordedAt', lastHeartbeatAt, arrivedAt) ?? {
         id: row.deviceId,
         lastHeartbeatAt,
         health: row.health,

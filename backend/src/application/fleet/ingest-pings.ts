@@ -1,4 +1,5 @@
 import {
+  clockFault,
   DAY_MS,
   pingRowSchema,
   Tracker,
@@ -9,9 +10,9 @@ import {
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
 import type { PositionRow, StoredPing } from '../../adapters/database/schema/fleet';
+import { refuse, screenRows, type Screened } from '../ingest/screening';
 import type { Services } from '../services';
 import { fleetLockOf } from './provisioning';
-import { futureFault, refuse, screenRows, type Screened } from './screening';
 
 /** Few enough that SQLite's statement is prepared once and kept. */
 const ROWS_PER_STATEMENT = 250;
@@ -32,7 +33,7 @@ function toStoredPing(row: PingRow, now: number, retentionDays: number): StoredP
   if (recordedAt < now - retentionDays * DAY_MS)
     return `recordedAt: older than the ${retentionDays} days that pings are kept`;
   return (
-    futureFault(recordedAt, now) ?? {
+    clockFault('recordedAt', recordedAt, now) ?? {
       vehicleId,
       recordedAt,
       lat,

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS } from '@road-inspect/domain';
-import type { BackgroundJob } from '../background-jobs';
+import { repeatingJob } from '../repeating-job';
 import type { Services } from '../services';
 
 export const DEFAULT_PING_RETENTION_DAYS = 7;
@@ -39,18 +39,4 @@ export async function prunePings(
   }
 }
 
-/** Runs at start and then every hour. */
-export const pingPruning: BackgroundJob = (services, onError) => {
-  const stopping = new AbortController();
-  let running = Promise.resolve();
-  const run = (): void => {
-    running = running.then(() => prunePings(services, stopping.signal)).catch(onError);
-  };
-  run();
-  const timer = setInterval(run, HOUR_MS);
-  return () => {
-    clearInterval(timer);
-    stopping.abort();
-    return running;
-  };
-};
+export const pingPruning = repeatingJob(HOUR_MS, prunePings);

@@ -1,9 +1,10 @@
-import { problem, type Inspection, type NewInspection } from '@road-inspect/domain';
+import { captureTimeOf, problem, type Inspection, type NewInspection } from '@road-inspect/domain';
 import type { Queries, Transaction } from '../../adapters/database/database';
 import type { InspectionRow } from '../../adapters/database/schema/inspections';
-import { requireOwnPhotos } from '../media/photos';
+import { requireOwnPhotos, storedPhotosOf } from '../media/photos';
 import { recordAssetResult } from '../network/asset-records';
 import { loadRoadLocator } from '../network/road-locator';
+import { firstOrNotFound } from '../own-records';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
 import { loadInspections } from './inspection-records';
@@ -11,13 +12,6 @@ import { loadInspections } from './inspection-records';
 export interface Author {
   orgId: string;
   userId: string;
-}
-
-function storedRequest(
-  db: Queries,
-  id: string,
-): Promise<{ requestHash: string | null } | undefined> {
-  return db.selectFrom('inspections').select('requestHash').where('id', '=', id).executeTakeFirst();
 }
 
 async function roadIdOf(
@@ -62,8 +56,7 @@ async function fileFirstTime(
   const { photoKeys, capturedAt, placedByHand, ...fields } = request;
   await requireOwnPhotos(services, orgId, photoKeys);
   const roadId = await roadIdOf(services.database.read, orgId, request);
-  // A phone's clock may run ahead, and a date in the future would outrank every later result.
-  const createdAt = Math.min(services.now(), capturedAt ? Date.parse(capturedAt) : Infinity);
+  const createdAt = captureTimeOf(capturedAt, services.now());
 
   await services.database.write(async (transaction) => {
     const isNew = await storeInspection(transaction, {
@@ -71,13 +64,13 @@ async function fileFirstTime(
       orgId,
       roadId,
       placedByHand: placedByHand ? 1 : 0,
-      photos: JSON.stringify(photoKeys.map((key) => ({ key }))),
+      photos: storedPhotosOf(photoKeys),
       createdBy: userId,
       createdAt,
       requestHash,
     });
     // Another request with this id got there first.
-    if (!isNew) isRepeatedCreate(await storedRequest(transaction.db, request.id), requestHash);
+    if (!isNew) await isRepeatedCreate(transaction.db, 'inspections', request.id, requestHash);
   });
 }
 
@@ -88,9 +81,7 @@ export async function fileInspection(
 ): Promise<Inspection> {
   const requestHash = requestHashOf(author.userId, request);
   // Asked first, so that a repeat succeeds even if its asset has gone since.
-  if (!isRepeatedCreate(await storedRequest(services.database.read, request.id), requestHash))
+  if (!(await isRepeatedCreate(services.database.read, 'inspections', request.id, requestHash)))
     await fileFirstTime(services, author, request, requestHash);
-  const [inspection] = await loadInspections(services, author.orgId, [request.id]);
-  if (!inspection) throw problem('not_found');
-  return inspection;
+  return firstOrNotFound(await loadInspections(services, author.orgId, [request.id]));
 }

@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import { cutPage, decodeCursor } from '../cursor';
 import { presentPhotos } from '../media/photos';
+import { ownRowsInOrder } from '../own-records';
 import type { Services } from '../services';
 
 /** Inspections as the API shows them, in the order of `ids`. Unknown ids are left out. */
@@ -28,10 +29,7 @@ export async function loadInspections(
     .select(['assets.name as assetName', 'assets.type as assetType'])
     .where('inspections.id', 'in', ids)
     .execute();
-  const ownRows = new Map(rows.filter((row) => row.orgId === orgId).map((row) => [row.id, row]));
-  return ids.flatMap((id) => {
-    const row = ownRows.get(id);
-    if (!row) return [];
+  return ownRowsInOrder(rows, orgId, ids).map((row) => {
     const { requestHash: _requestHash, roadId: _roadId, ...shown } = row;
     return {
       ...shown,

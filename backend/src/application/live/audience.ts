@@ -98,24 +98,16 @@ export class Audience {
     );
     const records = loaded.flat();
 
-    const encode = (shown: typeof records): Buffer | null => {
-      const events = shown.map(
-        (record) =>
-          ({ type: kind, id: record.id, record: source.compact?.(record) ?? record }) as LiveEvent,
-      );
-      return events.length > 0 ? encodeMessage({ type: 'events', events }) : null;
-    };
-    // Encoded once for all who see everything, since that is nearly every socket.
-    const whole = encode(records);
-    const { visibleTo } = source;
+    if (records.length === 0) return;
+    const events = records.map(
+      (record) =>
+        ({ type: kind, id: record.id, record: source.compact?.(record) ?? record }) as LiveEvent,
+    );
+    const message = encodeMessage({ type: 'events', events });
     let bytesThisTurn = 0;
     for (const listener of this.listeners) {
       if (!isDue(listener)) continue;
-      const shown = visibleTo
-        ? records.filter((record) => visibleTo(listener.caller.user, record))
-        : records;
-      const message = shown.length === records.length ? whole : encode(shown);
-      if (!message) continue;
+
       listener.send(message);
       bytesThisTurn += message.length;
       if (source.batchMs === undefined || bytesThisTurn < BYTES_PER_TURN) continue;

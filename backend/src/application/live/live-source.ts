@@ -1,4 +1,4 @@
-import type { Action, LiveKind, LiveRecords, User } from '@road-inspect/domain';
+import type { Action, LiveKind, LiveRecords } from '@road-inspect/domain';
 import type { Services } from '../services';
 
 export type LoadedRecord<Kind extends LiveKind> = LiveRecords[Kind] & { id: string };
@@ -10,8 +10,7 @@ export interface LiveSource<Kind extends LiveKind> {
   compact?(record: LoadedRecord<Kind>): LiveRecords[Kind];
   /** What a role must be allowed to do to get this kind at all. */
   access?: Action;
-  /** Who in the organization may see a record. Everyone, when absent. */
-  visibleTo?(user: User, record: LiveRecords[Kind]): boolean;
+
   /** Gathers changes for this long and sends them as one message. Sent at once, when absent. */
   batchMs?: number;
 }

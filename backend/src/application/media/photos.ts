@@ -36,6 +36,11 @@ export async function requireOwnPhotos(
   }
 }
 
+/** The JSON of a record's `StoredPhoto[]`. A photo that was picked twice is kept once. */
+export function storedPhotosOf(keys: readonly string[]): string {
+  return JSON.stringify([...new Set(keys)].map((key) => ({ key })));
+}
+
 /** The photo fields of a record, from the JSON of its `StoredPhoto[]`. */
 export function presentPhotos(
   { urls }: Services,

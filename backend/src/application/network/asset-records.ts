@@ -1,5 +1,4 @@
 import {
-  problem,
   toTimestamp,
   type Asset,
   type Geometry,
@@ -7,6 +6,7 @@ import {
 } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
+import { firstOrNotFound } from '../own-records';
 import type { Services } from '../services';
 
 /** Assets as the API shows them, in the order of `ids`. Unknown ids are left out. */
@@ -30,7 +30,7 @@ export async function loadAssets(
         ...row,
         geometry: JSON.parse(row.geometry) as Geometry,
         roadName: row.roadName || null,
-        lastInspectedAt: row.lastInspectedAt === null ? null : toTimestamp(row.lastInspectedAt),
+        lastInspectedAt: toTimestamp(row.lastInspectedAt),
       });
     }
   }
@@ -38,9 +38,7 @@ export async function loadAssets(
 }
 
 export async function loadAsset(services: Services, orgId: string, id: string): Promise<Asset> {
-  const [asset] = await loadAssets(services, orgId, [id]);
-  if (!asset) throw problem('not_found');
-  return asset;
+  return firstOrNotFound(await loadAssets(services, orgId, [id]));
 }
 
 /** An inspection that arrives late, from a phone that was offline, does not replace a newer result. */

@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND_MS } from '@road-inspect/domain';
 import type { ReportRow } from '../../adapters/database/schema/reports';
-import type { BackgroundJob } from '../background-jobs';
+import { repeatingJob } from '../repeating-job';
 import type { Services } from '../services';
 
 const POLL_MS = 400;
@@ -74,26 +74,10 @@ async function makeClaimed(
  * Makes queued reports one at a time. A server that stops hands its report back, and the claim of
  * one that is killed runs out, so no report is stranded.
  */
-export const workThroughReports: BackgroundJob = (services, onError) => {
-  const stopper = new AbortController();
-  const { signal } = stopper;
-  async function work(): Promise<void> {
-    while (!signal.aborted) {
-      try {
-        const report = await claimOldest(services);
-        if (report) {
-          await makeClaimed(services, report, signal);
-          continue;
-        }
-      } catch (error) {
-        onError(error);
-      }
-      await sleep(POLL_MS, undefined, { signal, ref: false }).catch(() => undefined);
-    }
+export const workThroughReports = repeatingJob(POLL_MS, async (services, stopping) => {
+  while (!stopping.aborted) {
+    const report = await claimOldest(services);
+    if (!report) return;
+    await makeClaimed(services, report, stopping);
   }
-  const working = work();
-  return () => {
-    stopper.abort();
-    return working;
-  };
-};
+});

@@ -13,12 +13,7 @@ export function requestReport(
   const requestHash = requestHashOf(user.id, request);
   return database.write(async ({ db, lock }) => {
     await lock(`report ${request.id}`);
-    const existing = await db
-      .selectFrom('reports')
-      .select('requestHash')
-      .where('id', '=', request.id)
-      .executeTakeFirst();
-    if (isRepeatedCreate(existing, requestHash)) return;
+    if (await isRepeatedCreate(db, 'reports', request.id, requestHash)) return;
     await db
       .insertInto('reports')
       .values({

@@ -1,6 +1,5 @@
 import {
-  isProblem,
-  HOUR_MS,
+  clockFault,
   parseOrRefuse,
   problem,
   scanFiguresSchema,
@@ -12,6 +11,7 @@ import {
 import type { Transaction } from '../../adapters/database/database';
 import type { ScanRow } from '../../adapters/database/schema/scans';
 import { lockDefect, updateDefect } from '../defects/defect-writes';
+import { refusedRow } from '../ingest/screening';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
 import { isOwnMesh, measureStoredMesh } from './meshes';
@@ -45,12 +45,14 @@ async function saveScan(
   const { db } = transaction;
   const defect = await lockDefect(transaction, scan.orgId, scan.defectId);
   if (!defect) throw problem('not_found', 'defectId: no such defect');
-  const stored = (id: string): Promise<ScanRow | undefined> =>
-    db.selectFrom('scans').selectAll().where('id', '=', id).executeTakeFirst();
-  if (isRepeatedCreate(await stored(scan.id), scan.requestHash)) return 'duplicate';
+  if (await isRepeatedCreate(db, 'scans', scan.id, scan.requestHash)) return 'duplicate';
 
   await db.insertInto('scans').values(scan).execute();
-  const shown = defect.scanId === null ? undefined : await stored(defect.scanId);
+  const shown = await db
+    .selectFrom('scans')
+    .select('scannedAt')
+    .where('id', '=', defect.scanId)
+    .executeTakeFirst();
   if (!shown || shown.scannedAt <= scan.scannedAt)
     await updateDefect(transaction, defect, { scanId: scan.id }, now);
   return 'created';
@@ -66,8 +68,8 @@ async function ingestScan(
   const { id, defectId, meshKey } = input;
   const now = services.now();
   const scannedAt = input.scannedAt === undefined ? now : Date.parse(input.scannedAt);
-  // A scan dated next year would hide every later scan of its defect.
-  if (scannedAt > now + HOUR_MS) throw problem('invalid_input', 'scannedAt: lies in the future');
+  const fault = clockFault('scannedAt', scannedAt, now);
+  if (fault) throw problem('invalid_input', fault);
   if (!(await isOwnMesh(services, orgId, meshKey)))
     throw problem('unknown_media', 'meshKey: not a mesh that this organization uploaded');
 
@@ -85,13 +87,7 @@ export async function ingestScans(
 ): Promise<IngestResult[]> {
   const measurements: Measurements = new Map();
   const results: IngestResult[] = [];
-  for (const row of rows) {
-    try {
-      results.push(await ingestScan(services, orgId, row, measurements));
-    } catch (error) {
-      if (!isProblem(error) || error.status >= 500) throw error;
-      results.push({ outcome: 'refused', reason: error.message });
-    }
-  }
+  for (const row of rows)
+    results.push(await ingestScan(services, orgId, row, measurements).catch(refusedRow));
   return results;
 }

@@ -53,12 +53,7 @@ async function issue(
   const { orgId, teamId } = author;
   await transaction.lock(orgId);
   const requestHash = requestHashOf(author.id, order);
-  const existing = await db
-    .selectFrom('workOrders')
-    .select('requestHash')
-    .where('id', '=', order.id)
-    .executeTakeFirst();
-  if (isRepeatedCreate(existing, requestHash)) return;
+  if (await isRepeatedCreate(db, 'workOrders', order.id, requestHash)) return;
   const defect =
     order.defectId === null ? null : await claimDefect(transaction, orgId, order.defectId);
   if (order.assigneeId !== null) await requireAssignable(db, teamId, order.assigneeId);

@@ -1,4 +1,5 @@
 import {
+  captureTimeOf,
   DEFAULT_PAGE_ROWS,
   effectOfMilestone,
   isOpenOrderStatus,
@@ -13,10 +14,9 @@ import {
 } from '@road-inspect/domain';
 import { z } from 'zod';
 import type { Transaction } from '../../adapters/database/database';
-import type { WorkOrderRow } from '../../adapters/database/schema/work-orders';
 import { cutPage, decodeCursor } from '../cursor';
 import { lockDefect } from '../defects/defect-writes';
-import { presentPhotos, requireOwnPhotos } from '../media/photos';
+import { presentPhotos, requireOwnPhotos, storedPhotosOf } from '../media/photos';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
 import { loadWorkOrder } from './order-records';
@@ -62,11 +62,6 @@ export async function listMilestones(
   return cutPage(milestones, limit, ({ orderVersion }) => orderVersion);
 }
 
-/** A phone's clock may be wrong, so its time counts only between the order's creation and now. */
-function timeWritten({ capturedAt }: MilestoneRequest, order: WorkOrderRow, now: number): number {
-  return capturedAt ? Math.min(now, Math.max(order.createdAt, Date.parse(capturedAt))) : now;
-}
-
 /** Returns the milestone's place in the timeline. */
 async function record(
   transaction: Transaction,
@@ -76,15 +71,17 @@ async function record(
 ): Promise<number> {
   const order = await lockOrder(transaction, author.orgId, request.workOrderId);
   const requestHash = requestHashOf(author.id, request);
-  const existing = await transaction.db
-    .selectFrom('milestones')
-    .select(['requestHash', 'orderVersion'])
-    .where('id', '=', request.id)
-    .executeTakeFirst();
-  if (existing && isRepeatedCreate(existing, requestHash)) return existing.orderVersion;
+  if (await isRepeatedCreate(transaction.db, 'milestones', request.id, requestHash)) {
+    const { orderVersion } = await transaction.db
+      .selectFrom('milestones')
+      .select('orderVersion')
+      .where('id', '=', request.id)
+      .executeTakeFirstOrThrow();
+    return orderVersion;
+  }
 
   const { status, arrivedAfterClosing } = effectOfMilestone(author, order, request);
-  const createdAt = timeWritten(request, order, now);
+  const createdAt = Math.max(order.createdAt, captureTimeOf(request.capturedAt, now));
   const opensOrCloses = isOpenOrderStatus(status) !== isOpenOrderStatus(order.status);
   const defect =
     opensOrCloses && order.defectId !== null
@@ -101,7 +98,7 @@ async function record(
       id: request.id,
       authorId: author.id,
       note: request.note,
-      photos: JSON.stringify([...new Set(request.photoKeys)].map((key) => ({ key }))),
+      photos: storedPhotosOf(request.photoKeys),
       arrivedAfterClosing: arrivedAfterClosing ? 1 : 0,
       createdAt,
       requestHash,

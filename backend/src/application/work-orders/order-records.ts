@@ -1,5 +1,6 @@
-import { problem, toTimestamp, type OrderSite, type WorkOrder } from '@road-inspect/domain';
+import { toTimestamp, type OrderSite, type WorkOrder } from '@road-inspect/domain';
 import { loadDefects } from '../defects/defect-records';
+import { firstOrNotFound, ownRowsInOrder } from '../own-records';
 import type { Services } from '../services';
 
 async function loadSites(
@@ -36,9 +37,7 @@ export async function loadWorkOrders(
     ])
     .where('workOrders.id', 'in', ids)
     .execute();
-  const rows = found
-    .filter((row) => row.orgId === orgId)
-    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  const rows = ownRowsInOrder(found, orgId, ids);
   const sites = await loadSites(
     services,
     orgId,
@@ -60,7 +59,5 @@ export async function loadWorkOrder(
   orgId: string,
   id: string,
 ): Promise<WorkOrder> {
-  const [order] = await loadWorkOrders(services, orgId, [id]);
-  if (!order) throw problem('not_found');
-  return order;
+  return firstOrNotFound(await loadWorkOrders(services, orgId, [id]));
 }

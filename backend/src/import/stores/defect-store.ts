@@ -1,6 +1,6 @@
 import type { Queries } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/schema/defects';
-import { sha256 } from '../../adapters/hash';
+import { sha256, uuidOfHash } from '../../adapters/hash';
 import {
   deleteDefects,
   insertDefects,
@@ -15,10 +15,9 @@ type ImportedColumns = Pick<
   'type' | 'severity' | 'status' | 'firstSeenAt' | 'resolvedAt' | 'note' | 'requestHash'
 >;
 
-/** A version 8 UUID from the file's key, so that importing it again finds the same defect. */
+/** An id from the file's key, so that importing it again finds the same defect. */
 function idFor(orgId: string, keyInFile: string): string {
-  const hex = sha256(`${orgId} ${keyInFile}`);
-  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+  return uuidOfHash(sha256(`${orgId} ${keyInFile}`));
 }
 
 function fingerprintOf(content: DefectContent): string {
@@ -42,7 +41,7 @@ function columnsOf(content: DefectContent, undatedAt: number): ImportedColumns {
 
 async function referredTo(
   db: Queries,
-  tables: ('workOrders' | 'defectHistory' | 'sightings')[],
+  tables: ('workOrders' | 'defectHistory' | 'sightings' | 'scans')[],
   ids: string[],
 ): Promise<Set<string>> {
   const found = new Set<string>();
@@ -118,7 +117,7 @@ export const defectStore: Store<DefectContent> = {
   async remove(transaction, orgId, ids) {
     const kept = await referredTo(
       transaction.db,
-      ['workOrders', 'defectHistory', 'sightings'],
+      ['workOrders', 'defectHistory', 'sightings', 'scans'],
       ids,
     );
     await deleteDefects(

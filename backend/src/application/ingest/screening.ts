@@ -1,7 +1,5 @@
-import { describeIssues, MINUTE_MS, type IngestResult } from '@road-inspect/domain';
+import { describeIssues, isProblem, type IngestResult } from '@road-inspect/domain';
 import type { z } from 'zod';
-
-const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 export interface Screened<Row> {
   /** One for each row sent. That of an accepted row says "duplicate" until the row is stored. */
@@ -13,11 +11,10 @@ export function refuse(result: IngestResult, reason: string): void {
   Object.assign(result, { outcome: 'refused', reason });
 }
 
-/** A report from the future would hold its vehicle or device still until that time came. */
-export function futureFault(recordedAt: number, now: number): string | null {
-  return recordedAt > now + CLOCK_TOLERANCE_MS
-    ? "recordedAt: lies in the future; check the sender's clock"
-    : null;
+/** The result of a row whose handling threw. A fault of the server's own fails the whole batch. */
+export function refusedRow(error: unknown): IngestResult {
+  if (!isProblem(error) || error.status >= 500) throw error;
+  return { outcome: 'refused', reason: error.message };
 }
 
 /** Checks a batch row by row. `accept` gives the row to store, or the reason to refuse it. */
