@@ -51,6 +51,8 @@ it('the extent leaves out far-off strays, and keeps a second town', () => {
   ]);
   expect(extentWithoutStrays([...town(22, 12), ...town(23, 8)])).toEqual([22, 40, 23.007, 40.1]);
   expect(extentWithoutStrays(town(22, 1))).toEqual([22, 40, 22, 40.1]);
+  const roadOutOfTown: Bounds = [22.05, 40, 22.2, 40.1];
+  expect(extentWithoutStrays([...town(22, 100), roadOutOfTown])?.[2]).toBe(22.099);
   expect(extentWithoutStrays([])).toBeNull();
 });
 

@@ -1,6 +1,6 @@
 import { TILE_ZOOMS, type Camera, type TileKind } from '../contract/map';
 import type { Bounds } from '../geo/distance';
-import { boundsOfPositions, centreOf, type Position } from '../geo/geometry';
+import { centreOf } from '../geo/geometry';
 import { fromWorld, tilesCovering, toWorld, type Tile } from '../geo/tiles';
 
 /** Both renderers draw a tile this many points wide at its own zoom. */
@@ -55,20 +55,24 @@ function fences(values: number[]): [number, number] {
   return [low - margin, high + margin];
 }
 
+/** The share of the features that may reach past each side, so that a few roads out of town do not shrink the town. */
+const OUTSKIRTS_SHARE = 0.015;
+
 /** Where most of the features are. One that was digitized in the wrong place does not widen it. */
 export function extentWithoutStrays(features: readonly Bounds[]): Bounds | null {
   if (features.length === 0) return null;
   const centres = features.map(centreOf);
   const [west, east] = fences(centres.map(({ lng }) => lng));
   const [south, north] = fences(centres.map(({ lat }) => lat));
-  const kept = features.filter((bounds) => {
+  const fenced = features.filter((bounds) => {
     const { lat, lng } = centreOf(bounds);
     return lng >= west && lng <= east && lat >= south && lat <= north;
   });
-  return boundsOfPositions(
-    (kept.length > 0 ? kept : features).flatMap(([w, s, e, n]): Position[] => [
-      [w, s],
-      [e, n],
-    ]),
-  );
+  const kept = fenced.length > 0 ? fenced : features;
+  const outskirts = Math.floor(kept.length * OUTSKIRTS_SHARE);
+  const edge = (side: 0 | 1 | 2 | 3, rank: number): number =>
+    Float64Array.from(kept, (bounds) => bounds[side])
+      .sort()
+      .at(rank) ?? 0;
+  return [edge(0, outskirts), edge(1, outskirts), edge(2, -1 - outskirts), edge(3, -1 - outskirts)];
 }

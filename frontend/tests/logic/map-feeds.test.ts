@@ -108,13 +108,13 @@ it('counts each defect once at every zoom, whether it comes as a pin or in a cel
   }
 });
 
-it('a tap on a cell zooms in, even on a cell of one', async () => {
+it('a cell of one is drawn as a pin, and a tap on it zooms in', async () => {
   const map = openMap(serverWith([...crowd(300), defectAt(2000, 0)]));
   await map.lookAt(12);
   const lone = map.feed.features
     .getState()
     .features.find((feature) => markOf(feature)!.total === 1)!;
-  expect(lone.properties!.kind).toBe('cluster');
+  expect(lone.properties!.icon).toBe('pending-3');
   const view = { camera: { ...TOWN, zoom: 12 }, size: SIZE };
   expect(outcomeOf({ point: markOf(lone)!, features: [lone] }, view)).toMatchObject({
     zoomTo: { zoom: 14 },

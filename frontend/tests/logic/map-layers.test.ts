@@ -9,7 +9,7 @@ import { expect, it, vi } from 'vitest';
 import { countLabel } from '@/src/application/map/defect-drawing';
 import { assetIconName } from '@/src/application/map/network-drawings';
 import * as pins from '@/src/components/map/layers/pin-layers';
-import { roadLayers } from '@/src/components/map/layers/road-layers';
+import { roadLayers, roadNameLayers } from '@/src/components/map/layers/road-layers';
 import { MAP_ICONS } from '@/src/components/map/map-icons';
 import { THEMES } from '@/src/theme/themes';
 
@@ -20,7 +20,8 @@ it.each(Object.entries(THEMES))(
   (_name, theme) => {
     for (const showsCondition of [false, true]) {
       const layers = [
-        ...roadLayers(theme, { showsNames: true, showsCondition }),
+        ...roadLayers(theme, showsCondition),
+        ...roadNameLayers(theme),
         ...[
           pins.assetLayers,
           pins.defectLayers,
@@ -35,9 +36,13 @@ it.each(Object.entries(THEMES))(
   },
 );
 
-it('pins, clusters and assets need no font, and every image that they name is bundled', () => {
+it('roads, pins, clusters and assets need no font, and every image that they name is bundled', () => {
   expect(
-    JSON.stringify([pins.defectLayers(THEMES.dark), pins.assetLayers(THEMES.dark)]),
+    JSON.stringify([
+      roadLayers(THEMES.dark, true),
+      pins.defectLayers(THEMES.dark),
+      pins.assetLayers(THEMES.dark),
+    ]),
   ).not.toContain('text-field');
   const labels = [7, 9999, 10_000, 999_999, 1_234_567_890].map(countLabel);
   expect(labels.slice(0, 4)).toEqual(['7', '9999', '10k', '999k']);

@@ -1,6 +1,7 @@
 import { offsetByMetres, Problem, type DefectDetail, type Role } from '@road-inspect/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 import { defectOf, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
 import { openApp, tap, taps, type, wait } from '../support/open-app';
 import { phone } from '../support/test-phone';
@@ -83,13 +84,11 @@ describe('Defect Detail', () => {
   test('check 7: an inspector validates with a correction, feels it, and is offered no work order', async () => {
     const id = seed();
     await openDefect('inspector', id);
-    for (const step of [
-      'defect-correct',
-      'correction-type-crack',
-      'correction-severity-5',
-      'correction-confirm',
-    ])
-      await tap(step);
+    await tap('defect-correct');
+    if (Platform.OS === 'ios') await tap('correction-type-open');
+    fireEvent(screen.getByTestId('correction-type'), 'valueChange', 'crack');
+    await tap('correction-severity-5');
+    await tap('correction-confirm');
     expect(stored(id)).toMatchObject({ status: 'validated', type: 'crack', severity: 5 });
     expect(screen.getByTestId('defect-ai-said')).toHaveTextContent(/Pothole · Severity 3 of 5/);
     expect(Haptics.notificationAsync).toHaveBeenLastCalledWith('success');

@@ -1,4 +1,5 @@
 import {
+  DEFECT_STATUSES,
   TILE_POINTS,
   toWorld,
   worstSeverity,
@@ -20,6 +21,8 @@ export interface Mark extends LatLng {
   worst: number;
   /** Fewer than `total` where the server sent counts in place of pins. */
   pins: DefectPin[];
+  /** For a cell that counts one defect, which is then drawn as a pin. */
+  loneStatus?: DefectPin['status'];
 }
 
 export function markOfPin(pin: DefectPin): Mark {
@@ -46,6 +49,7 @@ export function markOfCell(cell: DefectCell): Mark {
     pending: byStatus.pending,
     worst: worstSeverity(bySeverity),
     pins: [],
+    loneStatus: total === 1 ? DEFECT_STATUSES.find((status) => byStatus[status] === 1) : undefined,
   };
 }
 

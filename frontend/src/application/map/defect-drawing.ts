@@ -46,11 +46,21 @@ export function markOf(feature: Feature): Mark | undefined {
   return marksOfFeatures.get(feature);
 }
 
+function drawMark(mark: Mark, look?: PinLook): Feature {
+  const {
+    total,
+    worst,
+    loneStatus,
+    pins: [pin],
+  } = mark;
+  if (total === 1 && pin) return pinFeature(pin, look ?? lookOf(pin));
+  if (total === 1 && loneStatus)
+    return pointFeature(mark, { kind: 'defect', icon: `${loneStatus}-${worst}`, lift: PIN_LIFT });
+  return pointFeature(mark, { kind: 'cluster', label: countLabel(total), worst });
+}
+
 function featureOf(mark: Mark, look?: PinLook): Feature {
-  const pin = mark.total === 1 ? mark.pins[0] : undefined;
-  const feature = pin
-    ? pinFeature(pin, look ?? lookOf(pin))
-    : pointFeature(mark, { kind: 'cluster', label: countLabel(mark.total), worst: mark.worst });
+  const feature = drawMark(mark, look);
   marksOfFeatures.set(feature, mark);
   return feature;
 }

@@ -13,6 +13,7 @@ import type { Drawing } from './tile-feed';
 
 /** Street zoom: from here the assets show. */
 export const ASSETS_FROM_ZOOM = 16;
+const ROAD_NAMES_FROM_ZOOM = 11;
 
 /** Local roads are drawn to recede behind the others, which would leave a network of nothing else faint. */
 const UNCLASSIFIED_RANK = ROAD_CLASSES.indexOf('secondary');
@@ -44,6 +45,14 @@ export const ROAD_DRAWING: Drawing<RoadTile> = {
   refetchEveryMs: 15_000,
   levelAt: () => 0,
   draw: (tiles) => [...new Set(tiles.map(({ held }) => held.content))].flatMap(roadFeatures),
+};
+
+/** A source of their own, since a renderer draws nothing of a source until it has the font for its text. */
+export const ROAD_NAME_DRAWING: Drawing<RoadTile> = {
+  ...ROAD_DRAWING,
+  levelAt: (zoom) => (zoom >= ROAD_NAMES_FROM_ZOOM ? 0 : null),
+  draw: (tiles, level) =>
+    ROAD_DRAWING.draw(tiles, level).filter(({ properties }) => properties?.name),
 };
 
 /** "Street lamp" and "street-lamp" are the known type `street_lamp`. */

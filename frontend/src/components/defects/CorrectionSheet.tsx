@@ -1,7 +1,7 @@
 import type { Correction, Defect } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, Sheet, SingleChoice } from '../ui';
+import { Button, Section, SelectField, Sheet, SingleChoice } from '../ui';
 import { defectFilterGroups } from './DefectFilterFields';
 
 interface CorrectionSheetProps {
@@ -38,9 +38,7 @@ export function CorrectionSheet({
         />
       }
     >
-      <Section title={groups.type.label}>
-        <SingleChoice {...groups.type} value={type} onChange={setType} testID="correction-type" />
-      </Section>
+      <SelectField {...groups.type} value={type} onChange={setType} testID="correction-type" />
       <Section title={groups.severity.label}>
         <SingleChoice
           {...groups.severity}

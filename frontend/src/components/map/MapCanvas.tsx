@@ -20,11 +20,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
 import { featuresAt } from '@/src/application/map/hit-test';
 import type { MapPress, MapSource, MapView } from '@/src/application/map/map-source';
-import { ROAD_DRAWING } from '@/src/application/map/network-drawings';
+import { ROAD_DRAWING, ROAD_NAME_DRAWING } from '@/src/application/map/network-drawings';
 import { useMapTiles, useTileFeed, type ViewStore } from '@/src/hooks/map/use-tile-feed';
 import { durations, useTheme } from '@/src/theme';
 import { mapPalette } from './layers/map-palette';
-import { roadLayers } from './layers/road-layers';
+import { roadLayers, roadNameLayers } from './layers/road-layers';
 import { MapRenderer } from './MapRenderer';
 import { ZOOM_RANGE, type RendererHandle, type RendererProps } from './renderer';
 
@@ -131,18 +131,22 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     view: () => camera.current && size.current && { camera: camera.current, size: size.current },
   }));
 
-  const roads = useTileFeed(ROAD_DRAWING, showsCondition ? tiles.condition : tiles.roads, view);
-  const layers = useMemo(
-    () => roadLayers(theme, { showsNames: showsRoadNames, showsCondition }),
-    [theme, showsRoadNames, showsCondition],
-  );
-  const sources = useMemo(
+  const roadTiles = showsCondition ? tiles.condition : tiles.roads;
+  const roads = useTileFeed(ROAD_DRAWING, roadTiles, view);
+  const names = useTileFeed(ROAD_NAME_DRAWING, showsRoadNames ? roadTiles : null, view);
+  const network = useMemo(
     (): MapSource[] => [
-      { id: 'roads', features: roads.features, layers, isPressable: true },
-      ...props.sources,
+      {
+        id: 'roads',
+        features: roads.features,
+        layers: roadLayers(theme, showsCondition),
+        isPressable: true,
+      },
+      { id: 'road-names', features: names.features, layers: roadNameLayers(theme) },
     ],
-    [roads, layers, props.sources],
+    [roads, names, theme, showsCondition],
   );
+  const sources = useMemo(() => [...network, ...props.sources], [network, props.sources]);
 
   return (
     <View

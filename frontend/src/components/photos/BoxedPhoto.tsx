@@ -49,6 +49,9 @@ export function BoxedPhoto({ photo, fit, hidesBox, testID = 'photo' }: BoxedPhot
   return (
     <View onLayout={measure} style={styles.frame} testID={testID}>
       {natural === null && <Icon name="image" colour={THEMES.dark.tones.muted} size={28} />}
+      {fit === 'fill' && thumbnailUri !== null && (
+        <Image {...image} source={{ uri: thumbnailUri }} blurRadius={18} style={styles.backdrop} />
+      )}
       <View style={place ? [styles.placed, place] : StyleSheet.absoluteFill}>
         {thumbnailUri !== null && (
           <Image {...image} source={{ uri: thumbnailUri }} onLoad={noteSize} />
@@ -81,6 +84,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     backgroundColor: THEMES.dark.ground,
   },
+  // Shows beside a photo that is drawn smaller to hold a wide box.
+  backdrop: { ...StyleSheet.absoluteFill, opacity: 0.35 },
   placed: { position: 'absolute' },
   box: {
     position: 'absolute',

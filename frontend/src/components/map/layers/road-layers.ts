@@ -4,11 +4,6 @@ import type { MapLayer } from '@/src/application/map/map-source';
 import type { Theme } from '@/src/theme';
 import { mapPalette, type ByRoadClass } from './map-palette';
 
-export interface RoadLook {
-  showsNames: boolean;
-  showsCondition: boolean;
-}
-
 const WIDTHS: [zoom: number, ByRoadClass<number>][] = [
   [8, [1.4, 1.1, 0.8, 0.6, 0.4, 0.3]],
   [12, [2.6, 2, 1.4, 1, 0.6, 0.4]],
@@ -76,7 +71,7 @@ const fadeIn = (from: number, to: number, opacity = 1): Expression => [
 
 export const ROUND_LINES = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
-export function roadLayers(theme: Theme, { showsNames, showsCondition }: RoadLook): MapLayer[] {
+export function roadLayers(theme: Theme, showsCondition: boolean): MapLayer[] {
   const palette = mapPalette(theme);
   const layout = { ...ROUND_LINES, 'line-sort-key': ['-', 0, ['get', 'rank']] as Expression };
   const widening = showsCondition ? byCondition(CONDITION_WIDENING, 0) : 0;
@@ -115,12 +110,16 @@ export function roadLayers(theme: Theme, { showsNames, showsCondition }: RoadLoo
         'line-opacity': fadeIn(14.2, 15.2, showsCondition ? 0 : 1),
       },
     },
+  ];
+}
+
+export function roadNameLayers(theme: Theme): MapLayer[] {
+  const palette = mapPalette(theme);
+  return [
     {
       id: 'road-names',
       type: 'symbol',
-      minzoom: 11,
       layout: {
-        visibility: showsNames ? 'visible' : 'none',
         'symbol-placement': 'line',
         'symbol-sort-key': ['get', 'rank'],
         'symbol-spacing': 240,
