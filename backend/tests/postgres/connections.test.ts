@@ -29,3 +29,18 @@ test('reads are answered while any number of writers wait for a lock', async () 
 
   expect(await org.engineer.call('listDefects')).toMatchObject({ total: 40 });
 });
+
+test('when the connection that hears changes is lost, phones are told to fetch again, and events resume', async () => {
+  const server = await startTestServer();
+  const org = await server.organization();
+  const { events } = await org.engineer.listen();
+
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query like 'listen %'`.execute(
+    server.services.database.read,
+  );
+
+  await expect.poll(() => events).toContainEqual({ type: 'stale' });
+  const [id] = await org.seedDefects({});
+  await expect.poll(() => events.at(-1)).toMatchObject({ type: 'defect', id });
+});

@@ -7,7 +7,7 @@ export interface LatLng {
 export type Bounds = [number, number, number, number];
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 export function distanceM(from: LatLng, to: LatLng): number {
@@ -27,6 +27,16 @@ export function bearingDegrees(from: LatLng, to: LatLng): number {
     Math.cos(from.lat * RADIANS) * Math.sin(to.lat * RADIANS) -
     Math.sin(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * Math.cos(turn);
   return (Math.atan2(east, north) / RADIANS + 360) % 360;
+}
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+export function compassPointOf(bearing: number): (typeof COMPASS_POINTS)[number] {
+  return COMPASS_POINTS[Math.round(bearing / 45) % 8] ?? 'n';
+}
+
+export function isWithinBounds({ lat, lng }: LatLng, [west, south, east, north]: Bounds): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
 /** A flat-earth step, accurate over the few kilometres of a town. */

@@ -1,7 +1,7 @@
 import { OPEN_DEFECT_STATUSES, type Defect } from '../contract/defect';
 import type { DefectQuery } from '../contract/defect-endpoints';
 import { problem } from '../contract/problem';
-import { distanceM, type Bounds, type LatLng } from '../geo/distance';
+import { distanceM, isWithinBounds, type Bounds, type LatLng } from '../geo/distance';
 import { addDays, startOfDateInZone } from '../time';
 import { matchesDefectFilter } from './defect-filter';
 
@@ -62,9 +62,8 @@ export function defectScopeOf(query: DefectQuery, timeZone: string): DefectScope
 /** The test that the server applies in SQL, for records that are already at hand. */
 export function defectMatcher(query: DefectQuery, timeZone: string): (defect: Defect) => boolean {
   const { seenFrom, seenTo, circle, bounds } = defectScopeOf(query, timeZone);
-  const [west, south, east, north] = bounds ?? [-180, -90, 180, 90];
+
   return (defect) => {
-    const { lat, lng } = defect;
     const seenAt = Date.parse(defect.lastSeenAt);
     return (
       matchesDefectFilter(defect, query) &&
@@ -72,10 +71,7 @@ export function defectMatcher(query: DefectQuery, timeZone: string): (defect: De
       (!query.failedRepair || defect.failedRepairOf !== null) &&
       seenAt >= (seenFrom ?? seenAt) &&
       seenAt <= (seenTo ?? seenAt) &&
-      lng >= west &&
-      lng <= east &&
-      lat >= south &&
-      lat <= north &&
+      (!bounds || isWithinBounds(defect, bounds)) &&
       (!circle || distanceM(circle, defect) <= circle.radiusM)
     );
   };

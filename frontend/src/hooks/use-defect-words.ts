@@ -1,5 +1,6 @@
 import {
   bearingDegrees,
+  compassPointOf,
   distanceM,
   isProblem,
   REJECT_PRESETS,
@@ -11,8 +12,6 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Formats } from '@/src/i18n/formats';
 import { useErrorText } from './use-error-text';
-
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export function roadText(
   t: TFunction,
@@ -28,7 +27,7 @@ export function reasonText(t: TFunction, reason: string): string {
 
 /** Such as "120 m north-east". */
 export function directionText(t: TFunction, format: Formats, from: LatLng, to: LatLng): string {
-  const point = COMPASS_POINTS[Math.round(bearingDegrees(from, to) / 45) % 8] ?? 'n';
+  const point = compassPointOf(bearingDegrees(from, to));
   return `${format.distance(distanceM(from, to))} ${t(`defects.compass.${point}`)}`;
 }
 

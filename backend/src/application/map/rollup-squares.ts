@@ -2,7 +2,6 @@ import { CELL_DEPTH, MORTON_ZOOM, tileCode, type Tile } from '@road-inspect/doma
 
 /** Every other zoom is counted, which halves the writes; a tile then reads up to 256 rows, not 64. */
 export const ROLLUP_LEVELS = [7, 9, 11, 13, 15, 17, 19] as const;
-export const COARSEST_LEVEL = 7;
 const FINEST_LEVEL = 19;
 
 /** A position within a square is one of 64 steps east and 64 south. */

@@ -1,4 +1,10 @@
-import { boundsAround, METRES_PER_DEGREE, ROAD_REACH_M, type LatLng } from '@road-inspect/domain';
+import {
+  boundsAround,
+  METRES_PER_DEGREE,
+  RADIANS,
+  ROAD_REACH_M,
+  type LatLng,
+} from '@road-inspect/domain';
 import Flatbush from 'flatbush';
 import { keptUntilRevised } from './revisions';
 import { loadRoadIndex, type IndexedRoad } from './road-index';
@@ -10,7 +16,7 @@ export interface RoadLocator {
 
 /** From a point to the stretch whose four coordinates start at `at`. */
 function distanceToStretchM({ lat, lng }: LatLng, ends: Float64Array, at: number): number {
-  const eastScale = Math.cos((lat * Math.PI) / 180);
+  const eastScale = Math.cos(lat * RADIANS);
   const fromX = ((ends[at] ?? 0) - lng) * eastScale;
   const fromY = (ends[at + 1] ?? 0) - lat;
   const alongX = ((ends[at + 2] ?? 0) - lng) * eastScale - fromX;

@@ -1,11 +1,10 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@road-inspect/domain';
+import { compassPointOf, HOUR_MS, MINUTE_MS, SECOND_MS } from '@road-inspect/domain';
 import { useTranslation } from 'react-i18next';
 import type { Stage } from '@/src/application/fleet/journey';
 import { useFormat } from '@/src/hooks/use-format';
 import { useSession } from '@/src/hooks/use-session';
 
 const JUST_NOW_MS = 5 * SECOND_MS;
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export interface FleetWords {
   speed(speedKmh: number): string;
@@ -31,8 +30,7 @@ export function useFleetWords(): FleetWords {
   return {
     length,
     speed: (speedKmh) => t('fleet.kmh', { value: format.number(speedKmh) }),
-    direction: (heading) =>
-      t(`fleet.compass.${COMPASS_POINTS[Math.round(heading / 45) % 8] ?? 'n'}`),
+    direction: (heading) => t(`fleet.compass.${compassPointOf(heading)}`),
     age(timestamp, now) {
       const ageMs = Math.max(0, now - Date.parse(timestamp));
       if (ageMs < JUST_NOW_MS) return t('fleet.justNow');

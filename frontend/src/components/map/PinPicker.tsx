@@ -1,4 +1,4 @@
-import { boundsInView, type LatLng } from '@road-inspect/domain';
+import { boundsInView, isWithinBounds, type LatLng } from '@road-inspect/domain';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -66,9 +66,8 @@ function PinGrip({ pin, view: { camera, size }, onDrag, onDrop }: GripProps): Re
   );
 }
 
-function isInView({ lat, lng }: LatLng, { camera, size }: MapView): boolean {
-  const [west, south, east, north] = boundsInView(camera, size);
-  return lng >= west && lng <= east && lat >= south && lat <= north;
+function isInView(point: LatLng, { camera, size }: MapView): boolean {
+  return isWithinBounds(point, boundsInView(camera, size));
 }
 
 /** A small map on which the user places a pin, by a tap or by dragging it. */

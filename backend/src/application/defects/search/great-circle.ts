@@ -1,6 +1,7 @@
 import {
   distanceM,
   METRES_PER_DEGREE,
+  RADIANS,
   tileBounds,
   type Bounds,
   type LatLng,
@@ -8,7 +9,6 @@ import {
 } from '@road-inspect/domain';
 import { sql, type RawBuilder } from 'kysely';
 
-const RADIANS = Math.PI / 180;
 const HALF_WAY_ROUND_M = 180 * METRES_PER_DEGREE;
 
 function real(value: number): RawBuilder<number> {
