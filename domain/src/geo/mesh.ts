@@ -16,8 +16,6 @@ interface Point {
 type RoadHeight = (x: number, z: number) => number;
 
 const RIM_SECTORS = 72;
-/** The share of the rim that is trusted to be road, and not a kerb, a stone or the hole's own edge. */
-const TRUSTED_RIM = 0.7;
 const FINEST_TEXTURE_M = 0.0005;
 /** Three standard deviations, in median deviations. */
 const TEXTURE_SPREAD = 4.5;
@@ -32,7 +30,7 @@ function meanOf(points: Point[], value: (point: Point) => number): number {
   return points.reduce((sum, point) => sum + value(point), 0) / points.length;
 }
 
-/** The outermost vertex in each direction, seen from above. */
+/** The outermost vertex in each direction, seen from above, in order around the scan. */
 function rimOf(positions: Float32Array): Point[] {
   const count = positions.length / 3;
   const centre = { x: 0, z: 0 };
@@ -50,7 +48,7 @@ function rimOf(positions: Float32Array): Point[] {
     const reach = east * east + south * south;
     if (reach > (outermost.get(sector)?.reach ?? -1)) outermost.set(sector, { point, reach });
   }
-  return [...outermost.values()].map(({ point }) => point);
+  return [...outermost].sort(([a], [b]) => a - b).map(([, { point }]) => point);
 }
 
 /** The least-squares plane through the points; level, when they lie on one line. */
@@ -80,17 +78,29 @@ export interface Relief {
 /** Roads have camber and grade, so depth is taken from the plane that the scan's rim lies in. */
 export function reliefOf(positions: Float32Array): Relief {
   const rim = rimOf(positions);
-  let roadHeight = planeThrough(rim);
-  const depthOf = ({ x, y, z }: Point): number => roadHeight(x, z) - y;
-  const gapOf = (point: Point): number => Math.abs(depthOf(point));
-  for (let pass = 0; pass < 3; pass += 1) {
-    rim.sort((a, b) => gapOf(a) - gapOf(b));
-    roadHeight = planeThrough(rim.slice(0, Math.ceil(rim.length * TRUSTED_RIM)));
+  const gapsFrom = (road: RoadHeight): number[] =>
+    rim.map(({ x, y, z }) => Math.abs(road(x, z) - y));
+  const textureOf = (road: RoadHeight): number => {
+    const medianGap = gapsFrom(road).sort((a, b) => a - b)[Math.floor(rim.length / 2)] ?? 0;
+    return Math.max(FINEST_TEXTURE_M, medianGap * TEXTURE_SPREAD);
+  };
+
+  // A kerb or a stone tilts a plane through the whole rim, so start from the half that fits it best.
+  let road = planeThrough(rim);
+  for (let start = 0; start < rim.length; start += 1) {
+    const candidate = planeThrough(
+      [...rim, ...rim].slice(start, start + Math.ceil(rim.length / 2)),
+    );
+    if (textureOf(candidate) < textureOf(road)) road = candidate;
   }
-  const medianGap = rim.map(gapOf).sort((a, b) => a - b)[Math.floor(rim.length / 2)] ?? 0;
+  for (let pass = 0; pass < 3; pass += 1) {
+    const [gaps, texture] = [gapsFrom(road), textureOf(road)];
+    road = planeThrough(rim.filter((_, at) => (gaps[at] ?? 0) <= texture));
+  }
+  const depthOf = ({ x, y, z }: Point): number => road(x, z) - y;
   return {
     depths: new Float32Array(positions.length / 3).map((_, at) => depthOf(vertexAt(positions, at))),
-    texture: Math.max(FINEST_TEXTURE_M, medianGap * TEXTURE_SPREAD),
+    texture: textureOf(road),
   };
 }
 
