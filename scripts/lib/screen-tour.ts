@@ -102,7 +102,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['vehicles', '/vehicles', 'vehicle-row-'],
       ['vehicle', `/vehicles/${vehicle.id}`, 'trail-scrubber'],
       ['devices', '/devices', 'device-row-'],
-      ['live-view', `/devices/${device.id}`, 'stream-live'],
+      ['live-view', `/devices/${device.id}`, 'live-view'],
       ['more', '/more', 'more-sign-out'],
     ],
   };

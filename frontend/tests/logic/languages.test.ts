@@ -68,6 +68,6 @@ test('Greek has its own dates, numbers, distances and unaccented capitals', asyn
   await import('@/src/i18n/i18n');
   const greek = (await import('@/src/i18n/formats')).formatsFor('el');
   expect(greek.calendarDate('2027-08-27')).toBe('27 Αυγ 2027');
-  expect(greek.distance(1530)).toBe('1,5 χλμ.');
+  expect(greek.distance(1530)).toBe('1,5\u00a0χλμ.');
   expect(greek.capitals('Σήμερα, Μαΐου')).toBe('ΣΗΜΕΡΑ, ΜΑΪΟΥ');
 });

@@ -38,7 +38,8 @@ export function BoxedPhoto({ photo, fit, hidesBox, testID = 'photo' }: BoxedPhot
   const [isSharp, setSharp] = useState(false);
   const place = natural && frame && placePhoto(natural, frame, photo.box, fit);
   const image = {
-    alt: '',
+    // In a browser, expo-image gives `alt` only to its placeholder.
+    accessibilityLabel: '',
     draggable: false,
     loading: 'eager',
     contentFit: fit === 'fill' ? 'cover' : 'contain',

@@ -89,7 +89,7 @@ export function ReviewStage({
             <AppText variant="small" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {roadText(t, defect)}
             </AppText>
-            <AppText variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            <AppText variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {whereAndWhen.filter(Boolean).join(' · ')}
             </AppText>
           </Column>
