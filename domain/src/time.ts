@@ -12,18 +12,20 @@ export function toTimestamp(epochMs: number | null): string | null {
 // Building a formatter costs far more than using one.
 const dayFormatters = new Map<string, Intl.DateTimeFormat>();
 
+function dayFormatterFor(timeZone: string): Intl.DateTimeFormat {
+  const parts = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...parts, timeZone });
+  } catch {
+    // An older phone does not know a renamed zone, such as Europe/Kyiv, but is most likely in it.
+    return new Intl.DateTimeFormat('en-US', parts);
+  }
+}
+
 /** The calendar date (YYYY-MM-DD) that an instant falls on in a time zone. */
 export function dateInZone(epochMs: number, timeZone: string): string {
-  let formatter = dayFormatters.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    dayFormatters.set(timeZone, formatter);
-  }
+  const formatter = dayFormatters.get(timeZone) ?? dayFormatterFor(timeZone);
+  dayFormatters.set(timeZone, formatter);
   const [month = '', day = '', year = ''] = formatter.format(epochMs).split('/');
   return `${year.padStart(4, '0')}-${month}-${day}`;
 }

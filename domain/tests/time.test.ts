@@ -14,3 +14,8 @@ test('a date starts at its first instant, even when clocks skip midnight', () =>
     '2018-11-04T03:00:00.000Z',
   );
 });
+
+test("a zone that the device does not know gives the device's own date", () => {
+  const noon = new Date(2027, 7, 27, 12).getTime();
+  expect(dateInZone(noon, 'Europe/Renamed')).toBe('2027-08-27');
+});

@@ -21,13 +21,7 @@ export class PositionTracker {
   /** Tracks until released. Without `ask`, it never raises the permission prompt. */
   hold({ ask }: { ask: boolean }): () => void {
     this.holders += 1;
-    void this.gps
-      .permission()
-      .catch(() => 'denied' as const)
-      .then((permission) => {
-        if (permission === 'granted' || (ask && permission === 'unasked')) this.ask();
-        else if (permission === 'denied') this.deny();
-      });
+    this.followPermission(ask);
     return () => {
       this.holders -= 1;
       if (this.holders === 0) this.stop();
@@ -42,6 +36,21 @@ export class PositionTracker {
       (fix) => this.store.setState({ status: 'found', fix }),
       () => this.deny(),
     );
+  }
+
+  /** Picks up a permission that was given, or location that was switched on, while the app was away. */
+  resume(): void {
+    this.followPermission(false);
+  }
+
+  private followPermission(mayAsk: boolean): void {
+    void this.gps
+      .permission()
+      .catch(() => 'denied' as const)
+      .then((permission) => {
+        if (permission === 'granted' || (mayAsk && permission === 'unasked')) this.ask();
+        else if (permission === 'denied') this.deny();
+      });
   }
 
   private deny(): void {

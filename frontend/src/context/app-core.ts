@@ -23,7 +23,7 @@ export interface AppCore {
   position: PositionTracker;
 }
 
-export function startAppCore(): AppCore {
+function startAppCore(): AppCore {
   const preferences = createPreferences();
   const sessions = new SessionManager({
     connectApi: connectHttpApi,
@@ -39,7 +39,19 @@ export function startAppCore(): AppCore {
     if (session && session !== before.session) syncLanguage(session, preferences);
   });
   void keepPreferences(preferences, deviceStorage).then(() => sessions.restore());
-  return { preferences, sessions, position: new PositionTracker(gps) };
+  const position = new PositionTracker(gps);
+  deviceSignals.onForeground(() => position.resume());
+  return { preferences, sessions, position };
+}
+
+/**
+ * Android may rebuild every screen while the JavaScript lives on, as when the text size changes. So the
+ * core is held outside React: a second one would mean two outboxes and two owners of one refresh token.
+ */
+export const runningApp: { core?: AppCore } = {};
+
+export function openAppCore(): AppCore {
+  return (runningApp.core ??= startAppCore());
 }
 
 export const AppCoreContext = createContext<AppCore | null>(null);

@@ -27,13 +27,16 @@ export function useDraft<Kind extends UploadKind, Fields>(
 /** A phone that killed the app behind its camera comes back to the form that was waiting for the photo. */
 export function reopenInterruptedForm(session: Session): () => void {
   const { store } = fieldWorkOf(session);
-  const stop = store.subscribe(({ shelf, drafts }) => {
+  const stop = store.subscribe(reopen);
+  function reopen(): void {
+    const { shelf, drafts } = store.getState();
     if (shelf === 'loading') return;
     stop();
     const interrupted = drafts.find(({ isPicking }) => isPicking);
     // A browser reloads at the address that it had.
     if (interrupted && Platform.OS !== 'web') router.push(interrupted.href as Href);
-  });
+  }
+  reopen();
   return stop;
 }
 

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { CacheFiles, FileFolder } from './file-folder';
 
 const ROOT = 'server-copies';
@@ -44,5 +45,7 @@ export const cacheFiles: CacheFiles = {
       const root = new Directory(parent, ROOT);
       if (root.exists) root.delete();
     }
+    // Full-size photos are kept by the image library.
+    await Image.clearDiskCache();
   },
 };

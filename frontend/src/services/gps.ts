@@ -1,5 +1,6 @@
 import type { LatLng } from '@road-inspect/domain';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 export interface Fix extends LatLng {
   accuracyM: number | null;
@@ -7,6 +8,7 @@ export interface Fix extends LatLng {
   takenAt: number;
 }
 
+/** `unasked`: a prompt could still settle it. */
 export type GpsPermission = 'granted' | 'denied' | 'unasked';
 
 export interface Gps {
@@ -15,29 +17,42 @@ export interface Gps {
   watch(onFix: (fix: Fix) => void, onDenied: () => void): () => void;
 }
 
+async function obtainPermission(): Promise<boolean> {
+  // On Android each request pauses the app, even one for a permission that it already has.
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 export const gps: Gps = {
   async permission() {
-    const { granted, status } = await Location.getForegroundPermissionsAsync();
-    if (granted) return 'granted';
-    return status === Location.PermissionStatus.DENIED ? 'denied' : 'unasked';
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    // Android reports an expired "Only this time" as denied, though it would prompt again.
+    if (!granted) return canAskAgain ? 'unasked' : 'denied';
+    return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'unasked';
   },
   watch(onFix, onDenied) {
     async function subscribe(): Promise<Location.LocationSubscription> {
-      if (!(await Location.requestForegroundPermissionsAsync()).granted)
-        throw new Error('Location is not allowed');
-      // With no distance interval, a phone that stands still keeps getting fresh fixes.
-      const options = {
+      if (!(await obtainPermission())) throw new Error('Location is not allowed');
+      const options: Location.LocationOptions = {
         accuracy: Location.Accuracy.Highest,
         timeInterval: 2000,
+        // With no distance interval, a phone that stands still keeps getting fresh fixes.
         distanceInterval: 0,
+        // Android would otherwise refuse the GPS to anyone who declines Google's network location.
+        mayShowUserSettingsDialog: !(await Location.hasServicesEnabledAsync()),
       };
-      return Location.watchPositionAsync(options, ({ coords, timestamp }) =>
+      const report: Location.LocationCallback = ({ coords, timestamp }) =>
         onFix({
           lat: coords.latitude,
           lng: coords.longitude,
           accuracyM: coords.accuracy,
           takenAt: timestamp,
-        }),
+        });
+      // On iOS an error ends the watch. On Android it only means that there is no fix just now.
+      return Location.watchPositionAsync(
+        options,
+        report,
+        () => Platform.OS === 'ios' && onDenied(),
       );
     }
     const subscription = subscribe().catch(onDenied);

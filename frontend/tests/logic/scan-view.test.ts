@@ -1,6 +1,7 @@
-import { Color } from 'three';
-import { expect, test } from 'vitest';
+import { Color, WebGLRenderer } from 'three';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { dragged, FIRST_ORBIT, zoomed } from '@/src/application/scans/orbit';
+import { provideFinalizationRegistry } from '@/src/components/scans/finalization-registry';
 import { scanGeometryOf } from '@/src/components/scans/scan-geometry';
 import { DEPTH_COLOURS } from '@/src/theme/depth-colours';
 import { editGlb, testGlb } from '../../../backend/tests/support/meshes';
@@ -43,4 +44,20 @@ test('no drag or pinch can lose the mesh or turn it upside down', () => {
   expect(dragged(FIRST_ORBIT, 0, -1e5).pitch).toBeGreaterThan(-Math.PI / 2);
   expect(zoomed(FIRST_ORBIT, 2).distance).toBeCloseTo(FIRST_ORBIT.distance / 2);
   expect([zoomed(FIRST_ORBIT, 1e3).distance, zoomed(FIRST_ORBIT, 0).distance]).toEqual([1, 5]);
+});
+
+test("three's renderer can be made on an engine with no FinalizationRegistry, as a phone's is", () => {
+  const answers: Record<string | symbol, unknown> = {
+    getParameter: () => 'WebGL 2.0',
+    getExtension: () => null,
+  };
+  const gl = new Proxy(answers, { get: (_, name) => answers[name] ?? (() => ({})) });
+  const canvas = Object.assign(new EventTarget(), { getContext: () => gl }) as never;
+  vi.stubGlobal('FinalizationRegistry', undefined);
+  onTestFinished(() => void vi.unstubAllGlobals());
+  expect(() => new WebGLRenderer({ canvas })).toThrow(/FinalizationRegistry/);
+
+  provideFinalizationRegistry();
+
+  expect(new WebGLRenderer({ canvas }).getContext()).toBe(gl);
 });

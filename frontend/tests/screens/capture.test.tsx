@@ -1,12 +1,13 @@
 import { offsetByMetres, toPosition, type LatLng } from '@road-inspect/domain';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { requestForegroundPermissionsAsync } from 'expo-location';
 import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { defectsOf, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
 import { inspectionsOf } from '../fake/inspections';
 import { addAsset } from '../fake/network';
 import { drawn, holdMap, layOutMaps, panMap, tapMap } from '../support/map-driver';
-import { killApp, openApp, tap, taps, type, wait } from '../support/open-app';
+import { killApp, openApp, rebuildScreens, tap, taps, type, wait } from '../support/open-app';
 import { camera, GOOD_PICTURE } from '../support/test-camera';
 import { phone } from '../support/test-phone';
 
@@ -239,6 +240,29 @@ describe('New Defect', () => {
       screen.queryByTestId('draft-resumed'),
       camera.kept(),
     ]).toEqual([null, null, []]);
+  });
+
+  test('screens that Android rebuilds behind the camera come back to the form, on the same session', async () => {
+    await openForm();
+    camera.next = 'never';
+    await tap('photo-camera');
+
+    const app = await rebuildScreens();
+
+    expect(app.getPathname()).toBe('/defects/new');
+    expect(phone.backend.sockets.size).toBe(1);
+  });
+
+  test('location is asked for only while it is not yet allowed', async () => {
+    jest.mocked(requestForegroundPermissionsAsync).mockClear();
+    await openForm();
+    expect(placeStatus()).toHaveTextContent(/GPS ±5 m/);
+    expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    killApp();
+
+    phone.gps.permission = 'undetermined';
+    await openApp({ url: '/defects/new' });
+    expect(requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   test('C4: with location denied, Save waits until the user has placed the pin', async () => {

@@ -245,6 +245,18 @@ it('falls back to the plain style when the base style hangs, but not for an erro
   expect(mapView().props.styleJSON).toBeDefined();
 });
 
+it('tries the base style again when the signal returns', async () => {
+  await openApp({ as: 'engineer' });
+  await layOutMaps({ loadsStyle: false });
+  act(() => phone.backend.goOffline());
+  await wait(5000);
+  expect(mapView().props.styleJSON).toBeDefined();
+
+  phone.backend.goOnline();
+  for (let turn = 0; turn < 60 && screen.queryByTestId('banner-offline'); turn++) await wait(500);
+  expect(mapView().props.styleURL).toMatch(/^mapbox:/);
+});
+
 it('a first view that arrives before Mapbox is ready is not lost', async () => {
   seedStreet();
   await openApp({ as: 'inspector' });

@@ -94,6 +94,15 @@ describe('issuing an order', () => {
     expect(shown('order-due-date')).toHaveTextContent(/27 Aug 2031/);
   });
 
+  test("an open date picker keeps its callbacks, since new ones reset Android's dialog", async () => {
+    await openApp({ as: 'engineer', url: `/work-orders/new?defectId=${validated().id}` });
+    await tap('order-due');
+    const { onValueChange, onDismiss } = shown('order-due-picker').props;
+    await tap(`assignee-${users().inspector.id}`);
+    expect(shown('order-due-picker').props.onValueChange).toBe(onValueChange);
+    expect(shown('order-due-picker').props.onDismiss).toBe(onDismiss);
+  });
+
   test('Planning issues one order for each selected defect, with a result for each', async () => {
     const roadId = phone.backend.newId();
     const [deep, shallow, taken] = [5, 3, 2].map((severity) => validated({ roadId, severity })) as [

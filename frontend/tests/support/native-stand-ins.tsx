@@ -28,14 +28,14 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-location', () => {
   const answer = async () => ({
-    status: mockPhone.gps.permission,
     granted: mockPhone.gps.permission === 'granted',
+    canAskAgain: mockPhone.gps.permission !== 'denied',
   });
   return {
     Accuracy: {},
-    PermissionStatus: { DENIED: 'denied' },
+    hasServicesEnabledAsync: async () => true,
     getForegroundPermissionsAsync: answer,
-    requestForegroundPermissionsAsync: answer,
+    requestForegroundPermissionsAsync: jest.fn(answer),
     async watchPositionAsync(_options: object, watcher: (location: object) => void) {
       const { watchers, last } = mockPhone.gps;
       watchers.add(watcher);

@@ -2,6 +2,7 @@ import type { Role } from '@road-inspect/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { ownerOf, StoredSession } from '@/src/application/session/stored-session';
+import { runningApp } from '@/src/context/app-core';
 import { overlays } from '@/src/context/overlays';
 import { FAKE_ADDRESS, FAKE_PASSWORD } from '../fake/fake-backend';
 import { phone } from './test-phone';
@@ -37,11 +38,22 @@ async function storeSession(role: Role) {
 export async function openApp({ as, url = '/' }: { as?: Role; url?: string } = {}) {
   if (as) await storeSession(as);
   overlays.setState(overlays.getInitialState());
+  delete runningApp.core;
   tapCount = 0;
+  return showScreens(url);
+}
+
+async function showScreens(url: string) {
   const app = renderRouter('./app', { initialUrl: url });
   await wait();
   await wait();
   return app;
+}
+
+/** As Android does when the text size changes: the screens are made anew, and the JavaScript lives on. */
+export function rebuildScreens(url = '/') {
+  screen.unmount();
+  return showScreens(url);
 }
 
 /** Kills the app: its screens and timers go, and what it stored stays. */

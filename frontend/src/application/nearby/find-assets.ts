@@ -58,6 +58,9 @@ export async function assetsOnPhone(session: Session, near: LatLng | null): Prom
   return newestOfEach(copies);
 }
 
+// On a phone, `localeCompare` builds one of these for every pair that it compares.
+const collator = new Intl.Collator();
+
 /** The asset picker's list, nearest first. */
 export function findAssets(
   session: Session,
@@ -70,7 +73,7 @@ export function findAssets(
     return words.every((word) => text.includes(word));
   };
   const order = (a: Asset, b: Asset): number =>
-    near ? distanceM(near, a) - distanceM(near, b) : a.name.localeCompare(b.name);
+    near ? distanceM(near, a) - distanceM(near, b) : collator.compare(a.name, b.name);
 
   const firstOf = (assets: Asset[]): Asset[] => assets.sort(order).slice(0, MOST_ASSETS);
 

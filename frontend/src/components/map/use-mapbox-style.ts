@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useSession } from '@/src/hooks/use-session';
 import { useTheme } from '@/src/theme';
 import { mapPalette } from './layers/map-palette';
 
@@ -27,6 +28,7 @@ export interface MapboxStyle {
 /** Mapbox's base map, or a plain style of our own when that cannot be had. */
 export function useMapboxStyle(): MapboxStyle {
   const theme = useTheme();
+  const { connection } = useSession();
   const style = BASE_STYLES[theme.isDark ? 'dark' : 'daylight'];
   const [outcome, setOutcome] = useState<{ style: string; isLoaded: boolean } | null>(null);
   const isSettled = outcome?.style === style;
@@ -36,6 +38,11 @@ export function useMapboxStyle(): MapboxStyle {
     const timer = setTimeout(() => setOutcome({ style, isLoaded: false }), STYLE_PATIENCE_MS);
     return () => clearTimeout(timer);
   }, [style, isSettled]);
+  // The Map tab stays open all day, so a start with no signal must not cost it the base map for good.
+  useEffect(
+    () => connection.onReconnect(() => setOutcome((held) => (held?.isLoaded ? held : null))),
+    [connection],
+  );
 
   return {
     props:

@@ -1,1 +1,5 @@
+import { provideFinalizationRegistry } from './finalization-registry';
+
+provideFinalizationRegistry();
+
 export { Canvas, useFrame, useThree } from '@react-three/fiber/native';

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { AppCoreContext, startAppCore } from '@/src/context/app-core';
+import { AppCoreContext, openAppCore } from '@/src/context/app-core';
 import { useFormat } from '@/src/hooks/use-format';
 import { applyPageChrome } from '@/src/services/page-chrome';
 import { ThemeContext, THEMES, type Theme } from '@/src/theme';
@@ -19,7 +19,7 @@ function navigationThemeOf({ isDark, ground }: Theme): typeof DarkTheme {
 }
 
 export function AppRoot(): ReactNode {
-  const [core] = useState(startAppCore);
+  const [core] = useState(openAppCore);
   const theme = THEMES[useStore(core.preferences, ({ appearance }) => appearance)];
   const { isRestoring, session } = useStore(core.sessions.store);
   const { language } = useFormat();

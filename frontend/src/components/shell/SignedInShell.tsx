@@ -20,7 +20,8 @@ export function SignedInShell(): ReactNode {
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
         <Banners>
-          <Stack screenOptions={{ headerShown: false }} />
+          {/* iOS 26 would go back on a swipe anywhere, taking the drags of maps and sliders. */}
+          <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
         </Banners>
       </QueryClientProvider>
     </SessionContext>

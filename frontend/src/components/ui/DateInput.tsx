@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
@@ -41,6 +41,15 @@ export function DateInput({
   const [isOpen, setOpen] = useState(false);
   const shown = value ? format.calendarDate(value) : t('common.chooseDate');
 
+  // Android's dialog goes back to `value` whenever a callback changes, so these two never do.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => void (latestOnChange.current = onChange), [onChange]);
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback((_event: unknown, picked: Date) => {
+    setOpen(false);
+    latestOnChange.current(dayjs(picked).format('YYYY-MM-DD'));
+  }, []);
+
   function toggle(): void {
     // iOS reports no tap on the day that is already marked, so an empty field takes that day as it opens.
     if (Platform.OS === 'ios' && !isOpen && value === null) {
@@ -76,11 +85,8 @@ export function DateInput({
           value={localDay(value) ?? dayjs().startOf('day').toDate()}
           minimumDate={localDay(earliest)}
           maximumDate={localDay(latest)}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            setOpen(false);
-            onChange(dayjs(picked).format('YYYY-MM-DD'));
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </>

@@ -42,6 +42,8 @@ function InputBox({
       <TextInput
         placeholderTextColor={tones.muted}
         maxFontSizeMultiplier={2}
+        // A note grows with its text. iOS lifts it clear of the keyboard only if it does not scroll itself.
+        scrollEnabled={!props.multiline}
         {...props}
         onFocus={(event) => {
           setFocused(true);

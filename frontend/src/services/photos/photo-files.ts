@@ -9,7 +9,10 @@ function folder(): Directory {
 
 export const photoFiles: PhotoFiles = {
   async keep(pickedUri, name) {
-    const jpegUri = await toFieldJpeg(pickedUri, await new File(pickedUri).bytes());
+    const picked = new File(pickedUri);
+    const jpegUri = await toFieldJpeg(pickedUri, await picked.bytes());
+    // The picker leaves a full-size copy behind, and a day's photos would add up to hundreds of megabytes.
+    if (picked.uri.startsWith(Paths.cache.uri)) picked.delete();
     if (jpegUri === null) return 'unusable';
     folder().create({ idempotent: true });
     await new File(jpegUri).move(new File(folder(), name));
