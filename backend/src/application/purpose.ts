@@ -1,6 +1,6 @@
 import { problem } from '@road-inspect/domain';
 import type { Database } from '../adapters/database/database';
-import { settingOrInitial } from './settings';
+import { readSetting, settingOrInitial } from './settings';
 
 export type Purpose = 'demo' | 'real';
 
@@ -12,6 +12,12 @@ const REFUSALS: Record<Purpose, string> = {
 /** Marks a new database for good, and gives the mark that it has. */
 export function markDatabase(database: Database, purpose: Purpose): Promise<string> {
   return settingOrInitial(database, 'purpose', purpose);
+}
+
+/** False for another program's database, in which the setting cannot even be read. */
+export async function isMarked(database: Database): Promise<boolean> {
+  const purpose = await readSetting(database, 'purpose').catch(() => undefined);
+  return purpose !== undefined && purpose in REFUSALS;
 }
 
 /** Refuses a database that is marked for the other purpose. */
