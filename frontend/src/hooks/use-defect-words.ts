@@ -15,8 +15,10 @@ import { useErrorText } from './use-error-text';
 
 export function roadText(
   t: TFunction,
-  { roadId, roadName }: Pick<Defect, 'roadId' | 'roadName'>,
+  { roadId, roadName, version }: Pick<Defect, 'roadId' | 'roadName' | 'version'>,
 ): string {
+  // The server finds the road, so an unsent report has none yet.
+  if (version === 0) return t('defects.roadOnceSent');
   return roadName ?? t(roadId === null ? 'defects.offNetwork' : 'common.unnamedRoad');
 }
 

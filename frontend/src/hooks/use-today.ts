@@ -1,19 +1,12 @@
-import { MINUTE_MS, SECOND_MS, type LiveEvent, type Today } from '@road-inspect/domain';
+import { MINUTE_MS, type Today } from '@road-inspect/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { refetchOnEvents } from '@/src/application/live/refetch-on-events';
-import type { Session } from '@/src/application/session/session';
+import { TODAY_KEY } from '@/src/application/today';
 import { useRoughPosition } from './use-position';
 import { useApi } from './use-session';
 
-const TODAY_KEY = ['today'];
 const POSITION_STEP_M = 200;
-const TODAY_EVENTS: LiveEvent['type'][] = ['defect', 'inspection', 'work_order'];
-
-export function keepTodayLive(session: Session): () => void {
-  return refetchOnEvents(session, TODAY_EVENTS, TODAY_KEY, 2 * SECOND_MS);
-}
 
 export function useToday(): UseQueryResult<Today> {
   const api = useApi();

@@ -51,6 +51,7 @@ test('a report filed with no signal shows as waiting in its detail, Findings, th
   expect(drawn('waiting')).toHaveLength(1);
   await tap('tab-findings');
   expect(screen.getByTestId('unsent-badge')).toHaveTextContent(/Waiting to send/);
+  expect(screen.getByText('Road shown once sent')).toBeOnTheScreen();
   await tap('tab-more');
   expect(within(screen.getByTestId('more-outbox')).getByText('1')).toBeOnTheScreen();
   await tap('tab-today');

@@ -1,4 +1,4 @@
-import { DEFECT_TYPES, LIMITS, SEVERITIES, toTimestamp } from '@road-inspect/domain';
+import { DEFECT_TYPES, LIMITS, toTimestamp } from '@road-inspect/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { useDraft, useSaveDraft } from '@/src/hooks/use-draft';
 import { useLikelyDuplicate } from '@/src/hooks/use-likely-duplicate';
 import { useSession } from '@/src/hooks/use-session';
 import { RoleGate } from '../shell/RoleGate';
-import { AppText, Page, SeverityBadge, TextField } from '../ui';
+import { Page, TextField } from '../ui';
 import { ChoiceTiles } from './ChoiceTiles';
 import { DefectTypeGlyph } from './DefectTypeGlyph';
 import { DraftNotice } from './DraftNotice';
@@ -23,6 +23,7 @@ import { FormSwitch } from './FormSwitch';
 import { PhotoField } from './PhotoField';
 import { PlaceField } from './PlaceField';
 import { SaveFooter } from './SaveFooter';
+import { SeverityTiles } from './SeverityTiles';
 import { useRequiredFields } from './use-required-fields';
 
 function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams }): ReactNode {
@@ -69,13 +70,6 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
     void save.run(report);
   }
 
-  const severityTiles = SEVERITIES.map((value) => ({
-    value: value as number,
-    label: `${value} · ${t(`terms.severity.${value}`)}`,
-    picture: () => <SeverityBadge severity={value} size={34} />,
-  }));
-  const chosenSeverity = severityTiles.find(({ value }) => value === severity)?.label;
-
   if (phase === 'saved') return <Redirect href={`/defects/${draft.id}`} />;
   return (
     <Page
@@ -111,12 +105,8 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
         onChange={(chosen) => draft.edit({ type: chosen })}
         testID="new-defect-type"
       />
-      <ChoiceTiles
-        isBare
-        label={t('common.severity')}
-        trailing={<AppText variant="label">{chosenSeverity}</AppText>}
+      <SeverityTiles
         error={required.errorOf('severity')}
-        tiles={severityTiles}
         value={severity}
         onChange={(chosen) => draft.edit({ severity: chosen })}
         testID="new-defect-severity"

@@ -1,7 +1,8 @@
 import type { Correction, Defect } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, SelectField, Sheet, SingleChoice } from '../ui';
+import { SeverityTiles } from '../capture/SeverityTiles';
+import { Button, SelectField, Sheet } from '../ui';
 import { defectFilterGroups } from './DefectFilterFields';
 
 interface CorrectionSheetProps {
@@ -39,14 +40,7 @@ export function CorrectionSheet({
       }
     >
       <SelectField {...groups.type} value={type} onChange={setType} testID="correction-type" />
-      <Section title={groups.severity.label}>
-        <SingleChoice
-          {...groups.severity}
-          value={severity}
-          onChange={setSeverity}
-          testID="correction-severity"
-        />
-      </Section>
+      <SeverityTiles value={severity} onChange={setSeverity} testID="correction-severity" />
     </Sheet>
   );
 }

@@ -59,7 +59,7 @@ export function WaitingFindingsCard({ today }: { today: Today }): ReactNode {
       hint={
         radiusM
           ? undefined
-          : t(hasPosition ? 'findings.today.noneNear' : 'findings.today.noPosition')
+          : t(hasPosition ? 'findings.today.nearestFirst' : 'findings.today.noPosition')
       }
       action={{
         kind: 'main',

@@ -1,4 +1,4 @@
-import type { Camera } from '@road-inspect/domain';
+import { tilesInView, type Camera } from '@road-inspect/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,7 +22,12 @@ export function useStartCamera(isWanted = true): StartCamera {
   const isRemembered = useStore(settings, (state) => state.camera !== null);
   const fit = useQuery({
     queryKey: ['map-start'],
-    queryFn: () => tiles.fitNetwork(size, settings.getState().filter),
+    async queryFn() {
+      const fitted = await tiles.fitNetwork(size, settings.getState().filter);
+      // Its defects came with it. Asking for the roads now, before any render, lets both show together.
+      if (fitted) for (const tile of tilesInView('roads', fitted, size)) tiles.roads.want(tile);
+      return fitted;
+    },
     enabled: isWanted && isRestored && !isRemembered,
   });
   const camera = settings.getState().camera ?? fit.data ?? null;

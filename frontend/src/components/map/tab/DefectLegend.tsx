@@ -81,6 +81,10 @@ function SampleCluster(): ReactElement {
   );
 }
 
+function UnsentRing(): ReactElement {
+  return <View style={useStyles().ring} />;
+}
+
 export function DefectLegend(): ReactElement {
   const { t } = useTranslation();
   const looks = {
@@ -127,6 +131,7 @@ export function DefectLegend(): ReactElement {
               label={t(`terms.inspectionResult.${result}`)}
             />
           ))}
+          <LegendEntry symbol={<UnsentRing />} label={t('map.legend.waiting')} />
         </Row>
         <AppText variant="small" tone="muted">
           {t('map.legend.assets')}
@@ -152,6 +157,13 @@ const useStyles = themedStyles((theme) => ({
     borderWidth: 2,
     borderColor: severityColour(4),
     backgroundColor: theme.surface,
+  },
+  ring: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: theme.tones.warning,
   },
   worst: { position: 'absolute', top: -9, right: -8 },
 }));
