@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
@@ -22,7 +23,9 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
-    maxWorkers: 2,
+    maxWorkers: Math.min(4, availableParallelism()),
+    // Loading the backend afresh for each file would take longer than most files' tests.
+    isolate: false,
     projects: [
       project('domain', 'domain/tests'),
       project('sqlite', 'backend/tests/{api,unit}'),
@@ -30,9 +33,9 @@ export default defineConfig({
         globalSetup: 'backend/tests/support/postgres-setup.ts',
       }),
       project('cli', 'backend/tests/cli'),
-      project('app', 'frontend/tests/logic'),
+      project('app', 'frontend/tests/logic', { isolate: true }),
       project('contract', 'e2e/contract'),
-      project('browser', 'e2e/browser'),
+      project('browser', 'e2e/browser', { isolate: true }),
     ],
   },
 });

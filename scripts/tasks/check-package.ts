@@ -11,7 +11,8 @@ import { pathToFileURL } from 'node:url';
 import { name, version } from '../../package.json';
 import { ROOT } from '../lib/run';
 
-const DEMO_PATIENCE_MS = 180_000;
+/** Generous, since CI runs this at low priority beside the tests. */
+const DEMO_PATIENCE_MS = 1_200_000;
 const scratch = mkdtempSync(join(tmpdir(), 'road-inspect-package-'));
 const env = {
   ...process.env,
