@@ -16,7 +16,7 @@ import type { Services } from '../application/services';
 
 const GREETING_PATIENCE_MS = 10 * SECOND_MS;
 /** A phone this far behind catches up sooner by reconnecting and fetching. */
-export const MOST_UNSENT_BYTES = 2 * 1024 * 1024;
+const MOST_UNSENT_BYTES = 2 * 1024 * 1024;
 const POLICY_VIOLATION = 1008;
 
 const greetingSchema = z.object({ accessToken: z.string() });

@@ -12,7 +12,7 @@ export const languageSchema = z.enum(LANGUAGES);
 export const emailSchema = typedText(254).toLowerCase().min(1);
 const passwordSchema = z.string().min(1).max(LIMITS.passwordLength);
 
-export const organizationSchema = z.object({
+const organizationSchema = z.object({
   id: idSchema,
   name: z.string(),
   accessEndsAt: timestampSchema.nullable(),
@@ -22,7 +22,7 @@ export const organizationSchema = z.object({
 });
 export type Organization = z.infer<typeof organizationSchema>;
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   teamId: idSchema,
@@ -38,7 +38,7 @@ export type User = z.infer<typeof userSchema>;
 export const accountSchema = z.object({ user: userSchema, organization: organizationSchema });
 export type Account = z.infer<typeof accountSchema>;
 
-export const grantSchema = accountSchema.extend({
+const grantSchema = accountSchema.extend({
   accessToken: z.string(),
   refreshToken: z.string(),
   accessEndsAt: timestampSchema.nullable(),
@@ -48,14 +48,14 @@ export type Grant = z.infer<typeof grantSchema>;
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const passwordChangeSchema = z
+const passwordChangeSchema = z
   .object({ current: passwordSchema, new: passwordSchema })
   .superRefine((change, context) => {
     const fault = passwordFault(change.new, change.current);
     if (fault) context.addIssue({ code: 'custom', path: ['new'], message: fault });
   });
 
-export const demoLoginSchema = z.object({
+const demoLoginSchema = z.object({
   role: z.enum(ROLES),
   email: z.string(),
   password: z.string(),

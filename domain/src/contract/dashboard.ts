@@ -3,7 +3,7 @@ import type { EndpointTable } from './endpoint';
 import { timestampSchema } from './fields';
 import { fleetCountsSchema } from './fleet';
 
-export const dashboardSchema = z.object({
+const dashboardSchema = z.object({
   asOf: timestampSchema,
   /** Pending or validated. `bySeverity` starts with severity 1. */
   openDefects: z.object({ total: z.int(), bySeverity: z.array(z.int()).length(5) }),

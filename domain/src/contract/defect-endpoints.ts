@@ -24,7 +24,6 @@ import { ingestBatchOf, ingestReplySchema } from './ingest';
 import { mediaKeySchema } from './media';
 
 export const DEFECT_SORTS = ['last_seen', 'severity', 'distance'] as const;
-export type DefectSort = (typeof DEFECT_SORTS)[number];
 
 /** A date is a whole day in the organization's time zone. */
 const dayOrInstantSchema = z
@@ -47,7 +46,7 @@ export const defectQuerySchema = defectFilterSchema.extend({
 });
 export type DefectQuery = z.infer<typeof defectQuerySchema>;
 
-export const defectPageSchema = pageOf(defectSchema).extend({
+const defectPageSchema = pageOf(defectSchema).extend({
   /** Counted up to 10,000. Past that, `totalIsExact` is false. */
   total: z.int(),
   totalIsExact: z.boolean(),
@@ -71,7 +70,7 @@ export const defectReportSchema = z
   .refine(isRealPosition, UNREAL_POSITION);
 export type DefectReport = z.infer<typeof defectReportSchema>;
 
-export const correctionSchema = z.object({
+const correctionSchema = z.object({
   type: defectTypeSchema.optional(),
   severity: severitySchema.optional(),
 });

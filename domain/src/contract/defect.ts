@@ -15,12 +15,12 @@ export const defectTypeSchema = z.enum(DEFECT_TYPES);
 
 export const DEFECT_STATUSES = ['pending', 'validated', 'rejected', 'resolved'] as const;
 export type DefectStatus = (typeof DEFECT_STATUSES)[number];
-export const defectStatusSchema = z.enum(DEFECT_STATUSES);
+const defectStatusSchema = z.enum(DEFECT_STATUSES);
 export const OPEN_DEFECT_STATUSES: readonly DefectStatus[] = ['pending', 'validated'];
 
 export const DEFECT_SOURCES = ['ai', 'manual'] as const;
 export type DefectSource = (typeof DEFECT_SOURCES)[number];
-export const defectSourceSchema = z.enum(DEFECT_SOURCES);
+const defectSourceSchema = z.enum(DEFECT_SOURCES);
 
 /** 5 is the worst. */
 export const SEVERITIES = [1, 2, 3, 4, 5] as const;
@@ -73,7 +73,7 @@ export const defectSchema = z.object({
 });
 export type Defect = z.infer<typeof defectSchema>;
 
-export const DEFECT_ACTIONS = [
+const DEFECT_ACTIONS = [
   'detected',
   'reported',
   'validated',
@@ -87,7 +87,7 @@ export const DEFECT_ACTIONS = [
 ] as const;
 export type DefectAction = (typeof DEFECT_ACTIONS)[number];
 
-export const defectHistoryEntrySchema = z.object({
+const defectHistoryEntrySchema = z.object({
   action: z.enum(DEFECT_ACTIONS),
   /** Null for the AI and for an import. */
   actorName: z.string().nullable(),
@@ -100,7 +100,7 @@ export const defectHistoryEntrySchema = z.object({
 });
 export type DefectHistoryEntry = z.infer<typeof defectHistoryEntrySchema>;
 
-export const sightingSchema = z.object({
+const sightingSchema = z.object({
   id: idSchema,
   seenAt: timestampSchema,
   severity: severitySchema,

@@ -6,7 +6,7 @@ import { ingestBatchOf, ingestReplySchema } from './ingest';
 export const VEHICLE_STATUSES = ['moving', 'idle', 'offline'] as const;
 export type VehicleStatus = (typeof VEHICLE_STATUSES)[number];
 
-export const DEVICE_HEALTHS = ['ok', 'warn', 'fault'] as const;
+const DEVICE_HEALTHS = ['ok', 'warn', 'fault'] as const;
 export type DeviceHealth = (typeof DEVICE_HEALTHS)[number];
 
 /** `recordedAt` only moves forward, so it also serves as the record's version. */
@@ -19,7 +19,7 @@ export const positionSchema = z.object({
 });
 export type VehiclePosition = z.infer<typeof positionSchema>;
 
-export const vehicleSchema = z.object({
+const vehicleSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   name: z.string(),
@@ -29,10 +29,10 @@ export const vehicleSchema = z.object({
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
-export const nearVehicleSchema = vehicleSchema.extend({ distanceM: z.number() });
+const nearVehicleSchema = vehicleSchema.extend({ distanceM: z.number() });
 export type NearVehicle = z.infer<typeof nearVehicleSchema>;
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   name: z.string(),
@@ -47,7 +47,7 @@ export const deviceSchema = z.object({
 });
 export type Device = z.infer<typeof deviceSchema>;
 
-export const trailPointSchema = positionSchema.extend({
+const trailPointSchema = positionSchema.extend({
   /** Points of one leg are joined. Between two legs lies a gap, where the route is unknown. */
   leg: z.int(),
   /** Driven since the trail began. */
@@ -55,7 +55,7 @@ export const trailPointSchema = positionSchema.extend({
 });
 export type TrailPoint = z.infer<typeof trailPointSchema>;
 
-export const trailStopSchema = z.object({
+const trailStopSchema = z.object({
   lat: latSchema,
   lng: lngSchema,
   from: timestampSchema,
@@ -63,7 +63,7 @@ export const trailStopSchema = z.object({
 });
 export type TrailStop = z.infer<typeof trailStopSchema>;
 
-export const trailSchema = pageOf(trailPointSchema).extend({
+const trailSchema = pageOf(trailPointSchema).extend({
   stops: z.array(trailStopSchema),
   distanceM: z.number(),
   drivingMs: z.number(),

@@ -18,7 +18,7 @@ export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
 export const inspectionResultSchema = z.enum(INSPECTION_RESULTS);
 
 /** An inspection never changes once it is filed, so it needs no version. */
-export const inspectionSchema = z.object({
+const inspectionSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   assetId: idSchema.nullable(),
@@ -56,7 +56,7 @@ export const newInspectionSchema = z
   .refine(isRealPosition, UNREAL_POSITION);
 export type NewInspection = z.output<typeof newInspectionSchema>;
 
-export const inspectionQuerySchema = pageQuerySchema.extend({
+const inspectionQuerySchema = pageQuerySchema.extend({
   assetId: idSchema.optional(),
   createdBy: idSchema.optional(),
 });

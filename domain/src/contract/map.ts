@@ -18,7 +18,7 @@ export const MAX_TILE_PINS = 256;
 export const ROAD_CONDITIONS = ['good', 'fair', 'poor', 'bad'] as const;
 export type RoadCondition = (typeof ROAD_CONDITIONS)[number];
 
-export const defectPinSchema = defectSchema
+const defectPinSchema = defectSchema
   .pick({
     id: true,
     lat: true,
@@ -32,7 +32,7 @@ export const defectPinSchema = defectSchema
   .extend({ hasOpenOrder: z.boolean() });
 export type DefectPin = z.infer<typeof defectPinSchema>;
 
-export const defectCountsSchema = z.object({
+const defectCountsSchema = z.object({
   total: z.int(),
   /** For each severity from 1 to 5. */
   bySeverity: z.array(z.int()),
@@ -46,17 +46,17 @@ export const defectCountsSchema = z.object({
 export type DefectCounts = z.infer<typeof defectCountsSchema>;
 
 /** Placed at the mean position of its defects. */
-export const defectCellSchema = defectCountsSchema.extend({ lat: latSchema, lng: lngSchema });
+const defectCellSchema = defectCountsSchema.extend({ lat: latSchema, lng: lngSchema });
 export type DefectCell = z.infer<typeof defectCellSchema>;
 
 /** At most one of the two lists has entries. */
-export const defectTileSchema = z.object({
+const defectTileSchema = z.object({
   pins: z.array(defectPinSchema),
   cells: z.array(defectCellSchema),
 });
 export type DefectTile = z.infer<typeof defectTileSchema>;
 
-export const roadTileSchema = z.object({
+const roadTileSchema = z.object({
   /** Coordinates are whole multiples of one degree divided by this. */
   scale: z.number(),
   /** Every road of the network is local, as after an import with no classes. */
@@ -75,7 +75,7 @@ export const roadTileSchema = z.object({
 });
 export type RoadTile = z.infer<typeof roadTileSchema>;
 
-export const assetTileSchema = z.object({ assets: z.array(assetSchema) });
+const assetTileSchema = z.object({ assets: z.array(assetSchema) });
 export type AssetTile = z.infer<typeof assetTileSchema>;
 
 export const cameraSchema = z.object({ lat: latSchema, lng: lngSchema, zoom: z.number() });

@@ -49,7 +49,7 @@ export const KNOWN_ASSET_TYPES = [
 ] as const;
 export type KnownAssetType = (typeof KNOWN_ASSET_TYPES)[number];
 
-export const roadSchema = z.object({
+const roadSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   /** Empty when the road has none. */

@@ -8,7 +8,7 @@ import { workOrderSchema } from './work-order';
 import { newWorkOrderSchema, teamMemberSchema } from './work-orders';
 
 /** A road's validated defects that have no open order. Those on no road form one more group. */
-export const backlogRoadSchema = z.object({
+const backlogRoadSchema = z.object({
   roadId: idSchema.nullable(),
   roadName: z.string().nullable(),
   defectCount: z.int(),
@@ -20,10 +20,10 @@ export const backlogRoadSchema = z.object({
 });
 export type BacklogRoad = z.infer<typeof backlogRoadSchema>;
 
-export const backlogDefectSchema = defectSchema.extend({ volumeL: z.number().nullable() });
+const backlogDefectSchema = defectSchema.extend({ volumeL: z.number().nullable() });
 export type BacklogDefect = z.infer<typeof backlogDefectSchema>;
 
-export const backlogTotalsSchema = z.object({
+const backlogTotalsSchema = z.object({
   roadCount: z.int(),
   defectCount: z.int(),
   /** Of severity 4 and 5. */
@@ -32,7 +32,7 @@ export const backlogTotalsSchema = z.object({
 export type BacklogTotals = z.infer<typeof backlogTotalsSchema>;
 
 /** Either the order that was issued, or why it was not. */
-export const issueResultSchema = z.object({
+const issueResultSchema = z.object({
   defectId: idSchema.nullable(),
   workOrder: workOrderSchema.nullable(),
   problem: problemBodySchema.nullable(),

@@ -13,7 +13,7 @@ import {
 export const REPORT_TEMPLATES = ['defects_summary', 'work_order_status'] as const;
 export type ReportTemplate = (typeof REPORT_TEMPLATES)[number];
 
-export const REPORT_STATUSES = ['queued', 'ready', 'failed'] as const;
+const REPORT_STATUSES = ['queued', 'ready', 'failed'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 const periodDateSchema = dateSchema.refine(
@@ -21,7 +21,7 @@ const periodDateSchema = dateSchema.refine(
   'Must lie between the years 1970 and 2999',
 );
 
-export const reportSchema = z.object({
+const reportSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   template: z.enum(REPORT_TEMPLATES),

@@ -11,7 +11,7 @@ export const scanFiguresSchema = z.object({
 });
 export type ScanFigures = z.infer<typeof scanFiguresSchema>;
 
-export const scanSchema = z.object({
+const scanSchema = z.object({
   id: idSchema,
   defectId: idSchema,
   meshKey: z.string(),

@@ -6,7 +6,7 @@ import { fleetTodaySchema } from './fleet';
 import { ordersTodaySchema } from './planning';
 
 /** A section is null for a role that has no use for it. */
-export const todaySchema = z.object({
+const todaySchema = z.object({
   asOf: timestampSchema,
   findings: findingsBriefingSchema.nullable(),
   fleet: fleetTodaySchema.nullable(),

@@ -13,7 +13,7 @@ export type Priority = (typeof PRIORITIES)[number];
 export const prioritySchema = z.enum(PRIORITIES);
 
 /** Enough of its defect for an order to be worked with no connection. */
-export const orderSiteSchema = defectSchema.pick({
+const orderSiteSchema = defectSchema.pick({
   id: true,
   type: true,
   severity: true,
@@ -49,10 +49,10 @@ export const workOrderSchema = z.object({
 });
 export type WorkOrder = z.infer<typeof workOrderSchema>;
 
-export const EDITED_FIELDS = ['title', 'description', 'priority', 'dueDate', 'assignee'] as const;
+const EDITED_FIELDS = ['title', 'description', 'priority', 'dueDate', 'assignee'] as const;
 
 /** One field of an edit. An assignee is given by name, as it was at the time. */
-export const orderEditSchema = z.object({
+const orderEditSchema = z.object({
   field: z.enum(EDITED_FIELDS),
   from: z.string().nullable(),
   to: z.string().nullable(),

@@ -19,7 +19,7 @@ import { milestoneSchema, orderStatusSchema, prioritySchema, workOrderSchema } f
 export const ORDER_SCOPES = ['mine', 'team', 'organization'] as const;
 export type OrderScope = (typeof ORDER_SCOPES)[number];
 
-export const orderFilterSchema = z.object({
+const orderFilterSchema = z.object({
   /** `team` when absent. */
   scope: z.enum(ORDER_SCOPES).optional(),
   /** A title fragment. An order's number or id finds that order alone, whatever the other filters. */
@@ -65,7 +65,6 @@ export const newMilestoneSchema = z.object({
   /** When it was written, if it waited for a connection. */
   capturedAt: timestampSchema.optional(),
 });
-export type NewMilestone = z.output<typeof newMilestoneSchema>;
 
 export const teamMemberSchema = z.object({
   id: idSchema,

@@ -12,7 +12,7 @@ export const CONDITION_FROM: Record<RoadCondition, number> = {
 };
 
 /** Open defects for each kilometre, each weighing as much as its severity. */
-export function conditionScore(openBySeverity: readonly number[], lengthM: number): number {
+function conditionScore(openBySeverity: readonly number[], lengthM: number): number {
   const weight = openBySeverity.reduce((sum, count, index) => sum + count * (index + 1), 0);
   return (weight * 1000) / Math.max(lengthM, SHORTEST_RATED_M);
 }

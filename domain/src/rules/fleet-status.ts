@@ -10,7 +10,7 @@ import type {
 import { distanceM, type LatLng } from '../geo/distance';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
-export const VEHICLE_OFFLINE_MS = 2 * MINUTE_MS;
+const VEHICLE_OFFLINE_MS = 2 * MINUTE_MS;
 export const IDLE_SPEED_KMH = 3;
 const HEARTBEAT_LATE_MS = 5 * MINUTE_MS;
 const DEVICE_OFFLINE_MS = 30 * MINUTE_MS;

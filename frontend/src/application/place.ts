@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import type { Fix } from '@/src/services/gps';
 
-export const FRESH_FIX_MS = 30 * SECOND_MS;
+const FRESH_FIX_MS = 30 * SECOND_MS;
 /** How long a form waits for the GPS before it offers placing the pin by hand. */
 export const GPS_PATIENCE_MS = 10 * SECOND_MS;
 /** Beyond this a crew may not find the spot, so the form asks for a look at the pin. */

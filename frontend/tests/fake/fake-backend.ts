@@ -37,7 +37,7 @@ export interface FakeSocket extends SocketListener {
   received: object[];
 }
 
-export function copyOf<Value>(value: Value): Value {
+function copyOf<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value));
 }
 

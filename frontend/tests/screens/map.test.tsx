@@ -1,72 +1,20 @@
 import Mapbox, { Images, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import {
-  offsetByMetres,
-  problem,
-  toPosition,
-  type Camera as MapCamera,
-} from '@road-inspect/domain';
+import { problem, toPosition } from '@road-inspect/domain';
 import { act, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
-import { movedOnScreen, PIN_LIFT } from '@/src/application/map/hit-test';
 import { mapboxToken } from '@/src/services/mapbox-token';
 import { changeDefect, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
-import { addAsset, addRoad } from '../fake/network';
 import { drawn, holdMap, layOutMaps, mapView, panMap, tapMap } from '../support/map-driver';
+import {
+  at,
+  headOfPin,
+  icons,
+  lastCameraStop,
+  openMap,
+  seedStreet,
+  STREET,
+} from '../support/map-steps';
 import { killApp, openApp, tap, type, wait } from '../support/open-app';
 import { phone } from '../support/test-phone';
-
-const at = (eastM: number, northM: number) => offsetByMetres(FAKE_CENTRE, eastM, northM);
-const STREET: MapCamera = { ...FAKE_CENTRE, zoom: 17 };
-const headOfPin = (place: { lat: number; lng: number }) =>
-  movedOnScreen(place, { x: 0, y: -PIN_LIFT }, STREET.zoom);
-const icons = (sourceId = 'defects') =>
-  drawn(sourceId)
-    .map(({ properties }) => properties!.icon ?? properties!.label)
-    .sort();
-
-function seedStreet() {
-  const { backend } = phone;
-  const road = addRoad(backend, {
-    geometry: { type: 'LineString', coordinates: [at(-400, 0), at(400, 0)].map(toPosition) },
-  });
-  const onRoad = { roadId: road.id, roadName: road.name };
-  return {
-    road,
-    pothole: seedDefect(backend, {
-      ...at(-40, 0),
-      ...onRoad,
-      type: 'pothole',
-      severity: 5,
-      confidence: 0.91,
-    }),
-    crack: seedDefect(backend, {
-      ...at(40, 0),
-      ...onRoad,
-      type: 'crack',
-      severity: 2,
-      status: 'validated',
-    }),
-    stop: addAsset(backend, {
-      type: 'bus_stop',
-      name: 'Kamara',
-      geometry: { type: 'Point', coordinates: toPosition(at(0, 60)) },
-      lastResult: 'fail',
-    }),
-  };
-}
-
-async function openMap(options: Parameters<typeof openApp>[0] = { as: 'inspector' }) {
-  const app = await openApp(options);
-  await layOutMaps();
-  return app;
-}
-
-/** The last place that Mapbox's native camera was sent to. */
-function lastCameraStop() {
-  const stop = jest.mocked(NativeModules.RNMBXCameraModule.updateCameraStop).mock.calls.at(-1)![1];
-  const [lng, lat] = JSON.parse(stop.centerCoordinate).geometry.coordinates;
-  return { lat, lng, zoom: stop.zoom };
-}
 
 it('check 1: opens on the network with its roads and pins in Mapbox, telemetry off', async () => {
   const telemetry = jest.spyOn(Mapbox, 'setTelemetryEnabled');

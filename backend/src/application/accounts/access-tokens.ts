@@ -2,7 +2,7 @@ import { subtle, type webcrypto } from 'node:crypto';
 import { MINUTE_MS, problem } from '@road-inspect/domain';
 import { jwtVerify, SignJWT } from 'jose';
 
-export const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
 
 /** A token names only its session. Role and standing are read afresh on each call. */
 export class AccessTokens {

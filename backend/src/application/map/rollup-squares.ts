@@ -9,7 +9,7 @@ export const STEP_BITS = 6;
 
 /** Four numbers for each facet in a square: it, its count, and its summed steps east and south. */
 export type Tallies = number[];
-export const TALLY_LENGTH = 4;
+const TALLY_LENGTH = 4;
 
 /** The leading 1 keeps the levels apart, and each of them in Morton order. */
 export function rollupKey(level: number, morton: number): number {

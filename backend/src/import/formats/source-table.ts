@@ -18,7 +18,7 @@ export interface SourceTable {
   crs?: string | undefined;
 }
 
-export function cellText(value: unknown): string {
+function cellText(value: unknown): string {
   if (value === null || value === undefined || Number.isNaN(value)) return '';
   return typeof value === 'object' ? JSON.stringify(value) : String(value);
 }

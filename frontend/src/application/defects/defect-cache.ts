@@ -49,7 +49,7 @@ function defectsIn(query: Query): Defect[] {
 }
 
 /** Keeps every cached list, detail and total of defects in step with events and the user's own actions. */
-export class DefectCache {
+class DefectCache {
   /** The findings of the areas saved on the phone. */
   readonly saved: StoreApi<readonly Defect[]> = createStore<readonly Defect[]>(() => []);
   /** The latest changes, oldest first, each with its number in order of arrival. */

@@ -5,3 +5,11 @@ export function newerOf<Versioned extends { version: number }>(
 ): Versioned {
   return held !== undefined && held.version > arrived.version ? held : arrived;
 }
+
+export function newestOfEach<Item extends { id: string; version: number }>(
+  copies: readonly Item[],
+): Item[] {
+  const newest = new Map<string, Item>();
+  for (const copy of copies) newest.set(copy.id, newerOf(newest.get(copy.id), copy));
+  return [...newest.values()];
+}

@@ -8,7 +8,6 @@ import { readStored } from '../stored-json';
 const STORE_AFTER_MS = 400;
 
 export const MAP_MODES = ['defects', 'fleet'] as const;
-export type MapMode = (typeof MAP_MODES)[number];
 
 const settingsSchema = z.object({
   camera: cameraSchema.nullable().default(null),

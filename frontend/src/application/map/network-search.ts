@@ -26,7 +26,7 @@ export interface NetworkMatches {
 }
 
 /** The nearest stretch of each street whose name holds every word. */
-export function roadsInTiles(tiles: RoadTile[], q: string, near: LatLng | null): FoundRoad[] {
+function roadsInTiles(tiles: RoadTile[], q: string, near: LatLng | null): FoundRoad[] {
   const words = foldForSearch(q).split(' ');
   const nearest = new Map<string, { road: FoundRoad; awayM: number }>();
   for (const { roads, scale } of tiles) {

@@ -12,11 +12,6 @@ export interface TileStore {
   write<Content>(name: string, tile: StoredTile<Content>): Promise<void>;
 }
 
-export const NO_TILE_STORE: TileStore = {
-  read: () => Promise.resolve(null),
-  write: () => Promise.resolve(),
-};
-
 /** Raised when a tile's shape changes, which leaves the old files unread. */
 const FORMAT = 1;
 

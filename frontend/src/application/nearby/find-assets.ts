@@ -8,7 +8,7 @@ import {
   type Asset,
   type LatLng,
 } from '@road-inspect/domain';
-import { newerOf } from '../live/newer';
+import { newestOfEach } from '../live/newer';
 import { mapTilesOf } from '../map/session-tiles';
 import type { Session } from '../session/session';
 import { fromServerOrPhone } from './server-or-phone';
@@ -30,12 +30,6 @@ export interface FoundAssets {
   items: Asset[];
   /** Answered from the phone, which may not hold them all. */
   isPartial: boolean;
-}
-
-function newestOfEach(copies: readonly Asset[]): Asset[] {
-  const newest = new Map<string, Asset>();
-  for (const asset of copies) newest.set(asset.id, newerOf(newest.get(asset.id), asset));
-  return [...newest.values()];
 }
 
 /** Every asset that the phone holds: in the map's tiles, saved ones included, and from earlier answers. */

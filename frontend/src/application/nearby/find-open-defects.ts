@@ -38,7 +38,7 @@ export function roughly({ lat, lng }: LatLng): LatLng {
 }
 
 /** The defects around a point that the phone holds: as records from any screen, and as the map's pins. */
-export async function defectsOnPhone(session: Session, centre: LatLng): Promise<KnownDefect[]> {
+async function defectsOnPhone(session: Session, centre: LatLng): Promise<KnownDefect[]> {
   const tiles = mapTilesOf(session).defects({});
   const around = tilesCovering(boundsAround(centre, SEARCH_RADIUS_M), TILE_ZOOMS.defects.max);
   const pins = (await Promise.all(around.map((tile) => tiles.recall(tile)))).flatMap(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isUploadKind, UPLOAD_KINDS, type PayloadOf, type UploadKind } from './kinds';
 
 /** Raise this when a stored shape changes, and convert the older formats in `parseStoredWork`. */
-export const WORK_FORMAT = 1;
+const WORK_FORMAT = 1;
 
 const failureSchema = z.object({
   /** `exhausted`: five attempts met a server fault. `refused`: the server will never take it as it is. */

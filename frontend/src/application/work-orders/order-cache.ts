@@ -8,7 +8,7 @@ import {
   type WorkOrder,
 } from '@road-inspect/domain';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
-import { newerOf } from '../live/newer';
+import { newerOf, newestOfEach } from '../live/newer';
 import { perSession } from '../session/session';
 import { mergeTimelines } from './timeline';
 
@@ -32,14 +32,8 @@ export const MY_OPEN_ORDERS: OrderFilter = { scope: 'mine', status: [...OPEN_ORD
 /** As many as one entry of the stored cache holds. */
 export const MOST_ORDERS_KEPT = 150;
 
-export function newestOfEach(copies: readonly WorkOrder[]): WorkOrder[] {
-  const byId = new Map<string, WorkOrder>();
-  for (const order of copies) byId.set(order.id, newerOf(byId.get(order.id), order));
-  return [...byId.values()];
-}
-
 /** Keeps every cached copy of an order at the newest version that this phone has heard of. */
-export class OrderCache {
+class OrderCache {
   /** For each fetch under way, the orders that have changed since it began. */
   private readonly overtaking = new Set<WorkOrder[]>();
 

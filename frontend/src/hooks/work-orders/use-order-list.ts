@@ -1,7 +1,8 @@
 import { selectOrders, type OrderFilter, type WorkOrder } from '@road-inspect/domain';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { newestOfEach, ORDER_KEYS, orderCacheOf } from '@/src/application/work-orders/order-cache';
+import { newestOfEach } from '@/src/application/live/newer';
+import { ORDER_KEYS, orderCacheOf } from '@/src/application/work-orders/order-cache';
 import { useAccount, useOnline, useSession } from '../use-session';
 
 const PAGE_ROWS = 30;

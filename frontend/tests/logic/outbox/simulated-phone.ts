@@ -12,7 +12,7 @@ export type Operation = 'upload' | 'create' | 'write' | 'erase' | 'read' | 'file
 /** An error stops the operation. `lost_reply` lets it take effect, and then fails it. */
 export type Fault = Error | 'lost_reply' | undefined;
 
-export const ORDER_ID = '00000000-0000-4000-8000-00000000cafe';
+const ORDER_ID = '00000000-0000-4000-8000-00000000cafe';
 const PLACE = { lat: 40.63, lng: 22.95 };
 const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 
