@@ -1,4 +1,5 @@
 import { TILE_ZOOMS, type Tile, type TileKind } from '@road-inspect/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { tileName, type StoredTile, type TileStore } from './tile-store';
 
@@ -32,7 +33,11 @@ interface Entry<Content> {
   missed: TilePatch<Content>[];
 }
 
-const keyOf = ({ z, x, y }: Tile): number => 4 ** z + y * 2 ** z + x;
+/** The key of the tile, or of the one `up` zooms further out. */
+function keyOf({ z, x, y }: Tile, up = 0): number {
+  const side = 1 << (z - up);
+  return (side + (y >> up)) * side + (x >> up);
+}
 
 /** The tiles of one set: from memory, then the store, and always from the server when they may be old. */
 export class TileCache<Content> {
@@ -118,8 +123,14 @@ export class TileCache<Content> {
     return tiles;
   }
 
+  /** The entries of the tile's lineage. Every event asks many times over, so it builds no tiles. */
   private around(tile: Tile): Entry<Content>[] {
-    return this.lineage(tile).flatMap((outer) => this.entries.get(keyOf(outer)) ?? []);
+    const found: Entry<Content>[] = [];
+    for (let up = 0; up <= tile.z; up++) {
+      const entry = this.entries.get(keyOf(tile, up));
+      if (entry) found.push(entry);
+    }
+    return found;
   }
 
   private completeAround(tile: Tile): Entry<Content> | undefined {
@@ -157,7 +168,9 @@ export class TileCache<Content> {
     this.announce();
   }
 
-  private accept(entry: Entry<Content>, content: Content): void {
+  private accept(entry: Entry<Content>, fetched: Content): void {
+    // Every tile is fetched again after a reconnect, and one that is as it was need not be drawn again.
+    const content = replaceEqualDeep(entry.held?.content, fetched);
     entry.held = { tile: entry.tile, content, savedAt: this.now() };
     entry.state = 'fresh';
     for (const patch of entry.missed.splice(0)) this.apply(entry, patch);

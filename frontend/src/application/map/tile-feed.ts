@@ -102,14 +102,13 @@ export class TileFeed<Content> {
 
   private update(): void {
     if (this.inState('stale').length > 0) this.refetchStale();
-    this.report();
-    if (this.awaited().length === 0) return this.draw();
+    if (!this.report().isLoading) return this.draw();
     // On a change of zoom, the old picture serves better than half of the new one.
     const drawnZoom = this.drawn.shown[0]?.tile.z;
     if (drawnZoom === undefined || drawnZoom === this.tiles[0]?.z) this.drawSoon();
   }
 
-  private report(): void {
+  private report(): FeedStatus {
     const failed = this.inState('failed');
     const ages = failed.flatMap((tile) => this.cache?.find(tile)?.savedAt ?? []);
     const status = {
@@ -119,6 +118,7 @@ export class TileFeed<Content> {
     };
     if (JSON.stringify(status) !== JSON.stringify(this.status.getState()))
       this.status.setState(status);
+    return status;
   }
 
   private draw(): void {

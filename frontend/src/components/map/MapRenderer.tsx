@@ -20,15 +20,24 @@ import { useMapboxStyle } from './use-mapbox-style';
 
 let setUp: Promise<unknown> | undefined;
 
+function setUpMapbox(token: string): Promise<unknown> {
+  setUp ??= Promise.resolve(Mapbox.setAccessToken(token)).then(() =>
+    Mapbox.setTelemetryEnabled(false),
+  );
+  return setUp;
+}
+
+/** Does what it can of the first map's work before that map is wanted. */
+export function warmUpRenderer(): void {
+  const token = mapboxToken();
+  if (token) void setUpMapbox(token);
+}
+
 /** Mapbox must have its token before the first map is made, or the app crashes. */
 function useMapboxReady(token: string): boolean {
   const [isReady, setReady] = useState(false);
   useEffect(() => {
-    if (!token) return;
-    setUp ??= Promise.resolve(Mapbox.setAccessToken(token)).then(() =>
-      Mapbox.setTelemetryEnabled(false),
-    );
-    void setUp.then(() => setReady(true));
+    if (token) void setUpMapbox(token).then(() => setReady(true));
   }, [token]);
   return isReady;
 }

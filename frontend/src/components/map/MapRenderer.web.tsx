@@ -3,6 +3,7 @@ import { toPosition, type LatLng } from '@road-inspect/domain';
 import {
   Map as MapLibreMap,
   prewarm,
+  setWorkerCount,
   setWorkerUrl,
   type MapMouseEvent,
   type MapTouchEvent,
@@ -24,7 +25,14 @@ const LONG_PRESS_MS = 550;
 
 // The worker cannot be bundled, so the build copies it beside the page.
 setWorkerUrl('/maplibre-gl-worker.mjs');
-prewarm();
+// One source is then laid out while another is, so that the pins do not wait for the roads.
+setWorkerCount(2);
+
+/** Does what it can of the first map's work before that map is wanted. */
+export function warmUpRenderer(): void {
+  prewarm();
+  void loadIcons();
+}
 
 const pointOf = ({ lngLat }: MapMouseEvent | MapTouchEvent): LatLng => ({
   lat: lngLat.lat,

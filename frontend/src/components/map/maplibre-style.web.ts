@@ -23,15 +23,19 @@ export function emptyStyle(): StyleSpecification {
   return { version: 8, 'font-faces': { [LABEL_FONT]: fontUrl }, sources: {}, layers: [] };
 }
 
-let decodedIcons: Promise<[string, HTMLImageElement, number][]> | undefined;
+let decodedIcons: Promise<[string, ImageData, number][]> | undefined;
 
-export function loadIcons(): Promise<[string, HTMLImageElement, number][]> {
+/** As pixels, which each map then only copies. Given an image, it would make a canvas for every icon. */
+export function loadIcons(): Promise<[string, ImageData, number][]> {
   decodedIcons ??= Promise.all(
     Object.entries(MAP_ICONS).map(async ([name, { uri, scale }]) => {
       const image = new Image();
       image.src = uri;
       await image.decode();
-      return [name, image, scale];
+      const { width, height } = image;
+      const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+      context?.drawImage(image, 0, 0);
+      return [name, context?.getImageData(0, 0, width, height) ?? new ImageData(width, height), scale];
     }),
   );
   return decodedIcons;

@@ -11,6 +11,7 @@ import { applyPageChrome } from '@/src/services/page-chrome';
 import { ThemeContext, THEMES, type Theme } from '@/src/theme';
 import { FONT_FILES } from '@/src/theme/font-files';
 import { LaunchAnimation } from '../brand/LaunchAnimation';
+import { warmUpRenderer } from '../map/MapRenderer';
 import { Overlays } from './Overlays';
 
 function navigationThemeOf({ isDark, ground }: Theme): typeof DarkTheme {
@@ -25,6 +26,7 @@ export function AppRoot(): ReactNode {
   const { language } = useFormat();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
+  useEffect(warmUpRenderer, []);
   useEffect(
     () => applyPageChrome({ language, isDark: theme.isDark, background: theme.ground }),
     [language, theme],
