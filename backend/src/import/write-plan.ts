@@ -54,6 +54,7 @@ export async function writePlan<Content>(
   plan: Plan<Content>,
   { onProgress, signal }: WriteControls,
 ): Promise<Plan<Content>> {
+  await services.database.favourBulkWrites();
   const now = services.now();
   const total = plan.added.length + plan.changed.length;
   for (const [number, batch] of batchesOf(inPlaceOrder(plan.added), ROWS_PER_STEP).entries()) {

@@ -21,6 +21,8 @@ export interface Database {
   write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Hears the committed changes of every process. Null means that some may have been missed. */
   listen(listener: (change: Change | null) => void): Promise<() => Promise<void>>;
+  /** Spends memory on faster writing, for a process that is about to add many rows. */
+  favourBulkWrites(): Promise<void>;
   migrate(): Promise<void>;
   close(): Promise<void>;
 }

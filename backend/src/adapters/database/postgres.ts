@@ -47,6 +47,7 @@ export function openPostgres(url: string): Database {
         return result;
       }),
     listen: (listener) => listenForNotifications(url, listener),
+    favourBulkWrites: () => Promise.resolve(),
     migrate: () =>
       writer.transaction().execute(async (db) => {
         await lock(db, 'migrations');

@@ -12,6 +12,8 @@ import type { Tables } from './tables';
 
 const LOCK_PATIENCE_MS = 30 * SECOND_MS;
 const LOCK_RETRY_MS = 5;
+/** Holds the pages of the indexes that a large import writes all over. */
+const BULK_CACHE_KIB = 256 * 1024;
 const LONGEST_CACHED_STATEMENT = 8000;
 
 function connect(file: string, busyTimeoutMs: number): Queries {
@@ -95,6 +97,9 @@ export function openSqlite(file: string): Database {
       return result;
     },
     listen: (listener) => changeLog.listen(listener),
+    async favourBulkWrites() {
+      await sql`pragma cache_size = ${sql.lit(-BULK_CACHE_KIB)}`.execute(writer);
+    },
     migrate: () => inTransaction((db) => migrateToLatest(db, 'sqlite')),
     async close() {
       await read.destroy();

@@ -73,7 +73,8 @@ export interface DefectTables {
   sightings: SightingRow;
 }
 
-export async function createDefectTables({ schema }: Queries, engine: Engine): Promise<void> {
+export async function createDefectTables(db: Queries, engine: Engine): Promise<void> {
+  const { schema } = db;
   const id = idType(engine);
   await schema
     .createTable('defects')
@@ -115,7 +116,7 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
   const byTime = ['orgId', 'facet', 'lastSeenAt', 'id', 'lat', 'lng'];
   const indexes = {
     defectsByPlace: ['orgId', 'morton', 'facet', 'lastSeenAt', 'lat', 'lng', 'id'],
-    defectsByRoad: ['roadId'],
+    defectsByRoad: ['roadId', ...byTime],
     defectsByFacetAndTime: byTime,
     defectsByFacetAndPlace: ['orgId', 'facet', 'morton', 'lastSeenAt', 'lat', 'lng', 'id'],
   };
@@ -127,6 +128,9 @@ export async function createDefectTables({ schema }: Queries, engine: Engine): P
     .columns([...byTime, 'failedRepairOf'])
     .where(sql.ref('failedRepairOf'), 'is not', null)
     .execute();
+  // PostgreSQL reads the rows all the same on pages that have changed since the last vacuum.
+  if (engine === 'postgres')
+    await sql`alter table defects set (autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005)`.execute(db);
 
   await schema
     .createTable('defectHistory')

@@ -12,7 +12,7 @@ import { farthestWithinM, haversineFrom, metresOf, nearestWithinM, reachOf } fro
 import { areaOf, matches, rangeTable, rowsOf, type Plan, type Search, type Sql } from './search';
 
 /** A tile with more defects than this is split, not read. */
-const MOST_READ_AT_ONCE = 2000;
+const MOST_READ_AT_ONCE = 1000;
 /** Tiles looked into with one query, once the page is full and only its last rows are in doubt. */
 const TILES_AT_ONCE = 24;
 /** Covers the rounding that differs between JavaScript and the database. */
