@@ -9,13 +9,12 @@ import {
 } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
+import { insertMany } from '../../adapters/database/insert-many';
 import type { PositionRow, StoredPing } from '../../adapters/database/schema/fleet';
 import { refuse, screenRows, type Screened } from '../ingest/screening';
 import type { Services } from '../services';
 import { fleetLockOf } from './provisioning';
 
-/** Few enough that SQLite's statement is prepared once and kept. */
-const ROWS_PER_STATEMENT = 250;
 /** Six decimals of a degree are 11 cm. More would only lengthen every event. */
 const DEGREE_STEPS = 1e6;
 
@@ -79,41 +78,32 @@ async function loadTrackers(
 async function storeNewPings(db: Queries, accepted: Accepted): Promise<StoredPing[]> {
   const keyOf = (ping: { vehicleId: string; recordedAt: number }): string =>
     ping.vehicleId + ping.recordedAt;
+  const inserted = await insertMany(db, 'pings', accepted.map(({ row }) => row), (insert) =>
+    insert.onConflict((conflict) => conflict.doNothing()).returning(['vehicleId', 'recordedAt']),
+  );
+  const insertedKeys = new Set(inserted.map(keyOf));
   const stored: StoredPing[] = [];
-  for (const batch of batchesOf(accepted, ROWS_PER_STATEMENT)) {
-    const inserted = await db
-      .insertInto('pings')
-      .values(batch.map(({ row }) => row))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning(['vehicleId', 'recordedAt'])
-      .execute();
-    const insertedKeys = new Set(inserted.map(keyOf));
-    for (const { row, result } of batch) {
-      if (!insertedKeys.delete(keyOf(row))) continue;
-      result.outcome = 'created';
-      stored.push(row);
-    }
+  for (const { row, result } of accepted) {
+    if (!insertedKeys.delete(keyOf(row))) continue;
+    result.outcome = 'created';
+    stored.push(row);
   }
   return stored;
 }
 
 async function savePositions(db: Queries, positions: PositionRow[]): Promise<void> {
-  for (const batch of batchesOf(positions, ROWS_PER_STATEMENT)) {
-    await db
-      .insertInto('positions')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict.column('vehicleId').doUpdateSet(({ ref }) => ({
-          lat: ref('excluded.lat'),
-          lng: ref('excluded.lng'),
-          speedKmh: ref('excluded.speedKmh'),
-          heading: ref('excluded.heading'),
-          recordedAt: ref('excluded.recordedAt'),
-          doubted: ref('excluded.doubted'),
-        })),
-      )
-      .execute();
-  }
+  await insertMany(db, 'positions', positions, (insert) =>
+    insert.onConflict((conflict) =>
+      conflict.column('vehicleId').doUpdateSet(({ ref }) => ({
+        lat: ref('excluded.lat'),
+        lng: ref('excluded.lng'),
+        speedKmh: ref('excluded.speedKmh'),
+        heading: ref('excluded.heading'),
+        recordedAt: ref('excluded.recordedAt'),
+        doubted: ref('excluded.doubted'),
+      })),
+    ),
+  );
 }
 
 /** Every good ping joins the history. Only the newest believable one moves its vehicle's pin. */
