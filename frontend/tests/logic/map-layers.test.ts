@@ -8,6 +8,7 @@ import {
 import { expect, it, vi } from 'vitest';
 import { countLabel } from '@/src/application/map/defect-drawing';
 import { assetIconName } from '@/src/application/map/network-drawings';
+import { trailLayers, vehicleLayers } from '@/src/components/fleet/fleet-layers';
 import * as pins from '@/src/components/map/layers/pin-layers';
 import { roadLayers, roadNameLayers } from '@/src/components/map/layers/road-layers';
 import { MAP_ICONS } from '@/src/components/map/map-icons';
@@ -29,6 +30,9 @@ it.each(Object.entries(THEMES))(
           pins.selectedPinLayers,
           pins.positionLayers,
         ].flatMap((build) => build(theme)),
+        ...vehicleLayers(theme),
+        ...vehicleLayers(theme, { prefix: 'crowd', isCrowded: true }),
+        ...trailLayers(theme, 'trail'),
       ].map((layer) => ({ ...layer, source: 'any' }));
       const sources = { any: { type: 'geojson', data: 'any.json' } };
       expect(validateStyleMin({ version: 8, sources, layers } as never)).toEqual([]);

@@ -1,9 +1,8 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { toPosition, type LatLng } from '@road-inspect/domain';
+import { toPosition, type Camera, type LatLng } from '@road-inspect/domain';
 import {
   Map as MapLibreMap,
   prewarm,
-  setWorkerCount,
   setWorkerUrl,
   type MapMouseEvent,
   type MapTouchEvent,
@@ -25,8 +24,6 @@ const LONG_PRESS_MS = 550;
 
 // The worker cannot be bundled, so the build copies it beside the page.
 setWorkerUrl('/maplibre-gl-worker.mjs');
-// One source is then laid out while another is, so that the pins do not wait for the roads.
-setWorkerCount(2);
 
 /** Does what it can of the first map's work before that map is wanted. */
 export function warmUpRenderer(): void {
@@ -100,19 +97,31 @@ function createMap(container: HTMLElement, props: RefObject<RendererProps>): Map
   return map;
 }
 
+function moveMap(map: MapLibreMap, camera: Camera, duration: number): void {
+  map.easeTo({ center: toPosition(camera), zoom: camera.zoom, duration });
+}
+
 export function MapRenderer(props: RendererProps): ReactElement {
   const { t } = useTranslation();
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<MapLibreMap>(null);
   const latest = useRef(props);
+  const earlyMove = useRef<Camera>(null);
+  const [isDue, setDue] = useState(false);
   const [sync, setSync] = useState<SourceSync | 'unsupported' | null>(null);
 
   useEffect(() => {
     latest.current = props;
   });
 
+  // Starting WebGL holds up the page, so the screen's first requests get a turn to leave before it.
   useEffect(() => {
-    if (!container.current) return;
+    const timer = setTimeout(() => setDue(true));
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    if (!isDue || !container.current) return;
     let created: MapLibreMap;
     try {
       created = createMap(container.current, latest);
@@ -121,6 +130,7 @@ export function MapRenderer(props: RendererProps): ReactElement {
     }
     const sources = new SourceSync(created);
     map.current = created;
+    if (earlyMove.current) moveMap(created, earlyMove.current, 0);
     // Browser tests ask the map itself what it has drawn.
     Object.assign(container.current, { map: created });
     void Promise.all([loadIcons(), created.once('style.load')]).then(([icons]) => {
@@ -133,7 +143,7 @@ export function MapRenderer(props: RendererProps): ReactElement {
       sources.stop();
       created.remove();
     };
-  }, []);
+  }, [isDue]);
 
   useEffect(() => {
     if (sync instanceof SourceSync) sync.apply(props.sources);
@@ -142,8 +152,10 @@ export function MapRenderer(props: RendererProps): ReactElement {
   useImperativeHandle(
     props.ref,
     () => ({
-      moveTo: (camera, duration) =>
-        void map.current?.easeTo({ center: toPosition(camera), zoom: camera.zoom, duration }),
+      moveTo(camera, duration) {
+        if (map.current) moveMap(map.current, camera, duration);
+        else earlyMove.current = camera;
+      },
     }),
     [],
   );

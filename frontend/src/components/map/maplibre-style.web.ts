@@ -33,9 +33,15 @@ export function loadIcons(): Promise<[string, ImageData, number][]> {
       image.src = uri;
       await image.decode();
       const { width, height } = image;
-      const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+      const context = new OffscreenCanvas(width, height).getContext('2d', {
+        willReadFrequently: true,
+      });
       context?.drawImage(image, 0, 0);
-      return [name, context?.getImageData(0, 0, width, height) ?? new ImageData(width, height), scale];
+      return [
+        name,
+        context?.getImageData(0, 0, width, height) ?? new ImageData(width, height),
+        scale,
+      ];
     }),
   );
   return decodedIcons;
@@ -71,9 +77,12 @@ export class SourceSync {
     for (const source of [...sources].reverse()) {
       const before = this.drawn.get(source.id);
       this.drawn.set(source.id, { source, stopFollowing: this.follow(source, before) });
+      // The map's own addLayer would write out the whole style again to check each layer. A test checks them.
       if (before?.source.layers !== source.layers)
         for (const layer of source.layers)
-          this.map.addLayer(toSpecification(layer, source.id), layerAbove);
+          this.map.style.addLayer(toSpecification(layer, source.id), layerAbove, {
+            validate: false,
+          });
       layerAbove = source.layers[0]?.id ?? layerAbove;
     }
   }
