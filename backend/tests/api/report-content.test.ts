@@ -20,7 +20,7 @@ test("a defects summary counts its period's first and last minute in the organiz
 
   const [page] = await generatedPages(server.url, engineer, AUGUST);
   expect(page).toContain('Total 3 Pending 1 Validated 1 Rejected 1 Resolved 0');
-  expect(page).toContain('5 · Critical 2 4 · Severe 0 3 · Moderate 0 2 · Low 1');
+  expect(page).toContain('5 · Critical 2 4 · High 0 3 · Moderate 0 2 · Low 1');
   expect(page).toContain('By type Pothole 2 Crack 1 Rutting 0');
   expect(page).toMatch(/Aug 31, 2025 Pothole .* Aug 1, 2025 Crack .* Aug 15, 2025 Pothole/);
 });

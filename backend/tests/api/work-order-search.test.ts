@@ -61,6 +61,8 @@ test('scopes and filters page in working order, as the phone would list them off
     [{ dueFrom: '2027-01-01', dueTo: '2027-03-01' }, 'cancelled done'],
     [{ dueFrom: '2027-03-02', q: 'IN' }, 'pressing twin'],
     [{ assigneeId: depot.engineer.id }, ''],
+    [{ unassigned: true }, 'pressing twin undated'],
+    [{ scope: 'organization', unassigned: true }, 'south pressing twin undated'],
   ];
   for (const [filter, expected] of cases) {
     const listed: WorkOrder[] = [];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { defectSchema, severitySchema } from './defect';
 import type { EndpointTable } from './endpoint';
-import { idSchema, pageOf, pageQuerySchema } from './fields';
+import { idSchema, pageOf, pageQuerySchema, searchSchema } from './fields';
 import { problemBodySchema } from './problem';
 import { workOrderSchema } from './work-order';
 import { newWorkOrderSchema, teamMemberSchema } from './work-orders';
@@ -61,7 +61,10 @@ export const planningEndpoints = {
     path: '/backlog/roads',
     summary: 'Validated defects with no open order, grouped by road, worst road first',
     access: 'manage_work_order',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({
+      /** Words of a road's name. The totals stay those of the whole backlog. */
+      q: searchSchema.optional(),
+    }),
     response: pageOf(backlogRoadSchema).extend({ totals: backlogTotalsSchema }),
   },
   listBacklogDefects: {

@@ -21,6 +21,7 @@ const orderSiteSchema = defectSchema.pick({
   lng: true,
   roadName: true,
   photos: true,
+  scanId: true,
 });
 export type OrderSite = z.infer<typeof orderSiteSchema>;
 

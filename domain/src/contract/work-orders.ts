@@ -30,6 +30,8 @@ const orderFilterSchema = z.object({
   dueTo: dateSchema.optional(),
   /** One person's orders, in place of the scope. */
   assigneeId: idSchema.optional(),
+  /** Only the scope's orders that nobody is assigned to. */
+  unassigned: z.boolean().optional(),
   /** One defect's orders, of any team, in place of the scope. */
   defectId: idSchema.optional(),
 });

@@ -49,6 +49,7 @@ export function selectOrders(
     .filter(
       ({ dueDate, ...order }) =>
         order[owner.column] === owner.value &&
+        (!filter.unassigned || order.assigneeId === null) &&
         admits(filter.status, order.status) &&
         admits(filter.priority, order.priority) &&
         (dueFrom === undefined || (dueDate !== null && dueDate >= dueFrom)) &&

@@ -2,8 +2,10 @@ import {
   addDays,
   awaitsWorkOrder,
   DUE_SOON_DAYS,
+  foldForSearch,
   isOverdue,
   isProblem,
+  may,
   OPEN_ORDER_STATUSES,
   selectOrders,
   SEVERITIES,
@@ -70,22 +72,27 @@ export function ordersToday(backend: FakeBackend, user: User): OrdersToday {
   const open = (filter: OrderFilter) =>
     selectOrders(ordersOf(backend), { ...filter, status: [...OPEN_ORDER_STATUSES] }, user);
   const digest = (orders: WorkOrder[]) => ({ count: orders.length, items: orders.slice(0, 3) });
-  const isEngineer = user.role === 'engineer';
+  const isManager = may(user.role, 'manage_work_order');
   const needsSomeone = (order: WorkOrder) =>
     order.assigneeId === null && (order.priority === 'urgent' || isOverdue(order, today));
   return {
     mineDue: digest(open({ scope: 'mine', dueTo: addDays(today, DUE_SOON_DAYS) })),
     mineOpenCount: open({ scope: 'mine' }).length,
-    overdue: isEngineer ? digest(open({ dueTo: addDays(today, -1) })) : null,
-    backlog: isEngineer ? totalsOf(backend) : null,
-    teamLoad: isEngineer ? teamOf(backend, user.teamId) : null,
+    overdue: isManager ? digest(open({ dueTo: addDays(today, -1) })) : null,
+    backlog: user.role === 'engineer' ? totalsOf(backend) : null,
+    teamLoad: isManager ? teamOf(backend, user.teamId) : null,
     unassigned: user.role === 'operations' ? digest(open({}).filter(needsSomeone)) : null,
   };
 }
 
 export const planningHandlers: FakeHandlers<typeof planningEndpoints> = {
   listBacklogRoads: (backend, _user, query) => ({
-    ...pageFrom(roadsOf(backend), query),
+    ...pageFrom(
+      roadsOf(backend).filter(({ roadName }) =>
+        foldForSearch(roadName ?? '').includes(foldForSearch(query.q ?? '')),
+      ),
+      query,
+    ),
     totals: totalsOf(backend),
   }),
   listBacklogDefects: (backend, _user, query) =>

@@ -138,4 +138,19 @@ describe('issuing an order', () => {
     await tap('planning-done');
     expect(screen.getAllByTestId(/^planning-road-/)).toHaveLength(1);
   });
+
+  test('Planning finds a road by name, and keeps what is selected on other roads', async () => {
+    const roadId = phone.backend.newId();
+    const defect = validated({ roadId });
+    validated({ roadId: phone.backend.newId(), roadName: 'Ermou' });
+    await openApp({ as: 'engineer', url: '/planning' });
+    await tap(`planning-road-${roadId}`);
+    await tap(`planning-defect-${defect.id}`);
+
+    await type('planning-search', 'erm');
+    await wait(500);
+
+    expect(screen.getByTestId(/^planning-road-/)).toHaveTextContent(/Ermou/);
+    expect(shown('planning-selection')).toHaveTextContent(/1 selected/);
+  });
 });

@@ -117,6 +117,7 @@ describe('working an order', () => {
 
     expect(shown('toast')).toHaveTextContent(/Order #1 had already been closed/);
     expect(shown('order-status')).toHaveTextContent(/Cancelled/);
+    expect(shown('order-standstill')).toHaveTextContent(/^To be resurfacedTest operations/);
     expect(screen.getAllByTestId('timeline-entry')[0]).toHaveTextContent(
       /arrived after the order was closed.*Raining/,
     );
@@ -170,6 +171,24 @@ describe('Today', () => {
     expect(ordersOf(phone.backend)[0]).toMatchObject({ assigneeName: 'Test operations' });
     expect(screen.queryByTestId('today-unassigned')).toBeNull();
     expect(shown('today-my-orders')).toHaveTextContent(/1 open order can wait/);
+  });
+
+  test("operations go through the unassigned orders, then move one of a colleague's", async () => {
+    issue({ priority: 'urgent' });
+    issue({ dueDate: inDays(5) });
+    issue({ assigneeId: users().inspector.id });
+    await openApp({ as: 'operations', url: '/today' });
+    await tap('today-unassigned-action');
+    expect(listedNumbers()).toEqual([2, 1]);
+
+    await tap('orders-filters');
+    await tap(`order-filter-assignee-${users().inspector.id}`);
+    await tap('order-filters-done');
+    expect(listedNumbers()).toEqual([3]);
+    await tap('order-card-3');
+    await tap('order-assign');
+    await tap(`assignee-${users().engineer.id}`);
+    expect(shown('order-assignee')).toHaveTextContent(/Test engineer/);
   });
 
   test("an engineer's cards lead to the overdue orders and to one person's load, each time", async () => {

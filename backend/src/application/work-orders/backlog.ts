@@ -9,12 +9,13 @@ import {
   type Page,
   type ParsedInputOf,
 } from '@road-inspect/domain';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { AWAITS_WORK_ORDER, BACKLOG_COUNTS, NO_ROAD } from '../../adapters/database/schema/backlog';
 import type { Tables } from '../../adapters/database/tables';
 import { cutPage, decodeCursor } from '../cursor';
 import { loadDefects } from '../defects/defect-records';
+import { loadRoadIndex } from '../network/road-index';
 import type { Services } from '../services';
 
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -72,16 +73,30 @@ async function scannedOn(services: Services, orgId: string, roadIds: string[]): 
   return [...onRoads, ...offRoads];
 }
 
+/** The ids go as one value, since a short search matches more roads than a statement may bind. */
+async function isOnRoadNamed(
+  { database }: Services,
+  orgId: string,
+  search: string,
+): Promise<Expression<SqlBool>> {
+  const index = await loadRoadIndex(database.read, orgId);
+  const ids = index.find(search, undefined, Infinity).map(({ id }) => id);
+  return database.engine === 'postgres'
+    ? sql`road_id = any(${ids}::uuid[])`
+    : sql`road_id in (select value from json_each(${JSON.stringify(ids)}))`;
+}
+
 export async function listBacklogRoads(
   services: Services,
   orgId: string,
-  { cursor, limit = DEFAULT_PAGE_ROWS }: ParsedInputOf<'listBacklogRoads'>,
+  { q, cursor, limit = DEFAULT_PAGE_ROWS }: ParsedInputOf<'listBacklogRoads'>,
 ): Promise<OutputOf<'listBacklogRoads'>> {
   let query = services.database.read
     .selectFrom('backlogTallies')
     .leftJoin('roads', 'roads.id', 'backlogTallies.roadId')
     .select([...ROAD_ORDER, 'roads.name'])
     .where('backlogTallies.orgId', '=', orgId);
+  if (q) query = query.where(await isOnRoadNamed(services, orgId, q));
   if (cursor) {
     const columns = sql.join(ROAD_ORDER.map((column) => sql.ref(column)));
     query = query.where(

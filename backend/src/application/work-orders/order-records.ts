@@ -10,9 +10,9 @@ async function loadSites(
 ): Promise<Map<string | null, OrderSite>> {
   const defects = await loadDefects(services, orgId, defectIds);
   return new Map(
-    defects.map(({ id, type, severity, lat, lng, roadName, photos }) => [
+    defects.map(({ id, type, severity, lat, lng, roadName, photos, scanId }) => [
       id,
-      { id, type, severity, lat, lng, roadName, photos },
+      { id, type, severity, lat, lng, roadName, photos, scanId },
     ]),
   );
 }

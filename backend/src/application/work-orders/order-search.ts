@@ -56,6 +56,7 @@ export async function listWorkOrders(
   if (status.length > 0 && status.every(isOpenOrderStatus))
     query = query.where('rank', '<', FIRST_CLOSED_RANK);
   if (priority.length > 0) query = query.where('priority', 'in', [...new Set(priority)]);
+  if (filter.unassigned) query = query.where('assigneeId', 'is', null);
   if (dueFrom) query = query.where('dueDate', '>=', dueFrom);
   if (dueTo) query = query.where('dueDate', '<=', dueTo);
   if (fragment) {

@@ -3,6 +3,7 @@ import {
   DUE_SOON_DAYS,
   FIRST_CLOSED_RANK,
   firstRankDueOn,
+  may,
   type Account,
   type OrderDigest,
   type OrdersToday,
@@ -50,7 +51,7 @@ export async function ordersToday(
   const rankedBelow = (rank: number): Orders =>
     services.database.read.selectFrom('workOrders').where('rank', '<', rank);
   const digest = (orders: Orders): Promise<OrderDigest> => digestOf(services, user.orgId, orders);
-  const isEngineer = user.role === 'engineer';
+  const isManager = may(user.role, 'manage_work_order');
 
   const [mineDue, mineOpenCount, overdue, backlog, teamLoad, unassigned] = await Promise.all([
     digest(
@@ -61,9 +62,9 @@ export async function ordersToday(
       ),
     ),
     countOf(rankedBelow(FIRST_CLOSED_RANK).where('assigneeId', '=', user.id)),
-    isEngineer ? digest(rankedBelow(firstOnTime).where('teamId', '=', user.teamId)) : null,
-    isEngineer ? totalBacklog(services, user.orgId) : null,
-    isEngineer ? listTeam(services, user, today) : null,
+    isManager ? digest(rankedBelow(firstOnTime).where('teamId', '=', user.teamId)) : null,
+    user.role === 'engineer' ? totalBacklog(services, user.orgId) : null,
+    isManager ? listTeam(services, user, today) : null,
     user.role === 'operations'
       ? digest(
           rankedBelow(FIRST_CLOSED_RANK)

@@ -14,9 +14,13 @@ import {
   type Priority,
   type WorkOrder,
 } from '@road-inspect/domain';
+import { z } from 'zod';
 
 export const DUE_CHOICES = ['overdue', 'today', 'week', 'dates'] as const;
 export type DueChoice = (typeof DUE_CHOICES)[number];
+
+/** Stands for an assignee's id, to list the orders that have none. */
+export const NOBODY = 'nobody';
 
 /** What the user has chosen above the list of orders. */
 export interface ListChoices {
@@ -57,7 +61,7 @@ export function choicesOfLink(params: OrderListParams, usualScope: OrderScope): 
     status: among(ORDER_STATUSES, params.status),
     priority: among(PRIORITIES, params.priority),
     due: among(DUE_CHOICES, params.due)[0] ?? null,
-    assigneeId: idSchema.safeParse(params.assigneeId).data ?? null,
+    assigneeId: idSchema.or(z.literal(NOBODY)).safeParse(params.assigneeId).data ?? null,
   };
 }
 
@@ -83,7 +87,7 @@ export function filterOfChoices(choices: ListChoices, search: string, today: str
     q: search.trim() || undefined,
     status: status.length > 0 ? status : undefined,
     priority: priority.length > 0 ? priority : undefined,
-    assigneeId: assigneeId ?? undefined,
+    ...(assigneeId === NOBODY ? { unassigned: true } : { assigneeId: assigneeId ?? undefined }),
     ...dueRangeOf(choices, today),
   };
 }

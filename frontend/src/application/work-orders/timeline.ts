@@ -1,4 +1,10 @@
-import { LIMITS, type Milestone, type Photo, type WorkOrder } from '@road-inspect/domain';
+import {
+  LIMITS,
+  type Milestone,
+  type OrderStatus,
+  type Photo,
+  type WorkOrder,
+} from '@road-inspect/domain';
 import type { Api } from '@/src/api/api';
 
 /** Milestones are only ever added, so any copies of a timeline join into one. */
@@ -32,6 +38,16 @@ export async function fetchTimeline(
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return timeline;
+}
+
+/** Why an order stands still: the milestone that put it on hold or cancelled it. */
+export function reasonForStandstill(
+  status: OrderStatus,
+  timeline: readonly Milestone[],
+): Milestone | undefined {
+  if (status !== 'on_hold' && status !== 'cancelled') return undefined;
+  const lastMove = timeline.findLast((step) => step.status !== step.previousStatus);
+  return lastMove?.status === status ? lastMove : undefined;
 }
 
 type Step = Pick<Milestone, 'status' | 'photos'>;

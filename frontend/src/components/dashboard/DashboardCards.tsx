@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/hooks/use-format';
 import { useMay } from '@/src/hooks/use-session';
 import { space } from '@/src/theme';
+import { STATUS_LOOKS } from '../fleet/vehicle-looks';
 import { AppText, Capitals, Card, Column, FigureStrip, Icon, ProgressRing, Row } from '../ui';
 
 function openOrders(filter: { status: string } | { due: 'overdue' }): void {
@@ -48,7 +49,7 @@ export function FleetFigures({ vehicles }: Pick<Dashboard, 'vehicles'>): ReactNo
         figures={VEHICLE_STATUSES.map((status) => ({
           label: t(`terms.vehicleStatus.${status}`),
           value: number(vehicles[status]),
-          tone: status === 'moving' ? 'live' : 'text',
+          tone: STATUS_LOOKS[status].tone,
           onPress: () => router.push({ pathname: '/vehicles', params: { status } }),
           testID: `dashboard-vehicles-${status}`,
         }))}

@@ -109,7 +109,6 @@ export function FleetPulseCard({ today }: { today: Today }): ReactNode {
       tone="live"
       eyebrow={t('fleet.eyebrow')}
       title={t('fleet.today.reporting', { reporting: moving + idle, total })}
-      hint={fleet.devices.total > 0 ? t('devices.healthy', fleet.devices) : undefined}
       action={{
         label: t('fleet.today.openMap'),
         onPress: () => router.navigate('/map?layer=fleet'),
@@ -124,6 +123,16 @@ export function FleetPulseCard({ today }: { today: Today }): ReactNode {
           onPress: () => router.push({ pathname: '/vehicles', params: { status } }),
         }))}
       />
+      {fleet.devices.total > 0 && (
+        <Column style={styles.rows}>
+          <LinkRow
+            icon="cpu"
+            title={t('devices.healthy', fleet.devices)}
+            onPress={() => router.push('/devices')}
+            testID="today-devices"
+          />
+        </Column>
+      )}
       <LivePause list={vehicles} />
     </TaskCard>
   );

@@ -53,10 +53,11 @@ export function BacklogDefectRows({
   const defects = query.data?.pages.flatMap(({ items }) => items);
   if (!defects) return <QueryFallback query={query} />;
 
-  const hintOf = ({ volumeL, lastSeenAt }: BacklogDefect): string =>
-    volumeL === null
-      ? format.date(lastSeenAt)
-      : t('planning.scanned', { litres: format.number(volumeL, 1) });
+  const hintOf = ({ volumeL, firstSeenAt }: BacklogDefect): string =>
+    [
+      t('planning.since', { date: format.date(firstSeenAt) }),
+      ...(volumeL === null ? [] : [t('planning.scanned', { litres: format.number(volumeL, 1) })]),
+    ].join('\n');
   return (
     <View style={styles.rows}>
       {defects.length > 1 && (

@@ -2,9 +2,10 @@ import { LIMITS, type BacklogDefect, type BacklogRoad } from '@road-inspect/doma
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/src/context/overlays';
+import { useDebounced } from '@/src/hooks/use-debounced';
 import { useFormat } from '@/src/hooks/use-format';
 import { useBacklogRoads } from '@/src/hooks/work-orders/use-backlog';
-import { AppText, BlankSlate, Button, Card, FigureStrip, ListPage, Row } from '../ui';
+import { AppText, BlankSlate, Button, Card, FigureStrip, ListPage, Row, SearchField } from '../ui';
 import { BacklogRoadCard } from './BacklogRoadCard';
 import { IssueOrdersSheet } from './IssueOrdersSheet';
 
@@ -13,7 +14,9 @@ const keyOf = ({ roadId }: BacklogRoad): string => roadId ?? 'none';
 export function PlanningScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const query = useBacklogRoads();
+  const [search, setSearch] = useState('');
+  const wanted = useDebounced(search).trim();
+  const query = useBacklogRoads(wanted);
   // A road whose counts change between two pages comes twice.
   const roads = query.data && [
     ...new Map(
@@ -27,10 +30,10 @@ export function PlanningScreen(): ReactNode {
 
   function select(defects: readonly BacklogDefect[], isOn: boolean): void {
     const others = selected.filter(({ id }) => !defects.some((defect) => defect.id === id));
-    const wanted = isOn ? [...others, ...defects] : others;
-    if (wanted.length > LIMITS.ordersAtOnce)
+    const next = isOn ? [...others, ...defects] : others;
+    if (next.length > LIMITS.ordersAtOnce)
       showToast({ tone: 'warning', message: t('planning.tooMany', { most: LIMITS.ordersAtOnce }) });
-    else setSelected(wanted);
+    else setSelected(next);
   }
 
   function fold(key: string): void {
@@ -82,7 +85,19 @@ export function PlanningScreen(): ReactNode {
       query={query}
       items={roads}
       keyOf={keyOf}
-      controls={figures}
+      controls={
+        <>
+          {figures}
+          {(figures || search !== '') && (
+            <SearchField
+              label={t('planning.search')}
+              value={search}
+              onChangeText={setSearch}
+              testID="planning-search"
+            />
+          )}
+        </>
+      }
       renderItem={(road) => (
         <BacklogRoadCard
           road={road}
@@ -93,13 +108,22 @@ export function PlanningScreen(): ReactNode {
         />
       )}
       empty={
-        <BlankSlate
-          icon="check-circle"
-          tone="live"
-          title={t('planning.empty')}
-          hint={t('planning.emptyHint')}
-          testID="planning-empty"
-        />
+        wanted ? (
+          <BlankSlate
+            icon="search"
+            title={t('planning.noMatch')}
+            action={{ label: t('common.clear'), onPress: () => setSearch('') }}
+            testID="planning-no-match"
+          />
+        ) : (
+          <BlankSlate
+            icon="check-circle"
+            tone="live"
+            title={t('planning.empty')}
+            hint={t('planning.emptyHint')}
+            testID="planning-empty"
+          />
+        )
       }
       footer={footer}
       overlay={

@@ -39,7 +39,7 @@ function useAccessBanner(): Banner | null {
     icon: 'clock',
     tone: 'warning',
     title: t('account.access.endsIn', { count: reminder.daysLeft }),
-    hint: t('account.access.hint', { date: format.dateTime(reminder.endsAt) }),
+    hint: t('account.access.hint', { date: format.date(reminder.endsAt) }),
     onDismiss: reminder.dismiss,
   };
 }

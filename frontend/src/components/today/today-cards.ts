@@ -36,8 +36,10 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   operations: [
     FleetTroubleCards,
     UnassignedOrdersCard,
-    MyOrdersDueCard,
     FleetPulseCard,
+    OverdueOrdersCard,
+    MyOrdersDueCard,
+    TeamLoadCard,
     DashboardEntry,
   ],
 };

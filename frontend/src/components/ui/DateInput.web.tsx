@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { space, typeScale, useTheme } from '@/src/theme';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/src/hooks/use-format';
+import { typeScale, useTheme } from '@/src/theme';
+import { AppText } from './AppText';
 import type { DateInputProps } from './DateInput';
 import { useInputStyles } from './Field';
+import { Icon } from './Icon';
+import { Row } from './Layout';
 
+/** A browser writes dates in its own language, so its field shows only while someone types in it. */
 export function DateInput({
   label,
   value,
@@ -13,31 +19,54 @@ export function DateInput({
   trailing,
   testID,
 }: DateInputProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const input = useInputStyles();
+  const color = useTheme().tones.text;
   const { fontFamily, fontSize } = typeScale.body;
-  const color = useTheme().tones[value ? 'text' : 'muted'];
+  const [mode, setMode] = useState<'none' | 'focused' | 'typing'>('none');
   return (
-    <View style={useInputStyles().box}>
-      <input
-        type="date"
-        aria-label={label}
-        data-testid={testID}
-        value={value ?? ''}
-        min={earliest}
-        max={latest}
-        onChange={({ target }) => target.value && onChange(target.value)}
-        style={{
-          flex: 1,
-          minWidth: 0,
-          alignSelf: 'stretch',
-          marginRight: space.sm,
-          border: 0,
-          background: 'none',
-          fontFamily,
-          fontSize,
-          color,
-        }}
-      />
+    <View style={[input.box, mode !== 'none' && input.focused]}>
+      <Row fill style={styles.face}>
+        {mode !== 'typing' && (
+          <Row aria-hidden fill>
+            <Icon name="calendar" tone="muted" size={18} />
+            <AppText tone={value ? 'text' : 'muted'} style={styles.date}>
+              {value ? format.calendarDate(value) : t('common.chooseDate')}
+            </AppText>
+          </Row>
+        )}
+        <input
+          type="date"
+          aria-label={label}
+          data-testid={testID}
+          value={value ?? ''}
+          min={earliest}
+          max={latest}
+          onChange={({ target }) => target.value && onChange(target.value)}
+          onClick={({ currentTarget }) => currentTarget.showPicker()}
+          onFocus={() => setMode('focused')}
+          onKeyDown={() => setMode('typing')}
+          onBlur={() => setMode('none')}
+          style={{
+            position: 'absolute',
+            width: '100%',
+            height: '100%',
+            padding: 0,
+            border: 0,
+            outline: 0,
+            background: 'none',
+            cursor: 'pointer',
+            opacity: mode === 'typing' ? 1 : 0,
+            color,
+            fontFamily,
+            fontSize,
+          }}
+        />
+      </Row>
       {trailing}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ face: { alignSelf: 'stretch' }, date: { flexShrink: 1 } });

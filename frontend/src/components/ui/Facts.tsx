@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/src/theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
@@ -53,9 +54,12 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactN
               {value}
               {unit ? <AppText variant="label" tone="secondary">{` ${unit}`}</AppText> : null}
             </AppText>
-            <AppText variant="caption" tone="muted">
-              {label}
-            </AppText>
+            <Row gap={2}>
+              <AppText variant="caption" tone="muted" style={styles.caption}>
+                {label}
+              </AppText>
+              {onPress && <Icon name="chevron-right" tone="muted" size={14} />}
+            </Row>
           </Frame>
         );
       })}
@@ -65,6 +69,7 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactN
 
 const styles = StyleSheet.create({
   fact: { columnGap: space.md, rowGap: 2 },
+  caption: { flexShrink: 1 },
   strip: { alignItems: 'flex-start' },
   figure: { flexGrow: 1, minHeight: 48, minWidth: 64, maxWidth: '100%', gap: 2 },
 });

@@ -1,5 +1,6 @@
 import type { BacklogDefect, OutputOf, Page } from '@road-inspect/domain';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -16,14 +17,15 @@ const BY_CURSOR = {
   getNextPageParam: ({ nextCursor }: Page<unknown>) => nextCursor ?? undefined,
 };
 
-export function useBacklogRoads(): UseInfiniteQueryResult<
-  InfiniteData<OutputOf<'listBacklogRoads'>>
-> {
+export function useBacklogRoads(
+  search: string,
+): UseInfiniteQueryResult<InfiniteData<OutputOf<'listBacklogRoads'>>> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: [...ORDER_KEYS.backlog, 'roads'],
+    queryKey: [...ORDER_KEYS.backlog, 'roads', search],
     queryFn: ({ pageParam: cursor, signal }) =>
-      api.listBacklogRoads({ cursor, limit: ROADS_A_PAGE }, { signal }),
+      api.listBacklogRoads({ q: search || undefined, cursor, limit: ROADS_A_PAGE }, { signal }),
+    placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
     ...BY_CURSOR,
   });

@@ -28,7 +28,7 @@ export function ArrivalNotice({ order }: { order: WorkOrder }): ReactNode {
         tone="live"
         icon="layers"
         label={t('orders.arrival.planMore')}
-        onPress={() => router.navigate('/planning')}
+        onPress={() => router.dismissTo('/planning')}
       />
     </Notice>
   );

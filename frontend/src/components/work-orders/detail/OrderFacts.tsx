@@ -1,6 +1,7 @@
 import {
   isOpenOrderStatus,
   isOverdue,
+  type Milestone,
   type OrderStatus,
   type WorkOrder,
 } from '@road-inspect/domain';
@@ -15,6 +16,7 @@ import { AppText, Button, Card, Column, Fact, Row } from '../../ui';
 import { AssignSheet } from '../form/AssignSheet';
 import { DueLine } from '../OrderCard';
 import { ORDER_STATUS_LOOKS, OrderStatusTag, PriorityTag } from '../OrderTags';
+import { StandstillReason } from './StandstillReason';
 
 /** How many of issued, started and finished each status has reached. */
 const STAGES_REACHED: Record<OrderStatus, number> = {
@@ -41,9 +43,11 @@ function StageBar({ status }: { status: OrderStatus }): ReactNode {
 export function OrderFacts({
   order,
   status,
+  milestones,
 }: {
   order: WorkOrder;
   status: OrderStatus;
+  milestones: readonly Milestone[];
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -51,13 +55,17 @@ export function OrderFacts({
   const mayManage = useMay('manage_work_order');
   const [isAssigning, setAssigning] = useState(false);
   const { dueDate, description } = order;
+  const isAssigned = order.assigneeId !== null;
   return (
     <Card edge={isOverdue({ status, dueDate }, today) ? 'danger' : undefined}>
       <Row wrap spread>
         <OrderStatusTag status={status} testID="order-status" />
-        {status !== 'done' && dueDate !== null && <DueLine order={order} today={today} />}
+        {(status === 'done' ? order.closedAt : dueDate) !== null && (
+          <DueLine order={order} today={today} />
+        )}
       </Row>
       <StageBar status={status} />
+      <StandstillReason status={status} milestones={milestones} />
       <Column gap={10}>
         <Fact
           label={t('orders.field.priority')}
@@ -75,22 +83,23 @@ export function OrderFacts({
         />
         <Fact label={t('orders.scope.team')} value={order.teamName} />
       </Column>
-      {mayManage && order.assigneeId === null && isOpenOrderStatus(status) && (
-        <Button
-          kind="tinted"
-          tone="action"
-          icon="user-plus"
-          label={t('orders.assign.action')}
-          onPress={() => setAssigning(true)}
-          testID="order-assign"
-        />
-      )}
-      {isAssigning && <AssignSheet order={order} onClose={() => setAssigning(false)} />}
       {description ? (
         <AppText selectable tone="secondary">
           {description}
         </AppText>
       ) : null}
+      {mayManage && isOpenOrderStatus(status) && (
+        <Button
+          compact
+          kind="tinted"
+          tone={isAssigned ? 'secondary' : 'action'}
+          icon={isAssigned ? 'users' : 'user-plus'}
+          label={t(isAssigned ? 'orders.assign.again' : 'orders.assign.action')}
+          onPress={() => setAssigning(true)}
+          testID="order-assign"
+        />
+      )}
+      {isAssigning && <AssignSheet order={order} onClose={() => setAssigning(false)} />}
     </Card>
   );
 }

@@ -3,10 +3,23 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useScan } from '@/src/hooks/use-scan';
 import { space } from '@/src/theme';
 import { MiniMap } from '../../map/MiniMap';
 import { PhotoStrip } from '../../photos/PhotoStrip';
+import { ScanReadout } from '../../scans/ScanReadout';
 import { Card, LinkRow, Section, SeverityBadge } from '../../ui';
+
+/** How much to fill, for loading the truck. Left out while it cannot be had. */
+function SiteScan({ scanId }: { scanId: string }): ReactNode {
+  const scan = useScan(scanId).data;
+  if (!scan) return null;
+  return (
+    <View style={styles.inset} testID="order-scan">
+      <ScanReadout scan={scan} />
+    </View>
+  );
+}
 
 /** The linked defect: what it is, its photos, and where. */
 export function OrderSiteCard({
@@ -29,10 +42,11 @@ export function OrderSiteCard({
           testID="order-defect"
         />
         {site.photos.length > 0 && (
-          <View style={styles.photos}>
+          <View style={styles.inset}>
             <PhotoStrip photos={site.photos} size={96} testID="order-defect-photos" />
           </View>
         )}
+        {site.scanId && <SiteScan scanId={site.scanId} />}
       </Card>
       <MiniMap
         point={site}
@@ -44,5 +58,5 @@ export function OrderSiteCard({
 }
 
 const styles = StyleSheet.create({
-  photos: { paddingHorizontal: space.md, paddingBottom: space.md },
+  inset: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -50,7 +50,7 @@ function OrderDetail({ order, query }: { order: WorkOrder; query: ListQuery }): 
       {status === 'done' && (
         <BeforeAndAfter order={order} milestones={timeline.milestones} unsent={unsent} />
       )}
-      <OrderFacts order={order} status={status} />
+      <OrderFacts order={order} status={status} milestones={timeline.milestones} />
       {order.defect && <OrderSiteCard site={order.defect} isRepaired={status === 'done'} />}
       {order.defect && isOpenOrderStatus(status) && <NearestVehicles place={order.defect} />}
       <OrderTimeline order={order} timeline={timeline} unsent={unsent} />

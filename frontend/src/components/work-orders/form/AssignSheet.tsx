@@ -32,7 +32,7 @@ export function AssignSheet({
       <AppText tone="secondary">{order.title}</AppText>
       <AssigneePicker
         teamId={order.teamId}
-        value={(edit.isPending && edit.variables.assigneeId) || null}
+        value={(edit.isPending && edit.variables.assigneeId) || order.assigneeId}
         onChange={(assigneeId) =>
           !edit.isPending && edit.mutate({ id: order.id, assigneeId }, { onSuccess: confirm })
         }

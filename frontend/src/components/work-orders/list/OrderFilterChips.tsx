@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/hooks/use-format';
-import { useAccount } from '@/src/hooks/use-session';
-import { useTeam } from '@/src/hooks/work-orders/use-team';
+import { useAssigneeChoices } from '@/src/hooks/work-orders/use-assignee-choices';
 import { RemovableChip, Row } from '../../ui';
 import type { OrderFilterProps } from './OrderFilterSheet';
 
 function AssigneeChip({ choices, onChange }: OrderFilterProps): ReactNode {
   const { t } = useTranslation();
-  const member = useTeam(useAccount().user.teamId).data?.find(
-    ({ id }) => id === choices.assigneeId,
-  );
+  const chosen = useAssigneeChoices().find(({ value }) => value === choices.assigneeId);
   return (
     <RemovableChip
-      label={member?.displayName ?? t('orders.field.assignee')}
+      label={chosen?.label ?? t('orders.field.assignee')}
       onRemove={() => onChange({ assigneeId: null })}
     />
   );

@@ -6,11 +6,27 @@ import {
   NO_ORDER_FILTERS,
   type ListChoices,
 } from '@/src/application/work-orders/list-choices';
+import { useAssigneeChoices } from '@/src/hooks/work-orders/use-assignee-choices';
 import { Button, DateField, MultipleChoice, Section, Sheet, SingleChoice } from '../../ui';
 
 export interface OrderFilterProps {
   choices: ListChoices;
   onChange: (change: Partial<ListChoices>) => void;
+}
+
+function AssigneeFilter({ choices, onChange }: OrderFilterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('orders.field.assignee')}>
+      <SingleChoice
+        label={t('orders.field.assignee')}
+        choices={useAssigneeChoices()}
+        value={choices.assigneeId}
+        onChange={(id) => onChange({ assigneeId: id === choices.assigneeId ? null : id })}
+        testID="order-filter-assignee"
+      />
+    </Section>
+  );
 }
 
 export function OrderFilterSheet({
@@ -83,6 +99,7 @@ export function OrderFilterSheet({
           </>
         )}
       </Section>
+      {choices.scope !== 'mine' && <AssigneeFilter choices={choices} onChange={onChange} />}
     </Sheet>
   );
 }

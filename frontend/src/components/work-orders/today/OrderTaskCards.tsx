@@ -9,7 +9,7 @@ import { Column } from '../../ui';
 import { MemberRow } from '../MemberRow';
 import { OrderDigestRows } from './OrderDigestRows';
 
-function showOrders(params: OrderListParams): void {
+export function showOrders(params: OrderListParams): void {
   router.navigate({ pathname: '/work-orders', params });
 }
 

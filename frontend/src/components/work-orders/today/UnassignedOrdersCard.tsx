@@ -1,11 +1,13 @@
-import type { Today, WorkOrder } from '@road-inspect/domain';
+import { OPEN_ORDER_STATUSES, type Today, type WorkOrder } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NOBODY } from '@/src/application/work-orders/list-choices';
 import { TaskCard } from '../../today/TaskCard';
 import { Button, Row } from '../../ui';
 import { AssignSheet } from '../form/AssignSheet';
 import { PriorityTag } from '../OrderTags';
 import { OrderDigestRows } from './OrderDigestRows';
+import { showOrders } from './OrderTaskCards';
 
 export function UnassignedOrdersCard({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +37,11 @@ export function UnassignedOrdersCard({ today }: { today: Today }): ReactNode {
           isPressing
           eyebrow={t('orders.unassigned')}
           title={t('orders.today.unassigned', { count: unassigned.count })}
+          action={{
+            label: t('orders.today.showUnassigned'),
+            onPress: () =>
+              showOrders({ scope: 'team', assigneeId: NOBODY, status: OPEN_ORDER_STATUSES.join() }),
+          }}
           testID="today-unassigned"
         >
           <OrderDigestRows orders={unassigned.items} actionFor={assignRow} />
