@@ -2,7 +2,7 @@ import type { Defect } from '@road-inspect/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { volumesOf } from '../fake/planning';
 import { ordersOf } from '../fake/work-orders';
-import { killApp, openApp, tap, taps, type } from '../support/open-app';
+import { killApp, openApp, tap, taps, type, wait } from '../support/open-app';
 import { inDays, issue, shown, users, validated } from '../support/order-steps';
 import { phone } from '../support/test-phone';
 
