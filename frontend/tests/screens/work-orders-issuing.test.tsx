@@ -149,6 +149,7 @@ describe('issuing an order', () => {
 
     await type('planning-search', 'erm');
     await wait(500);
+    await wait();
 
     expect(screen.getByTestId(/^planning-road-/)).toHaveTextContent(/Ermou/);
     expect(shown('planning-selection')).toHaveTextContent(/1 selected/);
