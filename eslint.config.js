@@ -127,7 +127,7 @@ export default defineConfig(
     notBackend,
     notRoutes,
     outward('components', 'hooks', 'context'),
-    [...outward('application'), { typesOnly: true }],
+    [...outward('application(?!/unreachable)'), { typesOnly: true }],
   ),
   layer(
     ['frontend/src/application/**'],

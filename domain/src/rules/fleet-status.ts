@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type {
   Device,
   FleetCounts,
@@ -25,7 +26,7 @@ const HEALTHS_WORST_FIRST = ['fault', 'warn', 'ok'] as const;
 type Vitals = Pick<Device, 'lastHeartbeatAt' | 'health'>;
 
 function ageOf(timestamp: string | null | undefined, now: number): number {
-  return timestamp ? now - Date.parse(timestamp) : Infinity;
+  return timestamp ? dayjs(now).diff(timestamp) : Infinity;
 }
 
 export function vehicleStatusOf(lastPing: VehiclePosition | null, now: number): VehicleStatus {

@@ -1,9 +1,9 @@
 import { offsetByMetres, Problem, type DefectDetail, type Role } from '@road-inspect/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
 import { defectOf, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
 import { openApp, tap, taps, type, wait } from '../support/open-app';
+import { choose } from '../support/picker-driver';
 import { phone } from '../support/test-phone';
 
 const east = (metres: number) => offsetByMetres(FAKE_CENTRE, metres, 0);
@@ -85,8 +85,7 @@ describe('Defect Detail', () => {
     const id = seed();
     await openDefect('inspector', id);
     await tap('defect-correct');
-    if (Platform.OS === 'ios') await tap('correction-type-open');
-    fireEvent(screen.getByTestId('correction-type'), 'valueChange', 'crack');
+    await choose('correction-type', 'crack');
     await tap('correction-severity-5');
     await tap('correction-confirm');
     expect(stored(id)).toMatchObject({ status: 'validated', type: 'crack', severity: 5 });

@@ -12,6 +12,7 @@ import {
   shown,
   users,
 } from '../support/order-steps';
+import { choose } from '../support/picker-driver';
 import { phone } from '../support/test-phone';
 
 describe('the list', () => {
@@ -104,8 +105,12 @@ describe('working an order', () => {
     await openApp({ as: 'inspector', url: `/work-orders/${order.id}` });
     phone.backend.goOffline();
     await tap('order-add-milestone');
-    expect(screen.queryByTestId('milestone-status-cancelled')).toBeNull();
-    await tap('milestone-status-on_hold');
+    expect(await choose('milestone-status', 'on_hold')).toEqual([
+      'open',
+      'in_progress',
+      'on_hold',
+      'done',
+    ]);
     await tap('milestone-save');
     expect(shown('save-obstacle')).toHaveTextContent('Give a reason');
     await type('milestone-note', 'Raining');

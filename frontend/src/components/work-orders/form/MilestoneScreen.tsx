@@ -23,9 +23,8 @@ import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-mileston
 import { DraftNotice } from '../../capture/DraftNotice';
 import { PhotoField } from '../../capture/PhotoField';
 import { SaveFooter } from '../../capture/SaveFooter';
-import { BlankSlate, Field, Notice, Page, SingleChoice, Spinner, TextField } from '../../ui';
+import { BlankSlate, Notice, Page, SelectField, Spinner, TextField } from '../../ui';
 import { OrderRoute, returnToOrder } from '../OrderRoute';
-import { ORDER_STATUS_LOOKS } from '../OrderTags';
 
 /** A change of status keeps the status that it was chosen from. Null is a note alone. */
 const fieldsSchema = z.object({
@@ -103,22 +102,14 @@ function MilestoneForm({
     >
       <DraftNotice draft={draft} />
       {isOpen ? (
-        <Field
+        <SelectField
           label={t('orders.field.status')}
           hint={move === 'finish' && order.defect ? t('orders.milestone.finishHint') : undefined}
-        >
-          <SingleChoice
-            label={t('orders.field.status')}
-            choices={offered.map((value) => ({
-              value,
-              label: t(`terms.orderStatus.${value}`),
-              icon: ORDER_STATUS_LOOKS[value].icon,
-            }))}
-            value={change?.status ?? current}
-            onChange={(status) => draft.edit({ change: changeTo(status) })}
-            testID="milestone-status"
-          />
-        </Field>
+          choices={offered.map((value) => ({ value, label: t(`terms.orderStatus.${value}`) }))}
+          value={change?.status ?? current}
+          onChange={(status) => draft.edit({ change: changeTo(status) })}
+          testID="milestone-status"
+        />
       ) : (
         phase === 'editing' && (
           <Notice message={t('orders.milestone.closed')} testID="milestone-closed" />
