@@ -29,6 +29,8 @@ export function useStartCamera(isWanted = true): StartCamera {
       return fitted;
     },
     enabled: isWanted && isRestored && !isRemembered,
+    // Once there is a camera, the tiles keep themselves current. Only an empty network is asked for again.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
   });
   const camera = settings.getState().camera ?? fit.data ?? null;
   const waiting = fit.isError ? 'failed' : 'loading';
