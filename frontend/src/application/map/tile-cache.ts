@@ -1,5 +1,4 @@
 import { TILE_ZOOMS, type Tile, type TileKind } from '@road-inspect/domain';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { tileName, type StoredTile, type TileStore } from './tile-store';
 
@@ -170,7 +169,8 @@ export class TileCache<Content> {
 
   private accept(entry: Entry<Content>, fetched: Content): void {
     // Every tile is fetched again after a reconnect, and one that is as it was need not be drawn again.
-    const content = replaceEqualDeep(entry.held?.content, fetched);
+    const held = entry.held?.content;
+    const content = held && JSON.stringify(held) === JSON.stringify(fetched) ? held : fetched;
     entry.held = { tile: entry.tile, content, savedAt: this.now() };
     entry.state = 'fresh';
     for (const patch of entry.missed.splice(0)) this.apply(entry, patch);
