@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
-import { addDays, ROLES, type LatLng, type Role } from '@road-inspect/domain';
+import { addDays, heartbeatBadgeOf, ROLES, type LatLng, type Role } from '@road-inspect/domain';
 import { PHONE_SCREEN } from './chromium';
 import { signIn } from './demo-client';
 
@@ -48,7 +48,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
   );
   const device = first(
     await operations.call('listDevices'),
-    ({ health, streamUrl }) => health === 'ok' && streamUrl,
+    (found) => found.streamUrl && heartbeatBadgeOf(found, Date.now()) === 'green',
   );
   const periodTo = finding.lastSeenAt.slice(0, 10);
   const report = await call('createReport', {

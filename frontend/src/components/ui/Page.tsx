@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, space, themedStyles, useTheme } from '@/src/theme';
+import { faded, sizes, space, themedStyles, useTheme } from '@/src/theme';
 import { Glow } from './Glow';
 import { Row } from './Layout';
 import { BackButton, PageHeading, type PageHeadingProps } from './PageHeading';
@@ -50,7 +51,9 @@ export function PageFrame({
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottomRoom = useBottomRoom();
-  const hasBack = useContext(TabBarRoomContext) === 0 && !isRoot;
+  const { ground } = useTheme();
+  const isTab = useContext(TabBarRoomContext) > 0;
+  const hasBack = !isTab && !isRoot;
   return (
     <View
       testID={testID}
@@ -69,6 +72,14 @@ export function PageFrame({
           <View style={[styles.footer, { paddingBottom: bottomRoom + 12 }]}>{footer}</View>
         ) : null}
       </View>
+      {isTab && (
+        // Rows fade out behind the tab bar, so that none shows in the strip beneath it.
+        <LinearGradient
+          colors={[faded(ground, 0), ground, ground]}
+          locations={[0, 0.7, 1]}
+          style={[styles.fade, { height: bottomRoom }]}
+        />
+      )}
     </View>
   );
 }
@@ -114,6 +125,7 @@ const useStyles = themedStyles((theme) => ({
   ground: { flex: 1, alignItems: 'center', backgroundColor: theme.ground },
   column: { flex: 1, width: '100%', maxWidth: sizes.column },
   fill: { flex: 1 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   rootTop: { paddingTop: space.sm },
   bar: { paddingHorizontal: 20, paddingVertical: space.sm },
   barTrailing: { flexShrink: 1 },
