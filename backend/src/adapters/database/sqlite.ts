@@ -14,6 +14,8 @@ const LOCK_PATIENCE_MS = 30 * SECOND_MS;
 const LOCK_RETRY_MS = 5;
 /** Holds the pages of the indexes that a large import writes all over. */
 const BULK_CACHE_KIB = 256 * 1024;
+/** About 100 MB of log, so that a page written in several steps is copied to the database once. */
+const BULK_CHECKPOINT_PAGES = 25_000;
 const LONGEST_CACHED_STATEMENT = 8000;
 
 function connect(file: string, busyTimeoutMs: number): Queries {
@@ -99,6 +101,7 @@ export function openSqlite(file: string): Database {
     listen: (listener) => changeLog.listen(listener),
     async favourBulkWrites() {
       await sql`pragma cache_size = ${sql.lit(-BULK_CACHE_KIB)}`.execute(writer);
+      await sql`pragma wal_autocheckpoint = ${sql.lit(BULK_CHECKPOINT_PAGES)}`.execute(writer);
     },
     migrate: () => inTransaction((db) => migrateToLatest(db, 'sqlite')),
     async close() {
