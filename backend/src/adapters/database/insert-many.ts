@@ -1,4 +1,10 @@
-import type { Compilable, CompiledQuery, Insertable, InsertQueryBuilder, InsertResult } from 'kysely';
+import type {
+  Compilable,
+  CompiledQuery,
+  Insertable,
+  InsertQueryBuilder,
+  InsertResult,
+} from 'kysely';
 import { batchesOf } from './batches';
 import type { Queries } from './database';
 import type { Tables } from './tables';

@@ -78,8 +78,12 @@ async function loadTrackers(
 async function storeNewPings(db: Queries, accepted: Accepted): Promise<StoredPing[]> {
   const keyOf = (ping: { vehicleId: string; recordedAt: number }): string =>
     ping.vehicleId + ping.recordedAt;
-  const inserted = await insertMany(db, 'pings', accepted.map(({ row }) => row), (insert) =>
-    insert.onConflict((conflict) => conflict.doNothing()).returning(['vehicleId', 'recordedAt']),
+  const inserted = await insertMany(
+    db,
+    'pings',
+    accepted.map(({ row }) => row),
+    (insert) =>
+      insert.onConflict((conflict) => conflict.doNothing()).returning(['vehicleId', 'recordedAt']),
   );
   const insertedKeys = new Set(inserted.map(keyOf));
   const stored: StoredPing[] = [];

@@ -130,7 +130,9 @@ export async function createDefectTables(db: Queries, engine: Engine): Promise<v
     .execute();
   // PostgreSQL reads the rows all the same on pages that have changed since the last vacuum.
   if (engine === 'postgres')
-    await sql`alter table defects set (autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005)`.execute(db);
+    await sql`alter table defects set (autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005)`.execute(
+      db,
+    );
 
   await schema
     .createTable('defectHistory')
