@@ -15,11 +15,15 @@ async function goTo(href: Href) {
   await wait();
 }
 
-async function fileDefect(photos = 1) {
+async function fillDefect(photos = 1) {
   await goTo('/defects/new');
   for (let taken = 0; taken < photos; taken++) await tap('photo-camera');
   await tap('new-defect-type-crack');
   await tap('new-defect-severity-2');
+}
+
+async function fileDefect(photos = 1) {
+  await fillDefect(photos);
   await tap('new-defect-save');
 }
 
@@ -159,9 +163,9 @@ test('B1: signing out warns of unsent work, which the next user neither sees nor
 
 test('a session that ends mid-use returns to Sign-in and keeps the queue', async () => {
   const app = await openApp({ as: 'inspector' });
+  await fillDefect();
   phone.backend.sessions.clear();
-  phone.backend.script.next('listDefects', () => new Promise(() => undefined));
-  await fileDefect();
+  await tap('new-defect-save');
   await wait(1000);
   expect([app.getPathname(), onServer()]).toEqual(['/sign-in', []]);
 
