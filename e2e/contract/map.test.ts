@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { decodeTilePath, distanceM, tileAt } from '@road-inspect/domain';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { mapTilesOf } from '@/src/application/map/session-tiles';
 import { seedDefect } from '@/tests/fake/defect-records';
 import { addAsset, addRoad } from '@/tests/fake/network';
 import { at, line, networkOf, point } from '../../backend/tests/support/network';
@@ -68,5 +69,31 @@ describeContract('the map', (open) => {
       pins: [],
       cells: [],
     });
+  });
+
+  it("keeps a tile of cells current through a colleague's decisions, with no request", async () => {
+    const world = await open();
+    await seedTown(world, 280);
+    const [watcher, { api }] = [await world.signIn('operations'), await world.signIn('engineer')];
+    await expect.poll(() => watcher.connection.store.getState().live).toBe('live');
+    const tile = tileAt(at(0, 0), 14);
+    const cache = mapTilesOf(watcher).defects({});
+    cache.want(tile);
+    await expect.poll(() => cache.stateOf(tile)).toBe('fresh');
+    const request = vi.spyOn(watcher.api, 'getDefectTile');
+
+    const [first, second] = (await api.listDefects({ limit: 2 })).items;
+    await api.validateDefect({ id: first!.id, severity: 5 });
+    await api.rejectDefect({ id: second!.id, reason: 'duplicate' });
+
+    const { cells, revision } = await api.getDefectTile(tile);
+    await expect
+      .poll(() => cache.find(tile)?.content)
+      .toMatchObject({
+        revision,
+        cells: cells.map(({ lat: _lat, lng: _lng, ...counts }) => counts),
+      });
+    expect(cells.reduce((sum, { total }) => sum + total, 0)).toBe(279);
+    expect([cache.stateOf(tile), request.mock.calls]).toEqual(['fresh', []]);
   });
 });

@@ -22,7 +22,7 @@ test('check 3: a rejection needs a reason, and reaches a colleague at once', asy
   });
   await org.inspector.call('rejectDefect', { id, reason: ' A shadow ' });
   await expect
-    .poll(() => events.at(-1))
+    .poll(() => events.findLast(({ type }) => type === 'defect'))
     .toMatchObject({
       id,
       record: {

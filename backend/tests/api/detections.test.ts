@@ -45,7 +45,7 @@ test('a detection becomes a pending finding with its photo and box, by key or in
   });
   const [stored] = (await defect(inline?.id)).photos;
   expect((await fetch(server.url + stored?.thumbnailUrl)).status).toBe(200);
-  await expect.poll(() => events).toHaveLength(2);
+  await expect.poll(() => events.filter(({ type }) => type === 'defect')).toHaveLength(2);
 });
 
 test('each bad row is refused with its reason, and the others are kept', async () => {

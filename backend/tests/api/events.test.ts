@@ -13,8 +13,22 @@ test("a change reaches its organization's sockets with the new record, and no ot
 
   await expect
     .poll(() => own.events)
-    .toMatchObject([{ type: 'defect', id, record: { id, severity: 5 } }]);
-  await expect.poll(() => foreign.events).toMatchObject([{ id: foreignId }]);
+    .toMatchObject([
+      { type: 'defect', id, record: { id, severity: 5 } },
+      { type: 'recount', revision: 1, before: null, after: { severity: 5 } },
+    ]);
+  await expect.poll(() => foreign.events).toMatchObject([{ id: foreignId }, { revision: 1 }]);
+});
+
+test('recounts arrive once each and in order, from writers that run side by side', async () => {
+  const org = await (await startTestServer()).organization();
+  const { events } = await org.engineer.listen();
+  const ids = await org.seedDefects(...Array.from({ length: 60 }, () => ({})));
+  await Promise.all(ids.map((id) => org.inspector.call('validateDefect', { id })));
+
+  const revisions = () =>
+    events.flatMap((event) => (event.type === 'recount' ? event.revision : []));
+  await expect.poll(revisions).toEqual(Array.from({ length: 120 }, (_, index) => index + 1));
 });
 
 test('a flood of changes becomes one request to fetch again', async () => {
@@ -84,11 +98,11 @@ test('a socket that cannot keep up is dropped, and its colleagues miss nothing',
   stalled.socket.pause();
   for (let sent = 1; sent <= megabytes; sent++) {
     await org.seedDefects({ note });
-    await expect.poll(() => healthy.events.length, { interval: 5 }).toBe(sent);
+    await expect.poll(() => healthy.events.length, { interval: 5 }).toBe(2 * sent);
   }
   stalled.socket.resume();
 
   await expect.poll(() => stalled.socket.readyState).toBe(stalled.socket.CLOSED);
-  expect(stalled.events.length).toBeLessThan(megabytes);
+  expect(stalled.events.length).toBeLessThan(2 * megabytes);
   expect(healthy.socket.readyState).toBe(healthy.socket.OPEN);
 });

@@ -135,7 +135,26 @@ test('a batch of pings reaches a socket as one compact event, unless it declined
   const record = await lastPing();
   await expect.poll(() => watching.events).toEqual([{ type: 'position', id: vehicleId, record }]);
   await org.seedDefects({});
-  await expect.poll(() => declining.events).toMatchObject([{ type: 'defect' }]);
+  await expect
+    .poll(() => declining.events)
+    .toMatchObject([{ type: 'defect' }, { type: 'recount' }]);
+});
+
+test('a burst of positions goes out a share at a time, and each of them once', async () => {
+  const { server, org, ping, send } = await startWithVan();
+  const ids: string[] = [];
+  while (ids.length < 250)
+    ids.push(await addVehicle(server.services, org.id, { name: `Truck ${ids.length}` }));
+  const { messages } = await org.operations.listen();
+  await send(...ids.map((vehicleId) => ({ ...ping(0), vehicleId })));
+
+  const shares = () =>
+    messages
+      .map((message) => (message.type === 'events' ? message.events : []))
+      .map((events) => events.flatMap((event) => (event.type === 'position' ? event.id : [])))
+      .filter((share) => share.length > 0);
+  await expect.poll(() => shares().map(({ length }) => length)).toEqual([200, 50]);
+  expect(shares().flat().sort()).toEqual(ids.sort());
 });
 
 test('pruning drops pings past the set number of days, and leaves the pin', async () => {

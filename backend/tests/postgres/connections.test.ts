@@ -42,5 +42,5 @@ test('when the connection that hears changes is lost, phones are told to fetch a
 
   await expect.poll(() => events).toContainEqual({ type: 'stale' });
   const [id] = await org.seedDefects({});
-  await expect.poll(() => events.at(-1)).toMatchObject({ type: 'defect', id });
+  await expect.poll(() => events.at(-2)).toMatchObject({ type: 'defect', id });
 });

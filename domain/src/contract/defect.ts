@@ -35,6 +35,8 @@ export const defectFilterSchema = z.object({
 });
 export type DefectFilter = z.infer<typeof defectFilterSchema>;
 
+export type DefectTraits = Pick<Defect, keyof DefectFilter>;
+
 export const defectSchema = z.object({
   id: idSchema,
   orgId: idSchema,

@@ -1,5 +1,5 @@
 import type { Account } from './accounts';
-import type { Defect } from './defect';
+import type { Defect, DefectTraits } from './defect';
 import type { Inspection } from './inspections';
 import type { Device, VehiclePosition } from './fleet';
 import type { Asset } from './network';
@@ -22,8 +22,17 @@ export type RecordEvent = {
   [Kind in LiveKind]: { type: Kind; id: string; record: LiveRecords[Kind] };
 }[LiveKind];
 
+/** A defect that is new, or is counted differently from now on. It keeps a tile of cells current. */
+export interface Recount extends Pick<Defect, 'lat' | 'lng'> {
+  /** Rises with each of the organization's recounts, which arrive in order. */
+  revision: number;
+  before: DefectTraits | null;
+  after: DefectTraits;
+}
+
 export type LiveEvent =
   | RecordEvent
+  | ({ type: 'recount' } & Recount)
   /** Too much has changed to send record by record, as after an import: fetch again. */
   | { type: 'stale' }
   | { type: 'account'; id: string; record: Account };

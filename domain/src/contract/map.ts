@@ -46,13 +46,20 @@ const defectCountsSchema = z.object({
 export type DefectCounts = z.infer<typeof defectCountsSchema>;
 
 /** Placed at the mean position of its defects. */
-const defectCellSchema = defectCountsSchema.extend({ lat: latSchema, lng: lngSchema });
+const defectCellSchema = defectCountsSchema.extend({
+  /** Its place among the tile's cells, row by row. */
+  index: z.int(),
+  lat: latSchema,
+  lng: lngSchema,
+});
 export type DefectCell = z.infer<typeof defectCellSchema>;
 
 /** At most one of the two lists has entries. */
 const defectTileSchema = z.object({
   pins: z.array(defectPinSchema),
   cells: z.array(defectCellSchema),
+  /** With cells: they include every recount up to this one, and none after it. */
+  revision: z.int().optional(),
 });
 export type DefectTile = z.infer<typeof defectTileSchema>;
 

@@ -1,4 +1,9 @@
-import { OPEN_DEFECT_STATUSES, type Defect, type DefectFilter } from '../contract/defect';
+import {
+  OPEN_DEFECT_STATUSES,
+  type Defect,
+  type DefectFilter,
+  type DefectTraits,
+} from '../contract/defect';
 import {
   MAX_TILE_PINS,
   TILE_ZOOMS,
@@ -10,8 +15,12 @@ import { fromWorld, type Tile, type WorldPoint } from '../geo/tiles';
 
 /** A tile's cells are the tiles this many zooms deeper: eight by eight. */
 export const CELL_DEPTH = 3;
+/** No cell is smaller than a tile of this zoom. */
+export const FINEST_CELL_ZOOM = 19;
 
-export type DefectTraits = Pick<Defect, keyof DefectFilter>;
+export function traitsOf({ status, severity, type, source }: DefectTraits): DefectTraits {
+  return { status, severity, type, source };
+}
 
 /** The map shows open defects until a filter says otherwise. */
 export function asMapFilter(filter: DefectFilter): DefectFilter {
@@ -66,28 +75,32 @@ export function worstSeverity(bySeverity: readonly number[]): number {
 
 const toMicrodegree = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
 
+/** The `index` of the tile's cell that a point inside it falls in. */
+export function cellIndexOf(tile: Tile, { x, y }: WorldPoint): number {
+  const across = 2 ** Math.min(CELL_DEPTH, FINEST_CELL_ZOOM - tile.z);
+  const side = across * 2 ** tile.z;
+  return (Math.floor(y * side) % across) * across + (Math.floor(x * side) % across);
+}
+
 /** Gathers defects, singly or already counted, into the cells of one tile. */
 export class CellGrid {
-  private readonly side: number;
   private readonly sums = new Map<number, { counts: DefectCounts; x: number; y: number }>();
 
-  constructor(tile: Tile) {
-    this.side = 2 ** (tile.z + CELL_DEPTH);
-  }
+  constructor(private readonly tile: Tile) {}
 
-  add(traits: DefectTraits, count: number, { x, y }: WorldPoint): void {
-    const key = Math.floor(y * this.side) * this.side + Math.floor(x * this.side);
-    let sum = this.sums.get(key);
-    if (!sum) this.sums.set(key, (sum = { counts: noDefects(), x: 0, y: 0 }));
+  add(traits: DefectTraits, count: number, point: WorldPoint): void {
+    const index = cellIndexOf(this.tile, point);
+    let sum = this.sums.get(index);
+    if (!sum) this.sums.set(index, (sum = { counts: noDefects(), x: 0, y: 0 }));
     addToCounts(sum.counts, traits, count);
-    sum.x += x * count;
-    sum.y += y * count;
+    sum.x += point.x * count;
+    sum.y += point.y * count;
   }
 
   cells(): DefectCell[] {
-    return [...this.sums.values()].map(({ counts, x, y }) => {
+    return [...this.sums].map(([index, { counts, x, y }]) => {
       const { lat, lng } = fromWorld({ x: x / counts.total, y: y / counts.total });
-      return { ...counts, lat: toMicrodegree(lat), lng: toMicrodegree(lng) };
+      return { ...counts, index, lat: toMicrodegree(lat), lng: toMicrodegree(lng) };
     });
   }
 }

@@ -1,9 +1,11 @@
 import {
   problem,
   toTimestamp,
+  traitsOf,
   type Defect,
   type DefectDetail,
   type DefectHistoryEntry,
+  type LiveEvent,
   type User,
 } from '@road-inspect/domain';
 import type { FakeBackend } from './fake-backend';
@@ -16,6 +18,14 @@ function createDefectTable() {
 
 export function defectsOf(backend: FakeBackend) {
   return backend.table(createDefectTable);
+}
+
+function createRecounts() {
+  return { revision: 0 };
+}
+
+export function recountsOf(backend: FakeBackend) {
+  return backend.table(createRecounts);
 }
 
 export function defectOf(backend: FakeBackend, id: string) {
@@ -40,8 +50,22 @@ function entryOf({ by, ...entry }: Entry, at: string): DefectHistoryEntry {
 
 function store(backend: FakeBackend, defect: DefectDetail) {
   const { history: _history, sightings: _sightings, ...record } = defect;
+  const former = defectsOf(backend).get(defect.id);
+  const [before, after] = [former ? traitsOf(former) : null, traitsOf(defect)];
+  const events: LiveEvent[] = [{ type: 'defect', id: record.id, record }];
+  if (JSON.stringify(before) !== JSON.stringify(after)) {
+    const { lat, lng } = defect;
+    events.push({
+      type: 'recount',
+      revision: ++recountsOf(backend).revision,
+      lat,
+      lng,
+      before,
+      after,
+    });
+  }
   defectsOf(backend).set(defect.id, defect);
-  backend.emit({ type: 'defect', id: record.id, record });
+  backend.emit(...events);
   return record;
 }
 

@@ -22,7 +22,7 @@ import {
   type mapEndpoints,
   type Tile,
 } from '@road-inspect/domain';
-import { defectsOf } from './defect-records';
+import { defectsOf, recountsOf } from './defect-records';
 import type { FakeHandlers } from './handler';
 import { networkOf, roadsOf } from './network';
 
@@ -32,6 +32,7 @@ export function defectTileOf(
   defects: Iterable<Defect>,
   tile: Tile,
   filter: DefectFilter,
+  { revision }: { revision: number },
 ): DefectTile {
   const inside = [...defects].filter(
     (defect) =>
@@ -40,7 +41,7 @@ export function defectTileOf(
   if (showsPins(tile, inside.length)) return { pins: inside.map(pinOf), cells: [] };
   const grid = new CellGrid(tile);
   for (const defect of inside) grid.add(defect, 1, toWorld(defect));
-  return { pins: [], cells: grid.cells() };
+  return { pins: [], cells: grid.cells(), revision };
 }
 
 export const mapHandlers: FakeHandlers<typeof mapEndpoints> = {
@@ -56,11 +57,14 @@ export const mapHandlers: FakeHandlers<typeof mapEndpoints> = {
     const tiles = camera ? tilesInView('defects', camera, { width, height }) : [];
     return {
       camera,
-      tiles: tiles.map((tile) => ({ ...tile, ...defectTileOf(defects, tile, filter) })),
+      tiles: tiles.map((tile) => ({
+        ...tile,
+        ...defectTileOf(defects, tile, filter, recountsOf(backend)),
+      })),
     };
   },
   getDefectTile: (backend, _user, { z, x, y, ...filter }) =>
-    defectTileOf(defectsOf(backend).values(), { z, x, y }, filter),
+    defectTileOf(defectsOf(backend).values(), { z, x, y }, filter, recountsOf(backend)),
   getRoadTile(backend, _user, { condition, ...tile }) {
     const roads = roadsOf(backend).map((road) => ({
       ...road,

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { offsetByMetres, type Defect, type DefectFilter } from '@road-inspect/domain';
+import {
+  DEFECT_STATUSES,
+  offsetByMetres,
+  type Defect,
+  type DefectFilter,
+} from '@road-inspect/domain';
+import fc from 'fast-check';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { countsWithin, DEFECT_DRAWING, markOf } from '@/src/application/map/defect-drawing';
 import { MapTiles } from '@/src/application/map/map-tiles';
@@ -37,11 +43,12 @@ function defectAt(eastM: number, northM: number, traits: Partial<Defect> = {}) {
 function serverWith(defects: Defect[]) {
   const server = {
     defects,
+    revision: 0,
     isReachable: true,
     folder: memoryCacheFiles().folder('tiles', 'purgeable'),
     getDefectTile: vi.fn(async ({ z, x, y, ...filter }) => {
       if (!server.isReachable) throw new Unreachable();
-      const content = defectTileOf(server.defects, { z, x, y }, filter);
+      const content = defectTileOf(server.defects, { z, x, y }, filter, server);
       await new Promise((resolve) => setTimeout(resolve, 50));
       return content;
     }),
@@ -159,7 +166,7 @@ it('B5: a slow tile does not undo an event that overtook it', async () => {
   expect(map.shown()).toEqual(['validated-3']);
 });
 
-it('fetches a counted tile again after events, but only every few seconds', async () => {
+it('with no socket, fetches a counted tile again after changes, but only every few seconds', async () => {
   const server = serverWith(crowd(300));
   const map = openMap(server);
   await map.lookAt(10);
@@ -167,12 +174,74 @@ it('fetches a counted tile again after events, but only every few seconds', asyn
 
   for (let event = 0; event < 100; event++) {
     server.defects.push(defectAt(event, 5));
-    map.tiles.defectsChanged(server.defects.slice(-1));
+    map.tiles.defectsChanged(server.defects.slice(-1), false);
     await vi.advanceTimersByTimeAsync(60);
   }
   await vi.advanceTimersByTimeAsync(5000);
   expect(map.total()).toBe(400);
   expect(server.getDefectTile.mock.calls.length).toBeLessThanOrEqual(4);
+});
+
+/** Makes the change on the server, and returns its recount. */
+function change(server: ReturnType<typeof serverWith>, index: number, after: Defect) {
+  const before = server.defects[index] ?? null;
+  server.defects[index] = after;
+  return { revision: ++server.revision, lat: after.lat, lng: after.lng, before, after };
+}
+
+it('counts a change once, whether its recount comes before or after the tile', async () => {
+  const server = serverWith(crowd(300));
+  const map = openMap(server);
+  const alreadyInTile = change(server, 300, defectAt(5, 5));
+  await map.lookAt(10, TOWN, 10);
+  const overtaking = change(server, 301, defectAt(3000, 5, { severity: 5 }));
+  map.tiles.defectsRecounted([alreadyInTile, overtaking]);
+  await vi.advanceTimersByTimeAsync(500);
+  server.getDefectTile.mockClear();
+  map.tiles.defectsRecounted([alreadyInTile, overtaking]);
+  await vi.advanceTimersByTimeAsync(10_000);
+
+  expect(map.shown()).toEqual(['301 worst 3', 'pending-5']);
+  expect(server.getDefectTile).not.toHaveBeenCalled();
+});
+
+it('ends as a fresh map would after any run of recounts, under a filter', async () => {
+  const changes = fc.record({
+    index: fc.nat(399),
+    severity: fc.integer({ min: 1, max: 5 }),
+    status: fc.constantFrom(...DEFECT_STATUSES),
+    waitMs: fc.constantFrom(0, 20, 4000),
+  });
+  const runs = fc.asyncProperty(
+    fc.array(changes, { minLength: 40, maxLength: 400, size: 'max' }),
+    async (run) => {
+      const server = serverWith([
+        ...crowd(390),
+        ...crowd(10).map((_, n) => defectAt(-900, n * 90)),
+      ]);
+      const filter = { severity: [2, 3, 4] };
+      const map = openMap(server, filter);
+      await map.lookAt(12, TOWN, 0);
+      for (const { index, waitMs, ...traits } of run) {
+        const former = server.defects[index]!;
+        const recount = change(server, index, {
+          ...former,
+          ...traits,
+          version: former.version + 1,
+        });
+        await vi.advanceTimersByTimeAsync(waitMs);
+        map.tiles.defectsChanged([recount.after]);
+        map.tiles.defectsRecounted([recount]);
+      }
+      await vi.advanceTimersByTimeAsync(10_000);
+      const fresh = openMap(server, filter);
+      await fresh.lookAt(12);
+      const countsOn = ({ feed }: typeof map) =>
+        countsWithin(feed.features.getState(), [-180, -90, 180, 90]);
+      expect(countsOn(map)).toEqual(countsOn(fresh));
+    },
+  );
+  await fc.assert(runs, { seed: 1, numRuns: 20 });
 });
 
 it('keeps the old picture while the next zoom loads', async () => {

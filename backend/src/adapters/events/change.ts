@@ -1,8 +1,13 @@
-import type { LiveKind } from '@road-inspect/domain';
+import type { LiveKind, Recount } from '@road-inspect/domain';
 
-/** Only ids travel between processes; each one loads the records for its own sockets. */
+/** Past this, fetching again costs a phone less than applying each event. */
+export const MOST_UNBATCHED_EVENTS = 300;
+
+/** Records do not travel between processes; each one loads them for its own sockets. */
 export type Change =
   | { kind: LiveKind; orgId: string; ids: string[] }
+  /** Comes before the ids of its defects, and goes out with them. */
+  | { kind: 'recounts'; orgId: string; recounts: Recount[] }
   /** A user, a session or the organization itself changed: sockets are checked again. */
   | { kind: 'accounts'; orgId: string }
   /** Many records changed at once: phones fetch again. */

@@ -8,15 +8,20 @@ import type { Change } from './change';
 const CHANNEL = 'road_inspect_changes';
 /** A NOTIFY payload must stay under 8,000 bytes. */
 const IDS_PER_NOTIFICATION = 190;
+const RECOUNTS_PER_NOTIFICATION = 25;
+
+function partsOf(change: Change): Change[] {
+  if ('ids' in change)
+    return batchesOf(change.ids, IDS_PER_NOTIFICATION).map((ids) => ({ ...change, ids }));
+  if (change.kind !== 'recounts') return [change];
+  return batchesOf(change.recounts, RECOUNTS_PER_NOTIFICATION).map((recounts) => ({
+    ...change,
+    recounts,
+  }));
+}
 
 export async function notify(db: Queries, changes: Change[]): Promise<void> {
-  const payloads = changes
-    .flatMap((change): Change[] =>
-      'ids' in change
-        ? batchesOf(change.ids, IDS_PER_NOTIFICATION).map((ids) => ({ ...change, ids }))
-        : [change],
-    )
-    .map((change) => JSON.stringify(change));
+  const payloads = changes.flatMap(partsOf).map((change) => JSON.stringify(change));
   if (payloads.length === 0) return;
   await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
     db,

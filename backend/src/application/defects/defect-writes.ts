@@ -5,6 +5,7 @@ import { insertMany } from '../../adapters/database/insert-many';
 import type { DefectRow } from '../../adapters/database/schema/defects';
 import { recount, type CountedDefect } from '../map/rollup-writes';
 import { tallyBacklog } from '../work-orders/backlog-tallies';
+import { announceDefects } from './announce-defects';
 import { facetOf } from './facets';
 
 // Every write to the defects table goes through this file, which keeps what derives from it in step.
@@ -66,7 +67,7 @@ export async function insertDefects(
   const rows = defects.map((defect) => toRow(orgId, defect, now));
   await insertMany(transaction.db, 'defects', rows);
   await keepCountsInStep(transaction, orgId, [], rows);
-  transaction.announce({ kind: 'defect', orgId, ids: rows.map(({ id }) => id) });
+  await announceDefects(transaction, orgId, rows);
 }
 
 /** A defect's row, which no one else can change until the transaction ends. */
@@ -104,7 +105,7 @@ export async function updateDefect(
     .returningAll()
     .executeTakeFirstOrThrow();
   await keepCountsInStep(transaction, before.orgId, [before], [after]);
-  transaction.announce({ kind: 'defect', orgId: before.orgId, ids: [before.id] });
+  await announceDefects(transaction, before.orgId, [after], [before]);
   return after;
 }
 

@@ -24,6 +24,7 @@ export async function startLiveHub(
     const audience = audiences.get(change.orgId);
     if (change.kind === 'accounts') audience?.checkStanding().catch(onError);
     else if (change.kind === 'bulk') audience?.tellStale();
+    else if (change.kind === 'recounts') audience?.recounted(change.recounts);
     else audience?.recordsChanged(change.kind, change.ids);
   }
 

@@ -14,20 +14,27 @@ import { forEachTally, rollupRange, squareOfKey, STEP_BITS, type Tallies } from 
 const WORLD: Tile = { z: 0, x: 0, y: 0 };
 const STEPS = 2 ** STEP_BITS;
 
-/** Visits the tile's matching defects in groups of one facet and square, from the rollup alone. */
+/**
+ * Visits the tile's matching defects in groups of one facet and square, from the rollup alone.
+ * Returns their revision, which is read in the same statement so that no write comes between.
+ */
 export async function visitRollup(
   db: Queries,
   orgId: string,
   tile: Tile,
   filter: DefectFilter,
   visit: (traits: DefectTraits, count: number, mean: WorldPoint, facet: number) => void,
-): Promise<void> {
+): Promise<number> {
   const wanted = traitsByFacet(filter);
   const { level, keys } = rollupRange(tile);
   const side = 2 ** level;
   const rows = await db
     .selectFrom('defectRollups')
-    .select(['square', 'tallies'])
+    .select((eb) => [
+      'square',
+      'tallies',
+      eb.selectFrom('rollupRevisions').select('revision').where('orgId', '=', orgId).as('revision'),
+    ])
     .where('orgId', '=', orgId)
     .where('square', '>=', keys[0])
     .where('square', '<', keys[1])
@@ -44,6 +51,7 @@ export async function visitRollup(
       visit(traits, count, mean, facet);
     });
   }
+  return rows[0]?.revision ?? 0;
 }
 
 /** Exact at any size, and read from a few rows. An empty filter counts every status. */

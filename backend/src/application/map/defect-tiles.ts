@@ -52,12 +52,18 @@ export async function readDefectTile(
   const grid = new CellGrid(tile);
   const facets = new Set<number>();
   let total = 0;
-  await visitRollup(db, orgId, tile, asMapFilter(filter), (traits, count, mean, facet) => {
-    grid.add(traits, count, mean);
-    facets.add(facet);
-    total += count;
-  });
+  const revision = await visitRollup(
+    db,
+    orgId,
+    tile,
+    asMapFilter(filter),
+    (traits, count, mean, facet) => {
+      grid.add(traits, count, mean);
+      facets.add(facet);
+      total += count;
+    },
+  );
   return showsPins(tile, total)
     ? { pins: await readPins(db, orgId, tile, [...facets]), cells: [] }
-    : { pins: [], cells: grid.cells() };
+    : { pins: [], cells: grid.cells(), revision };
 }

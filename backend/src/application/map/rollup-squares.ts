@@ -1,8 +1,13 @@
-import { CELL_DEPTH, MORTON_ZOOM, tileCode, type Tile } from '@road-inspect/domain';
+import {
+  CELL_DEPTH,
+  FINEST_CELL_ZOOM,
+  MORTON_ZOOM,
+  tileCode,
+  type Tile,
+} from '@road-inspect/domain';
 
 /** Every other zoom is counted, which halves the writes; a tile then reads up to 256 rows, not 64. */
 export const ROLLUP_LEVELS = [7, 9, 11, 13, 15, 17, 19] as const;
-const FINEST_LEVEL = 19;
 
 /** A position within a square is one of 64 steps east and 64 south. */
 export const STEP_BITS = 6;
@@ -18,7 +23,8 @@ export function rollupKey(level: number, morton: number): number {
 
 /** The level that a tile's cells are made from, and its keys from the first up to the second. */
 export function rollupRange(tile: Tile): { level: number; keys: [number, number] } {
-  const level = ROLLUP_LEVELS.find((candidate) => candidate >= tile.z + CELL_DEPTH) ?? FINEST_LEVEL;
+  const level =
+    ROLLUP_LEVELS.find((candidate) => candidate >= tile.z + CELL_DEPTH) ?? FINEST_CELL_ZOOM;
   const squares = 4 ** (level - tile.z);
   const first = 4 ** level + tileCode(tile) * squares;
   return { level, keys: [first, first + squares] };

@@ -11,31 +11,21 @@ import {
   type Camera,
   type Defect,
   type DefectFilter,
-  type DefectPin,
   type DefectTile,
+  type LatLng,
+  type Recount,
   type RoadTile,
+  type Tile,
   type ViewSize,
   MAX_VIEW_SIDE,
 } from '@road-inspect/domain';
 import { newerOf } from '../live/newer';
+import { cellPatch, pinPatch, refetchCells } from './defect-patches';
 import { TileCache, type TilePatch } from './tile-cache';
 import { assetTiles, defectTiles, roadTiles, type TileApi } from './tile-sets';
 import type { TileStore } from './tile-store';
 
 const MOST_FILTERS_IN_MEMORY = 3;
-
-function pinPatch(pin: DefectPin, isShown: boolean): TilePatch<DefectTile> {
-  return (content) => {
-    // A cell does not say which defects it counts, so it cannot be corrected here.
-    if (content.cells.length > 0) return null;
-    const index = content.pins.findIndex(({ id }) => id === pin.id);
-    const held = content.pins[index];
-    if (held ? held.version >= pin.version : !isShown) return content;
-    const pins = content.pins.slice();
-    pins.splice(held ? index : pins.length, 1, ...(isShown ? [pin] : []));
-    return { pins, cells: [] };
-  };
-}
 
 /** All of a session's tiles, shared by every map on screen and kept current by live events. */
 export class MapTiles {
@@ -92,35 +82,36 @@ export class MapTiles {
     return camera;
   }
 
-  defectsChanged(defects: readonly Defect[]): void {
-    this.changesHeard += 1;
-    for (const { filter, cache } of this.byFilter.values()) {
-      for (const defect of defects)
-        cache.patch(
-          [tileAt(defect, TILE_ZOOMS.defects.max)],
-          pinPatch(pinOf(defect), matchesDefectFilter(defect, filter)),
-        );
-      cache.announce();
-    }
-    this.condition.patch(
-      defects.map((defect) => tileAt(defect, TILE_ZOOMS.roads.max)),
-      () => null,
+  /** `isRecountDue` while the socket is live, since it then brings what the cells need. */
+  defectsChanged(defects: readonly Defect[], isRecountDue = true): void {
+    this.patchDefects(defects, (defect, filter) =>
+      pinPatch(pinOf(defect), matchesDefectFilter(defect, filter)),
     );
-    this.condition.announce();
+    if (!isRecountDue) this.patchDefects(defects, () => refetchCells);
+    this.condition.patch(
+      defects.map((defect) => [tileAt(defect, TILE_ZOOMS.roads.max), () => null]),
+    );
+  }
+
+  defectsRecounted(recounts: readonly Recount[]): void {
+    this.patchDefects(recounts, cellPatch);
   }
 
   assetsChanged(assets: readonly Asset[]): void {
-    for (const asset of assets) {
-      this.assets.patch(
-        tilesCovering(boundsOf(asset.geometry), TILE_ZOOMS.assets.max),
-        (content) => ({
-          assets: content.assets.map((held) =>
-            held.id === asset.id ? newerOf(held, asset) : held,
-          ),
-        }),
-      );
-    }
-    this.assets.announce();
+    this.assets.patch(
+      assets.flatMap((asset) =>
+        tilesCovering(boundsOf(asset.geometry), TILE_ZOOMS.assets.max).map(
+          (tile): [Tile, TilePatch<AssetTile>] => [
+            tile,
+            (content) => ({
+              assets: content.assets.map((held) =>
+                held.id === asset.id ? newerOf(held, asset) : held,
+              ),
+            }),
+          ],
+        ),
+      ),
+    );
   }
 
   /** Events may have been missed. What is on screen stays until its replacement arrives. */
@@ -132,6 +123,17 @@ export class MapTiles {
   stop(): void {
     this.isStopped = true;
     for (const cache of this.caches()) cache.stop();
+  }
+
+  private patchDefects<Change extends LatLng>(
+    changes: readonly Change[],
+    patchOf: (change: Change, filter: DefectFilter) => TilePatch<DefectTile>,
+  ): void {
+    this.changesHeard += 1;
+    for (const { filter, cache } of this.byFilter.values())
+      cache.patch(
+        changes.map((change) => [tileAt(change, TILE_ZOOMS.defects.max), patchOf(change, filter)]),
+      );
   }
 
   private caches(): Pick<TileCache<unknown>, 'markAllStale' | 'stop'>[] {

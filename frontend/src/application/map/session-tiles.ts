@@ -21,7 +21,10 @@ export const mapTilesOf = perSession((session) => {
   );
   const stops = [
     // Events, and the replies to this user's own changes, which come even when the socket cannot.
-    defectCacheOf(session).onChange((defects) => tiles.defectsChanged(defects)),
+    defectCacheOf(session).onChange((defects) =>
+      tiles.defectsChanged(defects, session.connection.store.getState().live === 'live'),
+    ),
+    session.live.on('recount', (recounts) => tiles.defectsRecounted(recounts)),
     session.live.on('asset', (events) => tiles.assetsChanged(events.map(({ record }) => record))),
     session.live.on('stale', () => tiles.markAllStale()),
     session.connection.onReconnect(() => tiles.markAllStale()),

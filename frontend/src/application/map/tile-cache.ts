@@ -22,7 +22,7 @@ export interface HeldTile<Content> extends StoredTile<Content> {
 }
 
 /** Gives the changed content, or null when only the server can work it out. */
-export type TilePatch<Content> = (content: Content) => Content | null;
+export type TilePatch<Content> = (content: Content, tile: Tile) => Content | null;
 
 interface Entry<Content> {
   tile: Tile;
@@ -89,12 +89,18 @@ export class TileCache<Content> {
     this.accept(this.touch(tile), content);
   }
 
-  /** Applies a live change to every held tile around `tiles`. Call `announce` after a batch. */
-  patch(tiles: Tile[], patch: TilePatch<Content>): void {
-    for (const entry of tiles.flatMap((tile) => this.around(tile))) {
-      if (entry.state === 'loading') entry.missed.push(patch);
-      this.apply(entry, patch);
+  /** Applies each live change to every held tile around its own. */
+  patch(changes: [Tile, TilePatch<Content>][]): void {
+    let hasChanged = false;
+    for (const [tile, patch] of changes) {
+      for (const entry of this.around(tile)) {
+        const { held, state } = entry;
+        if (state === 'loading') entry.missed.push(patch);
+        this.apply(entry, patch);
+        hasChanged ||= entry.held !== held || entry.state !== state;
+      }
     }
+    if (hasChanged) this.announce();
   }
 
   markAllStale(): void {
@@ -179,7 +185,7 @@ export class TileCache<Content> {
 
   private apply(entry: Entry<Content>, patch: TilePatch<Content>): void {
     if (!entry.held) return;
-    const content = patch(entry.held.content);
+    const content = patch(entry.held.content, entry.held.tile);
     if (content === null) {
       if (entry.state === 'fresh') entry.state = 'stale';
     } else if (content !== entry.held.content) {

@@ -1,5 +1,5 @@
 import type { Engine, Queries } from '../database';
-import { idType, required } from './columns';
+import { idType, primary, required } from './columns';
 
 export interface RollupTables {
   /** Defects counted for each square of the map at several levels, kept in step with every write. */
@@ -10,6 +10,8 @@ export interface RollupTables {
     /** JSON of `Tallies`. */
     tallies: string;
   };
+  /** The number of each organization's latest recount. */
+  rollupRevisions: { orgId: string; revision: number };
 }
 
 export async function createRollupTables({ schema }: Queries, engine: Engine): Promise<void> {
@@ -19,5 +21,10 @@ export async function createRollupTables({ schema }: Queries, engine: Engine): P
     .addColumn('square', 'bigint', required)
     .addColumn('tallies', 'text', required)
     .addPrimaryKeyConstraint('defectRollupsKey', ['orgId', 'square'])
+    .execute();
+  await schema
+    .createTable('rollupRevisions')
+    .addColumn('orgId', idType(engine), primary)
+    .addColumn('revision', 'bigint', required)
     .execute();
 }
