@@ -18,7 +18,8 @@ import type { Services } from '../services';
 import { loadDefect, loadDefects } from './defect-records';
 import { nearestFirst } from './search/nearest-first';
 import { newestFirst, worstFirst } from './search/newest-first';
-import { chooseRoute, countUpTo, type Plan, type Search } from './search/search';
+import { chooseRoute, type Plan, type Search } from './search/search';
+import { totalOf } from './search/total';
 
 type Reader = Pick<Caller, 'orgId' | 'organization'>;
 type ListRequest = ParsedInputOf<'listDefects'>;
@@ -70,7 +71,7 @@ async function listMatches(
   request: ListRequest,
 ): Promise<DefectPage> {
   const route = await chooseRoute(search);
-  const total = await countUpTo(search, route, LIMITS.exactTotal + 1);
+  const total = await totalOf(search, route);
   const { items, nextCursor } = await findPage(search, { route, total }, request);
   return {
     items: await loadDefects(

@@ -10,6 +10,8 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 
 const HALF_WAY_ROUND_M = 180 * METRES_PER_DEGREE;
+/** Covers the rounding that differs between JavaScript and the database. */
+export const SLACK_M = 1;
 
 function real(value: number): RawBuilder<number> {
   return sql`cast(${value} as double precision)`;

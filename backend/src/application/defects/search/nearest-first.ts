@@ -2,21 +2,29 @@ import {
   LIMITS,
   MORTON_ZOOM,
   mortonRangeOfTile,
+  tileAt,
   type Bounds,
   type LatLng,
   type MortonRange,
   type Tile,
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
-import { farthestWithinM, haversineFrom, metresOf, nearestWithinM, reachOf } from './great-circle';
+import {
+  farthestWithinM,
+  haversineFrom,
+  metresOf,
+  nearestWithinM,
+  reachOf,
+  SLACK_M,
+} from './great-circle';
 import { areaOf, matches, rangeTable, rowsOf, type Plan, type Search, type Sql } from './search';
 
 /** A tile with more defects than this is split, not read. */
 const MOST_READ_AT_ONCE = 1000;
-/** Tiles looked into with one query, once the page is full and only its last rows are in doubt. */
-const TILES_AT_ONCE = 24;
-/** Covers the rounding that differs between JavaScript and the database. */
-const SLACK_M = 1;
+/** Tiles looked into with one query. Their number doubles for as long as the page is not full. */
+const TILES_AT_ONCE = { first: 4, most: 32 };
+/** Some 250 m across, which is seldom crowded. */
+const START_ZOOM = 17;
 
 export interface DistancePosition {
   haversine: number;
@@ -40,6 +48,14 @@ function quartersOf({ z, x, y }: Tile): Tile[] {
 
 function overlaps(a: Bounds, b: Bounds): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
+/** Whether a tile holds `inner`, or one of the eight around it. */
+function adjoins({ z, x, y }: Tile, inner: Tile): boolean {
+  const shift = inner.z - z;
+  const reaches = (outer: number, at: number): boolean =>
+    (at - 1) >> shift <= outer && outer <= (at + 1) >> shift;
+  return reaches(x, inner.x) && reaches(y, inner.y);
 }
 
 function smallestHolding(tile: Tile, first: number, last: number): Tile {
@@ -91,24 +107,27 @@ export async function nearestFirst(
   if (isShort) return nearestOf(matches(search, route));
 
   let page: DistancePosition[] = [];
+  const home = tileAt(origin, START_ZOOM);
   const waiting: { tile: Tile; nearestM: number }[] = [];
   function enqueue(tile: Tile): void {
     const bounds = reachOf(tile);
     if (area && !overlaps(area, bounds)) return;
     if (after && farthestWithinM(origin, bounds) + SLACK_M < metresOf(after.haversine)) return;
-    waiting.push({ tile, nearestM: nearestWithinM(origin, bounds) - SLACK_M });
-    waiting.sort((a, b) => b.nearestM - a.nearestM);
+    // The way down to the origin is known without asking the database.
+    if (tile.z < START_ZOOM && adjoins(tile, home)) quartersOf(tile).forEach(enqueue);
+    else waiting.push({ tile, nearestM: nearestWithinM(origin, bounds) - SLACK_M });
   }
 
   enqueue({ z: 0, x: 0, y: 0 });
-  for (;;) {
+  for (let wanted = TILES_AT_ONCE.first; ; wanted *= 2) {
     const last = page[count - 1];
     const radiusM = Math.min(
       last ? metresOf(last.haversine) + SLACK_M : Infinity,
       search.circle?.radiusM ?? Infinity,
     );
     const tiles = waiting
-      .splice(last ? -TILES_AT_ONCE : -2)
+      .sort((a, b) => a.nearestM - b.nearestM)
+      .splice(0, Math.min(last ? Infinity : wanted, TILES_AT_ONCE.most))
       .filter(({ nearestM }) => nearestM <= radiusM)
       .map(({ tile }) => tile);
     if (tiles.length === 0) return page;

@@ -38,11 +38,14 @@ function newestOf<Row = TimePosition>(
 /** No page reaches back past the point where one facet alone would fill it. */
 async function floorByFacet(search: Search, count: number): Promise<TimePosition | undefined> {
   const facets = facetsMatching(search.query).map((facet) => `(${facet})`);
-  const lastOfEach = sql`with wanted (value) as (values ${sql.raw(facets.join(', '))})
-    select id, last_seen_at from defects where id in (
-      select (select id from ${rowsOn(search, 'time')} and facet = wanted.value
-        order by last_seen_at desc, id desc limit 1 offset ${sql.lit(count - 1)})
-      from wanted)`;
+  const wanted = sql.raw(`(values ${facets.join(', ')}) as wanted`);
+  const lastOfPage = sql`from ${rowsOn(search, 'time')} and facet = wanted.column1
+    order by last_seen_at desc, id desc limit 1 offset ${sql.lit(count - 1)}`;
+  // With no lateral joins, SQLite's subquery can give only one column.
+  const lastOfEach =
+    search.engine === 'postgres'
+      ? sql`select last.* from ${wanted}, lateral (select id, last_seen_at ${lastOfPage}) as last`
+      : sql`select id, last_seen_at from defects where id in (select (select id ${lastOfPage}) from ${wanted})`;
   return (await newestOf(search, lastOfEach, 1))[0];
 }
 

@@ -15,6 +15,7 @@ import {
   haversineOf,
   nearestWithinM,
   reachOf,
+  SLACK_M,
 } from './great-circle';
 
 // SQLite's planner has no statistics, and PostgreSQL's cannot see how filters go together. So the
@@ -41,7 +42,7 @@ export type Route = 'road' | 'time' | 'place' | 'spot';
 
 export interface Plan {
   route: Route;
-  /** Counted no further than just past the limit of an exact total. */
+  /** Exact up to the limit of an exact total, and any number past it otherwise. */
   total: number;
 }
 
@@ -104,7 +105,7 @@ function rangesOf(search: Search): MortonRange[] {
   const { circle } = search;
   const area = areaOf(search) ?? [-180, -90, 180, 90];
   const tiles = tilesAround(area, 1).filter(
-    (tile) => !circle || nearestWithinM(circle, reachOf(tile)) <= circle.radiusM + 1,
+    (tile) => !circle || nearestWithinM(circle, reachOf(tile)) <= circle.radiusM + SLACK_M,
   );
   // Two areas that do not meet leave no tile, and a list of values needs at least one row.
   return tiles.length > 0 ? mortonRangesOfTiles(tiles) : [[0, 0]];
@@ -138,15 +139,6 @@ export function matches(search: Search, route: Route, ranges?: MortonRange[]): S
   return isPostgres
     ? sql`select found.* from ${table}, lateral (${select} ${inRange} offset 0) as found`
     : sql`${select} ${table} cross join ${inRange}`;
-}
-
-export async function countUpTo(search: Search, route: Route, most: number): Promise<number> {
-  const found = sql`select 1 from (${matches(search, route)}) as matches limit ${sql.lit(most)}`;
-  const [row] = await rowsOf<{ count: number }>(
-    search,
-    sql`select count(*) as count from (${found}) as found`,
-  );
-  return row?.count ?? 0;
 }
 
 async function hasMoreThan(search: Search, route: Route, most: number): Promise<boolean> {
