@@ -36,14 +36,21 @@ function createClient(serverAddress: string, link: ApiLink): AxiosInstance {
     baseURL: `${serverAddress}/api`,
     timeout: CALL_TIMEOUT_MS,
     validateStatus: null,
+    // We use no cookies, and in a browser every request would first wait for a look at them.
+    withXSRFToken: false,
   });
 
-  client.interceptors.request.use((request) => {
-    if (request.isPublic) return request;
-    request.usedToken = link.accessToken();
-    request.headers.setAuthorization(`Bearer ${request.usedToken}`);
-    return request;
-  });
+  // Synchronous, so that a request has left before the render that follows it.
+  client.interceptors.request.use(
+    (request) => {
+      if (request.isPublic) return request;
+      request.usedToken = link.accessToken();
+      request.headers.setAuthorization(`Bearer ${request.usedToken}`);
+      return request;
+    },
+    null,
+    { synchronous: true },
+  );
 
   function unreachable(): Unreachable {
     link.onNoReply();
