@@ -1,5 +1,7 @@
 import { createContext, useContext } from 'react';
+import { Dimensions } from 'react-native';
 import { connectHttpApi } from '@/src/api/http-api';
+import { prepareFirstView } from '@/src/application/map/first-view';
 import { PositionTracker } from '@/src/application/position-tracker';
 import {
   createPreferences,
@@ -25,13 +27,16 @@ export interface AppCore {
 
 function startAppCore(): AppCore {
   const preferences = createPreferences();
-  const sessions = new SessionManager({
-    connectApi: connectHttpApi,
-    storage: deviceStorage,
-    secrets: secretStore,
-    cacheFiles,
-    signals: deviceSignals,
-  });
+  const sessions = new SessionManager(
+    {
+      connectApi: connectHttpApi,
+      storage: deviceStorage,
+      secrets: secretStore,
+      cacheFiles,
+      signals: deviceSignals,
+    },
+    (session) => prepareFirstView(session, Dimensions.get('window')),
+  );
   prepareOfflineStart();
   applyLanguage(null);
   preferences.subscribe(({ language }) => applyLanguage(language));

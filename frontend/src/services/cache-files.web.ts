@@ -2,7 +2,8 @@ import { clear, createStore, del, get, promisifyRequest, set } from 'idb-keyval'
 import type { CacheFiles, FileFolder, StoredFile } from './file-folder';
 
 interface Entry extends StoredFile {
-  content: Blob;
+  /** Text is kept as it is, since making a Blob holds up the page. */
+  content: Blob | string;
 }
 
 const store = createStore('server-copies', 'files');
@@ -16,21 +17,21 @@ function forgetUrl(path: string): void {
 function folderAt(folder: string): FileFolder {
   const pathOf = (name: string): string => `${folder}/${name}`;
   const read = (name: string): Promise<Entry | undefined> => get<Entry>(pathOf(name), store);
-  async function write(name: string, content: Blob): Promise<number> {
-    await set(
-      pathOf(name),
-      { name, content, bytes: content.size, savedAt: Date.now() } satisfies Entry,
-      store,
-    );
-    return content.size;
+  async function write(name: string, content: Entry['content']): Promise<number> {
+    const bytes = typeof content === 'string' ? content.length : content.size;
+    await set(pathOf(name), { name, content, bytes, savedAt: Date.now() } satisfies Entry, store);
+    return bytes;
   }
   return {
     list: () =>
       store('readonly', (files) =>
         promisifyRequest<Entry[]>(files.getAll(IDBKeyRange.bound(pathOf(''), pathOf('\uffff')))),
       ),
-    readText: async (name) => (await read(name))?.content.text() ?? null,
-    writeText: (name, text) => write(name, new Blob([text])),
+    async readText(name) {
+      const content = (await read(name))?.content ?? null;
+      return content instanceof Blob ? content.text() : content;
+    },
+    writeText: write,
     async download(name, url) {
       const response = await fetch(url);
       if (!response.ok) throw new Error(`Download failed with status ${response.status}`);
@@ -38,7 +39,7 @@ function folderAt(folder: string): FileFolder {
     },
     async uriOf(name) {
       const entry = objectUrls.has(pathOf(name)) ? undefined : await read(name);
-      if (entry && !objectUrls.has(pathOf(name)))
+      if (entry?.content instanceof Blob && !objectUrls.has(pathOf(name)))
         objectUrls.set(pathOf(name), URL.createObjectURL(entry.content));
       return objectUrls.get(pathOf(name)) ?? null;
     },

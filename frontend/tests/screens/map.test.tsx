@@ -248,8 +248,23 @@ it('a link opens a defect in its place', async () => {
   expect(drawn('assets')).toHaveLength(1);
 });
 
+it('asks for its first view once, and for a remembered one before the map has a size', async () => {
+  const { script } = phone.backend;
+  seedStreet();
+  await openMap();
+  await panMap(STREET);
+  await wait(1000);
+  killApp();
+  const tilesBefore = script.callsTo('getDefectTile').length;
+
+  await openApp();
+  expect(script.callsTo('getDefectTile').length).toBeGreaterThan(tilesBefore);
+  expect(script.callsTo('getMapStart')).toHaveLength(1);
+});
+
 it('says why the map is empty: a failed load, no roads yet, or no Mapbox token', async () => {
-  phone.backend.script.failNext('getMapStart', problem('forbidden'));
+  // Once as the session opens, and once more as the screen does.
+  for (const _try of [1, 2]) phone.backend.script.failNext('getMapStart', problem('forbidden'));
   await openMap();
   await tap('map-retry');
   expect(screen.getByText(/No roads yet/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { cameraSchema, defectFilterSchema } from '@road-inspect/domain';
 import debounce from 'lodash.debounce';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { perSession } from '../session/session';
+import { perSession, type Session } from '../session/session';
 import { readStored } from '../stored-json';
 
 const STORE_AFTER_MS = 400;
@@ -18,25 +18,24 @@ const settingsSchema = z.object({
   showsRoadNames: z.boolean().default(true),
   showsCondition: z.boolean().default(false),
 });
-export type MapSettings = z.infer<typeof settingsSchema> & { isRestored: boolean };
+export type MapSettings = z.infer<typeof settingsSchema>;
 
 /** How this user left the map on this server. */
-export const mapSettingsOf = perSession((session): StoreApi<MapSettings> => {
+export const mapSettingsOf = perSession((): StoreApi<MapSettings> =>
+  createStore(() => settingsSchema.parse({})),
+);
+
+/** Reads the stored settings, and stores every change from then on. */
+export async function restoreMapSettings(session: Session): Promise<void> {
   const key = `map/${session.owner}`;
-  const settings = createStore<MapSettings>(() => ({
-    ...settingsSchema.parse({}),
-    isRestored: false,
-  }));
+  const settings = mapSettingsOf(session);
   // A choice that cannot be stored still holds until the app closes.
   const store = debounce(
     () => void session.storage.set(key, JSON.stringify(settings.getState())).catch(() => undefined),
     STORE_AFTER_MS,
     { leading: true },
   );
-  void readStored(session.storage.get(key), settingsSchema).then((stored) => {
-    settings.setState({ ...stored, isRestored: true });
-    settings.subscribe(store);
-  });
+  settings.setState({ ...(await readStored(session.storage.get(key), settingsSchema)) });
+  settings.subscribe(store);
   session.onEnd(store.flush);
-  return settings;
-});
+}

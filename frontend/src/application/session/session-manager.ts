@@ -23,7 +23,11 @@ export class SessionManager {
   private readonly stored: StoredSession;
   private leaving: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly device: Device) {
+  /** `prepare` runs for each session before any screen is given it. */
+  constructor(
+    private readonly device: Device,
+    private readonly prepare?: (session: Session) => Promise<void>,
+  ) {
     this.stored = new StoredSession(withRoomFromCache(device.storage), device.secrets);
   }
 
@@ -90,6 +94,7 @@ export class SessionManager {
       onRefused: (refusal) => void this.close(session, refusal),
     });
     await session.start();
+    await this.prepare?.(session);
     this.store.setState({ isRestoring: false, session, refusal: null });
   }
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { STREET_ZOOM } from '@/src/application/map/clusters';
 import { MAP_MODES } from '@/src/application/map/map-settings';
 import { cameraAbovePanel, type Pinned } from '@/src/application/map/selection';
-import { useChangeMapSettings, useMapSetting } from '@/src/hooks/map/use-map-settings';
+import { useChangeMapSettings } from '@/src/hooks/map/use-map-settings';
 import type { MapHandle } from '../MapCanvas';
 
 const linkSchema = z.object({
@@ -34,7 +34,6 @@ export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
   const navigation = useNavigation<{ setParams(params: object): void }>();
   const { height } = useWindowDimensions();
   const changeSettings = useChangeMapSettings();
-  const isRestored = useMapSetting('isRestored');
   const [link, setLink] = useState<MapLink>({ pinned: null, vehicleId: undefined });
 
   useEffect(() => {
@@ -45,7 +44,6 @@ export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
         : null;
     const place = lat === undefined || lng === undefined ? null : { lat, lng };
     const mode = layer ?? (vehicleId ? 'fleet' : pinned ? 'defects' : undefined);
-    if (!isRestored) return;
     if (!mode && !place)
       return setLink((held) => (held.vehicleId ? { ...held, vehicleId: undefined } : held));
     if (mode) changeSettings({ mode });
@@ -53,19 +51,7 @@ export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
       map.current?.moveTo(cameraAbovePanel(place, STREET_ZOOM, pinned || vehicleId ? height : 0));
     setLink({ pinned, vehicleId });
     navigation.setParams(NO_PARAMS);
-  }, [
-    lat,
-    lng,
-    layer,
-    defectId,
-    assetId,
-    vehicleId,
-    isRestored,
-    height,
-    map,
-    navigation,
-    changeSettings,
-  ]);
+  }, [lat, lng, layer, defectId, assetId, vehicleId, height, map, navigation, changeSettings]);
 
   return link;
 }
