@@ -10,6 +10,7 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { largestFirst, markOfCell, markOfPin, mergeCrowded, reachAt, type Mark } from './clusters';
 import { PIN_LIFT } from './hit-test';
 import { pointFeature } from './map-source';
+import { remembered } from './remembered';
 import type { Drawing, ShownTile } from './tile-feed';
 
 export type PinLook = Defect['status'] | 'ordered' | 'waiting';
@@ -70,16 +71,6 @@ export function waitingFeature(defect: Defect): Feature {
   return featureOf(markOfPin(pinOf(defect)), 'waiting');
 }
 
-/** The results of `make`, kept for as long as their argument lives. */
-function remembered<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new WeakMap<Key, Value>();
-  return (key) => {
-    let value = made.get(key);
-    if (value === undefined) made.set(key, (value = make(key)));
-    return value;
-  };
-}
-
 interface TileMarks {
   inner: Feature[];
   /** Close enough to the tile's edge to crowd a mark of the next one. */
@@ -88,13 +79,14 @@ interface TileMarks {
 
 // With these, a live event costs the clustering of one tile and of the seams, not of the whole view.
 const markOfHeldPin = remembered(markOfPin);
+const markOfHeldCell = remembered(markOfCell);
 const featureOfMark = remembered((mark: Mark) => featureOf(mark));
 const clusteredParts = remembered((_content: DefectTile) => new Map<string, TileMarks>());
 
 function clusterTile({ pins, cells }: DefectTile, tile: Tile, level: number): TileMarks {
   const side = 2 ** tile.z;
   // What is held may be a larger tile that stands in for this one.
-  const inside = [...cells.map(markOfCell), ...pins.map(markOfHeldPin)].filter(
+  const inside = [...cells.map(markOfHeldCell), ...pins.map(markOfHeldPin)].filter(
     ({ x, y }) => Math.floor(x * side) === tile.x && Math.floor(y * side) === tile.y,
   );
   // Twice, since pins that have become a cluster need more room.

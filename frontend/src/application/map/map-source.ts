@@ -27,6 +27,8 @@ export interface MapSource {
   features: FeatureCollection | StoreApi<FeatureCollection>;
   layers: MapLayer[];
   isPressable?: boolean;
+  /** Holds only points, of which few change at a time. */
+  hasLivePoints?: boolean;
 }
 
 export interface MapView {

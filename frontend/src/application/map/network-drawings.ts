@@ -9,6 +9,7 @@ import {
 } from '@road-inspect/domain';
 import type { Feature } from 'geojson';
 import { pointFeature } from './map-source';
+import { remembered } from './remembered';
 import type { Drawing } from './tile-feed';
 
 /** Street zoom: from here the assets show. */
@@ -18,28 +19,22 @@ const ROAD_NAMES_FROM_ZOOM = 11;
 /** Local roads are drawn to recede behind the others, which would leave a network of nothing else faint. */
 const UNCLASSIFIED_RANK = ROAD_CLASSES.indexOf('secondary');
 
-const decoded = new WeakMap<RoadTile, Feature[]>();
-
-function roadFeatures(content: RoadTile): Feature[] {
-  const features =
-    decoded.get(content) ??
-    content.roads.map(({ id, name, roadClass, condition, path }): Feature => ({
-      type: 'Feature',
-      geometry: {
-        type: 'MultiLineString',
-        coordinates: decodeTilePath(path, content.scale),
-      },
-      properties: {
-        kind: 'road',
-        id,
-        name,
-        rank: content.isUnclassified ? UNCLASSIFIED_RANK : ROAD_CLASSES.indexOf(roadClass),
-        condition,
-      },
-    }));
-  decoded.set(content, features);
-  return features;
-}
+const roadFeatures = remembered((content: RoadTile) =>
+  content.roads.map(({ id, name, roadClass, condition, path }): Feature => ({
+    type: 'Feature',
+    geometry: {
+      type: 'MultiLineString',
+      coordinates: decodeTilePath(path, content.scale),
+    },
+    properties: {
+      kind: 'road',
+      id,
+      name,
+      rank: content.isUnclassified ? UNCLASSIFIED_RANK : ROAD_CLASSES.indexOf(roadClass),
+      condition,
+    },
+  })),
+);
 
 export const ROAD_DRAWING: Drawing<RoadTile> = {
   refetchEveryMs: 15_000,

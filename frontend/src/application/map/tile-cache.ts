@@ -24,10 +24,12 @@ export interface HeldTile<Content> extends StoredTile<Content> {
 /** Gives the changed content, or null when only the server can work it out. */
 export type TilePatch<Content> = (content: Content, tile: Tile) => Content | null;
 
+export type TileState = 'stale' | 'loading' | 'fresh' | 'failed';
+
 interface Entry<Content> {
   tile: Tile;
   held?: HeldTile<Content>;
-  state: 'stale' | 'loading' | 'fresh' | 'failed';
+  state: TileState;
   /** Events that came during the request, which its reply may not reflect. */
   missed: TilePatch<Content>[];
 }
@@ -60,7 +62,8 @@ export class TileCache<Content> {
 
   /** The tile, or the one around it that stands in for it. */
   find(tile: Tile): HeldTile<Content> | undefined {
-    return (this.completeAround(tile) ?? this.around(tile).find(({ held }) => held))?.held;
+    const around = this.around(tile);
+    return (this.completeAmong(around) ?? around.find(({ held }) => held))?.held;
   }
 
   /** As `find`, looking in the store too. It asks nothing of the server. */
@@ -74,13 +77,15 @@ export class TileCache<Content> {
     return [...this.entries.values()].flatMap(({ held }) => (held ? [held.content] : []));
   }
 
-  stateOf(tile: Tile): Entry<Content>['state'] {
-    return (this.completeAround(tile) ?? this.entries.get(keyOf(tile)))?.state ?? 'stale';
+  stateOf(tile: Tile): TileState {
+    return (
+      (this.completeAmong(this.around(tile)) ?? this.entries.get(keyOf(tile)))?.state ?? 'stale'
+    );
   }
 
   /** Fetches the tile unless it is fresh or on its way. */
   want(tile: Tile): void {
-    const entry = this.completeAround(tile) ?? this.touch(tile);
+    const entry = this.completeAmong(this.around(tile)) ?? this.touch(tile);
     if (entry.state === 'stale' || entry.state === 'failed') void this.load(entry);
   }
 
@@ -138,8 +143,8 @@ export class TileCache<Content> {
     return found;
   }
 
-  private completeAround(tile: Tile): Entry<Content> | undefined {
-    return this.around(tile).find(
+  private completeAmong(entries: Entry<Content>[]): Entry<Content> | undefined {
+    return entries.find(
       ({ state, held }) => state === 'fresh' && held && this.set.isComplete?.(held.content),
     );
   }

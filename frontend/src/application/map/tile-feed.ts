@@ -2,8 +2,9 @@ import { tilesInView, type Tile } from '@road-inspect/domain';
 import type { Feature, FeatureCollection } from 'geojson';
 import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { collectionOf, NO_FEATURES, type MapView } from './map-source';
-import type { HeldTile, TileCache } from './tile-cache';
+import type { HeldTile, TileCache, TileState } from './tile-cache';
 
 /** Tiles that arrive this close together are drawn in one go. */
 const GATHER_MS = 120;
@@ -86,38 +87,38 @@ export class TileFeed<Content> {
     this.load('failed');
   }
 
-  private inState(state: ReturnType<TileCache<Content>['stateOf']>): Tile[] {
-    return this.tiles.filter((tile) => this.cache?.stateOf(tile) === state);
+  private tilesByState(): Record<TileState, Tile[]> {
+    const groups: Record<TileState, Tile[]> = { stale: [], loading: [], fresh: [], failed: [] };
+    for (const tile of this.tiles) groups[this.cache?.stateOf(tile) ?? 'stale'].push(tile);
+    return groups;
   }
 
   private load(state: 'stale' | 'failed'): void {
-    for (const tile of this.inState(state)) this.cache?.want(tile);
-    this.report();
-  }
-
-  /** Tiles on their way with nothing of their own to show meanwhile. */
-  private awaited(): Tile[] {
-    return this.inState('loading').filter((tile) => this.cache?.find(tile)?.tile.z !== tile.z);
+    for (const tile of this.tilesByState()[state]) this.cache?.want(tile);
+    this.report(this.tilesByState());
   }
 
   private update(): void {
-    if (this.inState('stale').length > 0) this.refetchStale();
-    if (!this.report().isLoading) return this.draw();
+    let groups = this.tilesByState();
+    if (groups.stale.length > 0) {
+      this.refetchStale();
+      groups = this.tilesByState();
+    }
+    if (!this.report(groups).isLoading) return this.draw();
     // On a change of zoom, the old picture serves better than half of the new one.
     const drawnZoom = this.drawn.shown[0]?.tile.z;
     if (drawnZoom === undefined || drawnZoom === this.tiles[0]?.z) this.drawSoon();
   }
 
-  private report(): FeedStatus {
-    const failed = this.inState('failed');
+  private report({ loading, failed }: Record<TileState, Tile[]>): FeedStatus {
     const ages = failed.flatMap((tile) => this.cache?.find(tile)?.savedAt ?? []);
     const status = {
-      isLoading: this.awaited().length > 0,
+      // Only those with nothing of their own to show meanwhile.
+      isLoading: loading.some((tile) => this.cache?.find(tile)?.tile.z !== tile.z),
       hasFailed: failed.length > 0,
       savedAt: ages.length > 0 ? Math.min(...ages) : null,
     };
-    if (JSON.stringify(status) !== JSON.stringify(this.status.getState()))
-      this.status.setState(status);
+    if (!shallow(status, this.status.getState())) this.status.setState(status);
     return status;
   }
 

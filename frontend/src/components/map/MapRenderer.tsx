@@ -27,8 +27,8 @@ function setUpMapbox(token: string): Promise<unknown> {
   return setUp;
 }
 
-/** Does what it can of the first map's work before that map is wanted. */
-export function warmUpRenderer(): void {
+/** Mapbox starts off the JavaScript thread, so it needs no sample to draw. */
+export function warmUpRenderer(_camera: Camera, _sample: RendererProps['sources']): void {
   const token = mapboxToken();
   if (token) void setUpMapbox(token);
 }

@@ -1,18 +1,7 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Asset } from 'expo-asset';
-import type {
-  GeoJSONSource,
-  LayerSpecification,
-  Map as MapLibreMap,
-  StyleSpecification,
-} from 'maplibre-gl';
-import {
-  currentFeatures,
-  hasText,
-  onFeaturesChange,
-  type MapLayer,
-  type MapSource,
-} from '@/src/application/map/map-source';
+import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import { hasText, type MapLayer } from '@/src/application/map/map-source';
 import { MAP_ICONS } from './map-icons';
 
 const LABEL_FONT = 'Inter Medium';
@@ -29,9 +18,11 @@ let decodedIcons: Promise<[string, ImageData, number][]> | undefined;
 export function loadIcons(): Promise<[string, ImageData, number][]> {
   decodedIcons ??= Promise.all(
     Object.entries(MAP_ICONS).map(async ([name, { uri, scale }]) => {
-      const image = new Image();
-      image.src = uri;
-      await image.decode();
+      // An Image would send each one through the page's resource loader.
+      const png = Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (byte) =>
+        byte.charCodeAt(0),
+      );
+      const image = await createImageBitmap(new Blob([png]));
       const { width, height } = image;
       const context = new OffscreenCanvas(width, height).getContext('2d', {
         willReadFrequently: true,
@@ -47,57 +38,7 @@ export function loadIcons(): Promise<[string, ImageData, number][]> {
   return decodedIcons;
 }
 
-function toSpecification(layer: MapLayer, source: string): LayerSpecification {
+export function toSpecification(layer: MapLayer, source: string): LayerSpecification {
   const font = hasText(layer) && { layout: { ...layer.layout, 'text-font': [LABEL_FONT] } };
   return { ...layer, ...font, source } as LayerSpecification;
-}
-
-interface Drawn {
-  source: MapSource;
-  stopFollowing(): void;
-}
-
-/** Brings a map in line with a list of sources, touching only what has changed. */
-export class SourceSync {
-  private readonly drawn = new Map<string, Drawn>();
-
-  constructor(private readonly map: MapLibreMap) {}
-
-  apply(sources: readonly MapSource[]): void {
-    for (const [id, { source, stopFollowing }] of this.drawn) {
-      const next = sources.find((candidate) => candidate.id === id);
-      if (next?.layers !== source.layers)
-        for (const layer of source.layers) this.map.removeLayer(layer.id);
-      if (next) continue;
-      stopFollowing();
-      this.map.removeSource(id);
-      this.drawn.delete(id);
-    }
-    let layerAbove: string | undefined;
-    for (const source of [...sources].reverse()) {
-      const before = this.drawn.get(source.id);
-      this.drawn.set(source.id, { source, stopFollowing: this.follow(source, before) });
-      // The map's own addLayer would write out the whole style again to check each layer. A test checks them.
-      if (before?.source.layers !== source.layers)
-        for (const layer of source.layers)
-          this.map.style.addLayer(toSpecification(layer, source.id), layerAbove, {
-            validate: false,
-          });
-      layerAbove = source.layers[0]?.id ?? layerAbove;
-    }
-  }
-
-  stop(): void {
-    for (const { stopFollowing } of this.drawn.values()) stopFollowing();
-  }
-
-  private follow(source: MapSource, before: Drawn | undefined): () => void {
-    if (before?.source.features === source.features) return before.stopFollowing;
-    const redraw = (): void =>
-      void this.map.getSource<GeoJSONSource>(source.id)?.setData(currentFeatures(source));
-    before?.stopFollowing();
-    if (before) redraw();
-    else this.map.addSource(source.id, { type: 'geojson', data: currentFeatures(source) });
-    return onFeaturesChange(source, redraw);
-  }
 }

@@ -11,7 +11,7 @@ import { applyPageChrome } from '@/src/services/page-chrome';
 import { ThemeContext, THEMES, type Theme } from '@/src/theme';
 import { FONT_FILES } from '@/src/theme/font-files';
 import { LaunchAnimation } from '../brand/LaunchAnimation';
-import { warmUpRenderer } from '../map/MapRenderer';
+import { warmUpMap } from '../map/warm-up-map';
 import { Overlays } from './Overlays';
 
 function navigationThemeOf({ isDark, ground }: Theme): typeof DarkTheme {
@@ -26,7 +26,7 @@ export function AppRoot(): ReactNode {
   const { language } = useFormat();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
-  useEffect(warmUpRenderer, []);
+  useEffect(() => warmUpMap(THEMES[core.preferences.getState().appearance]), [core]);
   useEffect(
     () => applyPageChrome({ language, isDark: theme.isDark, background: theme.ground }),
     [language, theme],
