@@ -1,7 +1,8 @@
 import { foldForSearch } from '@road-inspect/domain';
+import { batchesOf } from '../adapters/database/batches';
 import { AXIS_NAMES, COLUMN_NAMES, ROAD_NAME_COLUMNS, type Field } from './column-names';
 import { quoted, refusal } from './faults';
-import type { SourceRow, SourceTable } from './formats/source-table';
+import { cellReader, type SourceRow, type SourceTable } from './formats/source-table';
 import type { ReadOptions } from './options';
 
 /** A shapefile cuts its column names to this length. */
@@ -15,12 +16,6 @@ export interface Column {
 
 export function wordsOf(text: string): string[] {
   return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
-/** Fixed-width exports pad with NUL, which PostgreSQL cannot store; pasted text brings no-break spaces. */
-function cleaned(cell: string): string {
-  const isPlain = !cell.includes('\0') && !cell.includes('\u00a0');
-  return (isPlain ? cell : cell.replaceAll('\0', '').replaceAll('\u00a0', ' ')).trim();
 }
 
 /** A column name without case, accents, separators or a unit in brackets. */
@@ -57,9 +52,10 @@ export class ColumnFinder {
     private readonly table: SourceTable,
     private readonly map: NonNullable<ReadOptions['map']>,
   ) {
+    const cellOf = cellReader();
     this.columns = table.columns.map((name, index) => ({
       name,
-      read: ({ cells }) => cleaned(cells[index] ?? ''),
+      read: (row) => cellOf(row, index),
     }));
   }
 
@@ -88,9 +84,11 @@ export class ColumnFinder {
 
   /** Filled cells from all over a column. */
   sample(column: Column): string[] {
-    const filled = this.table.rows.map(column.read).filter(Boolean);
-    const step = Math.ceil(filled.length / SAMPLE_ROWS);
-    return filled.filter((_cell, index) => index % step === 0);
+    const { rows } = this.table;
+    return batchesOf(rows, Math.ceil(rows.length / SAMPLE_ROWS)).flatMap((stretch) => {
+      const filled = stretch.find((row) => column.read(row) !== '');
+      return filled ? [column.read(filled)] : [];
+    });
   }
 
   /** Of several columns, the first in which most values are understood. */

@@ -39,11 +39,7 @@ function parseDefinition(crs: string): InstanceType<typeof proj4.Proj> {
   }
 }
 
-/** Undefined where coordinates are WGS 84 degrees already. */
-export function projectionOf(declared: string | undefined): Projection | undefined {
-  const crs = declared?.trim();
-  if (!crs || /(CRS:?84|^WGS ?84|(^|\D)4326)$|^GEOGCS\["(GCS_)?WGS.(19)?84"/i.test(crs))
-    return undefined;
+export function projectionOf(crs: string): Projection {
   const source = parseDefinition(crs);
   const { datum_type: shift, a: radius } = source.datum;
   const isUnshifted = shift === NO_DATUM_SHIFT || shift === GRID_DATUM_SHIFT;

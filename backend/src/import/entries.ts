@@ -38,7 +38,10 @@ export function withExternalIds<Content>(
 }
 
 function isCopy(first: PlacedRow, second: PlacedRow): boolean {
-  return isDeepStrictEqual([first.cells, first.geometry], [second.cells, second.geometry]);
+  return isDeepStrictEqual(
+    [first.cells, first.at, first.shape],
+    [second.cells, second.at, second.shape],
+  );
 }
 
 export function readEntries<Content>(
@@ -47,7 +50,8 @@ export function readEntries<Content>(
   rules: EntryRules<Content>,
 ): Entry<Content>[] {
   const idColumn = finder.find('id');
-  const earlier = new Map<string, { first: PlacedRow; count: number }>();
+  const firstRows = new Map<string, PlacedRow>();
+  const repeats = new Map<string, number>();
   return readEach(rows, skipped, (row) => {
     const content = rules.read(row);
     // Spreadsheets and shapefiles may write the id 17 as 17.0.
@@ -57,13 +61,15 @@ export function readEntries<Content>(
     );
     const key = id || `~${sha256(JSON.stringify(rules.identity(row, content))).slice(0, 24)}`;
     const entry = { row: row.row, key, hasId: id !== '', at: row.at, content };
-    const same = earlier.get(key);
-    if (!same) {
-      earlier.set(key, { first: row, count: 1 });
+    const first = firstRows.get(key);
+    if (!first) {
+      firstRows.set(key, row);
       return entry;
     }
-    if (id && (!rules.mayShareId || isCopy(same.first, row)))
-      throw new RowFault(`repeats the id ${quoted(id)} of row ${same.first.row}`);
-    return { ...entry, key: `${key}\t${++same.count}` };
+    if (id && (!rules.mayShareId || isCopy(first, row)))
+      throw new RowFault(`repeats the id ${quoted(id)} of row ${first.row}`);
+    const count = (repeats.get(key) ?? 1) + 1;
+    repeats.set(key, count);
+    return { ...entry, key: `${key}\t${count}` };
   });
 }

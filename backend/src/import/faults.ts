@@ -1,8 +1,14 @@
-import { problem, type Problem } from '@road-inspect/domain';
+import { LIMITS, problem, type Problem } from '@road-inspect/domain';
 
 /** Stops the whole import, before anything is written. */
 export function refusal(message: string): Problem {
   return problem('invalid_input', message);
+}
+
+export function sizeRefusal(): Error {
+  return refusal(
+    `The file is over ${LIMITS.importBytes / 2 ** 20} MB unpacked. Split it and import the parts.`,
+  );
 }
 
 /** Leaves one row out. Not an `Error`, since a million stack traces would cost more than the import. */

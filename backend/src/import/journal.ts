@@ -22,13 +22,11 @@ const PAUSE_MS = 8;
 /** Announces nothing: one `bulk` change at the end spares the server an event for each row. */
 async function writeQuietly<Result>(
   { database }: Services,
-  orgId: string,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = await database.write(async (transaction) => {
-    await transaction.lock(orgId);
-    return work({ ...transaction, announce: () => undefined });
-  });
+  const result = await database.write((transaction) =>
+    work({ ...transaction, announce: () => undefined }),
+  );
   await sleep(PAUSE_MS);
   return result;
 }
@@ -62,41 +60,58 @@ export async function beginImport(
   return begun;
 }
 
-/** One step of an import. It fails if another process has given the import up. */
-export function writeStep<Result>(
+/** Fails if another process has given the import up, which none can then do before the commit. */
+async function confirmRunning(
+  { now }: Services,
+  { db, lock }: Transaction,
+  run: ImportRow,
+): Promise<void> {
+  await lock(run.orgId);
+  await db
+    .updateTable('imports')
+    .set({ aliveAt: now() })
+    .where('id', '=', run.id)
+    .where('abandoned', '=', 0)
+    .returning('id')
+    .executeTakeFirstOrThrow(() =>
+      problem('busy', 'The import stalled for too long and was undone.'),
+    );
+}
+
+export interface AddedBatch {
+  number: number;
+  keys: string[];
+}
+
+/** A step that can be taken back. `add` takes the organization's lock when it needs it. */
+export function addingStep(
+  services: Services,
+  run: ImportRow,
+  add: (transaction: Transaction) => Promise<AddedBatch[]>,
+): Promise<AddedBatch[]> {
+  return writeQuietly(services, async (transaction) => {
+    const batches = await add(transaction);
+    await confirmRunning(services, transaction, run);
+    for (const { number, keys } of batches)
+      await transaction.db
+        .insertInto('importBatches')
+        .values({ importId: run.id, number, keys: JSON.stringify(keys) })
+        .execute();
+    return batches;
+  });
+}
+
+/** Once this commits, the import stands. */
+export function lastStep<Result>(
   services: Services,
   run: ImportRow,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return writeQuietly(services, run.orgId, async (transaction) => {
-    await transaction.db
-      .updateTable('imports')
-      .set({ aliveAt: services.now() })
-      .where('id', '=', run.id)
-      .where('abandoned', '=', 0)
-      .returning('id')
-      .executeTakeFirstOrThrow(() =>
-        problem('busy', 'The import stalled for too long and was undone.'),
-      );
+  return writeQuietly(services, async (transaction) => {
+    await confirmRunning(services, transaction, run);
+    await transaction.db.deleteFrom('importBatches').where('importId', '=', run.id).execute();
     return work(transaction);
   });
-}
-
-export async function noteAdded(
-  { db }: Transaction,
-  run: ImportRow,
-  number: number,
-  keys: string[],
-): Promise<void> {
-  await db
-    .insertInto('importBatches')
-    .values({ importId: run.id, number, keys: JSON.stringify(keys) })
-    .execute();
-}
-
-/** Once this commits, the import stands. */
-export async function keepAdded({ db }: Transaction, run: ImportRow): Promise<void> {
-  await db.deleteFrom('importBatches').where('importId', '=', run.id).execute();
 }
 
 export async function endImport(services: Services, { id, orgId, kind }: ImportRow): Promise<void> {
@@ -112,6 +127,7 @@ async function undoOneBatch(
   { id, orgId, kind }: ImportRow,
 ): Promise<boolean> {
   const { db } = transaction;
+  await transaction.lock(orgId);
   await db.updateTable('imports').set({ abandoned: 1 }).where('id', '=', id).execute();
   const batch = await db
     .selectFrom('importBatches')
@@ -135,7 +151,7 @@ export async function undoImport(
   run: ImportRow,
   signal?: AbortSignal,
 ): Promise<void> {
-  while (await writeQuietly(services, run.orgId, (transaction) => undoOneBatch(transaction, run)))
+  while (await writeQuietly(services, (transaction) => undoOneBatch(transaction, run)))
     if (signal?.aborted) return;
   await endImport(services, run);
 }

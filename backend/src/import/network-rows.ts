@@ -4,7 +4,7 @@ import { ROAD_NAME_COLUMNS } from './column-names';
 import { wordsOf } from './columns';
 import { readEntries, withinLimit, type Entry } from './entries';
 import { RowFault } from './faults';
-import { placeRows } from './positions';
+import { geometryOfRow, placeRows } from './positions';
 import type { Reading } from './reading';
 import { knownAssetTypeOf, roadClassOf } from './values/network-words';
 
@@ -24,7 +24,7 @@ export function readRoadRows(reading: Reading): Entry<RoadContent>[] {
 
   return readEntries(reading, rows, {
     read(row) {
-      const { geometry } = row;
+      const geometry = geometryOfRow(row);
       if (geometry.type !== 'LineString' && geometry.type !== 'MultiLineString')
         throw new RowFault(`is a ${geometry.type}, and a road is a line`);
       return {
@@ -33,7 +33,7 @@ export function readRoadRows(reading: Reading): Entry<RoadContent>[] {
         geometry,
       };
     },
-    identity: ({ geometry }) => geometry,
+    identity: geometryOfRow,
     mayShareId: true,
   });
 }
@@ -66,7 +66,7 @@ export function readAssetRows(reading: Reading): Entry<AssetContent>[] {
       return {
         type: knownAssetTypeOf(typeText) ?? typeText,
         name: withinLimit(name?.read(row) || ref?.read(row) || '', LIMITS.titleLength, 'name'),
-        geometry: row.geometry,
+        geometry: geometryOfRow(row),
       };
     },
     // Importing again with another --type corrects the assets, and does not double them.

@@ -22,10 +22,10 @@ export interface Destination<Content> {
   store: Store<Content>;
 }
 
-/** A file's entries under one set of ids, beside the records that those ids have now. */
-interface Comparison<Content> {
+/** The keys of a file's entries under one set of ids, beside the records that have them now. */
+interface Comparison {
   idSet: number;
-  entries: Entry<Content>[];
+  keys: string[];
   stored: Map<string, StoredRecord>;
   agreeing: number;
   clashing: number;
@@ -54,21 +54,17 @@ function isSameThing<Content>(
 
 async function compare<Content>(
   destination: Destination<Content>,
-  fileEntries: Entry<Content>[],
+  entries: Entry<Content>[],
   idSet: number,
-): Promise<Comparison<Content>> {
+): Promise<Comparison> {
   const { orgId, store } = destination;
-  const entries = fileEntries.map((entry) => ({
-    ...entry,
-    key: store.keyFor(orgId, entry.hasId && idSet > 1 ? `${idSet}\t\t${entry.key}` : entry.key),
-  }));
-  const stored = await findStored(
-    destination,
-    entries.map(({ key }) => key),
+  const keys = entries.map(({ key, hasId }) =>
+    store.keyFor(orgId, hasId && idSet > 1 ? `${idSet}\t\t${key}` : key),
   );
-  const comparison = { idSet, entries, stored, agreeing: 0, clashing: 0 };
-  for (const entry of entries) {
-    const record = entry.hasId ? stored.get(entry.key) : undefined;
+  const stored = await findStored(destination, keys);
+  const comparison = { idSet, keys, stored, agreeing: 0, clashing: 0 };
+  for (const [index, entry] of entries.entries()) {
+    const record = entry.hasId ? stored.get(keys[index] ?? '') : undefined;
     if (record) comparison[isSameThing(store, entry, record) ? 'agreeing' : 'clashing']++;
   }
   return comparison;
@@ -82,8 +78,8 @@ async function chooseIdSet<Content>(
   destination: Destination<Content>,
   entries: Entry<Content>[],
   setCount: number,
-): Promise<Comparison<Content>> {
-  let free: Comparison<Content> | undefined;
+): Promise<Comparison> {
+  let free: Comparison | undefined;
   for (let idSet = 1; idSet <= setCount; idSet++) {
     const comparison = await compare(destination, entries, idSet);
     if (comparison.agreeing > comparison.clashing) return comparison;
@@ -107,7 +103,10 @@ async function findExported<Content>(
   return new Set((await findStored(destination, ids)).keys());
 }
 
-/** Sorts a file's entries into new, changed and unchanged, and writes nothing. */
+/**
+ * Sorts a file's entries into new, changed and unchanged, and writes nothing. Each entry is given
+ * the store's key in place, since a large file's entries are most of the memory.
+ */
 export async function planImport<Content>(
   destination: Destination<Content>,
   fileEntries: Entry<Content>[],
@@ -121,10 +120,11 @@ export async function planImport<Content>(
       plan.skipped.push({ row, reason: 'was exported from this organization' });
     return !exported.has(key);
   });
-  const { idSet, entries, stored } = await chooseIdSet(destination, foreign, idSetCount);
+  const { idSet, keys, stored } = await chooseIdSet(destination, foreign, idSetCount);
 
   const differing: Entry<Content>[] = [];
-  for (const entry of entries) {
+  for (const [index, entry] of foreign.entries()) {
+    entry.key = keys[index] ?? '';
     const record = stored.get(entry.key);
     if (!record) plan.added.push(entry);
     else if (!store.canMove && !isSameThing(store, entry, record)) {

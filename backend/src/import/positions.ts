@@ -6,15 +6,20 @@ import {
   type LatLng,
   type Position,
 } from '@road-inspect/domain';
-import { projectionOf, type Projection } from './crs';
+import type { Projection } from './crs';
 import { readEach, refusal, RowFault } from './faults';
 import type { SourceRow } from './formats/source-table';
 import { findGeometrySource } from './geometry-source';
 import type { Reading } from './reading';
 
 export interface PlacedRow extends SourceRow {
-  geometry: Geometry;
   at: LatLng;
+  /** Left out for a point, which `at` holds in half the memory. */
+  shape: Geometry | undefined;
+}
+
+export function geometryOfRow({ at, shape }: PlacedRow): Geometry {
+  return shape ?? { type: 'Point', coordinates: [at.lng, at.lat] };
 }
 
 /** About 20 km around the roads still counts as the organization's area. */
@@ -69,8 +74,7 @@ function describe(position: Position | undefined): string {
 
 /** Gives each row its geometry in WGS 84 degrees. Refuses a file whose positions are mostly doubtful. */
 export function placeRows(reading: Reading, needsLines: boolean): PlacedRow[] {
-  const { table, finder, options, area, skipped, notices } = reading;
-  const project = projectionOf(options.crs ?? table.crs);
+  const { table, finder, options, project, area, skipped, notices } = reading;
   const geometryIn = findGeometrySource(table, finder, {
     needsLines,
     isProjected: project !== undefined,
@@ -102,7 +106,7 @@ export function placeRows(reading: Reading, needsLines: boolean): PlacedRow[] {
     return {
       row: source.row,
       cells: source.cells,
-      geometry,
+      shape: geometry.type === 'Point' ? undefined : geometry,
       at: vertices.length === 1 ? { lat, lng } : anchorOf(geometry),
     };
   });

@@ -1,5 +1,6 @@
 import type { Bounds } from '@road-inspect/domain';
 import { ColumnFinder } from './columns';
+import type { Projection } from './crs';
 import type { SkippedRow } from './faults';
 import { readSourceTable } from './formats/read-file';
 import type { SourceTable } from './formats/source-table';
@@ -10,10 +11,19 @@ export interface Reading {
   table: SourceTable;
   finder: ColumnFinder;
   options: ReadOptions;
+  /** Undefined where coordinates are WGS 84 degrees already. */
+  project: Projection | undefined;
   /** Around the organization's roads; undefined before it has some. */
   area: Bounds | undefined;
   skipped: SkippedRow[];
   notices: string[];
+}
+
+const WGS84 = /(CRS:?84|^WGS ?84|(^|\D)4326)$|^GEOGCS\["(GCS_)?WGS.(19)?84"/i;
+
+/** Few files need the list of coordinate systems, which is slow to load. */
+async function loadProjection(crs = ''): Promise<Projection | undefined> {
+  return crs === '' || WGS84.test(crs) ? undefined : (await import('./crs')).projectionOf(crs);
 }
 
 export async function startReading(
@@ -23,5 +33,6 @@ export async function startReading(
 ): Promise<Reading> {
   const table = await readSourceTable(file, options);
   const finder = new ColumnFinder(table, options.map ?? {});
-  return { table, finder, options, area, skipped: [], notices: [] };
+  const project = await loadProjection((options.crs ?? table.crs)?.trim());
+  return { table, finder, options, project, area, skipped: [], notices: [] };
 }

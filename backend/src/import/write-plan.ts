@@ -1,28 +1,17 @@
-import { mortonOf } from '@road-inspect/domain';
 import { batchesOf } from '../adapters/database/batches';
 import type { Transaction } from '../adapters/database/database';
 import type { ImportRow } from '../adapters/database/schema/imports';
 import type { Services } from '../application/services';
 import type { Entry } from './entries';
-import { keepAdded, noteAdded, writeStep } from './journal';
+import { lastStep } from './journal';
 import { DECIDED_IN_APP, type Plan } from './plan';
 import type { Store } from './stores/store';
-
-/** A phone's write waits for at most one step. Smaller ones rewrite the same index pages more often. */
-const ROWS_PER_STEP = 5000;
+import { writeAdded } from './write-added';
 
 export interface WriteControls {
   onProgress?: (written: number, total: number) => void;
   /** Stops the import, which is then undone. */
   signal?: AbortSignal;
-}
-
-/** Neighbours share index pages and rollup cells, so each step writes far fewer of both. */
-function inPlaceOrder<Content>(entries: Entry<Content>[]): Entry<Content>[] {
-  return entries
-    .map((entry) => ({ entry, morton: mortonOf(entry.at) }))
-    .sort((first, second) => first.morton - second.morton)
-    .map(({ entry }) => entry);
 }
 
 /** Returns the entries that someone decided on in the app after the plan was made. */
@@ -57,26 +46,14 @@ export async function writePlan<Content>(
   await services.database.favourBulkWrites();
   const now = services.now();
   const total = plan.added.length + plan.changed.length;
-  for (const [number, batch] of batchesOf(inPlaceOrder(plan.added), ROWS_PER_STEP).entries()) {
-    signal?.throwIfAborted();
-    await writeStep(services, run, async (transaction) => {
-      await store.add(transaction, run.orgId, batch, now);
-      await noteAdded(
-        transaction,
-        run,
-        number,
-        batch.map(({ key }) => key),
-      );
-    });
-    onProgress?.(number * ROWS_PER_STEP + batch.length, total);
-  }
+  const onWritten = (rows: number): void => onProgress?.(rows, total);
+  await writeAdded(services, run, store, plan.added, { now, onWritten, signal });
 
   // The journal cannot take a change back, so all changes share the step that makes the import stand.
   signal?.throwIfAborted();
-  const overtaken = await writeStep(services, run, async (transaction) => {
-    await keepAdded(transaction, run);
-    return writeChanges(transaction, run, store, plan.changed, now);
-  });
+  const overtaken = await lastStep(services, run, (transaction) =>
+    writeChanges(transaction, run, store, plan.changed, now),
+  );
   if (plan.changed.length > 0) onProgress?.(total, total);
   return {
     ...plan,

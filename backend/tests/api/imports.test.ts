@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { ImportKind } from '../../src/adapters/database/schema/imports';
+import { countDefects } from '../../src/application/map/defect-counts';
 import { importFile, type ImportRequest } from '../../src/import/import-file';
 import {
+  addingStep,
   beginImport,
-  noteAdded,
+  lastStep,
   undoAbandonedImports,
   undoImport,
-  writeStep,
 } from '../../src/import/journal';
 import { fileWith, MAIN_STREET, manyReports } from '../support/import-files';
 import { attachScan } from '../support/meshes';
@@ -164,12 +165,33 @@ test.each(['defects', 'assets'] as const)(
   },
 );
 
+test('an import of several steps counts each row once, also when it is stopped and run again', async () => {
+  const { load, server, id } = await startImporting();
+  const counted = async () => (await countDefects(server.services.database.read, id, {})).total;
+  const content = manyReports(21_000);
+  const stopping = new AbortController();
+  const stopHalfWay = (written: number) =>
+    written >= 10_000 && stopping.abort(new Error('Stopped'));
+
+  await expect(
+    load('defects', content, { signal: stopping.signal, onProgress: stopHalfWay }),
+  ).rejects.toThrow('Stopped');
+  expect(await counted()).toBe(0);
+
+  const progress: number[] = [];
+  expect(
+    await load('defects', content, { onProgress: (written) => progress.push(written) }),
+  ).toEqual(counts(21_000, 0, 0));
+  expect(progress.at(-1)).toBe(21_000);
+  expect(await counted()).toBe(21_000);
+});
+
 test('an import that is taken back keeps a defect that was scanned meanwhile', async () => {
   const depot = await startImporting();
   const { services } = depot.server;
   const ids = await depot.seedDefects({ note: 'scanned' }, { note: 'untouched' });
   const run = await beginImport(services, depot.id, 'defects');
-  await writeStep(services, run, (transaction) => noteAdded(transaction, run, 0, ids));
+  await addingStep(services, run, async () => [{ number: 0, keys: ids }]);
   await attachScan(depot.server, depot, ids[0]!, { depthMm: 40, areaCm2: 900, volumeL: 2 });
 
   await undoImport(services, run);
@@ -187,8 +209,9 @@ test('one import runs at a time, and one that has gone silent is given up', asyn
   server.clock.offsetMs = 6 * 60_000;
   await undoAbandonedImports(server.services);
 
-  await expect(writeStep(server.services, stalled, async () => undefined)).rejects.toThrow(
-    /undone/,
-  );
+  for (const step of [addingStep, lastStep])
+    await expect(
+      step(server.services, stalled, async () => [{ number: 0, keys: [] }]),
+    ).rejects.toThrow(/undone/);
   expect(await load('defects', REPORTS)).toEqual(counts(3, 0, 0));
 });

@@ -3,12 +3,12 @@ import { commandLine } from '../support/command-line';
 import { fileWith, manyReports } from '../support/import-files';
 import { startTestServer } from '../support/test-server';
 
-/** Starts an import of eight steps, and returns when the first one is stored. */
+/** Starts an import of many steps, and returns when a tenth of it is stored. */
 async function importUnderWay() {
   const server = await startTestServer();
   const org = await server.organization();
   const cli = commandLine(server);
-  const importing = cli.start('import', 'defects', await fileWith(manyReports(40_000)));
+  const importing = cli.start('import', 'defects', await fileWith(manyReports(100_000)));
   let progress = '';
   importing.child.stderr.on('data', (chunk) => (progress += chunk));
   await expect.poll(() => progress, { timeout: 90_000 }).toContain('Written');

@@ -11,6 +11,11 @@ export interface Transaction {
   announce(change: Change): void;
   /** Waits for other writers that took the same name. Defect writers take their organization's id. */
   lock(name: string): Promise<void>;
+  /**
+   * Whether a bulk writer should add more before it commits. SQLite's commit writes out each changed
+   * page, so there it should until another process waits. PostgreSQL's costs next to nothing.
+   */
+  gainsByGoingOn(): boolean;
 }
 
 export interface Database {

@@ -1,9 +1,11 @@
-import type {
-  Compilable,
-  CompiledQuery,
-  Insertable,
-  InsertQueryBuilder,
-  InsertResult,
+import {
+  PostgresIntrospector,
+  sql,
+  type Compilable,
+  type CompiledQuery,
+  type Insertable,
+  type InsertQueryBuilder,
+  type InsertResult,
 } from 'kysely';
 import { batchesOf } from './batches';
 import type { Queries } from './database';
@@ -12,30 +14,76 @@ import type { Tables } from './tables';
 /** Few enough for the statement to stay in the cache of prepared ones. */
 const VALUES_PER_STATEMENT = 1600;
 
+type Insert<Table extends keyof Tables> = InsertQueryBuilder<Tables, Table, InsertResult>;
+type Row = Readonly<Record<string, unknown>>;
+
+interface Shape {
+  table: string;
+  columns: string[];
+  rows: readonly Row[];
+}
+
+/** Unless something in it is escaped, a JSON list reads as an array, and is far quicker to write than the driver's. */
+function arrayOf(values: unknown[]): unknown {
+  const json = JSON.stringify(values);
+  return json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
+}
+
+/** PostgreSQL parses and plans each value of a list, but takes a column as one array. */
+function asArrays({ table, columns, rows }: Shape): ReturnType<typeof sql> {
+  // The second argument only tells PostgreSQL the array's type.
+  const arrays = columns.map(
+    (column) =>
+      sql`unnest(coalesce(${arrayOf(rows.map((row) => row[column]))}, array[(null::${sql.table(table)}).${sql.ref(column)}]))`,
+  );
+  return sql`select ${sql.join(arrays)}`;
+}
+
+/** One statement for SQLite, run again for each batch, since building it costs as much as running it. */
+function* asLists(
+  { columns, rows }: Shape,
+  compile: (values: ReturnType<typeof sql>) => CompiledQuery,
+): Generator<CompiledQuery> {
+  const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  let statement: { query: CompiledQuery; rows: number } | undefined;
+  for (const batch of batchesOf(rows, Math.floor(VALUES_PER_STATEMENT / columns.length))) {
+    if (statement?.rows !== batch.length) {
+      const values = sql.raw(`values ${batch.map(() => placeholders).join(', ')}`);
+      statement = { query: compile(values), rows: batch.length };
+    }
+    const parameters: unknown[] = [];
+    for (const row of batch) for (const column of columns) parameters.push(row[column]);
+    yield { ...statement.query, parameters };
+  }
+}
+
 /**
- * Builds one statement and runs it again for each batch, which halves the cost of a large insert.
- * Every row must give a value, or null, for the same columns. `finish` adds clauses, which must bind no values.
+ * Inserts rows in the way that is quickest on each engine. Every row must give a value, or null, for
+ * the same columns. `finish` adds clauses, which must bind no values. An error must end the transaction.
  */
 export async function insertMany<Table extends keyof Tables, Returned = InsertResult>(
   db: Queries,
   table: Table,
-  rows: readonly Insertable<Tables[Table]>[],
-  finish?: (insert: InsertQueryBuilder<Tables, Table, InsertResult>) => Compilable<Returned>,
+  rows: readonly (Insertable<Tables[Table]> & object)[],
+  finish?: (insert: Insert<Table>) => Compilable<Returned>,
 ): Promise<Returned[]> {
   const [first] = rows;
   if (!first) return [];
-  const columns = Object.keys(first) as (keyof Insertable<Tables[Table]>)[];
-  const returned: Returned[] = [];
-  let statement: CompiledQuery | undefined;
-  for (const batch of batchesOf(rows, Math.floor(VALUES_PER_STATEMENT / columns.length))) {
-    const parameters: unknown[] = [];
-    for (const row of batch) for (const column of columns) parameters.push(row[column]);
-    if (statement?.parameters.length !== parameters.length) {
-      // Copies of one row, so that the columns are in its order whatever order the others have.
-      const insert = db.insertInto(table).values(batch.map(() => first));
-      statement = (finish?.(insert) ?? insert).compile();
-    }
-    returned.push(...(await db.executeQuery<Returned>({ ...statement, parameters })).rows);
-  }
+  const records = rows as readonly Row[];
+  const columns = Object.keys(first).filter((column) =>
+    records.some((row) => row[column] !== null),
+  );
+  const shape = { table, columns, rows: records };
+  const into = db.insertInto(table).columns(columns as (keyof Tables[Table] & string)[]);
+  const compile = (insert: Insert<Table>): CompiledQuery => (finish?.(insert) ?? insert).compile();
+  const statements =
+    db.introspection instanceof PostgresIntrospector
+      ? [compile(into.expression(asArrays(shape)))]
+      : // To take back a failed statement alone, SQLite would first copy each page that it changes.
+        asLists(shape, (values) => compile(into.orFail().expression(values)));
+
+  let returned: Returned[] = [];
+  for (const statement of statements)
+    returned = returned.concat((await db.executeQuery<Returned>(statement)).rows);
   return returned;
 }

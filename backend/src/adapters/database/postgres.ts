@@ -42,6 +42,7 @@ export function openPostgres(url: string): Database {
           db,
           announce: (change) => void changes.push(change),
           lock: (name) => lock(db, name),
+          gainsByGoingOn: () => false,
         });
         await notify(db, changes);
         return result;

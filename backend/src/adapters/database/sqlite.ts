@@ -1,6 +1,5 @@
 import { closeSync, openSync } from 'node:fs';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { problem, SECOND_MS } from '@road-inspect/domain';
+import { SECOND_MS } from '@road-inspect/domain';
 import Sqlite from 'better-sqlite3';
 import { CamelCasePlugin, Kysely, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -8,10 +7,9 @@ import type { Change } from '../events/change';
 import { appendToChangeLog, ChangeLogReader } from '../events/sqlite-change-log';
 import type { Database, Queries } from './database';
 import { migrateToLatest } from './migrate';
+import { SqliteWriteLock } from './sqlite-write-lock';
 import type { Tables } from './tables';
 
-const LOCK_PATIENCE_MS = 30 * SECOND_MS;
-const LOCK_RETRY_MS = 5;
 /** Holds the pages of the indexes that a large import writes all over. */
 const BULK_CACHE_KIB = 256 * 1024;
 /** About 100 MB of log, so that a page written in several steps is copied to the database once. */
@@ -43,32 +41,17 @@ function connect(file: string, busyTimeoutMs: number): Queries {
   });
 }
 
-/** Waits for another process's lock by sleeping, since SQLite's own wait would freeze the event loop. */
-async function beginImmediate(db: Queries): Promise<void> {
-  const deadline = Date.now() + LOCK_PATIENCE_MS;
-  for (;;) {
-    try {
-      await sql`begin immediate`.execute(db);
-      return;
-    } catch (error) {
-      if (!(error instanceof Sqlite.SqliteError) || !error.code.startsWith('SQLITE_BUSY'))
-        throw error;
-      if (Date.now() > deadline) throw problem('busy');
-      await sleep(LOCK_RETRY_MS);
-    }
-  }
-}
-
 export function openSqlite(file: string): Database {
   // The file holds password hashes and the signing secret; SQLite gives its side files the same mode.
   closeSync(openSync(file, 'a', 0o600));
   const writer = connect(file, 0);
   const read = connect(file, 5 * SECOND_MS);
+  const writeLock = new SqliteWriteLock(file);
   const changeLog = new ChangeLogReader(read);
 
   function inTransaction<Result>(work: (db: Queries) => Promise<Result>): Promise<Result> {
     return writer.connection().execute(async (db) => {
-      await beginImmediate(db);
+      await writeLock.begin(db);
       try {
         const result = await work(db);
         await sql`commit`.execute(db);
@@ -91,6 +74,7 @@ export function openSqlite(file: string): Database {
           db,
           announce: (change) => void changes.push(change),
           lock: () => Promise.resolve(),
+          gainsByGoingOn: () => !writeLock.isAwaited(),
         });
         await appendToChangeLog(db, changes);
         return outcome;

@@ -63,9 +63,10 @@ export async function insertDefects(
   defects: readonly NewDefect[],
   now: number,
 ): Promise<void> {
-  await transaction.lock(orgId);
   const rows = defects.map((defect) => toRow(orgId, defect, now));
   await insertMany(transaction.db, 'defects', rows);
+  // No one sees the rows yet, so other writers need wait only for the counts.
+  await transaction.lock(orgId);
   await keepCountsInStep(transaction, orgId, [], rows);
   await announceDefects(transaction, orgId, rows);
 }

@@ -16,9 +16,13 @@ export const STEP_BITS = 6;
 export type Tallies = number[];
 const TALLY_LENGTH = 4;
 
+// Raising to a power would be most of the cost of a key.
+const POWERS_OF_FOUR = Array.from({ length: MORTON_ZOOM + 1 }, (_power, exponent) => 4 ** exponent);
+
 /** The leading 1 keeps the levels apart, and each of them in Morton order. */
 export function rollupKey(level: number, morton: number): number {
-  return 4 ** level + Math.floor(morton / 4 ** (MORTON_ZOOM - level));
+  const [squares = 1, codes = 1] = [POWERS_OF_FOUR[level], POWERS_OF_FOUR[MORTON_ZOOM - level]];
+  return squares + Math.floor(morton / codes);
 }
 
 /** The level that a tile's cells are made from, and its keys from the first up to the second. */

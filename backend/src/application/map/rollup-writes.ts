@@ -1,6 +1,7 @@
 import { MORTON_ZOOM, OPEN_DEFECT_STATUSES, tileAt } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
+import { insertMany } from '../../adapters/database/insert-many';
 import type { DefectRow } from '../../adapters/database/schema/defects';
 import {
   addTally,
@@ -68,15 +69,13 @@ async function updateSquares(db: Queries, orgId: string, defects: Signed[]): Pro
       );
       return { orgId, square, tallies: JSON.stringify(tallies) };
     });
-    await db
-      .insertInto('defectRollups')
-      .values(updated)
-      .onConflict((conflict) =>
+    await insertMany(db, 'defectRollups', updated, (insert) =>
+      insert.onConflict((conflict) =>
         conflict
           .columns(['orgId', 'square'])
           .doUpdateSet(({ ref }) => ({ tallies: ref('excluded.tallies') })),
-      )
-      .execute();
+      ),
+    );
   }
 }
 
@@ -99,21 +98,17 @@ async function updateRoadTallies(db: Queries, orgId: string, defects: Signed[]):
       open4,
       open5,
     }));
-  for (const batch of batchesOf(rows)) {
-    await db
-      .insertInto('roadTallies')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict.columns(['orgId', 'roadId']).doUpdateSet(({ eb, ref }) => ({
-          open1: eb('roadTallies.open1', '+', ref('excluded.open1')),
-          open2: eb('roadTallies.open2', '+', ref('excluded.open2')),
-          open3: eb('roadTallies.open3', '+', ref('excluded.open3')),
-          open4: eb('roadTallies.open4', '+', ref('excluded.open4')),
-          open5: eb('roadTallies.open5', '+', ref('excluded.open5')),
-        })),
-      )
-      .execute();
-  }
+  await insertMany(db, 'roadTallies', rows, (insert) =>
+    insert.onConflict((conflict) =>
+      conflict.columns(['orgId', 'roadId']).doUpdateSet(({ eb, ref }) => ({
+        open1: eb('roadTallies.open1', '+', ref('excluded.open1')),
+        open2: eb('roadTallies.open2', '+', ref('excluded.open2')),
+        open3: eb('roadTallies.open3', '+', ref('excluded.open3')),
+        open4: eb('roadTallies.open4', '+', ref('excluded.open4')),
+        open5: eb('roadTallies.open5', '+', ref('excluded.open5')),
+      })),
+    ),
+  );
 }
 
 /**

@@ -1,10 +1,14 @@
+import { Readable } from 'node:stream';
+import { finished, pipeline } from 'node:stream/promises';
+import { Parser } from 'csv-parse';
 import { parse, type Options } from 'csv-parse/sync';
 import { countKnownColumns } from '../columns';
 import { messageOf, refusal } from '../faults';
-import type { SourceRow, SourceTable } from './source-table';
+import { packCells, type SourceRow, type SourceTable } from './source-table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 30;
+const BYTES_PER_PIECE = 64 * 1024;
 const TOTAL = /^\s*(grand total|total[es]?|sum|σύνολο|всього|разом):?\s*$/i;
 const LENIENT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -30,38 +34,51 @@ function findHeader(text: string, mapped: string[]): { delimiter: string; index:
   return best;
 }
 
-function parseRecords(text: string, delimiter: string): string[][] {
+function* piecesOf(bytes: Buffer): Generator<Buffer> {
+  for (let start = 0; start < bytes.length; start += BYTES_PER_PIECE)
+    yield bytes.subarray(start, start + BYTES_PER_PIECE);
+}
+
+/** A piece at a time, so that the records are never all in memory. */
+async function forEachRecord(
+  text: string,
+  delimiter: string,
+  visit: (cells: string[]) => void,
+): Promise<void> {
+  const parser = new Parser({ ...LENIENT, delimiter }).on('data', visit);
   try {
-    return parse(text, { ...LENIENT, delimiter });
+    await pipeline(Readable.from(piecesOf(Buffer.from(text))), parser);
+    await finished(parser);
   } catch (error) {
     throw refusal(`The file is not complete CSV. ${messageOf(error)}`);
   }
 }
 
 /** `mapped` holds the column names that the user gave, which help to find the header. */
-export function readCsv(text: string, mapped: string[]): SourceTable {
+export async function readCsv(text: string, mapped: string[]): Promise<SourceTable> {
   const { delimiter, index: headerIndex } = findHeader(text, mapped);
-  const records = parseRecords(text, delimiter);
-  const columns = (records[headerIndex] ?? []).map((name) => name.trim());
-  const endsMidLine = !/[\r\n]$/.test(text.slice(-1));
-
+  let columns: string[] = [];
   const rows: SourceRow[] = [];
-  records.forEach((cells, index) => {
+  let records = 0;
+  let firstShortRow: number | undefined;
+  let lastLabel = '';
+
+  await forEachRecord(text, delimiter, (cells) => {
+    const index = records++;
+    if (index === headerIndex) columns = cells.map((name) => name.trim());
     if (index <= headerIndex || !cells.some(isFilled)) return;
-    const row: SourceRow = { row: index + 1, cells };
-    if (cells.length > columns.length && cells.slice(columns.length).some(isFilled)) {
+    const row: SourceRow = { row: index + 1, cells: packCells(cells) };
+    if (cells.length > columns.length && cells.slice(columns.length).some(isFilled))
       row.fault = `has ${cells.length} cells under ${columns.length} columns; a value with "${delimiter}" in it needs quotes`;
-    } else if (
-      endsMidLine &&
-      index === records.length - 1 &&
-      cells.length < columns.length &&
-      rows.every((earlier) => earlier.cells.length >= columns.length)
-    ) {
-      row.fault = 'is cut short, as if the file were incomplete';
-    }
+    if (cells.length < columns.length) firstShortRow ??= row.row;
+    lastLabel = cells[0] ?? '';
     rows.push(row);
   });
+
   const last = rows.at(-1);
-  if (last && TOTAL.test(last.cells[0] ?? '')) last.fault = 'is a line of totals';
+  const endsMidLine = !/[\r\n]$/.test(text.slice(-1));
+  if (last && endsMidLine && firstShortRow === records)
+    last.fault = 'is cut short, as if the file were incomplete';
+  if (last && TOTAL.test(lastLabel)) last.fault = 'is a line of totals';
   return { columns, rows, hasGeometry: false };
 }

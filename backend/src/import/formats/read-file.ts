@@ -1,10 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
 import { LIMITS } from '@road-inspect/domain';
-import { refusal } from '../faults';
+import { refusal, sizeRefusal } from '../faults';
 import type { ReadOptions } from '../options';
 import { readCsv } from './csv';
 import { readGeoJson } from './geojson';
-import { readZippedShapefile, sizeRefusal } from './shapefile';
 import type { SourceTable } from './source-table';
 import { decodeText, encodingRefusal } from './text';
 
@@ -20,7 +19,9 @@ export async function readSourceTable(file: string, options: ReadOptions): Promi
     );
 
   const bytes = await readFile(file);
-  if (/\.zip$/i.test(file)) return readZippedShapefile(bytes, options.encoding);
+  // Loaded on use, so that other files' imports start sooner.
+  if (/\.zip$/i.test(file))
+    return (await import('./shapefile')).readZippedShapefile(bytes, options.encoding);
   const text = decodeText(bytes, options.encoding);
   // UTF-16 with no BOM passes for UTF-8 with a NUL in every other byte.
   if (text.slice(0, 2).includes('\0')) throw encodingRefusal(options.encoding ?? 'UTF-8');

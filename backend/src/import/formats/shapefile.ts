@@ -2,17 +2,11 @@ import { LIMITS } from '@road-inspect/domain';
 import dayjs from 'dayjs';
 import { unzipSync } from 'fflate';
 import { parseDbf, parseShp } from 'shpjs';
-import { messageOf, refusal } from '../faults';
+import { messageOf, refusal, sizeRefusal } from '../faults';
 import { tableOfFeatures, type SourceTable } from './source-table';
 import { decoderFor, decodeText, encodingRefusal } from './text';
 
 const PART = /\.(shp|dbf|prj|cpg)$/i;
-
-export function sizeRefusal(): Error {
-  return refusal(
-    `The file is over ${LIMITS.importBytes / 2 ** 20} MB unpacked. Split it and import the parts.`,
-  );
-}
 
 function unlessDamaged<Result>(read: () => Result): Result {
   try {

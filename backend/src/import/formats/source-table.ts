@@ -1,7 +1,8 @@
 export interface SourceRow {
   /** As a spreadsheet numbers it, or a feature's place in its file, from 1. */
   row: number;
-  cells: string[];
+  /** As `packCells` gives them. */
+  cells: string;
   /** A feature's GeoJSON geometry, not yet checked. */
   geometry?: unknown;
   /** Why the row cannot be trusted at all. */
@@ -18,6 +19,30 @@ export interface SourceTable {
   crs?: string | undefined;
 }
 
+const CELL_END = '\0';
+
+/** Fixed-width exports pad with NUL, which PostgreSQL cannot store; pasted text brings no-break spaces. */
+function cleaned(cell: string): string {
+  const isPlain = !cell.includes('\0') && !cell.includes('\u00a0');
+  return (isPlain ? cell : cell.replaceAll('\0', '').replaceAll('\u00a0', ' ')).trim();
+}
+
+/** A row's cells as one text, which takes a third of the memory of a list. */
+export function packCells(cells: string[]): string {
+  return cells.map(cleaned).join(CELL_END);
+}
+
+/** Reads cells by their place, and unpacks a row once for all that are read from it in a run. */
+export function cellReader(): (row: SourceRow, index: number) => string {
+  let last: SourceRow | undefined;
+  let cells: string[] = [];
+  return (row, index) => {
+    if (row !== last) cells = row.cells.split(CELL_END);
+    last = row;
+    return cells[index] ?? '';
+  };
+}
+
 function cellText(value: unknown): string {
   if (value === null || value === undefined || Number.isNaN(value)) return '';
   return typeof value === 'object' ? JSON.stringify(value) : String(value);
@@ -32,7 +57,7 @@ export function tableOfFeatures(
   const columns = [...names];
   const rows = features.map(({ properties, geometry }, index) => ({
     row: index + 1,
-    cells: columns.map((name) => cellText(properties[name])),
+    cells: packCells(columns.map((name) => cellText(properties[name]))),
     geometry,
   }));
   return { columns, rows, crs, hasGeometry: features.some(({ geometry }) => Boolean(geometry)) };

@@ -21,7 +21,8 @@ function idFor(orgId: string, keyInFile: string): string {
 }
 
 function fingerprintOf(content: DefectContent): string {
-  return sha256(JSON.stringify(content)).slice(0, 24);
+  const { type, severity, isClosed, reportedAt, closedAt, note } = content;
+  return sha256(`${type} ${severity} ${isClosed} ${reportedAt} ${closedAt} ${note}`).slice(0, 24);
 }
 
 function columnsOf(content: DefectContent, undatedAt: number): ImportedColumns {
@@ -60,6 +61,7 @@ export const defectStore: Store<DefectContent> = {
   keyFor: idFor,
   fingerprintOf,
   nameOf: () => '',
+  dateOf: ({ reportedAt, closedAt }) => reportedAt ?? closedAt ?? Infinity,
   canMove: false,
 
   async find(db, orgId, ids) {

@@ -9,6 +9,7 @@ import type { Store } from './store';
 const NETWORK_RULES = {
   keyFor: (_orgId: string, keyInFile: string) => keyInFile,
   nameOf: ({ name }: { name: string }) => name,
+  dateOf: () => 0,
   canMove: true,
   // The app edits neither roads nor assets, and an update keeps an asset's inspections.
   findDecided: () => Promise.resolve(new Set<string>()),

@@ -15,6 +15,8 @@ export interface Store<Content> {
   /** Equal to a stored record's when importing `content` would change nothing. */
   fingerprintOf(content: Content): string;
   nameOf(content: Content): string;
+  /** What an index by date sorts the record by. */
+  dateOf(content: Content): number;
   /** Whether an import may change a record's position. */
   canMove: boolean;
   find(db: Queries, orgId: string, keys: string[]): Promise<StoredRecord[]>;

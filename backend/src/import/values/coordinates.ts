@@ -9,6 +9,7 @@ const LONGEST_COORDINATE = 48;
 
 /** A number with a decimal point or comma. A lone separator is always the decimal one. */
 export function parseNumber(cell: string): number | undefined {
+  if (PLAIN_NUMBER.test(cell)) return Number(cell);
   const text = cell.replace(/^'/, '').replace(/^[−–]/, '-');
   const plain = text.replace(',', '.');
   if (PLAIN_NUMBER.test(plain)) return Number(plain);

@@ -79,7 +79,8 @@ export async function createDefectTables(db: Queries, engine: Engine): Promise<v
   await schema
     .createTable('defects')
     .addColumn('id', id, primary)
-    .addColumn('orgId', id, belongsTo('organizations'))
+    // No foreign key: organizations are never deleted, and its check is a fifth of a row's cost.
+    .addColumn('orgId', id, required)
     .addColumn('type', 'text', required)
     .addColumn('severity', 'integer', required)
     .addColumn('source', 'text', required)
