@@ -57,6 +57,8 @@ export class Audience {
 
   recounted(recounts: Recount[]): void {
     for (const recount of recounts) this.waitingRecounts.push({ type: 'recount', ...recount });
+    // PostgreSQL drops a repeated notification, so the defect's id may not follow.
+    this.recordsChanged('defect', []);
   }
 
   recordsChanged(kind: LiveKind, ids: string[]): void {
