@@ -32,7 +32,10 @@ export async function tallyRows<Row>(plan: TallyPlan<Row>): Promise<Tally<Row>> 
     total += batch.length;
     for (const label of batch.flatMap(plan.labelsOf))
       counts.set(label, (counts.get(label) ?? 0) + 1);
-    listed = listed.concat(batch).sort(plan.tableOrder).slice(0, LIMITS.reportRows);
+    const last = listed[LIMITS.reportRows - 1];
+    const entering = batch.filter((row) => !last || plan.tableOrder(row, last) < 0);
+    if (entering.length > 0)
+      listed = listed.concat(entering).sort(plan.tableOrder).slice(0, LIMITS.reportRows);
     await plan.giveWay();
   } while (batch.length === ROWS_PER_QUERY);
   return { total, listed, countOf: (label) => counts.get(label) ?? 0 };
