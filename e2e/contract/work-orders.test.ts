@@ -65,15 +65,17 @@ describeContract('work orders', (open) => {
       inspector.addMilestone({ ...step(), status: 'open', note: 'Sunk' }),
     ).rejects.toMatchObject({ code: 'forbidden' });
     await engineer.addMilestone({ ...step(), status: 'open', note: 'Sunk' });
+    await inspector.addMilestone({ ...step(), basedOnVersion: 2, status: 'done' });
 
     expect((await inspector.listMilestones({ workOrderId: id })).items).toMatchObject([
       { orderVersion: 2, edits: [{ field: 'assignee', from: null, to: 'Test inspector' }] },
       { status: 'done', photoKeys },
       { status: 'done', arrivedAfterClosing: true },
       { previousStatus: 'done', status: 'open' },
+      { status: 'open', arrivedAfterClosing: true },
     ]);
     expect((await inspector.listWorkOrders({ q: '#1' })).items).toMatchObject([
-      { id, version: 5, closedAt: null },
+      { id, version: 6, closedAt: null },
     ]);
   });
 

@@ -150,6 +150,34 @@ test('a milestone queued before its order was closed keeps its note and photos, 
   });
 });
 
+test('a milestone queued before its order was closed and reopened changes no status', async () => {
+  const depot = await startDepot();
+  const order = await depot.issue();
+  const finish = (basedOnVersion: number) =>
+    addMilestone(depot.inspector, order, {
+      basedOnStatus: 'open',
+      basedOnVersion,
+      status: 'done',
+      note: 'Patched',
+    });
+  await addMilestone(depot.engineer, order, { status: 'done' });
+  const reopening = await addMilestone(depot.engineer, order, { status: 'open', note: 'Sunk' });
+
+  expect(await finish(order.version)).toMatchObject({
+    arrivedAfterClosing: true,
+    note: 'Patched',
+    workOrder: { status: 'open' },
+  });
+  expect(await depot.inspector.call('getDefect', { id: order.defectId! })).toMatchObject({
+    status: 'validated',
+    openWorkOrderId: order.id,
+  });
+  expect(await finish(reopening.orderVersion)).toMatchObject({
+    arrivedAfterClosing: false,
+    workOrder: { status: 'done' },
+  });
+});
+
 test('a queued note does not undo a change of status made since', async () => {
   const depot = await startDepot();
   const order = await depot.issue();

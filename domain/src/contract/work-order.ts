@@ -67,7 +67,7 @@ export const milestoneSchema = z.object({
   orderVersion: versionSchema,
   previousStatus: orderStatusSchema,
   status: orderStatusSchema,
-  /** True when someone closed the order while this milestone was on its way. */
+  /** True when someone closed the order while this milestone was on its way, even if it was then reopened. */
   arrivedAfterClosing: z.boolean(),
   note: z.string(),
   photoKeys: z.array(z.string()),

@@ -12,6 +12,7 @@ import {
   searchSchema,
   timestampSchema,
   titleSchema,
+  versionSchema,
 } from './fields';
 import { mediaKeySchema } from './media';
 import { milestoneSchema, orderStatusSchema, prioritySchema, workOrderSchema } from './work-order';
@@ -62,6 +63,8 @@ export const newMilestoneSchema = z.object({
   status: orderStatusSchema.optional(),
   /** The status that the author saw. The order's present one, when absent. */
   basedOnStatus: orderStatusSchema.optional(),
+  /** The version that the author saw. An order that was closed after it keeps its status, even if reopened since. */
+  basedOnVersion: versionSchema.optional(),
   note: noteSchema.default(''),
   photoKeys: z.array(mediaKeySchema).max(LIMITS.milestonePhotos).default([]),
   /** When it was written, if it waited for a connection. */

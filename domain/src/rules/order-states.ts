@@ -66,6 +66,7 @@ const FAULT_MESSAGES: Record<MilestoneFault, string> = {
 interface MilestoneIntent {
   status?: OrderStatus | undefined;
   basedOnStatus?: OrderStatus | undefined;
+  basedOnVersion?: number | undefined;
   note: string;
   photoKeys: readonly string[];
 }
@@ -81,7 +82,7 @@ export interface MilestoneEffect {
  */
 export function effectOfMilestone(
   user: Worker,
-  order: OrderState,
+  order: OrderState & { lastReopenedVersion: number | null },
   intent: MilestoneIntent,
 ): MilestoneEffect {
   const seen = intent.basedOnStatus ?? order.status;
@@ -93,7 +94,10 @@ export function effectOfMilestone(
   if (fault) throw problem('invalid_input', FAULT_MESSAGES[fault]);
 
   const isOpen = isOpenOrderStatus(order.status);
-  const arrivedAfterClosing = !isOpen && seen !== order.status;
+  // Whoever reopened it asked for more work than the author knew of, though the status may look the same.
+  const missedReopening = (order.lastReopenedVersion ?? 0) > (intent.basedOnVersion ?? Infinity);
+  const arrivedAfterClosing =
+    (!isOpen && seen !== order.status) || (isOpenOrderStatus(seen) && missedReopening);
   const changesNothing = move === 'note' || arrivedAfterClosing || (move === 'reopen' && isOpen);
   return { status: changesNothing ? order.status : wanted, arrivedAfterClosing };
 }

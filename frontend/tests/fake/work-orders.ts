@@ -7,6 +7,7 @@ import {
   effectOfMilestone,
   isOpenOrderStatus,
   isOverdue,
+  orderMoveOf,
   problem,
   refusalToOpenOrder,
   selectOrders,
@@ -188,7 +189,17 @@ export const workOrderHandlers: FakeHandlers<typeof workOrderEndpoints> = {
     const { id, workOrderId, note, photoKeys, capturedAt } = request;
     once(backend, user, request, () => {
       const order = orderOf(backend, workOrderId);
-      const { status, arrivedAfterClosing } = effectOfMilestone(user, order, request);
+      const reopening = tablesOf(backend).milestones.findLast(
+        (step) =>
+          step.workOrderId === workOrderId &&
+          orderMoveOf(step.previousStatus, step.status) === 'reopen',
+      );
+      const lastReopenedVersion = reopening?.orderVersion ?? null;
+      const { status, arrivedAfterClosing } = effectOfMilestone(
+        user,
+        { ...order, lastReopenedVersion },
+        request,
+      );
       const written = {
         id,
         note,

@@ -128,6 +128,24 @@ describe('working an order', () => {
     );
   });
 
+  test('an order finished offline stays open if it was closed and reopened meanwhile', async () => {
+    const order = issue({ assigneeId: users().inspector.id });
+    await openApp({ as: 'inspector', url: `/work-orders/${order.id}` });
+    phone.backend.goOffline();
+    await tap('order-add-milestone');
+    await choose('milestone-status', 'done');
+    await tap('milestone-save');
+
+    colleagueAdds(order, { status: 'done' });
+    colleagueAdds(order, { status: 'open', note: 'The patch has sunk' });
+    phone.backend.goOnline();
+    for (let second = 0; second < 60 && !screen.queryByTestId('toast'); second++) await wait(1000);
+
+    expect(shown('toast')).toHaveTextContent(/Order #1 was closed and reopened meanwhile/);
+    expect(shown('order-status')).toHaveTextContent(/Open/);
+    expect(defectOf(phone.backend, order.defectId!).status).toBe('validated');
+  });
+
   test('E1, E3: an engineer edits, cancels and reopens, each in the timeline; an inspector cannot', async () => {
     const order = issue();
     await openApp({ as: 'engineer', url: `/work-orders/${order.id}` });

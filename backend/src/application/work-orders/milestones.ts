@@ -3,6 +3,7 @@ import {
   DEFAULT_PAGE_ROWS,
   effectOfMilestone,
   isOpenOrderStatus,
+  OPEN_ORDER_STATUSES,
   problem,
   refusalToOpenOrder,
   toTimestamp,
@@ -62,6 +63,17 @@ export async function listMilestones(
   return cutPage(milestones, limit, ({ orderVersion }) => orderVersion);
 }
 
+async function lastReopeningOf({ db }: Transaction, workOrderId: string): Promise<number | null> {
+  const { version } = await db
+    .selectFrom('milestones')
+    .select(({ fn }) => fn.max<number | null>('orderVersion').as('version'))
+    .where('workOrderId', '=', workOrderId)
+    .where('previousStatus', 'not in', OPEN_ORDER_STATUSES)
+    .where('status', 'in', OPEN_ORDER_STATUSES)
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
 /** Returns the milestone's place in the timeline. */
 async function record(
   transaction: Transaction,
@@ -80,7 +92,12 @@ async function record(
     return orderVersion;
   }
 
-  const { status, arrivedAfterClosing } = effectOfMilestone(author, order, request);
+  const lastReopenedVersion = await lastReopeningOf(transaction, order.id);
+  const { status, arrivedAfterClosing } = effectOfMilestone(
+    author,
+    { ...order, lastReopenedVersion },
+    request,
+  );
   const createdAt = Math.max(order.createdAt, captureTimeOf(request.capturedAt, now));
   const opensOrCloses = isOpenOrderStatus(status) !== isOpenOrderStatus(order.status);
   const defect =

@@ -9,9 +9,10 @@ import { showToast } from '@/src/context/overlays';
 import { fieldWorkOf } from '../use-field-work';
 
 function tellOfClosing({ workOrder }: OutputOf<'addMilestone'>): void {
+  const news = workOrder.closedAt === null ? 'reopenedMeanwhile' : 'closedMeanwhile';
   showToast({
     tone: 'warning',
-    message: i18next.t('orders.closedMeanwhile', { number: workOrder.number }),
+    message: i18next.t(`orders.${news}`, { number: workOrder.number }),
     action: {
       label: i18next.t('orders.view'),
       onPress: () => router.push(`/work-orders/${workOrder.id}`),

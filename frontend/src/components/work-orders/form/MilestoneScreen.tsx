@@ -26,9 +26,15 @@ import { SaveFooter } from '../../capture/SaveFooter';
 import { BlankSlate, Notice, Page, SelectField, Spinner, TextField } from '../../ui';
 import { OrderRoute, returnToOrder } from '../OrderRoute';
 
-/** A change of status keeps the status that it was chosen from. Null is a note alone. */
+/** A change of status keeps the status and version that it was chosen from. Null is a note alone. */
 const fieldsSchema = z.object({
-  change: z.object({ basedOnStatus: orderStatusSchema, status: orderStatusSchema }).nullable(),
+  change: z
+    .object({
+      basedOnStatus: orderStatusSchema,
+      basedOnVersion: z.int(),
+      status: orderStatusSchema,
+    })
+    .nullable(),
   note: z.string(),
 });
 type Fields = z.infer<typeof fieldsSchema>;
@@ -52,8 +58,9 @@ function MilestoneForm({
   const offered = isOpen
     ? statusesOpenTo(user, { ...order, status: current }).filter((status) => status !== 'cancelled')
     : [];
+  const basis = { basedOnStatus: current, basedOnVersion: order.version };
   const changeTo = (status: OrderStatus): Fields['change'] =>
-    status === current ? null : { basedOnStatus: current, status };
+    status === current ? null : { ...basis, status };
 
   const linkedStatus = useLocalSearchParams<{ status?: string }>().status;
   const takeLinkedStatus = useEffectEvent(() => {
@@ -73,7 +80,7 @@ function MilestoneForm({
     const payload = {
       id: draft.id,
       workOrderId: order.id,
-      basedOnStatus: current,
+      ...basis,
       ...change,
       note,
       capturedAt: toTimestamp(now()),
