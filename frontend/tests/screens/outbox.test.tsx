@@ -185,7 +185,7 @@ test('a form that is left becomes a draft, which the Outbox reopens after a rest
   expect(screen.getByTestId('new-inspection-notes')).toHaveDisplayValue('Half a thought');
 });
 
-test('an item that cannot be read is shown with its photo and text, and stays in storage', async () => {
+test('an item that cannot be read is shown with its photo and text, and stays until it is discarded', async () => {
   await openWithoutSignal();
   await fileDefect();
   killApp();
@@ -201,4 +201,10 @@ test('an item that cannot be read is shown with its photo and text, and stays in
   expect(card).toHaveTextContent(/cannot be read.*"type":"crack"/);
   expect(within(card).getAllByTestId('local-thumbnail')).toHaveLength(1);
   expect([values.has(key), camera.kept().length, onServer()]).toEqual([true, 1, []]);
+
+  await tap('outbox-discard');
+  expect(values.has(key)).toBe(true);
+  await tap('confirm-yes');
+  expect(screen.getByTestId('outbox-empty')).toBeOnTheScreen();
+  expect([values.has(key), camera.kept()]).toEqual([false, []]);
 });

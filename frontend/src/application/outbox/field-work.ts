@@ -74,6 +74,13 @@ export class FieldWork {
     this.list(stored.id, null);
   }
 
+  async discardUnreadable(work: UnreadableWork): Promise<void> {
+    await this.shelf.remove(work);
+    this.store.setState(({ unreadable }) => ({
+      unreadable: unreadable.filter(({ id }) => id !== work.id),
+    }));
+  }
+
   /** Picks a photo to stand in for a queued item's faulty one. */
   async retakePhoto(uploadId: string, source: PhotoSource): Promise<PhotoTrouble | null> {
     const { uris, trouble } = await awaitPicked(this.ports.picker.pick(source, 1));

@@ -1,17 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UnreadableWork } from '@/src/application/outbox/stored-work';
-import { AppText, Button, Card, IconDisc, Row } from '../ui';
+import { useConfirmedDiscard } from '@/src/hooks/use-confirmed-discard';
+import { useFieldWork } from '@/src/hooks/use-field-work';
+import { AppText, Button, Card, Column, IconButton, IconDisc, Row } from '../ui';
 import { LocalThumbnails } from './LocalThumbnails';
 
 export function UnreadableCard({ work }: { work: UnreadableWork }): ReactNode {
   const { t } = useTranslation();
+  const fieldWork = useFieldWork();
+  const confirmDiscard = useConfirmedDiscard();
+  const title = t('outbox.unreadable.title');
   const [isTextShown, setTextShown] = useState(false);
   return (
     <Card padding="row" edge="warning" style={{ gap: 12 }} testID="outbox-unreadable">
       <Row gap={12}>
         <IconDisc name="archive" tone="warning" />
-        <AppText variant="strong">{t('outbox.unreadable.title')}</AppText>
+        <Column fill>
+          <AppText variant="strong">{title}</AppText>
+        </Column>
+        <IconButton
+          kind="bare"
+          icon="trash-2"
+          label={`${t('outbox.discard')}: ${title}`}
+          onPress={() => void confirmDiscard('upload', () => fieldWork.discardUnreadable(work))}
+          testID="outbox-discard"
+        />
       </Row>
       <AppText variant="small" tone="secondary">
         {t('outbox.unreadable.hint')}
