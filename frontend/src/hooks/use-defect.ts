@@ -4,6 +4,7 @@ import {
   NEARBY_RADIUS_M,
   type Defect,
   type DefectDetail,
+  type Page,
   type ReviewStep,
 } from '@road-inspect/domain';
 import {
@@ -60,26 +61,32 @@ export function useDefect(wantedId: string | null): DefectView {
   return { defect, query, isUnsent };
 }
 
-/** Other defects within 25 m. When the server cannot be asked, those that the phone knows of. */
-export function useNearbyDefects(defect: Defect): {
+/** One page of the other defects within 25 m. When the server cannot be asked, those that the phone knows of. */
+export function useNearbyDefects(
+  defect: Defect,
+  cursor?: string,
+): {
   items: Defect[] | undefined;
+  nextCursor: string | null;
+  query: UseQueryResult<Page<Defect>>;
   isPartial: boolean;
 } {
   const session = useSession();
   const { id, lat, lng } = defect;
-  const { data, isError } = useQuery({
-    queryKey: defectKeys.nearby(id),
-    queryFn: ({ signal }) => session.api.listNearbyDefects({ id }, { signal }),
+  const query = useQuery({
+    queryKey: [...defectKeys.nearby(id), cursor ?? null],
+    queryFn: ({ signal }) => session.api.listNearbyDefects({ id, cursor }, { signal }),
   });
+  const { data, isError } = query;
   const known = useKnownDefects();
-  const isPartial = !data && isError;
+  const isPartial = !data && isError && cursor === undefined;
   const items = useMemo(() => {
     if (!isPartial) return data?.items;
     return [...known().values()]
       .filter((other) => other.id !== id && distanceM({ lat, lng }, other) <= NEARBY_RADIUS_M)
       .sort(defectComparator({}));
   }, [known, data, isPartial, id, lat, lng]);
-  return { items, isPartial };
+  return { items, nextCursor: data?.nextCursor ?? null, query, isPartial };
 }
 
 export function useReviewStep(id: string): UseMutationResult<Defect, Error, ReviewStep> {

@@ -208,3 +208,17 @@ test("an engineer's Today leads to the repairs that may have failed", async () =
   await tap('defect-open-repair');
   expect(screen.getByTestId('defect-status')).toHaveTextContent(/Resolved/);
 });
+
+test("a defect's nearby history goes on past its first page", async () => {
+  const id = seed(east(0));
+  const others = Array.from({ length: 52 }, (_, age) => seed({ ...east(5), lastSeenAt: ago(age) }));
+  await openApp({ as: 'inspector', url: `/defects/${id}` });
+  await wait();
+  expect(mounted()).toHaveLength(50);
+
+  await tap('nearby-more');
+  expect(mounted().map(({ props }) => props.testID)).toEqual(
+    others.map((other) => `defect-row-${other}`),
+  );
+  expect(screen.queryByTestId('nearby-more')).toBeNull();
+});

@@ -86,7 +86,7 @@ export function BacklogDefectRows({
         <Button
           kind="bare"
           tone="action"
-          label={t('planning.showMore')}
+          label={t('common.showMore')}
           status={
             query.isFetchingNextPage ? 'pending' : query.isFetchNextPageError ? 'error' : 'idle'
           }
