@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { selectOrders, type OrderFilter, type WorkOrder } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
 import { addMilestone, startDepot } from '../support/work-orders';
@@ -78,4 +79,23 @@ test('scopes and filters page in working order, as the phone would list them off
   await expect(
     depot.inspector.call('listWorkOrders', { cursor: 'nonsense' }),
   ).rejects.toMatchObject({ status: 400 });
+});
+
+test('the first page counts every match, in a team and across teams', async () => {
+  const depot = await startDepot();
+  const south = await depot.otherTeam();
+  for (const title of ['Patch', 'Patch', 'Seal']) await depot.issue({ title });
+  await south.engineer.call('createWorkOrder', {
+    id: randomUUID(),
+    defectId: null,
+    title: 'Patch',
+    priority: 'low',
+  });
+  const totalOf = async (filter: OrderFilter) =>
+    (await depot.inspector.call('listWorkOrders', { ...filter, limit: 1 })).total;
+
+  expect(await totalOf({})).toBe(3);
+  expect(await totalOf({ scope: 'organization', q: 'patch' })).toBe(3);
+  expect(await totalOf({ q: '#2' })).toBe(1);
+  expect(await totalOf({ scope: 'mine' })).toBe(0);
 });

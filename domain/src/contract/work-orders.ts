@@ -80,6 +80,12 @@ export const teamMemberSchema = z.object({
 });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 
+const orderPageSchema = pageOf(workOrderSchema).extend({
+  /** On the first page only. Counted up to 10,000; past that, `totalIsExact` is false. */
+  total: z.int().optional(),
+  totalIsExact: z.boolean().optional(),
+});
+
 const byOrderSchema = z.object({ workOrderId: idSchema });
 
 export const workOrderEndpoints = {
@@ -97,7 +103,7 @@ export const workOrderEndpoints = {
     summary: 'Open orders by due date and priority, then closed ones, latest first',
     access: 'view',
     query: orderFilterSchema.extend(pageQuerySchema.shape),
-    response: pageOf(workOrderSchema),
+    response: orderPageSchema,
   },
   createWorkOrder: {
     method: 'POST',

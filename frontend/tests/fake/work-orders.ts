@@ -165,8 +165,13 @@ export const workOrderHandlers: FakeHandlers<typeof workOrderEndpoints> = {
     items: teamOf(backend, teamId),
     nextCursor: null,
   }),
-  listWorkOrders: (backend, user, query) =>
-    pageFrom(selectOrders(ordersOf(backend), query, user), query),
+  listWorkOrders(backend, user, query) {
+    const orders = selectOrders(ordersOf(backend), query, user);
+    return {
+      ...pageFrom(orders, query),
+      ...(!query.cursor && { total: orders.length, totalIsExact: true }),
+    };
+  },
   createWorkOrder: createOrder,
   getWorkOrder: (backend, _user, { id }) => orderOf(backend, id),
   updateWorkOrder(backend, user, fields) {

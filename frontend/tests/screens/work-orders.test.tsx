@@ -16,6 +16,14 @@ import { choose } from '../support/picker-driver';
 import { phone } from '../support/test-phone';
 
 describe('the list', () => {
+  test('its heading counts the matches, loaded or not', async () => {
+    for (let made = 0; made < 100; made++) issue({ defectId: null });
+    await openApp({ as: 'engineer', url: '/work-orders?scope=team' });
+    expect(screen.getByText('100 orders')).toBeOnTheScreen();
+    await search('#7');
+    expect(screen.getByText('1 order')).toBeOnTheScreen();
+  });
+
   test('check 9: a number finds one order, whose milestones show their notes and photos', async () => {
     issue({ title: 'Lane 2' });
     const order = issue({ title: 'Bridge deck' });

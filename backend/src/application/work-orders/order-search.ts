@@ -3,16 +3,17 @@ import {
   FIRST_CLOSED_RANK,
   foldForSearch,
   isOpenOrderStatus,
+  LIMITS,
   orderReferenceIn,
   ownerOfOrders,
   type OrderFilter,
-  type Page,
+  type OutputOf,
   type ParsedInputOf,
   type User,
-  type WorkOrder,
 } from '@road-inspect/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
+import type { Tables } from '../../adapters/database/tables';
 import { cutPage, decodeCursor } from '../cursor';
 import type { Services } from '../services';
 import { loadWorkOrder, loadWorkOrders } from './order-records';
@@ -36,14 +37,42 @@ async function idOfNamedOrder(
   return order?.id;
 }
 
+type OrderQuery = SelectQueryBuilder<Tables, 'workOrders', { id: string }>;
+
+function totalOf(counted: number): { total: number; totalIsExact: boolean } {
+  return {
+    total: Math.min(counted, LIMITS.exactTotal),
+    totalIsExact: counted <= LIMITS.exactTotal,
+  };
+}
+
+/** Stops just past the largest exact total, so that years of closed orders cost no more. */
+async function countOrders({ database }: Services, parts: OrderQuery[]): Promise<number> {
+  let counted = 0;
+  for (const part of parts) {
+    if (counted > LIMITS.exactTotal) break;
+    const { count } = await database.read
+      .selectFrom(part.limit(LIMITS.exactTotal + 1 - counted).as('matches'))
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow();
+    counted += count;
+  }
+  return counted;
+}
+
 export async function listWorkOrders(
   services: Services,
   viewer: User,
   { cursor, limit = DEFAULT_PAGE_ROWS, ...filter }: ParsedInputOf<'listWorkOrders'>,
-): Promise<Page<WorkOrder>> {
+): Promise<OutputOf<'listWorkOrders'>> {
   const { orgId } = viewer;
   const namedId = await idOfNamedOrder(services, orgId, filter);
-  if (namedId) return { items: [await loadWorkOrder(services, orgId, namedId)], nextCursor: null };
+  if (namedId)
+    return {
+      items: [await loadWorkOrder(services, orgId, namedId)],
+      nextCursor: null,
+      ...totalOf(1),
+    };
 
   const { status = [], priority = [], dueFrom, dueTo } = filter;
   const owner = ownerOfOrders(filter, viewer);
@@ -68,15 +97,12 @@ export async function listWorkOrders(
     query = query.where((eb) => eb(eb.refTuple('rank', 'number'), '>', eb.tuple(rank, number)));
   }
 
-  query = query
-    .orderBy('rank')
-    .orderBy('number')
-    .limit(limit + 1);
+  query = query.orderBy('rank').orderBy('number');
   const parts =
     owner.column === 'orgId'
       ? (await teamIdsOf(services, orgId).execute()).map(({ id }) => query.where('teamId', '=', id))
       : [query.where(owner.column, '=', owner.value)];
-  const rows = (await Promise.all(parts.map((part) => part.execute())))
+  const rows = (await Promise.all(parts.map((part) => part.limit(limit + 1).execute())))
     .flat()
     .sort((first, second) => first.rank - second.rank || first.number - second.number);
   const { items, nextCursor } = cutPage(rows, limit, ({ rank, number }) => [rank, number]);
@@ -87,5 +113,6 @@ export async function listWorkOrders(
       items.map(({ id }) => id),
     ),
     nextCursor,
+    ...(!cursor && totalOf(nextCursor ? await countOrders(services, parts) : items.length)),
   };
 }

@@ -11,6 +11,7 @@ export interface OrderList {
   query: UseInfiniteQueryResult<unknown>;
   /** Undefined until there is something to show. */
   orders: WorkOrder[] | undefined;
+  count: { total: number; totalIsExact: boolean } | undefined;
 }
 
 /** With no connection, the filter is applied to every order that the phone holds. */
@@ -36,9 +37,17 @@ export function useOrderList(filter: OrderFilter): OrderList {
 
   const fetched = query.data?.pages.flatMap(({ items }) => items);
   // Filtered again, since a live event may have moved an order into the list, within it or out of it.
-  if (online && fetched)
-    return { query, orders: selectOrders(newestOfEach(fetched), filter, user) };
-  if (online && query.isError) return { query, orders: undefined };
-  const held = selectOrders(cache.all(), filter, user);
-  return { query, orders: held.length > 0 || fetched ? held : undefined };
+  if (online && fetched) {
+    const orders = selectOrders(newestOfEach(fetched), filter, user);
+    const first = query.hasNextPage ? query.data?.pages[0] : undefined;
+    const { total = orders.length, totalIsExact = true } = first ?? {};
+    return { query, orders, count: { total, totalIsExact } };
+  }
+  const held = online && query.isError ? [] : selectOrders(cache.all(), filter, user);
+  const orders = held.length > 0 || fetched ? held : undefined;
+  return {
+    query,
+    orders,
+    count: orders && !online ? { total: orders.length, totalIsExact: true } : undefined,
+  };
 }

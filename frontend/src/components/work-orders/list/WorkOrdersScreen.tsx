@@ -11,6 +11,8 @@ import {
   type OrderGroup,
 } from '@/src/application/work-orders/list-choices';
 import { useDebounced } from '@/src/hooks/use-debounced';
+import { totalValues } from '@/src/hooks/use-defect-words';
+import { useFormat } from '@/src/hooks/use-format';
 import { useAccount, useMay } from '@/src/hooks/use-session';
 import { useListChoices } from '@/src/hooks/work-orders/use-list-choices';
 import { useOrderList } from '@/src/hooks/work-orders/use-order-list';
@@ -56,13 +58,14 @@ const LIST_PROPS = {
 
 export function WorkOrdersScreen(): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const { user } = useAccount();
   const mayPlan = useMay('manage_work_order');
   const today = useOrgDate();
   const { choices, choose, search, setSearch } = useListChoices();
   const [isFiltering, setFiltering] = useState(false);
   const filter = filterOfChoices(choices, useDebounced(search), today);
-  const { query, orders } = useOrderList(filter);
+  const { query, orders, count } = useOrderList(filter);
   const filterCount = countOrderFilters(choices);
   const openPlanning = { label: t('planning.open'), onPress: () => router.push('/planning') };
 
@@ -121,6 +124,7 @@ export function WorkOrdersScreen(): ReactNode {
       heading={{
         eyebrow: user.teamName,
         title: t('common.tabs.work-orders'),
+        subtitle: count ? t('orders.total', totalValues(format, count)) : '…',
         trailing: mayPlan && (
           <Button
             compact
