@@ -47,5 +47,6 @@ export * from './rules/reported-times';
 export * from './rules/tracking';
 export * from './rules/trail';
 export * from './terms';
+export * from './text/asset-type-words';
 export * from './text/fold';
 export * from './time';

@@ -51,7 +51,9 @@ describeContract('the map', (open) => {
 
     const { assets } = await api.getAssetTile(tileAt(at(20, 8), 15));
     expect(assets).toMatchObject([{ type: 'bus_stop', lastResult: null }]);
-    expect((await api.listAssets({ q: 'ΚΑΜΑΡΑ' })).items).toEqual(assets);
+    for (const q of ['ΚΑΜΑΡΑ', 'λεωφορείου', 'σταση καμαρα', 'Fermata'])
+      expect((await api.listAssets({ q })).items).toEqual(assets);
+    for (const q of ['φρεάτιο', 'ermata']) expect((await api.listAssets({ q })).items).toEqual([]);
     await expect(api.getRoad({ id: randomUUID() })).rejects.toMatchObject({ code: 'not_found' });
   });
 

@@ -108,7 +108,8 @@ export const networkEndpoints = {
   listAssets: {
     method: 'GET',
     path: '/assets',
-    summary: "Assets by name or nearest first. `q` also matches the type and the road's name",
+    summary:
+      "Assets by name or nearest first. `q` also matches the road's name, and the type in any of the app's languages",
     access: 'view',
     query: networkQuerySchema,
     response: pageOf(assetSchema),

@@ -1,5 +1,6 @@
 import {
   anchorOf,
+  assetTypesNamedBy,
   DEFAULT_PAGE_ROWS,
   distanceM,
   foldForSearch,
@@ -55,7 +56,7 @@ export function addAsset(
   return asset;
 }
 
-function search<Item extends { geometry: Geometry }>(
+function search<Item extends { geometry: Geometry; type?: string }>(
   items: Iterable<Item>,
   textOf: (item: Item) => string,
   { q = '', lat, lng }: NetworkQuery,
@@ -65,7 +66,13 @@ function search<Item extends { geometry: Geometry }>(
   const away = (item: Item) =>
     lat === undefined ? 0 : distanceM({ lat, lng: lng! }, anchorOf(item.geometry));
   return [...items]
-    .filter((item) => words.every((word) => foldForSearch(textOf(item)).includes(word)))
+    .filter((item) =>
+      words.every(
+        (word) =>
+          foldForSearch(textOf(item)).includes(word) ||
+          assetTypesNamedBy(word).includes(item.type ?? ''),
+      ),
+    )
     .sort((a, b) => away(a) - away(b) || textOf(a).localeCompare(textOf(b)));
 }
 

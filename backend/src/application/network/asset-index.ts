@@ -21,6 +21,7 @@ export const loadAssetIndex = keptUntilRevised(['roads', 'assets'], async (db, o
       assets.push({
         id,
         searchText: foldForSearch(`${name} ${type} ${roadName ?? ''}`),
+        assetType: type,
         bounds: boundsOf(JSON.parse(geometry) as Geometry),
       });
     }

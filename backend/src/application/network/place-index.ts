@@ -1,10 +1,18 @@
-import { foldForSearch, toWorld, type Bounds, type LatLng } from '@road-inspect/domain';
+import {
+  assetTypesNamedBy,
+  foldForSearch,
+  toWorld,
+  type Bounds,
+  type LatLng,
+} from '@road-inspect/domain';
 import Flatbush from 'flatbush';
 
 export interface Place {
   id: string;
   /** Folded, and starting with the name. */
   searchText: string;
+  /** An asset is also found by the translated names of its type. */
+  assetType?: string;
   bounds: Bounds;
 }
 
@@ -29,9 +37,16 @@ export class PlaceIndex<Item extends Place> {
 
   /** The places that hold every word of `text`, nearest first or else by name. */
   find(text: string, near: LatLng | undefined, count: number): Item[] {
-    const words = foldForSearch(text).split(' ');
+    const words = foldForSearch(text)
+      .split(' ')
+      .map((word) => ({ word, types: assetTypesNamedBy(word) }));
     const matches = (item: Item | undefined): boolean =>
-      item !== undefined && words.every((word) => item.searchText.includes(word));
+      item !== undefined &&
+      words.every(
+        ({ word, types }) =>
+          item.searchText.includes(word) ||
+          (item.assetType !== undefined && types.includes(item.assetType)),
+      );
     if (!near) return this.items.filter(matches).slice(0, count);
     const { x, y } = toWorld(near);
     return this.itemsAt(

@@ -2,7 +2,6 @@ import {
   boundsAround,
   distanceM,
   foldForSearch,
-  KNOWN_ASSET_TYPES,
   TILE_ZOOMS,
   tilesCovering,
   type Asset,
@@ -74,20 +73,12 @@ export function findAssets(
   return fromServerOrPhone<FoundAssets>(
     session,
     async () => {
-      // The server knows a type only by its code, and the user types its name in their own language.
-      const namedType = KNOWN_ASSET_TYPES.find(
-        (type) => q.length >= 3 && foldForSearch(typeName(type)).startsWith(foldForSearch(q)),
-      );
-      const texts = new Set([q, namedType?.replaceAll('_', ' ') ?? q]);
-      const pages = await Promise.all(
-        [...texts].map((text) =>
-          session.api.listAssets({ q: text || undefined, ...near, limit: MOST_ASSETS }),
-        ),
-      );
-      return {
-        items: firstOf(newestOfEach(pages.flatMap(({ items }) => items))),
-        isPartial: false,
-      };
+      const { items } = await session.api.listAssets({
+        q: q || undefined,
+        ...near,
+        limit: MOST_ASSETS,
+      });
+      return { items: firstOf(items), isPartial: false };
     },
     async () => {
       const held = await assetsOnPhone(session, near);

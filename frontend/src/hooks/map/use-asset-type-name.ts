@@ -8,7 +8,7 @@ export function useAssetTypeName(): (type: string) => string {
   return useCallback(
     (type) => {
       const known = knownAssetType(type);
-      if (known) return t(`map.assetType.${known}`);
+      if (known) return t(`terms.assetType.${known}`);
       const words = type.replaceAll('_', ' ');
       return words.charAt(0).toUpperCase() + words.slice(1);
     },
