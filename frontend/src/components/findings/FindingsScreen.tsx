@@ -42,7 +42,7 @@ export function FindingsScreen(): ReactNode {
   const { organization } = useAccount();
   const filter = useFilterParams();
   const hold = useListHold();
-  const { query, rows, waiting, count, isPartial } = useFindings(filter, hold.isHeld);
+  const { query, rows, waiting, count, isPartial, shorten } = useFindings(filter, hold.isHeld);
   const origin = useRoughPosition(DISTANCE_STEP_M);
   const bottomRoom = useBottomRoom();
   const list = useRef<FlashListRef<Defect>>(null);
@@ -141,6 +141,7 @@ export function FindingsScreen(): ReactNode {
             onShowWaiting={goToTop}
           />
         }
+        onNearTop={shorten}
         listRef={list}
         listProps={{
           testID: 'findings-list',

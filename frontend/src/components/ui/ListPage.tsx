@@ -32,6 +32,8 @@ interface ListPageProps<Item> extends Omit<PageFrameProps, 'children'> {
   controls?: ReactNode;
   /** Floats over the list. */
   overlay?: ReactNode;
+  /** Called as the list scrolls within a screen of its top. */
+  onNearTop?: () => void;
   listRef?: Ref<FlashListRef<Item>>;
   listProps?: Partial<FlashListProps<Item>>;
 }
@@ -50,6 +52,7 @@ export function ListPage<Item>({
   empty,
   controls,
   overlay,
+  onNearTop,
   listRef,
   listProps,
   ...frame
@@ -101,6 +104,11 @@ export function ListPage<Item>({
           ) : null
         }
         {...listProps}
+        onScroll={(event) => {
+          const { contentOffset, layoutMeasurement } = event.nativeEvent;
+          if (contentOffset.y < layoutMeasurement.height) onNearTop?.();
+          listProps?.onScroll?.(event);
+        }}
       />
       {overlay}
     </PageFrame>

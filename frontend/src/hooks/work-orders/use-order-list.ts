@@ -3,6 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useIsFocused } from 'expo-router';
 import { newestOfEach } from '@/src/application/live/newer';
 import { ORDER_KEYS, orderCacheOf } from '@/src/application/work-orders/order-cache';
+import { useLongList } from '../use-long-list';
 import { useAccount, useOnline, useSession } from '../use-session';
 
 const PAGE_ROWS = 30;
@@ -12,6 +13,7 @@ export interface OrderList {
   /** Undefined until there is something to show. */
   orders: WorkOrder[] | undefined;
   count: { total: number; totalIsExact: boolean } | undefined;
+  shorten(): void;
 }
 
 /** With no connection, the filter is applied to every order that the phone holds. */
@@ -20,8 +22,11 @@ export function useOrderList(filter: OrderFilter): OrderList {
   const { user } = useAccount();
   const online = useOnline();
   const cache = orderCacheOf(session);
+  const queryKey = ORDER_KEYS.list(filter);
+  const { mayRefetch, shorten } = useLongList(queryKey);
   const query = useInfiniteQuery({
-    queryKey: ORDER_KEYS.list(filter),
+    queryKey,
+    enabled: mayRefetch,
     queryFn: async ({ pageParam: cursor, signal }) => {
       const fetching = session.api.listWorkOrders(
         { ...filter, cursor, limit: PAGE_ROWS },
@@ -41,7 +46,7 @@ export function useOrderList(filter: OrderFilter): OrderList {
     const orders = selectOrders(newestOfEach(fetched), filter, user);
     const first = query.hasNextPage ? query.data?.pages[0] : undefined;
     const { total = orders.length, totalIsExact = true } = first ?? {};
-    return { query, orders, count: { total, totalIsExact } };
+    return { query, orders, count: { total, totalIsExact }, shorten };
   }
   const held = online && query.isError ? [] : selectOrders(cache.all(), filter, user);
   const orders = held.length > 0 || fetched ? held : undefined;
@@ -49,5 +54,6 @@ export function useOrderList(filter: OrderFilter): OrderList {
     query,
     orders,
     count: orders && !online ? { total: orders.length, totalIsExact: true } : undefined,
+    shorten,
   };
 }
