@@ -23,6 +23,19 @@
       textarea:focus {
         outline: none;
       }
+      /* Shows what a mouse is about to press, in a grey that suits both themes. */
+      @media (hover: hover) {
+        :is([role='button'], [role='link'], [role='radio'], [role='checkbox']):not(
+            [aria-disabled='true']
+          ):hover::after {
+          content: '';
+          position: absolute;
+          inset: 0;
+          border-radius: inherit;
+          background: #8090a81f;
+          pointer-events: none;
+        }
+      }
     </style>
   </head>
   <body>

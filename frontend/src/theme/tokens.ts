@@ -8,7 +8,7 @@ export const sizes = {
   fieldTarget: 56,
   /** The readable column on a tablet or desktop. */
   column: 640,
-  /** From this width, the map's panel docks at the side. */
+  /** From this width, the map's panel docks at the side and a sheet is a dialog. */
   wideScreen: 820,
 } as const;
 

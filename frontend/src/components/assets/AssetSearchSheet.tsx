@@ -28,6 +28,7 @@ export function AssetSearchSheet({
   return (
     <Sheet
       isOpen
+      keepsHeight
       title={t('capture.inspection.choose')}
       onClose={onClose}
       footer={

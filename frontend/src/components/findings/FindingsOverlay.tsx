@@ -79,7 +79,7 @@ const useStyles = themedStyles((theme) => ({
   solid: { borderRadius: radii.lg + 2, backgroundColor: theme.surface, boxShadow: theme.shadow },
   review: {
     position: 'absolute',
-    right: space.md,
+    right: space.lg,
     paddingHorizontal: space.lg,
     boxShadow: theme.shadow,
   },

@@ -14,18 +14,9 @@ import { useFilterParams, useFindings } from '@/src/hooks/use-findings';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { useAccount } from '@/src/hooks/use-session';
-import { sizes, space } from '@/src/theme';
+import { sizes } from '@/src/theme';
 import { DefectCard } from '../defects/DefectCard';
-import {
-  BlankSlate,
-  IconButton,
-  ListPage,
-  Notice,
-  RemovableChip,
-  Row,
-  Segmented,
-  useBottomRoom,
-} from '../ui';
+import { BlankSlate, IconButton, ListPage, Notice, RemovableChip, Row, Segmented } from '../ui';
 import { activeFilters } from './active-filters';
 import { FilterSheet } from './FilterSheet';
 import { FindingsOverlay } from './FindingsOverlay';
@@ -44,7 +35,6 @@ export function FindingsScreen(): ReactNode {
   const hold = useListHold();
   const { query, rows, waiting, count, isPartial, shorten } = useFindings(filter, hold.isHeld);
   const origin = useRoughPosition(DISTANCE_STEP_M);
-  const bottomRoom = useBottomRoom();
   const list = useRef<FlashListRef<Defect>>(null);
   const [isFiltering, setFiltering] = useState(false);
   const active = activeFilters(t, format, filter, rows?.[0]?.roadName);
@@ -141,16 +131,13 @@ export function FindingsScreen(): ReactNode {
             onShowWaiting={goToTop}
           />
         }
+        overlayRoom={sizes.fieldTarget}
         onNearTop={shorten}
         listRef={list}
         listProps={{
           testID: 'findings-list',
           onScroll: hold.onScroll,
           maintainVisibleContentPosition: NO_ANCHORING,
-          contentContainerStyle: {
-            paddingHorizontal: space.lg,
-            paddingBottom: bottomRoom + sizes.fieldTarget + space.lg,
-          },
         }}
       />
       {isFiltering && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
 import { space } from '@/src/theme';
-import { PageFrame, PageHeading, type PageFrameProps } from '../ui';
+import { PageFrame, PageHeading, useColumn, type PageFrameProps } from '../ui';
 import { periodText } from './ReportCard';
 
 export function ReportFrame({
@@ -14,17 +14,23 @@ export function ReportFrame({
 }: PageFrameProps & { report: Report }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const column = useColumn();
   return (
     <PageFrame footer={footer} testID="report">
-      <View style={styles.heading}>
-        <PageHeading
-          title={t(`terms.reportTemplate.${report.template}`)}
-          subtitle={periodText(report, format)}
-        />
+      <View style={[styles.fill, column]}>
+        <View style={styles.heading}>
+          <PageHeading
+            title={t(`terms.reportTemplate.${report.template}`)}
+            subtitle={periodText(report, format)}
+          />
+        </View>
+        {children}
       </View>
-      {children}
     </PageFrame>
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingHorizontal: space.lg, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  heading: { paddingHorizontal: space.lg, paddingVertical: 12 },
+});

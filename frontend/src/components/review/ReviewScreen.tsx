@@ -24,6 +24,7 @@ import {
   QueryFallback,
   Row,
   Segmented,
+  useColumn,
 } from '../ui';
 import { ReviewNewsBar } from './ReviewNewsBar';
 import { ReviewStage } from './ReviewStage';
@@ -57,6 +58,7 @@ function Progress({ state }: { state: ReviewState }): ReactNode {
 
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
+  const column = useColumn();
   const filter = useFilterParams();
   const order = useLocalSearchParams().order === 'nearest' ? 'nearest' : 'worst';
   const { queue, state } = useReviewQueue(filter, order);
@@ -122,7 +124,7 @@ export function ReviewScreen(): ReactNode {
         />
       }
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, column]}>
         <Progress state={state} />
         {(order === 'nearest' || needsPosition(filter)) && <PositionNotice />}
         {defect ? (

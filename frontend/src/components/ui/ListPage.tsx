@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/src/theme';
 import { Button } from './Button';
 import { Column } from './Layout';
-import { PageFrame, useBottomRoom, usePullToRefresh, type PageFrameProps } from './Page';
+import { PageFrame, useBottomRoom, useColumn, usePullToRefresh, type PageFrameProps } from './Page';
 import { PageHeading, type PageHeadingProps } from './PageHeading';
 import { DataAge, QueryFallback, Spinner, type QueryProgress } from './States';
 
@@ -32,6 +32,8 @@ interface ListPageProps<Item> extends Omit<PageFrameProps, 'children'> {
   controls?: ReactNode;
   /** Floats over the list. */
   overlay?: ReactNode;
+  /** The height at the bottom that the overlay covers, which the last row must clear. */
+  overlayRoom?: number;
   /** Called as the list scrolls within a screen of its top. */
   onNearTop?: () => void;
   listRef?: Ref<FlashListRef<Item>>;
@@ -52,6 +54,7 @@ export function ListPage<Item>({
   empty,
   controls,
   overlay,
+  overlayRoom = 0,
   onNearTop,
   listRef,
   listProps,
@@ -59,6 +62,7 @@ export function ListPage<Item>({
 }: ListPageProps<Item>): ReactNode {
   const { t } = useTranslation();
   const bottomRoom = useBottomRoom();
+  const column = useColumn();
   const loadMore = (): void => void query.fetchNextPage?.();
   return (
     <PageFrame {...frame}>
@@ -79,8 +83,9 @@ export function ListPage<Item>({
           loadMore()
         }
         contentContainerStyle={{
+          ...column,
           paddingHorizontal: space.lg,
-          paddingBottom: (frame.footer ? 0 : bottomRoom) + space.lg,
+          paddingBottom: (frame.footer ? 0 : bottomRoom) + overlayRoom + space.lg,
         }}
         ListHeaderComponent={
           <Column gap={space.md} style={styles.header}>
@@ -110,13 +115,14 @@ export function ListPage<Item>({
           listProps?.onScroll?.(event);
         }}
       />
-      {overlay}
+      {overlay && <View style={[styles.overlay, column]}>{overlay}</View>}
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingTop: 12, paddingBottom: space.md },
+  overlay: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   rowGap: { height: 10 },
   more: { marginTop: space.md },
 });

@@ -1,6 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
+import {
+  RefreshControl,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type RefreshControlProps,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { faded, sizes, space, themedStyles, useTheme } from '@/src/theme';
 import { Glow } from './Glow';
@@ -14,6 +21,16 @@ export const TabBarRoomContext = createContext(0);
 export function useBottomRoom(): number {
   const { bottom } = useSafeAreaInsets();
   return Math.max(bottom, useContext(TabBarRoomContext));
+}
+
+/**
+ * Sets content in the readable column. A scroller itself spans the window, so that a wheel or a thumb
+ * works beside the column too. A margin, unlike centring, is not shifted by a browser's scroll bar.
+ */
+export function useColumn(): ViewStyle {
+  const { left, right } = useSafeAreaInsets();
+  const spare = useWindowDimensions().width - left - right - sizes.column;
+  return { width: '100%', maxWidth: sizes.column, marginLeft: Math.max(0, spare / 2) };
 }
 
 export function usePullToRefresh(
@@ -40,7 +57,7 @@ export interface PageFrameProps {
   testID?: string;
 }
 
-/** The ground, back button, readable column and footer, around content that does its own scrolling. */
+/** The ground, back button and footer, around content that does its own scrolling and takes `useColumn`. */
 export function PageFrame({
   children,
   isRoot,
@@ -53,6 +70,7 @@ export function PageFrame({
   const bottomRoom = useBottomRoom();
   const { ground } = useTheme();
   const isTab = useContext(TabBarRoomContext) > 0;
+  const column = useColumn();
   const hasBack = !isTab && !isRoot;
   return (
     <View
@@ -60,16 +78,16 @@ export function PageFrame({
       style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <Glow />
-      <View style={styles.column}>
+      <View style={styles.fill}>
         {hasBack && (
-          <Row spread style={styles.bar}>
+          <Row spread style={[styles.bar, column]}>
             <BackButton />
             <Row style={styles.barTrailing}>{barTrailing}</Row>
           </Row>
         )}
         <View style={[styles.fill, !hasBack && styles.rootTop]}>{children}</View>
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomRoom + 12 }]}>{footer}</View>
+          <View style={[styles.footer, column, { paddingBottom: bottomRoom + 12 }]}>{footer}</View>
         ) : null}
       </View>
       {isTab && (
@@ -102,6 +120,7 @@ export function Page({
 }: PageProps): ReactNode {
   const styles = useStyles();
   const bottomRoom = useBottomRoom();
+  const column = useColumn();
   return (
     <PageFrame {...frame}>
       <ScrollView
@@ -111,6 +130,7 @@ export function Page({
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={[
           styles.content,
+          column,
           { paddingBottom: (frame.footer ? 0 : bottomRoom) + space.lg },
         ]}
       >
@@ -122,8 +142,7 @@ export function Page({
 }
 
 const useStyles = themedStyles((theme) => ({
-  ground: { flex: 1, alignItems: 'center', backgroundColor: theme.ground },
-  column: { flex: 1, width: '100%', maxWidth: sizes.column },
+  ground: { flex: 1, backgroundColor: theme.ground },
   fill: { flex: 1 },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   rootTop: { paddingTop: space.sm },

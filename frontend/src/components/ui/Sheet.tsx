@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, space, themedStyles } from '@/src/theme';
@@ -15,15 +23,30 @@ interface SheetProps {
   children?: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** On a wide screen, for content that changes as the user types: the dialog then holds still. */
+  keepsHeight?: boolean;
   testID?: string;
 }
 
-/** A question or a few choices under the thumb. Android's back button and a tap outside close it. */
-export function Sheet({ isOpen, title, onClose, children, footer, testID }: SheetProps): ReactNode {
+/**
+ * A question or a few choices under the thumb, or in the middle of a wide screen. Android's back
+ * button, Escape and a tap outside close it.
+ */
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  children,
+  footer,
+  keepsHeight,
+  testID,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  const isDialog = useWindowDimensions().width >= sizes.wideScreen;
+  const isTall = isDialog && keepsHeight;
   if (!isOpen) return null;
   return (
     <Modal
@@ -36,10 +59,17 @@ export function Sheet({ isOpen, title, onClose, children, footer, testID }: Shee
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: top + space.xl }]}
+        style={[styles.scrim, isDialog && styles.centred, { paddingTop: top + space.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View testID={testID} style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
+        <View
+          testID={testID}
+          style={[
+            styles.sheet,
+            isDialog ? styles.dialog : { paddingBottom: bottom + space.md },
+            isTall && styles.tall,
+          ]}
+        >
           <Row spread style={styles.header}>
             <AppText variant="heading" role="heading">
               {title}
@@ -48,7 +78,7 @@ export function Sheet({ isOpen, title, onClose, children, footer, testID }: Shee
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
+            style={!isTall && styles.scroll}
             contentContainerStyle={styles.content}
           >
             {children}
@@ -78,6 +108,15 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.edge,
     backgroundColor: theme.isDark ? theme.cardTint[1] : theme.ground,
   },
+  centred: { justifyContent: 'center' },
+  dialog: {
+    marginBottom: space.xl,
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: radii.xl,
+    borderBottomRightRadius: radii.xl,
+    borderBottomWidth: 1,
+  },
+  tall: { height: sizes.column },
   header: {
     paddingTop: 20,
     paddingBottom: space.sm,

@@ -40,7 +40,13 @@ export function SearchSheet({
   // At its full height from the start, so that the field does not move as results come and go.
   const minHeight = useWindowDimensions().height * 0.72;
   return (
-    <Sheet isOpen title={t('map.search.title')} onClose={onClose} testID="map-search-sheet">
+    <Sheet
+      keepsHeight
+      isOpen
+      title={t('map.search.title')}
+      onClose={onClose}
+      testID="map-search-sheet"
+    >
       <Column gap={20} style={{ minHeight }}>
         <SearchField
           autoFocus
