@@ -1,6 +1,6 @@
 import { SEVERITIES } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
-import { SEVERITY_INK, severityColour, THEMES } from '@/src/theme/themes';
+import { SEVERITY_INK, severityColour, THEMES, type Tone } from '@/src/theme/themes';
 
 const channels = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255);
 
@@ -26,12 +26,14 @@ test.each([
   ['dark', 4.5],
   ['daylight', 7],
 ] as const)('%s text keeps a contrast of %d, on its own tint too', (name, least) => {
-  const { tones, ground, surface, raised, cardTint, gold, onGold } = THEMES[name];
+  const { tones, ground, surface, raised, cardTint, gold, onGold, controlFills } = THEMES[name];
   for (const [tone, ink] of Object.entries(tones)) {
     expect(contrast(ink, raised), tone).toBeGreaterThanOrEqual(least);
     for (const under of [ground, surface, ...cardTint])
       expect(contrast(ink, under, 0.11), `${tone} on ${under}`).toBeGreaterThanOrEqual(least);
   }
+  for (const [tone, fill] of Object.entries(controlFills))
+    expect(contrast(tones[tone as Tone], fill), tone).toBeGreaterThanOrEqual(least);
   expect(contrast(onGold, gold)).toBeGreaterThanOrEqual(least);
 });
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { radii, sizes, space, themedStyles, tinted } from '@/src/theme';
+import { radii, sizes, space, themedStyles, tintedControl } from '@/src/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -151,5 +151,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.edge,
     backgroundColor: theme.surface,
   },
-  on: tinted(theme.tones.action),
+  on: tintedControl(theme, 'action'),
 }));
