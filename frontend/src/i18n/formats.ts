@@ -1,4 +1,4 @@
-import type { Language } from '@road-inspect/domain';
+import { SECOND_MS, type Language } from '@road-inspect/domain';
 import dayjs from 'dayjs';
 import 'dayjs/locale/el';
 import 'dayjs/locale/es';
@@ -9,6 +9,9 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
 dayjs.extend(relativeTime);
+
+/** Under this, dayjs says "a few seconds ago", which is long enough to wrap a row. */
+const JUST_NOW_MS = 45 * SECOND_MS;
 
 type Instant = string | number;
 
@@ -56,9 +59,9 @@ function createFormats(language: Language): Formats {
     weekdayAndDate: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
     calendarDate: dates({ ...dayParts, timeZone: 'UTC' }),
     ago: (instant, now) =>
-      dayjs(Math.min(dayjs(instant).valueOf(), now))
-        .locale(language)
-        .from(now),
+      now - dayjs(instant).valueOf() < JUST_NOW_MS
+        ? t('common.justNow')
+        : dayjs(instant).locale(language).from(now),
     duration: (milliseconds) => dayjs(0).locale(language).from(milliseconds, true),
     number,
     percent: (fraction) => percents.format(fraction),

@@ -62,6 +62,7 @@ test('E5: Ukrainian takes the right plurals on an engine without Intl.PluralRule
     '21 фотографія',
   ]);
   expect(formatsFor('uk').ago(0, 5 * 60_000)).toBe('5 хвилин тому');
+  for (const now of [-60_000, 44_000]) expect(formatsFor('el').ago(0, now)).toBe('μόλις τώρα');
 });
 
 test('Greek has its own dates, numbers, distances and unaccented capitals', async () => {

@@ -1,13 +1,14 @@
 import { ORDER_STATUSES, PRIORITIES } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   DUE_CHOICES,
   NO_ORDER_FILTERS,
   type ListChoices,
 } from '@/src/application/work-orders/list-choices';
 import { useAssigneeChoices } from '@/src/hooks/work-orders/use-assignee-choices';
-import { Button, DateField, MultipleChoice, Section, Sheet, SingleChoice } from '../../ui';
+import { Button, DateField, MultipleChoice, Row, Section, Sheet, SingleChoice } from '../../ui';
 
 export interface OrderFilterProps {
   choices: ListChoices;
@@ -38,14 +39,15 @@ export function OrderFilterSheet({
   const { t } = useTranslation();
   const { dueFrom, dueTo } = choices;
   const footer = (
-    <>
-      <Button label={t('common.done')} onPress={onClose} testID="order-filters-done" />
+    <Row>
+      <Button kind="bare" label={t('common.clear')} onPress={() => onChange(NO_ORDER_FILTERS)} />
       <Button
-        kind="bare"
-        label={t('common.clearFilters')}
-        onPress={() => onChange(NO_ORDER_FILTERS)}
+        label={t('common.done')}
+        onPress={onClose}
+        style={styles.done}
+        testID="order-filters-done"
       />
-    </>
+    </Row>
   );
   return (
     <Sheet isOpen={isOpen} title={t('common.filters')} onClose={onClose} footer={footer}>
@@ -103,3 +105,5 @@ export function OrderFilterSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ done: { flex: 1 } });
