@@ -1,5 +1,5 @@
 import Mapbox, { Images, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import { problem, toPosition } from '@road-inspect/domain';
+import { offsetByMetres, problem, toPosition } from '@road-inspect/domain';
 import { act, screen } from '@testing-library/react-native';
 import { mapboxToken } from '@/src/services/mapbox-token';
 import { changeDefect, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
@@ -274,4 +274,13 @@ it('says why the map is empty: a failed load, no roads yet, or no Mapbox token',
   await openApp();
   expect(screen.getByTestId('map-unavailable')).toHaveTextContent(/no Mapbox token/);
   jest.mocked(mapboxToken).mockReturnValue('pk.test');
+});
+
+it("a report's map goes to a GPS fix that came before the map was laid out", async () => {
+  await openMap();
+  await tap('map-report');
+  const here = offsetByMetres(FAKE_CENTRE, 3000, 0);
+  act(() => phone.gps.moveTo(here));
+  await layOutMaps();
+  expect(lastCameraStop()).toEqual({ ...here, zoom: 17.5 });
 });

@@ -99,6 +99,8 @@ export function PinPicker({
   }
 
   // The map follows a position that comes from the GPS or a draft, and stays still under the user's own.
+  // A quick GPS answers before the map is laid out, so the move is also tried then.
+  const hasView = view !== null;
   useEffect(() => {
     const current = map.current?.view();
     if (!pin || !current) return;
@@ -110,7 +112,7 @@ export function PinPicker({
         zoom: isOwn ? Math.min(KERB_ZOOM, current.camera.zoom + 3) : KERB_ZOOM,
       });
     else if (!isOwn || !isInView(pin, current)) map.current?.moveTo(pin);
-  }, [pin]);
+  }, [pin, hasView]);
 
   const accuracyLayers = useMemo(() => positionLayers(theme), [theme]);
   const sources = useMemo((): MapSource[] => {
