@@ -88,3 +88,24 @@ test('a scrolled list stays still as findings arrive, and Review has the next ph
     .poll(async () => (await org.engineer.call('listDefects', { status: ['validated'] })).total)
     .toBe(3);
 });
+
+test('on a desktop, the wheel works beside the column, and the keyboard on what is in sight', async () => {
+  const { org, signedInPhone } = await startProduct();
+  await org.seedDefects(...Array.from({ length: 20 }, () => ({})));
+  const page = await signedInPhone(org.inspector, { viewport: { width: 1440, height: 900 } });
+  await page.getByTestId('tab-findings').click();
+  await page.getByText('20 findings').waitFor();
+
+  await page.getByTestId('map-search').focus();
+  await expectPage(page.getByTestId('map-search')).not.toBeFocused();
+  await page.getByTestId('findings-sort-severity').press('Space');
+  await expectPage(page.getByTestId('findings-sort-severity')).toBeChecked();
+
+  await page.mouse.move(100, 400);
+  await expectPage
+    .poll(async () => {
+      await page.mouse.wheel(0, 400);
+      return page.getByTestId('findings-list').evaluate(({ scrollTop }) => scrollTop);
+    })
+    .toBeGreaterThan(0);
+});

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { haptics } from '@/src/services/haptics';
+import { keyboardAccess } from '@/src/services/keyboard-access';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -15,16 +16,24 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of every control: it gives a little under the thumb, with a tick. */
-export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  onPress,
+  role = 'button',
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
+  function press(): void {
+    haptics.tap();
+    onPress?.();
+  }
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && !disabled && keyboardAccess.pressedBySpace(press))}
       {...props}
       disabled={disabled}
-      onPress={() => {
-        haptics.tap();
-        onPress?.();
-      }}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );
