@@ -28,5 +28,11 @@ function project(platform) {
   };
 }
 
-// The timeout is generous, since the first test of a file also compiles the app.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 600_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // Generous, since the first test of a file also compiles the app.
+  testTimeout: 600_000,
+  maxWorkers: 2,
+  // A worker grows with each file. At gigabytes it takes longer to exit than the half second that Jest allows.
+  workerIdleMemoryLimit: '600MB',
+};
