@@ -6,13 +6,12 @@ import { expectPage, startProduct } from '../support/browser';
 test('with the network cut, a reload opens on what was last seen, with its age, and catches up afterwards', async () => {
   const { org, signedInPhone } = await startProduct();
   await org.seedDefects({ type: 'rutting' });
-  const page = await signedInPhone(org.inspector, { serviceWorkers: 'allow', path: '/findings' });
+  const page = await signedInPhone(org.inspector, { serviceWorkers: 'allow' });
+  // A page that loads just as the worker takes over can be left without it.
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.goto('/findings');
   await expectPage(page.getByText('Rutting')).toBeVisible();
-  await page.waitForFunction(
-    () =>
-      navigator.serviceWorker.controller !== null &&
-      Object.values(localStorage).join().includes('rutting'),
-  );
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('rutting'));
 
   await page.context().setOffline(true);
   await expectPage(page.getByTestId('banner-offline')).toContainText('Offline');
