@@ -9,9 +9,9 @@ import type { Store } from './stores/store';
 import { inWriteOrder } from './write-order';
 
 /** A phone's write waits for at most one batch, and the commit after it. */
-const ROWS_PER_BATCH = 5000;
+const ROWS_PER_BATCH = 2000;
 /** Bounds the changed pages that wait in memory, and the time that their commit takes. */
-const MOST_BATCHES_PER_STEP = 10;
+const MOST_BATCHES_PER_STEP = 50;
 /** PostgreSQL stores one step's rows while the next step's are made ready. */
 const STEPS_AT_ONCE = { sqlite: 1, postgres: 3 };
 

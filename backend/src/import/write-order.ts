@@ -2,7 +2,7 @@ import { mortonOf } from '@road-inspect/domain';
 import type { Entry } from './entries';
 
 /** The index pages of this many dates fit in either engine's cache. */
-const ROWS_PER_PERIOD = 200_000;
+const ROWS_PER_PERIOD = 350_000;
 
 /**
  * Neighbours share index pages and rollup squares, so rows go in order of place. That scatters them

@@ -12,7 +12,7 @@ import type { Queries } from './database';
 import type { Tables } from './tables';
 
 /** Few enough for the statement to stay in the cache of prepared ones. */
-const VALUES_PER_STATEMENT = 1600;
+const VALUES_PER_STATEMENT = 800;
 
 type Insert<Table extends keyof Tables> = InsertQueryBuilder<Tables, Table, InsertResult>;
 type Row = Readonly<Record<string, unknown>>;
