@@ -2,6 +2,7 @@ import {
   DAY_MS,
   defectComparator,
   defectMatcher,
+  defectScopeOf,
   offsetByMetres,
   toTimestamp,
   type Defect,
@@ -10,6 +11,7 @@ import {
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadDefects } from '../../src/application/defects/defect-records';
+import { totalOf } from '../../src/application/defects/search/total';
 import { batchesOf } from '../../src/adapters/database/batches';
 import type { TestClient } from '../support/client';
 import { startTestServer, TOWN_CENTRE } from '../support/test-server';
@@ -64,6 +66,9 @@ test(
       { type: ['crack'], source: ['manual'], from: '2026-08-01', to: '2026-08-20' },
       { radiusM: 80 },
       { radiusM: 300 },
+      // Just short of the most that is counted exactly, so a square too many would show.
+      { radiusM: 3050 },
+      { bounds: [southWest.lng, southWest.lat, at(950, 0).lng, northEast.lat] },
       { radiusM: 4500, from: '2026-08-10' },
       { radiusM: 4500 },
       { radiusM: 4500, status: ['rejected'] },
@@ -101,6 +106,21 @@ test(
         totalIsExact: expected.length <= 10_000,
       });
     }
+
+    // Only a far larger organization's dates would lead to this route.
+    const dated = { ...at(5, 5), radiusM: 4500, from: '2026-08-10' };
+    const { read: db, engine } = server.services.database;
+    const search = {
+      db,
+      engine,
+      orgId: org.id,
+      query: dated,
+      limits: [],
+      ...defectScopeOf(dated, 'Europe/Athens'),
+    };
+    expect(await totalOf(search, 'place')).toBe(
+      everything.filter(defectMatcher(dated, 'Europe/Athens')).length,
+    );
   },
 );
 

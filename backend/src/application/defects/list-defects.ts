@@ -18,7 +18,7 @@ import type { Services } from '../services';
 import { loadDefect, loadDefects } from './defect-records';
 import { nearestFirst } from './search/nearest-first';
 import { newestFirst, worstFirst } from './search/newest-first';
-import { chooseRoute, type Plan, type Search } from './search/search';
+import { chooseRoute, type Route, type Search } from './search/search';
 import { totalOf } from './search/total';
 
 type Reader = Pick<Caller, 'orgId' | 'organization'>;
@@ -45,7 +45,8 @@ function searchOf(
 
 async function findPage(
   search: Search,
-  plan: Plan,
+  route: Route,
+  total: Promise<number>,
   { cursor, limit = DEFAULT_PAGE_ROWS }: ListRequest,
 ): Promise<Page<{ id: string }>> {
   async function paged<Position extends { id: string }>(
@@ -58,11 +59,11 @@ async function findPage(
   const { origin, query } = search;
   if (query.sort === 'distance' && origin)
     return paged(distancePosition, (after, count) =>
-      nearestFirst(search, origin, after, count, plan),
+      nearestFirst(search, origin, after, count, route, total),
     );
   if (query.sort === 'severity')
-    return paged(severityPosition, (after, count) => worstFirst(search, after, count, plan));
-  return paged(timePosition, (after, count) => newestFirst(search, after, count, plan));
+    return paged(severityPosition, (after, count) => worstFirst(search, after, count, route));
+  return paged(timePosition, (after, count) => newestFirst(search, after, count, route));
 }
 
 async function listMatches(
@@ -71,15 +72,15 @@ async function listMatches(
   request: ListRequest,
 ): Promise<DefectPage> {
   const route = await chooseRoute(search);
-  const total = await totalOf(search, route);
-  const { items, nextCursor } = await findPage(search, { route, total }, request);
+  // PostgreSQL counts on one connection while it finds the page on another.
+  const counting = totalOf(search, route);
+  const loading = findPage(search, route, counting, request).then(async ({ items, nextCursor }) => {
+    const ids = items.map(({ id }) => id);
+    return { items: await loadDefects(services, search.orgId, ids), nextCursor };
+  });
+  const [total, page] = await Promise.all([counting, loading]);
   return {
-    items: await loadDefects(
-      services,
-      search.orgId,
-      items.map(({ id }) => id),
-    ),
-    nextCursor,
+    ...page,
     total: Math.min(total, LIMITS.exactTotal),
     totalIsExact: total <= LIMITS.exactTotal,
   };

@@ -17,7 +17,7 @@ import {
   reachOf,
   SLACK_M,
 } from './great-circle';
-import { areaOf, matches, rangeTable, rowsOf, type Plan, type Search, type Sql } from './search';
+import { areaOf, matches, rangeTable, rowsOf, type Route, type Search, type Sql } from './search';
 
 /** A tile with more defects than this is split, not read. */
 const MOST_READ_AT_ONCE = 1000;
@@ -48,6 +48,10 @@ function quartersOf({ z, x, y }: Tile): Tile[] {
 
 function overlaps(a: Bounds, b: Bounds): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
+function movedInto([west, south, east, north]: Bounds, { lat, lng }: LatLng): LatLng {
+  return { lat: Math.min(north, Math.max(south, lat)), lng: Math.min(east, Math.max(west, lng)) };
 }
 
 /** Whether a tile holds `inner`, or one of the eight around it. */
@@ -89,7 +93,8 @@ export async function nearestFirst(
   origin: LatLng,
   after: DistancePosition | undefined,
   count: number,
-  { route, total }: Plan,
+  route: Route,
+  total: Promise<number>,
 ): Promise<DistancePosition[]> {
   const haversine = haversineFrom(origin);
   const pastCursor = after
@@ -103,17 +108,19 @@ export async function nearestFirst(
     );
 
   const area = areaOf(search);
-  const isShort = route === 'road' || search.query.failedRepair || total <= LIMITS.exactTotal;
-  if (isShort) return nearestOf(matches(search, route));
+  const isShort = async (): Promise<boolean> => (await total) <= LIMITS.exactTotal;
+  // Counting a large area is slow, so there the walk sets out before it is known to be needed.
+  if (route === 'road' || search.query.failedRepair || (route !== 'place' && (await isShort())))
+    return nearestOf(matches(search, route));
 
   let page: DistancePosition[] = [];
-  const home = tileAt(origin, START_ZOOM);
+  const home = tileAt(area ? movedInto(area, origin) : origin, START_ZOOM);
   const waiting: { tile: Tile; nearestM: number }[] = [];
   function enqueue(tile: Tile): void {
     const bounds = reachOf(tile);
     if (area && !overlaps(area, bounds)) return;
     if (after && farthestWithinM(origin, bounds) + SLACK_M < metresOf(after.haversine)) return;
-    // The way down to the origin is known without asking the database.
+    // The way down to where the walk starts is known without asking the database.
     if (tile.z < START_ZOOM && adjoins(tile, home)) quartersOf(tile).forEach(enqueue);
     else waiting.push({ tile, nearestM: nearestWithinM(origin, bounds) - SLACK_M });
   }
@@ -121,6 +128,9 @@ export async function nearestFirst(
   enqueue({ z: 0, x: 0, y: 0 });
   for (let wanted = TILES_AT_ONCE.first; ; wanted *= 2) {
     const last = page[count - 1];
+    const isSparse = wanted > TILES_AT_ONCE.first && page.length < count / 4;
+    const isLate = wanted > TILES_AT_ONCE.most;
+    if ((isSparse || isLate) && (await isShort())) return nearestOf(matches(search, route));
     const radiusM = Math.min(
       last ? metresOf(last.haversine) + SLACK_M : Infinity,
       search.circle?.radiusM ?? Infinity,

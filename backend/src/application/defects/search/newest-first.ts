@@ -1,7 +1,7 @@
-import { LIMITS, SEVERITIES } from '@road-inspect/domain';
+import { SEVERITIES } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import { facetsMatching } from '../facets';
-import { areaOf, matches, rowsOf, rowsOn, type Plan, type Search, type Sql } from './search';
+import { areaOf, matches, rowsOf, rowsOn, type Route, type Search, type Sql } from './search';
 
 /** The newest page of a sample this many pages long starts a fortieth of the way down the list. */
 const SAMPLED_PAGES = 40;
@@ -67,10 +67,10 @@ export async function newestFirst(
   whole: Search,
   after: TimePosition | undefined,
   count: number,
-  { route, total }: Plan,
+  route: Route,
 ): Promise<TimePosition[]> {
   const search = limited(whole, '<', after);
-  if (route === 'place' && total > LIMITS.exactTotal) return newestByPlace(search, count);
+  if (route === 'place') return newestByPlace(search, count);
   const floor = route === 'time' && !areaOf(search) ? await floorByFacet(search, count) : undefined;
   return newestOf(search, matches(limited(search, '>=', floor), route), count);
 }
@@ -80,7 +80,7 @@ export async function worstFirst(
   search: Search,
   after: SeverityPosition | undefined,
   count: number,
-  plan: Plan,
+  route: Route,
 ): Promise<SeverityPosition[]> {
   const wanted = search.query.severity?.length ? search.query.severity : SEVERITIES;
   const found: SeverityPosition[] = [];
@@ -95,7 +95,7 @@ export async function worstFirst(
       ofSeverity,
       severity === after?.severity ? after : undefined,
       count - found.length,
-      plan,
+      route,
     );
     found.push(...rows.map((row) => ({ ...row, severity })));
   }

@@ -1,4 +1,5 @@
 import {
+  mortonRangeOfTile,
   mortonRangesOfTiles,
   tilesAround,
   type Bounds,
@@ -39,12 +40,6 @@ export interface Search extends DefectScope {
 
 /** The index that a search reads. */
 export type Route = 'road' | 'time' | 'place' | 'spot';
-
-export interface Plan {
-  route: Route;
-  /** Exact up to the limit of an exact total, and any number past it otherwise. */
-  total: number;
-}
 
 const INDEXES = {
   road: 'defects_by_road',
@@ -101,6 +96,7 @@ function inArea(search: Search): Sql {
     : inBox;
 }
 
+/** The middle ones come first, since a search that stops early finds fewer rows to refuse there. */
 function rangesOf(search: Search): MortonRange[] {
   const { circle } = search;
   const area = areaOf(search) ?? [-180, -90, 180, 90];
@@ -108,7 +104,17 @@ function rangesOf(search: Search): MortonRange[] {
     (tile) => !circle || nearestWithinM(circle, reachOf(tile)) <= circle.radiusM + SLACK_M,
   );
   // Two areas that do not meet leave no tile, and a list of values needs at least one row.
-  return tiles.length > 0 ? mortonRangesOfTiles(tiles) : [[0, 0]];
+  if (tiles.length === 0) return [[0, 0]];
+  const middle = { lat: (area[1] + area[3]) / 2, lng: (area[0] + area[2]) / 2 };
+  const ranges = mortonRangesOfTiles(tiles);
+  const outwards = tiles
+    .map((tile) => ({
+      code: mortonRangeOfTile(tile)[0],
+      metres: nearestWithinM(middle, reachOf(tile)),
+    }))
+    .sort((a, b) => a.metres - b.metres)
+    .flatMap(({ code }) => ranges.filter(([first, past]) => first <= code && code < past));
+  return [...new Set(outwards)];
 }
 
 /** A table named `ranges`, whose `column1` and `column2` are the ends of each. */

@@ -15,6 +15,8 @@ import { areaOf, matches, rowsOf, type Route, type Search } from './search';
 
 /** The finest level of the rollup is read at which an area is fewer squares across than this. */
 const MOST_SQUARES_ACROSS = 12;
+/** In an area with this share of the defects, those within some dates are soon found by date. */
+const LARGE_SHARE = 0.2;
 
 function squaresInside({ circle }: Search, area: Bounds): Tile[] {
   const [west, south, east, north] = area;
@@ -31,7 +33,7 @@ function squaresInside({ circle }: Search, area: Bounds): Tile[] {
   });
 }
 
-/** The matches in the rollup's squares that lie wholly inside the area, which is never too many. */
+/** The defects of the wanted facets in the rollup's squares that lie wholly inside the area. */
 async function countInside(search: Search, area: Bounds): Promise<number> {
   const keys = squaresInside(search, area).map((square) =>
     rollupKey(square.z, mortonRangeOfTile(square)[0]),
@@ -61,17 +63,22 @@ async function countRows(search: Search, route: Route): Promise<number> {
   return row?.count ?? 0;
 }
 
-/** The rollup knows each defect's facet and square, and nothing else. */
-function suitsRollup({ query, seenFrom, seenTo, limits }: Search): boolean {
-  const isDated = seenFrom !== null || seenTo !== null;
-  return !isDated && query.roadId === undefined && !query.failedRepair && limits.length === 0;
+async function countEverywhere({ db, orgId, query }: Search): Promise<number> {
+  return (await countDefects(db, orgId, query)).total;
 }
 
 /** Exact up to the limit of an exact total. Past that, it is only sure to be past it. */
 export async function totalOf(search: Search, route: Route): Promise<number> {
-  if (!suitsRollup(search) || route === 'spot') return countRows(search, route);
+  const { query, seenFrom, seenTo, limits } = search;
+  // The rollup knows each defect's facet and square, and nothing else.
+  const isFacetsOnly = seenFrom === null && seenTo === null && limits.length === 0;
   const area = areaOf(search);
-  if (!area) return (await countDefects(search.db, search.orgId, search.query)).total;
-  const atLeast = await countInside(search, area);
-  return atLeast > LIMITS.exactTotal ? atLeast : countRows(search, route);
+  if (route === 'time' && !area && isFacetsOnly && !query.failedRepair)
+    return countEverywhere(search);
+  if (route !== 'place' || !area) return countRows(search, route);
+
+  const inside = await countInside(search, area);
+  if (inside <= LIMITS.exactTotal) return countRows(search, route);
+  if (isFacetsOnly) return inside;
+  return countRows(search, inside > LARGE_SHARE * (await countEverywhere(search)) ? 'time' : route);
 }
