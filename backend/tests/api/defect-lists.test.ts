@@ -11,6 +11,7 @@ import {
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadDefects } from '../../src/application/defects/defect-records';
+import { matches, rowsOf } from '../../src/application/defects/search/search';
 import { totalOf } from '../../src/application/defects/search/total';
 import { batchesOf } from '../../src/adapters/database/batches';
 import type { TestClient } from '../support/client';
@@ -118,9 +119,9 @@ test(
       limits: [],
       ...defectScopeOf(dated, 'Europe/Athens'),
     };
-    expect(await totalOf(search, 'place')).toBe(
-      everything.filter(defectMatcher(dated, 'Europe/Athens')).length,
-    );
+    const count = everything.filter(defectMatcher(dated, 'Europe/Athens')).length;
+    expect(await totalOf(search, 'place')).toBe(count);
+    expect(await rowsOf(search, matches(search, 'place'))).toHaveLength(count);
   },
 );
 

@@ -23,9 +23,11 @@ import {
 // index is chosen here, and each query is written so that only that index suits it.
 
 /** Reading this many index entries takes a few milliseconds. */
-const FEW_ROWS = 40_000;
+const FEW_ROWS = 25_000;
 /** In an area this narrow, reading every defect costs less than a seek for each facet. */
 const SMALL_AREA_DEGREES = 0.003;
+/** Past this many, a seek for each costs more than it saves once dates leave few rows. */
+const FEW_FACETS = 60;
 
 export type Sql = RawBuilder<unknown>;
 
@@ -53,6 +55,10 @@ export async function rowsOf<Row>({ db }: Search, statement: Sql): Promise<Row[]
   return (await statement.execute(db)).rows as Row[];
 }
 
+export function isDated({ seenFrom, seenTo }: Search): boolean {
+  return seenFrom !== null || seenTo !== null;
+}
+
 /** The box that holds every match, or null when they may be anywhere. */
 export function areaOf({ circle, bounds }: Search): Bounds | null {
   const around = circle && boundsOfCircle(circle, circle.radiusM);
@@ -71,8 +77,8 @@ export function rowsOn(
   route: Route,
 ): Sql {
   const index = INDEXES[route === 'time' && query.failedRepair ? 'timeAfterRepair' : route];
-  // PostgreSQL takes no hints, but leaves the time index alone when it cannot seek by time.
-  const seenAt = route === 'time' ? sql`last_seen_at` : sql`(last_seen_at + 0)`;
+  // PostgreSQL takes no hints, but leaves the time index alone when it cannot seek by time, or by facet.
+  const seenAt = route === 'time' || route === 'spot' ? sql`last_seen_at` : sql`(last_seen_at + 0)`;
   const conditions = [
     sql`org_id = ${orgId}`,
     query.roadId !== undefined && sql`road_id = ${query.roadId}`,
@@ -130,7 +136,11 @@ export function rangeTable(ranges: MortonRange[]): Sql {
  */
 export function matches(search: Search, route: Route, ranges?: MortonRange[]): Sql {
   const isPostgres = search.engine === 'postgres';
-  const facets = sql.raw(facetsMatching(search.query).join(', '));
+  const wanted = facetsMatching(search.query);
+  // Only by `spot` does PostgreSQL test dates in the index, before it looks up a row's visibility.
+  if (isPostgres && route === 'place' && isDated(search) && wanted.length > FEW_FACETS)
+    return matches(search, 'spot', ranges);
+  const facets = sql.raw(wanted.join(', '));
   const select = sql`select id, last_seen_at, lat, lng from`;
   const rows = sql`${rowsOn(search, route)} ${inArea(search)}`;
   if (route === 'time' && isPostgres) {
@@ -158,12 +168,12 @@ async function hasMoreThan(search: Search, route: Route, most: number): Promise<
 
 /** A large area together with dates leaves a real choice, which goes to the dates when they leave few. */
 export async function chooseRoute(search: Search): Promise<Route> {
-  const { query, seenFrom, seenTo } = search;
+  const { query } = search;
   if (query.roadId !== undefined) return 'road';
   const area = areaOf(search);
   if (query.failedRepair || !area) return 'time';
   if (Math.max(area[2] - area[0], area[3] - area[1]) < SMALL_AREA_DEGREES) return 'spot';
-  if (seenFrom === null && seenTo === null) return 'place';
+  if (!isDated(search)) return 'place';
   const anywhere = { ...search, circle: null, bounds: null };
   return (await hasMoreThan(anywhere, 'time', FEW_ROWS)) ? 'place' : 'time';
 }

@@ -11,7 +11,7 @@ import { countDefects } from '../../map/defect-counts';
 import { forEachTally, ROLLUP_LEVELS, rollupKey, type Tallies } from '../../map/rollup-squares';
 import { facetsMatching } from '../facets';
 import { farthestWithinM, reachOf, SLACK_M } from './great-circle';
-import { areaOf, matches, rowsOf, type Route, type Search } from './search';
+import { areaOf, isDated, matches, rowsOf, type Route, type Search } from './search';
 
 /** The finest level of the rollup is read at which an area is fewer squares across than this. */
 const MOST_SQUARES_ACROSS = 12;
@@ -69,9 +69,9 @@ async function countEverywhere({ db, orgId, query }: Search): Promise<number> {
 
 /** Exact up to the limit of an exact total. Past that, it is only sure to be past it. */
 export async function totalOf(search: Search, route: Route): Promise<number> {
-  const { query, seenFrom, seenTo, limits } = search;
+  const { query, limits } = search;
   // The rollup knows each defect's facet and square, and nothing else.
-  const isFacetsOnly = seenFrom === null && seenTo === null && limits.length === 0;
+  const isFacetsOnly = !isDated(search) && limits.length === 0;
   const area = areaOf(search);
   if (route === 'time' && !area && isFacetsOnly && !query.failedRepair)
     return countEverywhere(search);
