@@ -14,7 +14,7 @@ import type { Reading } from './reading';
 
 export interface PlacedRow extends SourceRow {
   at: LatLng;
-  /** Left out for a point, which `at` holds in half the memory. */
+  /** Left out for a point, which `at` holds in less memory. */
   shape: Geometry | undefined;
 }
 

@@ -6,6 +6,7 @@ import {
   type Insertable,
   type InsertQueryBuilder,
   type InsertResult,
+  type RawBuilder,
 } from 'kysely';
 import { batchesOf } from './batches';
 import type { Queries } from './database';
@@ -30,7 +31,7 @@ function arrayOf(values: unknown[]): unknown {
 }
 
 /** PostgreSQL parses and plans each value of a list, but takes a column as one array. */
-function asArrays({ table, columns, rows }: Shape): ReturnType<typeof sql> {
+function asArrays({ table, columns, rows }: Shape): RawBuilder<unknown> {
   // The second argument only tells PostgreSQL the array's type.
   const arrays = columns.map(
     (column) =>
@@ -42,7 +43,7 @@ function asArrays({ table, columns, rows }: Shape): ReturnType<typeof sql> {
 /** One statement for SQLite, run again for each batch, since building it costs as much as running it. */
 function* asLists(
   { columns, rows }: Shape,
-  compile: (values: ReturnType<typeof sql>) => CompiledQuery,
+  compile: (values: RawBuilder<unknown>) => CompiledQuery,
 ): Generator<CompiledQuery> {
   const placeholders = `(${columns.map(() => '?').join(', ')})`;
   let statement: { query: CompiledQuery; rows: number } | undefined;
@@ -70,6 +71,7 @@ export async function insertMany<Table extends keyof Tables, Returned = InsertRe
   const [first] = rows;
   if (!first) return [];
   const records = rows as readonly Row[];
+  // No column has a default, so one that is null throughout need not be sent.
   const columns = Object.keys(first).filter((column) =>
     records.some((row) => row[column] !== null),
   );

@@ -27,7 +27,7 @@ function cleaned(cell: string): string {
   return (isPlain ? cell : cell.replaceAll('\0', '').replaceAll('\u00a0', ' ')).trim();
 }
 
-/** A row's cells as one text, which takes a third of the memory of a list. */
+/** A row's cells as one text, which takes far less memory than a list. */
 export function packCells(cells: string[]): string {
   return cells.map(cleaned).join(CELL_END);
 }

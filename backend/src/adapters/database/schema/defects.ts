@@ -79,7 +79,7 @@ export async function createDefectTables(db: Queries, engine: Engine): Promise<v
   await schema
     .createTable('defects')
     .addColumn('id', id, primary)
-    // No foreign key: organizations are never deleted, and its check is a fifth of a row's cost.
+    // No foreign key: organizations are never deleted, and checking it for each row slows an import.
     .addColumn('orgId', id, required)
     .addColumn('type', 'text', required)
     .addColumn('severity', 'integer', required)
