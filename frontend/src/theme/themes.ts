@@ -14,8 +14,8 @@ export interface Theme {
   /** The fill of the main action, and the text on it. */
   gold: string;
   onGold: string;
-  /** In place of a control's own tint, where that would be a grey that reads as disabled. */
-  controlFills: Partial<Record<Tone, string>>;
+  /** In place of a tint, where a large patch of it would be a grey that reads as disabled. */
+  fills: Partial<Record<Tone, string>>;
   edge: string;
   strongEdge: string;
   cardTint: readonly [string, string];
@@ -45,10 +45,10 @@ export function tinted(colour: string): {
   return { backgroundColor: faded(colour, 0.11), borderColor: faded(colour, 0.32), borderWidth: 1 };
 }
 
-/** The fill and edge of a tinted button, or of a choice that is on. */
-export function tintedControl(theme: Theme, tone: Tone): ReturnType<typeof tinted> {
+/** The fill and edge of a tinted button, a notice, or a choice that is on. */
+export function toneFill(theme: Theme, tone: Tone): ReturnType<typeof tinted> {
   const tint = tinted(theme.tones[tone]);
-  return { ...tint, backgroundColor: theme.controlFills[tone] ?? tint.backgroundColor };
+  return { ...tint, backgroundColor: theme.fills[tone] ?? tint.backgroundColor };
 }
 
 const SEVERITY_COLOURS = ['#8FB8F2', '#7FD6D0', '#F6DC6B', '#F79A4B', '#F2626B'] as const;
@@ -77,7 +77,7 @@ export const THEMES: Record<Appearance, Theme> = {
     },
     gold: '#D4AF37',
     onGold: '#050A12',
-    controlFills: {},
+    fills: {},
     edge: '#FFFFFF17',
     strongEdge: '#FFFFFF33',
     cardTint: ['#182132', '#0A111D'],
@@ -103,7 +103,15 @@ export const THEMES: Record<Appearance, Theme> = {
     },
     gold: '#E2BC3F',
     onGold: '#050A12',
-    controlFills: { action: '#FBEDB7', text: '#FFFFFF', secondary: '#FFFFFF' },
+    fills: {
+      action: '#FBEDB7',
+      text: '#FFFFFF',
+      secondary: '#FFFFFF',
+      live: '#DDF5E5',
+      warning: '#FFEBCC',
+      danger: '#FDE4E4',
+      info: '#E1ECFD',
+    },
     edge: '#050A1224',
     strongEdge: '#050A1259',
     cardTint: ['#FFFFFF', '#FAFBFD'],

@@ -26,13 +26,13 @@ test.each([
   ['dark', 4.5],
   ['daylight', 7],
 ] as const)('%s text keeps a contrast of %d, on its own tint too', (name, least) => {
-  const { tones, ground, surface, raised, cardTint, gold, onGold, controlFills } = THEMES[name];
+  const { tones, ground, surface, raised, cardTint, gold, onGold, fills } = THEMES[name];
   for (const [tone, ink] of Object.entries(tones)) {
     expect(contrast(ink, raised), tone).toBeGreaterThanOrEqual(least);
     for (const under of [ground, surface, ...cardTint])
       expect(contrast(ink, under, 0.11), `${tone} on ${under}`).toBeGreaterThanOrEqual(least);
   }
-  for (const [tone, fill] of Object.entries(controlFills))
+  for (const [tone, fill] of Object.entries(fills))
     expect(contrast(tones[tone as Tone], fill), tone).toBeGreaterThanOrEqual(least);
   expect(contrast(onGold, gold)).toBeGreaterThanOrEqual(least);
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { faded, radii, sizes, space, themedStyles, useTheme, type Tone } from '@/src/theme';
+import { radii, sizes, space, themedStyles, toneFill, useTheme, type Tone } from '@/src/theme';
 import { AppText, Field, Touchable, type FieldProps } from '../ui';
 
 export interface Tile<Value> {
@@ -44,7 +44,7 @@ export function ChoiceTiles<Value extends string | number>({
   ...field
 }: ChoiceTilesProps<Value>): ReactNode {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const theme = useTheme();
   const { fontScale } = useWindowDimensions();
   return (
     <Field {...field}>
@@ -55,7 +55,7 @@ export function ChoiceTiles<Value extends string | number>({
       >
         {tiles.map(({ value: own, label, picture, tone = 'action' }) => {
           const isOn = own === value;
-          const colour = tones[isOn ? tone : 'secondary'];
+          const colour = theme.tones[isOn ? tone : 'secondary'];
           return (
             <Touchable
               key={own}
@@ -66,7 +66,7 @@ export function ChoiceTiles<Value extends string | number>({
               style={[
                 styles.tile,
                 isBare ? styles.bare : { flexBasis: '26%', minWidth: widthFor(label, fontScale) },
-                isOn && [styles.on, { borderColor: colour, backgroundColor: faded(colour, 0.14) }],
+                isOn && [toneFill(theme, tone), styles.on, { borderColor: colour }],
               ]}
               testID={`${testID}-${own}`}
             >

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useVehicleCounts, type Watched } from '@/src/hooks/fleet/use-live-list';
 import { useFormat } from '@/src/hooks/use-format';
-import { radii, sizes, space, themedStyles, tintedControl } from '@/src/theme';
+import { radii, sizes, space, themedStyles, toneFill } from '@/src/theme';
 import { AppText, Icon, Row, Touchable } from '../ui';
 import { STATUS_LOOKS } from './vehicle-looks';
 
@@ -74,5 +74,5 @@ const useStyles = themedStyles((theme) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  on: tintedControl(theme, 'action'),
+  on: toneFill(theme, 'action'),
 }));

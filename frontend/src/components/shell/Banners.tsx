@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useAccessReminder } from '@/src/hooks/use-access-reminder';
 import { useFormat } from '@/src/hooks/use-format';
 import { useOnline } from '@/src/hooks/use-session';
-import { faded, space, useTheme, type Tone } from '@/src/theme';
+import { space, toneFill, useTheme, type Tone } from '@/src/theme';
 import { AppText, Icon, IconButton, Row, type IconName } from '../ui';
 
 export interface Banner {
@@ -46,7 +46,7 @@ function useAccessBanner(): Banner | null {
 
 function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number }): ReactNode {
   const { t } = useTranslation();
-  const backgroundColor = faded(useTheme().tones[banner.tone], 0.13);
+  const { backgroundColor } = toneFill(useTheme(), banner.tone);
   return (
     <Row
       role="status"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, space, tintedControl, useTheme, type Tone } from '@/src/theme';
+import { radii, sizes, space, toneFill, useTheme, type Tone } from '@/src/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -42,7 +42,7 @@ export function Button({
   const ink = kind === 'main' ? theme.onGold : theme.tones[tone];
   const ground = {
     main: { backgroundColor: theme.gold },
-    tinted: tintedControl(theme, tone),
+    tinted: toneFill(theme, tone),
     bare: null,
   }[kind];
   const shownIcon = STATUS_ICONS[status] ?? icon;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { radii, sizes, space, themedStyles, tintedControl } from '@/src/theme';
+import { radii, sizes, space, themedStyles, toneFill } from '@/src/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -151,5 +151,5 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.edge,
     backgroundColor: theme.surface,
   },
-  on: tintedControl(theme, 'action'),
+  on: toneFill(theme, 'action'),
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '@/src/hooks/use-error-text';
-import { radii, space, tinted, useTheme, type Tone } from '@/src/theme';
+import { radii, space, toneFill, useTheme, type Tone } from '@/src/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -22,12 +22,12 @@ export function Notice({
   children,
   testID,
 }: NoticeProps): ReactNode {
-  const { tones } = useTheme();
+  const theme = useTheme();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       testID={testID}
-      style={[styles.notice, tinted(tones[tone])]}
+      style={[styles.notice, toneFill(theme, tone)]}
     >
       <Row gap={12}>
         <Icon name={icon} tone={tone} size={18} />

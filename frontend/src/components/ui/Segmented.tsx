@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, space, themedStyles, tintedControl } from '@/src/theme';
+import { radii, sizes, space, themedStyles, toneFill } from '@/src/theme';
 import { AppText } from './AppText';
 import type { Choice } from './Chips';
 import { Icon } from './Icon';
@@ -71,5 +71,5 @@ const useStyles = themedStyles((theme) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  on: tintedControl(theme, 'action'),
+  on: toneFill(theme, 'action'),
 }));

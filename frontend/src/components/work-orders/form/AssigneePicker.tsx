@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTeam } from '@/src/hooks/work-orders/use-team';
-import { sizes, space, themedStyles, tintedControl } from '@/src/theme';
+import { sizes, space, themedStyles, toneFill } from '@/src/theme';
 import { AppText, Card, Icon, QueryFallback, Touchable, type TouchableProps } from '../../ui';
 import { MemberRow } from '../MemberRow';
 
@@ -73,5 +73,5 @@ const useStyles = themedStyles((theme) => ({
     gap: 12,
     paddingHorizontal: space.md,
   },
-  chosen: { backgroundColor: tintedControl(theme, 'action').backgroundColor },
+  chosen: { backgroundColor: toneFill(theme, 'action').backgroundColor },
 }));
