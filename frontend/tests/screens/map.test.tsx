@@ -278,6 +278,7 @@ it('says why the map is empty: a failed load, no roads yet, or no Mapbox token',
 
 it("a report's map goes to a GPS fix that came before the map was laid out", async () => {
   await openMap();
+  await panMap({ ...STREET, zoom: 12 });
   await tap('map-report');
   const here = offsetByMetres(FAKE_CENTRE, 3000, 0);
   act(() => phone.gps.moveTo(here));
