@@ -81,7 +81,7 @@ export const teamMemberSchema = z.object({
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 
 const orderPageSchema = pageOf(workOrderSchema).extend({
-  /** On the first page only. Counted up to 10,000; past that, `totalIsExact` is false. */
+  /** On the first page only. Counted up to 10,000, or one page of a search; past that, `totalIsExact` is false. */
   total: z.int().optional(),
   totalIsExact: z.boolean().optional(),
 });

@@ -167,10 +167,9 @@ export const workOrderHandlers: FakeHandlers<typeof workOrderEndpoints> = {
   }),
   listWorkOrders(backend, user, query) {
     const orders = selectOrders(ordersOf(backend), query, user);
-    return {
-      ...pageFrom(orders, query),
-      ...(!query.cursor && { total: orders.length, totalIsExact: true }),
-    };
+    const page = pageFrom(orders, query);
+    const total = query.q ? page.items.length : orders.length;
+    return { ...page, ...(!query.cursor && { total, totalIsExact: total === orders.length }) };
   },
   createWorkOrder: createOrder,
   getWorkOrder: (backend, _user, { id }) => orderOf(backend, id),

@@ -106,6 +106,11 @@ export async function listWorkOrders(
     .flat()
     .sort((first, second) => first.rank - second.rank || first.number - second.number);
   const { items, nextCursor } = cutPage(rows, limit, ({ rank, number }) => [rank, number]);
+  // To count a fragment's matches is to read every title, so a search counts its first page alone.
+  const count = async () =>
+    nextCursor && !fragment
+      ? totalOf(await countOrders(services, parts))
+      : { total: items.length, totalIsExact: !nextCursor };
   return {
     items: await loadWorkOrders(
       services,
@@ -113,6 +118,6 @@ export async function listWorkOrders(
       items.map(({ id }) => id),
     ),
     nextCursor,
-    ...(!cursor && totalOf(nextCursor ? await countOrders(services, parts) : items.length)),
+    ...(!cursor && (await count())),
   };
 }

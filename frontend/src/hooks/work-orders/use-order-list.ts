@@ -46,7 +46,12 @@ export function useOrderList(filter: OrderFilter): OrderList {
     const orders = selectOrders(newestOfEach(fetched), filter, user);
     const first = query.hasNextPage ? query.data?.pages[0] : undefined;
     const { total = orders.length, totalIsExact = true } = first ?? {};
-    return { query, orders, count: { total, totalIsExact }, shorten };
+    return {
+      query,
+      orders,
+      count: { total: totalIsExact ? total : Math.max(total, orders.length), totalIsExact },
+      shorten,
+    };
   }
   const held = online && query.isError ? [] : selectOrders(cache.all(), filter, user);
   const orders = held.length > 0 || fetched ? held : undefined;
