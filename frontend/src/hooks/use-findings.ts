@@ -23,7 +23,6 @@ import {
 import { keepSteady, settledRows, type SteadyRows } from '@/src/application/defects/steady-rows';
 import { Unreachable } from '@/src/application/unreachable';
 import { useKnownDefects } from './use-known-defects';
-import { useLongList } from './use-long-list';
 import { useRoughPosition } from './use-position';
 import { useAccount, useOnline, useSession } from './use-session';
 import { useUnsentDefects } from './use-unsent-defects';
@@ -43,7 +42,6 @@ export interface Findings {
   count: Pick<DefectPage, 'total' | 'totalIsExact'> | undefined;
   /** Answered from what the phone holds, since this filter has never been run and the server is out of reach. */
   isPartial: boolean;
-  shorten(): void;
 }
 
 /** A list in use keeps the place that it was asked from, so that its pages go on from one another. */
@@ -89,8 +87,6 @@ export function useFindings(filter: FindingsFilter, isHeld: boolean): Findings {
   const known = useKnownDefects();
   const asked = useAnchoredQuery(filter, isHeld);
   const lastAnswered = useRef<FindingsFilter>(undefined);
-  const queryKey = defectKeys.list(asked);
-  const { mayRefetch, shorten } = useLongList(queryKey);
 
   const query = useInfiniteQuery<
     DefectPage,
@@ -99,8 +95,7 @@ export function useFindings(filter: FindingsFilter, isHeld: boolean): Findings {
     readonly unknown[],
     string | undefined
   >({
-    queryKey,
-    enabled: mayRefetch,
+    queryKey: defectKeys.list(asked),
     queryFn: ({ pageParam, signal }) =>
       session.api.listDefects({ ...asked, cursor: pageParam }, { signal }),
     initialPageParam: undefined,
@@ -138,5 +133,5 @@ export function useFindings(filter: FindingsFilter, isHeld: boolean): Findings {
     [asked, isPartial, isPlaceholderData],
   );
   const steady = useSteadyRows(current, list, asked, isHeld);
-  return { query, rows: steady?.rows, waiting: steady?.waiting ?? 0, count, isPartial, shorten };
+  return { query, rows: steady?.rows, waiting: steady?.waiting ?? 0, count, isPartial };
 }

@@ -11,7 +11,6 @@ import { unsentInspection } from '@/src/application/outbox/unsent-records';
 import type { Session } from '@/src/application/session/session';
 import { fieldWorkOf, useUnsent } from './use-field-work';
 import { useLocalPhotos } from './use-local-photos';
-import { useLongList } from './use-long-list';
 import { useAccount, useSession } from './use-session';
 
 export interface InspectionFilter {
@@ -72,15 +71,11 @@ export function keepInspectionsLive(session: Session): () => void {
 export function useInspections(filter: InspectionFilter): {
   query: UseInfiniteQueryResult<InspectionPages>;
   items: Inspection[] | undefined;
-  shorten(): void;
 } {
   const { api } = useSession();
   const { user } = useAccount();
-  const queryKey = [...LISTS_KEY, filter];
-  const { mayRefetch, shorten } = useLongList(queryKey);
   const query = useInfiniteQuery({
-    queryKey,
-    enabled: mayRefetch,
+    queryKey: [...LISTS_KEY, filter],
     queryFn: ({ pageParam, signal }) =>
       api.listInspections({ ...filter, cursor: pageParam, limit: PAGE_ROWS }, { signal }),
     initialPageParam: undefined as string | undefined,
@@ -101,5 +96,5 @@ export function useInspections(filter: InspectionFilter): {
       (a, b) => b.createdAt.localeCompare(a.createdAt),
     );
   }, [uploads, user, photos, data, assetId, createdBy]);
-  return { query, items, shorten };
+  return { query, items };
 }

@@ -23,7 +23,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
   const mayInspect = useMay('inspect_asset');
   const typeName = useAssetTypeName()(asset.type);
   const { id, name, lat, lng, geometry } = asset;
-  const { query, items, shorten } = useInspections({ assetId: id });
+  const { query, items } = useInspections({ assetId: id });
   // The list also knows of an inspection that has not been sent.
   const latest = items?.[0] ?? { result: asset.lastResult, createdAt: asset.lastInspectedAt };
   const away =
@@ -39,7 +39,6 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
         trailing: <AssetIcon type={asset.type} size={48} />,
       }}
       query={query}
-      onNearTop={shorten}
       items={items}
       keyOf={(inspection) => inspection.id}
       renderItem={(inspection) => <InspectionCard inspection={inspection} />}

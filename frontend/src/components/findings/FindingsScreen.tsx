@@ -33,7 +33,7 @@ export function FindingsScreen(): ReactNode {
   const { organization } = useAccount();
   const filter = useFilterParams();
   const hold = useListHold();
-  const { query, rows, waiting, count, isPartial, shorten } = useFindings(filter, hold.isHeld);
+  const { query, rows, waiting, count, isPartial } = useFindings(filter, hold.isHeld);
   const origin = useRoughPosition(DISTANCE_STEP_M);
   const list = useRef<FlashListRef<Defect>>(null);
   const [isFiltering, setFiltering] = useState(false);
@@ -132,7 +132,6 @@ export function FindingsScreen(): ReactNode {
           />
         }
         overlayRoom={sizes.fieldTarget}
-        onNearTop={shorten}
         listRef={list}
         listProps={{
           testID: 'findings-list',

@@ -16,7 +16,7 @@ export function InspectionsScreen(): ReactNode {
   const [scope, setScope] = useState<(typeof SCOPES)[number]>(
     user.role === 'inspector' ? 'mine' : 'all',
   );
-  const { query, items, shorten } = useInspections(scope === 'mine' ? { createdBy: user.id } : {});
+  const { query, items } = useInspections(scope === 'mine' ? { createdBy: user.id } : {});
   const scopes = SCOPES.map((value) => ({ value, label: t(`assets.scope.${value}`) }));
 
   return (
@@ -28,7 +28,6 @@ export function InspectionsScreen(): ReactNode {
         subtitle: t('assets.inspectionsHint'),
       }}
       query={query}
-      onNearTop={shorten}
       items={items}
       keyOf={({ id }) => id}
       renderItem={(inspection) => <InspectionCard showsSubject inspection={inspection} />}

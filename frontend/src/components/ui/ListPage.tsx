@@ -34,8 +34,6 @@ interface ListPageProps<Item> extends Omit<PageFrameProps, 'children'> {
   overlay?: ReactNode;
   /** The height at the bottom that the overlay covers, which the last row must clear. */
   overlayRoom?: number;
-  /** Called as the list scrolls within a screen of its top. */
-  onNearTop?: () => void;
   listRef?: Ref<FlashListRef<Item>>;
   listProps?: Partial<FlashListProps<Item>>;
 }
@@ -55,7 +53,6 @@ export function ListPage<Item>({
   controls,
   overlay,
   overlayRoom = 0,
-  onNearTop,
   listRef,
   listProps,
   ...frame
@@ -109,11 +106,6 @@ export function ListPage<Item>({
           ) : null
         }
         {...listProps}
-        onScroll={(event) => {
-          const { contentOffset, layoutMeasurement } = event.nativeEvent;
-          if (contentOffset.y < layoutMeasurement.height) onNearTop?.();
-          listProps?.onScroll?.(event);
-        }}
       />
       {overlay && <View style={[styles.overlay, column]}>{overlay}</View>}
     </PageFrame>

@@ -3,7 +3,6 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useIsFocused } from 'expo-router';
 import { newestOfEach } from '@/src/application/live/newer';
 import { ORDER_KEYS, orderCacheOf } from '@/src/application/work-orders/order-cache';
-import { useLongList } from '../use-long-list';
 import { useAccount, useOnline, useSession } from '../use-session';
 
 const PAGE_ROWS = 30;
@@ -13,7 +12,6 @@ export interface OrderList {
   /** Undefined until there is something to show. */
   orders: WorkOrder[] | undefined;
   count: { total: number; totalIsExact: boolean } | undefined;
-  shorten(): void;
 }
 
 /** With no connection, the filter is applied to every order that the phone holds. */
@@ -22,11 +20,8 @@ export function useOrderList(filter: OrderFilter): OrderList {
   const { user } = useAccount();
   const online = useOnline();
   const cache = orderCacheOf(session);
-  const queryKey = ORDER_KEYS.list(filter);
-  const { mayRefetch, shorten } = useLongList(queryKey);
   const query = useInfiniteQuery({
-    queryKey,
-    enabled: mayRefetch,
+    queryKey: ORDER_KEYS.list(filter),
     queryFn: async ({ pageParam: cursor, signal }) => {
       const fetching = session.api.listWorkOrders(
         { ...filter, cursor, limit: PAGE_ROWS },
@@ -50,7 +45,6 @@ export function useOrderList(filter: OrderFilter): OrderList {
       query,
       orders,
       count: { total: totalIsExact ? total : Math.max(total, orders.length), totalIsExact },
-      shorten,
     };
   }
   const held = online && query.isError ? [] : selectOrders(cache.all(), filter, user);
@@ -59,6 +53,5 @@ export function useOrderList(filter: OrderFilter): OrderList {
     query,
     orders,
     count: orders && !online ? { total: orders.length, totalIsExact: true } : undefined,
-    shorten,
   };
 }

@@ -65,7 +65,7 @@ export function WorkOrdersScreen(): ReactNode {
   const { choices, choose, search, setSearch } = useListChoices();
   const [isFiltering, setFiltering] = useState(false);
   const filter = filterOfChoices(choices, useDebounced(search), today);
-  const { query, orders, count, shorten } = useOrderList(filter);
+  const { query, orders, count } = useOrderList(filter);
   const filterCount = countOrderFilters(choices);
   const openPlanning = { label: t('planning.open'), onPress: () => router.push('/planning') };
 
@@ -142,7 +142,6 @@ export function WorkOrdersScreen(): ReactNode {
       items={orders && withHeadings(orders, today)}
       keyOf={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       renderItem={renderEntry}
-      onNearTop={shorten}
       listProps={LIST_PROPS}
       empty={emptyList()}
       controls={
