@@ -23,6 +23,10 @@
       textarea:focus {
         outline: none;
       }
+      /* What the keyboard moves to is scrolled clear of the floating tab bar. */
+      [tabindex='0'] {
+        scroll-margin-bottom: 110px;
+      }
       /* Shows what a mouse is about to press, in a grey that suits both themes. */
       @media (hover: hover) {
         :is([role='button'], [role='link'], [role='radio'], [role='checkbox']):not(
