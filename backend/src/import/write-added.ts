@@ -10,6 +10,8 @@ import { inWriteOrder } from './write-order';
 
 /** A phone's write waits for at most one batch, and the commit after it. */
 const ROWS_PER_BATCH = 2000;
+/** A step may add this many times the rows of all before it. */
+const STEP_GROWTH = 3;
 /** Bounds the changed pages that wait in memory, and the time that their commit takes. */
 const MOST_BATCHES_PER_STEP = 50;
 /** PostgreSQL stores one step's rows while the next step's are made ready. */
@@ -35,7 +37,7 @@ export async function writeAdded<Content>(
 
   // The larger the indexes, the more pages a commit rewrites, so steps grow with the import.
   async function addBatches(transaction: Transaction): Promise<AddedBatch[]> {
-    const most = Math.min(Math.max(next, 1), MOST_BATCHES_PER_STEP);
+    const most = Math.min(1 + STEP_GROWTH * next, MOST_BATCHES_PER_STEP);
     const added: AddedBatch[] = [];
     do {
       const number = next++;
