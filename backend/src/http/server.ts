@@ -4,11 +4,8 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { LIMITS, SERVER_TIME_HEADER } from '@road-inspect/domain';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { version } from '../../../package.json';
 import { BACKGROUND_JOBS } from '../application/background-jobs';
 import type { Services } from '../application/services';
@@ -28,6 +25,9 @@ export interface ServerOptions {
   /** The addresses of reverse proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string | undefined;
 }
+
+/** On an overview's roads, the usual level takes over twice as long to save under a tenth of the bytes. */
+const GZIP = { level: 4, chunkSize: 64 * 1024 };
 
 // Query strings hold URL signatures and search text, and a tracker's path holds its API key,
 // so both stay out of the log.
@@ -85,11 +85,20 @@ export async function buildServer(
     logger: { level: options.logLevel ?? 'info', serializers: { req: describeRequest } },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The provider's own serializer encodes, which goes over each reply twice.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
   app.setErrorHandler(replyWithProblem);
 
   await registerSecurityHeaders(app);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: GZIP,
+  });
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
