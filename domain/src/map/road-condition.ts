@@ -11,15 +11,21 @@ export const CONDITION_FROM: Record<RoadCondition, number> = {
   bad: 75,
 };
 
-/** Open defects for each kilometre, each weighing as much as its severity. */
-function conditionScore(openBySeverity: readonly number[], lengthM: number): number {
-  const weight = openBySeverity.reduce((sum, count, index) => sum + count * (index + 1), 0);
-  return (weight * 1000) / Math.max(lengthM, SHORTEST_RATED_M);
-}
+/** What an open defect of each severity, from 1 to 5, adds to its road's wear. */
+export const WEAR_BY_SEVERITY = [1, 2, 3, 4, 5] as const;
 
-export function conditionOf(openBySeverity: readonly number[], lengthM: number): RoadCondition {
-  const score = conditionScore(openBySeverity, lengthM);
+/** The score is the wear of each kilometre. */
+export function conditionOfWear(wear: number, lengthM: number): RoadCondition {
+  const score = (wear * 1000) / Math.max(lengthM, SHORTEST_RATED_M);
   if (score >= CONDITION_FROM.bad) return 'bad';
   if (score >= CONDITION_FROM.poor) return 'poor';
   return score >= CONDITION_FROM.fair ? 'fair' : 'good';
+}
+
+export function conditionOf(openBySeverity: readonly number[], lengthM: number): RoadCondition {
+  const wear = WEAR_BY_SEVERITY.reduce(
+    (sum, each, index) => sum + each * (openBySeverity[index] ?? 0),
+    0,
+  );
+  return conditionOfWear(wear, lengthM);
 }

@@ -1,4 +1,4 @@
-import { TILE_ZOOMS, type RoadCondition, type RoadTile } from '../contract/map';
+import { ROAD_CONDITIONS, TILE_ZOOMS, type RoadCondition, type RoadTile } from '../contract/map';
 import { ROAD_CLASSES, type RoadClass } from '../contract/network';
 import type { Bounds } from '../geo/distance';
 import type { Position } from '../geo/geometry';
@@ -98,14 +98,17 @@ export function cutRoadTile<Road extends TileableRoad>(
   // Units of 11 cm in the tile that deeper views enlarge, and otherwise of a quarter of a point on screen.
   const scale = isDetailed ? 1e6 : (4 * TILE_POINTS * 2 ** tile.z) / 360;
   const cut = { bounds: tileBounds(tile), scale, step: isDetailed ? 1 : 6 };
-  const drawn = new Map<string, RoadTile['roads'][number]>();
+  const drawn = new Map<string | number, RoadTile['roads'][number]>();
   for (const road of roads) {
     const { roadClass } = road;
     const name = tile.z >= NAMED_FROM_ZOOM[roadClass] ? road.name : '';
     const condition = conditionOf?.(road);
     // In an overview a road is too thin to tap, so roads that look alike travel as one.
     const id = isDetailed ? road.id : null;
-    const key = id ?? `${roadClass} ${condition} ${name}`;
+    const look =
+      ROAD_CLASSES.indexOf(roadClass) * 8 + (condition ? ROAD_CONDITIONS.indexOf(condition) : 0);
+    // Most have no name at this zoom, and a number is far quicker to look up than a new text.
+    const key = id ?? (name ? `${look} ${name}` : look);
     let alike = drawn.get(key);
     if (!alike) drawn.set(key, (alike = { id, name, roadClass, condition, path: [] }));
     for (const line of road.lines) appendLine(alike.path, line, cut);

@@ -1,8 +1,9 @@
 import {
-  conditionOf,
+  conditionOfWear,
   cutRoadTile,
   roadsWorthDrawing,
   tileBounds,
+  WEAR_BY_SEVERITY,
   type AssetTile,
   type RoadTile,
   type Tile,
@@ -14,27 +15,32 @@ import { loadAssets } from '../network/asset-records';
 import { loadRoadIndex } from '../network/road-index';
 import type { Services } from '../services';
 
+const WEAR = sql.join(
+  WEAR_BY_SEVERITY.map((each, index) => sql`${sql.lit(each)} * ${sql.ref(`open${index + 1}`)}`),
+  sql` + `,
+);
+
 /** Null stands for every road: an overview reads those sooner than it could name thousands. */
-async function openDefectsOn(
+async function wearOf(
   db: Queries,
   orgId: string,
   roadIds: string[] | null,
-): Promise<Map<string, number[]>> {
-  if (roadIds?.length === 0) return new Map();
-  // One text for all of them, since the cost of a row lies in handing it to JavaScript.
-  const { tallies } = await db
+): Promise<Map<string, number>> {
+  const wear = new Map<string, number>();
+  if (roadIds?.length === 0) return wear;
+  // Two texts for all of them, since the cost of a row lies in handing it to JavaScript.
+  const { ids, amounts } = await db
     .selectFrom('roadTallies')
-    .select(
-      sql<
-        string | null
-      >`string_agg('["' || road_id || '",[' || open1 || ',' || open2 || ',' || open3 || ',' || open4 || ',' || open5 || ']]', ',')`.as(
-        'tallies',
-      ),
-    )
+    .select([
+      sql<string | null>`string_agg(cast(road_id as text), ',')`.as('ids'),
+      sql<string | null>`string_agg(cast(${WEAR} as text), ',')`.as('amounts'),
+    ])
     .where('orgId', '=', orgId)
     .$if(roadIds !== null, (query) => query.where('roadId', 'in', roadIds))
     .executeTakeFirstOrThrow();
-  return new Map(JSON.parse(`[${tallies ?? ''}]`) as [string, number[]][]);
+  const numbers = JSON.parse(`[${amounts ?? ''}]`) as number[];
+  ids?.split(',').forEach((id, index) => wear.set(id, numbers[index] ?? 0));
+  return wear;
 }
 
 export async function readRoadTile(
@@ -48,9 +54,9 @@ export async function readRoadTile(
   const isUnclassified = index.items.every(({ roadClass }) => roadClass === 'local');
   if (!withCondition) return { ...cutRoadTile(roads, tile), isUnclassified };
   const isMostOfNetwork = roads.length > index.items.length / 3;
-  const open = await openDefectsOn(db, orgId, isMostOfNetwork ? null : roads.map(({ id }) => id));
+  const wear = await wearOf(db, orgId, isMostOfNetwork ? null : roads.map(({ id }) => id));
   const rated = cutRoadTile(roads, tile, ({ id, lengthM }) =>
-    conditionOf(open.get(id) ?? [], lengthM),
+    conditionOfWear(wear.get(id) ?? 0, lengthM),
   );
   return { ...rated, isUnclassified };
 }

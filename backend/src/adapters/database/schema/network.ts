@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { InspectionResult, RoadClass } from '@road-inspect/domain';
 import type { Engine, Queries } from '../database';
 import { belongsTo, idType, primary, required } from './columns';
@@ -87,5 +88,7 @@ export async function createNetworkTables({ schema }: Queries, engine: Engine): 
     .addColumn('open4', 'integer', required)
     .addColumn('open5', 'integer', required)
     .addPrimaryKeyConstraint('roadTalliesKey', ['orgId', 'roadId'])
+    // An overview reads every row, which SQLite would otherwise look up one by one.
+    .$call((table) => (engine === 'sqlite' ? table.modifyEnd(sql`without rowid`) : table))
     .execute();
 }
