@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tinted, useTheme, type Tone } from '@/src/theme';
 
@@ -13,10 +13,15 @@ interface IconProps {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ name, size = 20, tone = 'secondary', colour }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'secondary',
+  colour,
+}: IconProps): ReactNode {
   const { tones } = useTheme();
   return <Feather aria-hidden name={name} size={size} color={colour ?? tones[tone]} />;
-}
+});
 
 /** An icon on a tinted disc, which leads a row or a card. */
 export function IconDisc({

@@ -22,13 +22,27 @@ interface ViewProps {
   view: ViewStore;
 }
 
-function useViewCounts({ feed, view }: ViewProps): ViewCounts | null {
-  const features = useStore(feed.features);
+const NOTHING_IN_VIEW: ViewCounts = { total: 0, pending: 0 };
+
+/** Renders again only when what is picked changes, or the view does. */
+function useViewCount<Picked>(
+  { feed, view }: ViewProps,
+  pick: (counts: ViewCounts) => Picked,
+): Picked {
   const current = useStore(view);
-  return current && countsWithin(features, boundsInView(current.camera, current.size));
+  const bounds = current && boundsInView(current.camera, current.size);
+  return useStore(feed.features, (features) =>
+    pick(bounds ? countsWithin(features, bounds) : NOTHING_IN_VIEW),
+  );
 }
 
-function StatusPill({ leading, text }: { leading: ReactNode; text: string }): ReactElement {
+/** A component of its own, so that a live event renders the number alone. */
+function InViewCount(props: ViewProps): ReactNode {
+  const { t } = useTranslation();
+  return t('map.status.inView', { total: useViewCount(props, ({ total }) => total) });
+}
+
+function StatusPill({ leading, text }: { leading: ReactNode; text: ReactNode }): ReactElement {
   return (
     <Row gap={6} style={useStyles().pill} testID="map-status">
       {leading}
@@ -48,7 +62,7 @@ function Status({ start, isFiltered, isDrawn, ...props }: DefectsHeaderProps): R
   const isOnline = useOnline();
   const isLive = useLiveState() === 'live';
   const { isLoading, hasFailed, savedAt } = useStore(props.feed.status);
-  const total = useViewCounts(props)?.total ?? 0;
+  const isEmpty = useViewCount(props, ({ total }) => total === 0);
   const icon = (name: IconName): ReactElement => <Icon name={name} tone="warning" size={14} />;
 
   if (start.state === 'empty')
@@ -72,7 +86,7 @@ function Status({ start, isFiltered, isDrawn, ...props }: DefectsHeaderProps): R
       />
     );
   }
-  if (start.state === 'loading' || (isLoading && total === 0))
+  if (start.state === 'loading' || (isLoading && isEmpty))
     return (
       <StatusPill
         leading={<ActivityIndicator aria-hidden size={14} color={tones.muted} />}
@@ -84,7 +98,7 @@ function Status({ start, isFiltered, isDrawn, ...props }: DefectsHeaderProps): R
   return (
     <StatusPill
       leading={isLive ? <View style={styles.live} /> : icon('pause')}
-      text={total > 0 ? t('map.status.inView', { total }) : none}
+      text={isEmpty ? none : <InViewCount {...props} />}
     />
   );
 }
@@ -118,7 +132,7 @@ export function DefectsHeader(props: DefectsHeaderProps): ReactElement {
 /** Leads to Review, for the pending findings in view. */
 export function ReviewShortcut(props: ViewProps): ReactNode {
   const { t } = useTranslation();
-  const total = useViewCounts(props)?.pending ?? 0;
+  const total = useViewCount(props, ({ pending }) => pending);
   if (!useMay('review_defect') || total === 0) return null;
   function review(): void {
     const current = props.view.getState();
