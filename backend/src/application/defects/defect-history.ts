@@ -1,5 +1,5 @@
-import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
+import { insertMany } from '../../adapters/database/insert-many';
 import type { DefectHistoryRow, DefectRow } from '../../adapters/database/schema/defects';
 import { updateDefect, type DefectPatch } from './defect-writes';
 
@@ -20,7 +20,7 @@ export async function insertDefectHistory(
     workOrderId: null,
     ...entry,
   }));
-  for (const batch of batchesOf(rows)) await db.insertInto('defectHistory').values(batch).execute();
+  await insertMany(db, 'defectHistory', rows);
 }
 
 /** Changes a locked defect and notes in its history who did so. */
