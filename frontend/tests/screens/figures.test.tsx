@@ -1,5 +1,5 @@
 import { addDays, DAY_MS, SECOND_MS } from '@road-inspect/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
@@ -116,7 +116,7 @@ test('past reports refresh after a restart, and one that was opened opens again 
   await openApp({ url: '/reports' });
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
 
-  backend.goOffline();
+  act(() => backend.goOffline());
   await tap(`report-${[...reportsOf(backend).keys()][0]}`);
   expect(await screen.findByTestId('report-share')).toBeOnTheScreen();
 });

@@ -87,7 +87,7 @@ test('following lasts until the map is panned, and a lost link pauses the fleet 
   await panMap({ ...offsetByMetres(DEPOT, 900, 0), zoom: 15 });
   expect(screen.getByTestId('vehicle-panel-follow')).toHaveTextContent(/Follow$/);
 
-  backend.goOffline();
+  act(() => backend.goOffline());
   await wait(3 * MINUTE_MS);
   expect(screen.getByTestId('fleet-paused')).toHaveTextContent(/Live updates paused/);
   expect(pins()).toContain('Περίπολος moving');
