@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -27,6 +28,24 @@ const notFrontend = ['(^|/)frontend(/|$)', 'The backend never imports the app.']
 const notRoutes = ['^@/app/', 'Routes import screens, not the reverse.'];
 const notDemo = ['(^|/)demo/', 'The demo stays out of the code that a real server runs.'];
 
+/** A folder under `components/` may import only those before it, so that there are no cycles. */
+// prettier-ignore
+const COMPONENT_FOLDERS = [
+  'ui', 'brand', 'accounts', 'photos', 'map', 'scans', 'capture', 'outbox', 'coverage', 'fleet',
+  'work-orders', 'inspections', 'defects', 'assets', 'findings', 'review', 'planning', 'streets',
+  'patrol', 'dashboard', 'reports', 'saved-areas', 'today', 'more', 'shell', 'map-tab',
+];
+const componentLayers = readdirSync(new URL('frontend/src/components', import.meta.url)).map(
+  (folder) => {
+    const place = COMPONENT_FOLDERS.indexOf(folder);
+    if (place < 0) throw new Error(`Add components/${folder} to COMPONENT_FOLDERS`);
+    return layer([`frontend/src/components/${folder}/**`], notBackend, notRoutes, [
+      `^(@/src/components/|(\\.\\./)+)(${COMPONENT_FOLDERS.slice(place + 1).join('|')})(/|$)`,
+      'This would let feature folders form a cycle: see COMPONENT_FOLDERS in eslint.config.js.',
+    ]);
+  },
+);
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'frontend/{android,ios}', '**/expo-env.d.ts']),
   js.configs.recommended,
@@ -54,7 +73,22 @@ export default defineConfig(
   {
     files: ['frontend/{app,src}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name="queryKey"] > ArrayExpression',
+          message: 'Make query keys with defineKey.',
+        },
+        {
+          selector:
+            'CatchClause[param=null], CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]',
+          message: 'Do not drop an error: use logged() or logError().',
+        },
+      ],
+    },
   },
   {
     files: ['frontend/{app,src}/**/*.tsx'],
@@ -110,6 +144,7 @@ export default defineConfig(
   layer(
     ['backend/src/{application,import}/**'],
     notFrontend,
+    ['/search/.', "Go through the search folder's index.ts."],
     notDemo,
     outward('routers', 'http', 'cli'),
   ),
@@ -120,6 +155,7 @@ export default defineConfig(
     outward('application', 'routers', 'http', 'cli'),
   ),
   layer(['frontend/{app,src}/**'], notBackend, notRoutes),
+  componentLayers,
   layer(['frontend/src/hooks/**'], notBackend, notRoutes, outward('components')),
   layer(['frontend/src/context/**'], notBackend, notRoutes, outward('components', 'hooks')),
   layer(
@@ -127,7 +163,7 @@ export default defineConfig(
     notBackend,
     notRoutes,
     outward('components', 'hooks', 'context'),
-    [...outward('application(?!/unreachable)'), { typesOnly: true }],
+    [...outward('application(?!/(unreachable|log)$)'), { typesOnly: true }],
   ),
   layer(
     ['frontend/src/application/**'],

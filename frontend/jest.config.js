@@ -8,6 +8,8 @@ const UNCOMPILED_PACKAGES = [
   '@shopify',
   '@formatjs',
   'standard-navigation',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function project(platform) {

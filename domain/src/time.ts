@@ -12,19 +12,30 @@ export function toTimestamp(epochMs: number | null): string | null {
 // Building a formatter costs far more than using one.
 const dayFormatters = new Map<string, Intl.DateTimeFormat>();
 
-function dayFormatterFor(timeZone: string): Intl.DateTimeFormat {
-  const parts = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-  try {
-    return new Intl.DateTimeFormat('en-US', { ...parts, timeZone });
-  } catch {
-    // An older phone does not know a renamed zone, such as Europe/Kyiv, but is most likely in it.
-    return new Intl.DateTimeFormat('en-US', parts);
-  }
+/** Older phones know these zones only by their former names, which every system still accepts. */
+const FORMER_ZONE_NAMES: Record<string, string> = {
+  'Europe/Kyiv': 'Europe/Kiev',
+  'America/Nuuk': 'America/Godthab',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+/** Throws a RangeError for a zone that this system does not know. */
+export function dateFormatInZone(
+  locale: string,
+  timeZone: string,
+  parts: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(locale, {
+    ...parts,
+    timeZone: FORMER_ZONE_NAMES[timeZone] ?? timeZone,
+  });
 }
 
 /** The calendar date (YYYY-MM-DD) that an instant falls on in a time zone. */
 export function dateInZone(epochMs: number, timeZone: string): string {
-  const formatter = dayFormatters.get(timeZone) ?? dayFormatterFor(timeZone);
+  const formatter =
+    dayFormatters.get(timeZone) ??
+    dateFormatInZone('en-US', timeZone, { year: 'numeric', month: '2-digit', day: '2-digit' });
   dayFormatters.set(timeZone, formatter);
   const [month = '', day = '', year = ''] = formatter.format(epochMs).split('/');
   return `${year.padStart(4, '0')}-${month}-${day}`;

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { dateInZone, startOfDateInZone, toTimestamp } from '../src';
+import { dateFormatInZone } from '../src/time';
 
 test('an instant falls on the date of its time zone', () => {
   expect(dateInZone(Date.parse('2027-08-26T21:15:00Z'), 'Europe/Athens')).toBe('2027-08-27');
@@ -15,7 +16,13 @@ test('a date starts at its first instant, even when clocks skip midnight', () =>
   );
 });
 
-test("a zone that the device does not know gives the device's own date", () => {
-  const noon = new Date(2027, 7, 27, 12).getTime();
-  expect(dateInZone(noon, 'Europe/Renamed')).toBe('2027-08-27');
+test("an unknown zone is an error, and never the device's own", () => {
+  expect(() => dateInZone(0, 'Europe/Atlantis')).toThrow(/Europe\/Atlantis/);
+});
+
+test('a renamed zone is asked for by the name that old phones know too', () => {
+  const format = vi.spyOn(Intl, 'DateTimeFormat');
+  onTestFinished(() => format.mockRestore());
+  dateFormatInZone('en', 'Europe/Kyiv', {});
+  expect(format).toHaveBeenCalledWith('en', { timeZone: 'Europe/Kiev' });
 });

@@ -4,7 +4,7 @@ import {
   buildTrail,
   distanceM,
   MINUTE_MS,
-  MOST_TRAIL_POINTS,
+  MAX_TRAIL_POINTS,
   offsetByMetres,
   type RawPing,
 } from '../src';
@@ -106,7 +106,7 @@ test('a day at one ping a second shrinks to the limit and keeps its full distanc
     ping(second, 1000 * Math.cos(second / 100), 1000 * Math.sin(second / 100)),
   );
   const trail = buildTrail(circling);
-  expect(trail.items).toHaveLength(MOST_TRAIL_POINTS);
+  expect(trail.items).toHaveLength(MAX_TRAIL_POINTS);
   expect(trail.distanceM / 864_000).toBeCloseTo(1, 2);
   expect(Date.parse(trail.items.at(-1)!.recordedAt)).toBe(circling.at(-1)!.recordedAt);
 });

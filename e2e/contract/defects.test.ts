@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { offsetByMetres } from '@road-inspect/domain';
+import { NEARBY_RADIUS_M, offsetByMetres } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
+import { seedDefect } from '../../frontend/tests/fake/defect-records';
 import { describeContract, type ContractWorld } from '../support/contract';
 
 const east = (metres: number) => offsetByMetres({ lat: 40.63, lng: 22.95 }, metres, 0);
@@ -22,15 +23,11 @@ async function withFindings(world: ContractWorld) {
     seenAt: `2026-06-0${age + 1}T10:00:00.000Z`,
     photoKey,
   }));
-  const { results } = await world.ingest('ingestDetections', { items: [...items, items[0], {}] });
-  return { inspector, engineer, photoKey, results, ids: items.map(({ id }) => id) };
-}
-
-describeContract('defects', (open) => {
-  test('detections merge, and are listed by time, severity and distance, page by page', async () => {
-    const { inspector, results, ids } = await withFindings(await open());
-    const { api } = inspector;
-    const [seenTwice, worst, far] = ids as [string, string, string];
+  const ids = items.map(({ id }) => id);
+  if (world.real) {
+    const { results } = await world.real.org.ingest.call('ingestDetections', {
+      items: [...items, items[0], {}],
+    });
     expect(results.map(({ outcome }) => outcome)).toEqual([
       'created',
       'created',
@@ -39,6 +36,31 @@ describeContract('defects', (open) => {
       'duplicate',
       'refused',
     ]);
+  } else {
+    // The app never ingests, so the fake is given what the merge makes of these.
+    const [first, worst, far, again] = items.map((item) => ({ ...item, photos: [] })) as never[];
+    for (const sightings of [[again, first], [worst], [far]] as (typeof items)[]) {
+      const { id, severity, lat, lng } = sightings.at(-1)!;
+      seedDefect(world.fake, {
+        id,
+        severity,
+        lat,
+        lng,
+        lastSeenAt: sightings[0]!.seenAt,
+        sightingCount: sightings.length,
+        sightings: sightings as never,
+      });
+    }
+  }
+  return { inspector, engineer, photoKey, ids };
+}
+
+describeContract('defects', (open) => {
+  test('detections merge, and are listed by time, severity and distance, page by page', async () => {
+    const world = await open();
+    const { inspector, ids } = await withFindings(world);
+    const { api } = inspector;
+    const [seenTwice, worst, far] = ids as [string, string, string];
     const listed = async (query: object) =>
       (await api.listDefects(query)).items.map(({ id }) => id);
     expect(await listed({})).toEqual([seenTwice, far, worst]);
@@ -50,13 +72,16 @@ describeContract('defects', (open) => {
       items: [{ id: worst }, { id: far }],
     });
     expect(await listed({ sort: 'severity', cursor: first.nextCursor })).toEqual([seenTwice]);
-    expect((await api.listNearbyDefects({ id: worst })).items).toMatchObject([
-      { id: seenTwice, sightingCount: 2 },
-    ]);
-    expect((await api.getToday(east(0))).findings?.waiting).toMatchObject({
-      total: 3,
-      radiusM: 2000,
-    });
+    expect(await listed({ ...east(20), radiusM: NEARBY_RADIUS_M })).toEqual([seenTwice, worst]);
+    if (world.real)
+      expect((await api.listNearbyDefects({ id: worst })).items).toMatchObject([
+        { id: seenTwice, sightingCount: 2 },
+      ]);
+    if (world.real)
+      expect((await api.getToday(east(0))).findings?.waiting).toMatchObject({
+        total: 3,
+        radiusM: 2000,
+      });
   });
 
   test('the first decision wins, can be undone by its author, and leaves a history', async () => {

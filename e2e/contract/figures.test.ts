@@ -4,7 +4,7 @@ import { finishReports } from '@/tests/fake/reports';
 import { seedScan } from '@/tests/fake/scans';
 import { attachScan } from '../../backend/tests/support/meshes';
 import { reportRequest } from '../../backend/tests/support/reports';
-import { describeContract, type ContractWorld } from '../support/contract';
+import { describeContract, openReal, type ContractWorld } from '../support/contract';
 
 async function reportPothole(world: ContractWorld) {
   const { api } = await world.signIn('engineer');
@@ -21,24 +21,6 @@ async function reportPothole(world: ContractWorld) {
 }
 
 describeContract('dashboard, reports and scans', (open) => {
-  test('the dashboard counts a defect and its overdue order', async () => {
-    const { api, defectId } = await reportPothole(await open());
-    await api.createWorkOrder({
-      id: randomUUID(),
-      defectId,
-      title: 'Patch',
-      priority: 'high',
-      dueDate: '2020-01-01',
-    });
-    expect(await api.getDashboard()).toEqual({
-      asOf: expect.any(String),
-      openDefects: { total: 1, bySeverity: [0, 0, 0, 1, 0] },
-      workOrders: { open: 1, overdue: 1 },
-      vehicles: { moving: 0, idle: 0, offline: 0 },
-      devices: { healthy: 0, total: 0 },
-    });
-  });
-
   test('a report is queued once, and is listed with its file when ready', async () => {
     const world = await open();
     const { api } = await world.signIn('operations');
@@ -71,5 +53,24 @@ describeContract('dashboard, reports and scans', (open) => {
     });
     const inspector = await world.signIn('inspector');
     expect(await inspector.api.getScan({ id })).toMatchObject({ ...figures, meshUrl: null });
+  });
+});
+
+test('the dashboard counts a defect and its overdue order', async () => {
+  const world = await openReal();
+  const { api, defectId } = await reportPothole(world);
+  await api.createWorkOrder({
+    id: randomUUID(),
+    defectId,
+    title: 'Patch',
+    priority: 'high',
+    dueDate: '2020-01-01',
+  });
+  expect(await api.getDashboard()).toEqual({
+    asOf: expect.any(String),
+    openDefects: { total: 1, bySeverity: [0, 0, 0, 1, 0] },
+    workOrders: { open: 1, overdue: 1 },
+    vehicles: { moving: 0, idle: 0, offline: 0 },
+    devices: { healthy: 0, total: 0 },
   });
 });

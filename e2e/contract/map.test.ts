@@ -20,7 +20,10 @@ async function seedTown({ real, fake }: ContractWorld, defectCount: number) {
     }));
   if (fake) {
     addAsset(fake, asset);
-    for (const defect of defectsOn(addRoad(fake, road).id)) seedDefect(fake, defect);
+    for (const defect of defectsOn(
+      addRoad(fake, { ...road, openBySeverity: [0, 0, 0, defectCount, 0] }).id,
+    ))
+      seedDefect(fake, defect);
   } else {
     const network = networkOf(real.server, real.org);
     const [roadId] = await network.saveRoads(road);

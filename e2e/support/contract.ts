@@ -1,4 +1,4 @@
-import type { EndpointName, InputOf, OutputOf, Role } from '@road-inspect/domain';
+import type { Role } from '@road-inspect/domain';
 import { describe, onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
 import type { LocalPhoto } from '@/src/api/api';
@@ -30,14 +30,14 @@ function worldAround(connect: Parameters<typeof memoryPhone>[0], address?: strin
   };
 }
 
-async function openReal() {
+/** Figures are tested here alone, since the fake gives canned ones. */
+export async function openReal() {
   const server = await startTestServer();
   const org = await server.organization();
   return {
     ...worldAround(connectHttpApi, server.url),
     real: { server, org },
     fake: undefined,
-    ingest: org.ingest.call,
     expireAccessTokens: () => void (server.clock.offsetMs += 16 * 60_000),
   };
 }
@@ -48,10 +48,6 @@ async function openFake() {
     ...worldAround(backend.connectApi),
     real: undefined,
     fake: backend,
-    ingest: async <Name extends EndpointName>(
-      name: Name,
-      input?: InputOf<Name>,
-    ): Promise<OutputOf<Name>> => backend.callAs(backend.users.engineer, name, input),
     expireAccessTokens: () => backend.expireAccessTokens(),
   };
 }

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/src/components/shell/DeadEnds';
+export { MissingScreen as default } from '@/src/components/shell/ErrorScreens';

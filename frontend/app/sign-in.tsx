@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/src/components/auth/SignInScreen';
+export { SignInScreen as default } from '@/src/components/accounts/SignInScreen';

@@ -4,21 +4,23 @@ import { join, sep } from 'node:path';
 import { build } from 'esbuild';
 import { FRONTEND } from './run';
 
-const APP_FILE = /\.(html|m?js|css|ttf|png|ico)$/;
-/** The 3D, PDF and video code is large, loads only when opened, and has nothing to show offline. */
-const ONLINE_ONLY = /(scan|mesh|pdf|hls|stream|video)[^/]*\.m?js$/i;
-
-export async function buildServiceWorker(webFolder: string): Promise<void> {
+/** Keeps the page, its pictures and fonts, and the scripts that it starts with. Code loaded on demand needs a connection. */
+export async function buildServiceWorker(webFolder: string, workers: string[]): Promise<void> {
+  const read = (path: string): Buffer => readFileSync(join(webFolder, path));
+  const page = read('index.html').toString();
   const files = readdirSync(webFolder, { recursive: true, encoding: 'utf8' })
-    .map((name) => `/${name.replaceAll(sep, '/')}`)
-    .filter((path) => APP_FILE.test(path) && !ONLINE_ONLY.test(path));
-  const hash = createHash('sha256');
-  for (const path of files) hash.update(readFileSync(join(webFolder, path)));
+    .map((name) => name.replaceAll(sep, '/'))
+    .filter((name) => /\.(html|css|ttf|png|ico)$/.test(name) || page.includes(`src="/${name}"`))
+    .concat(workers)
+    .map((name) => ({
+      url: `/${name}`,
+      revision: createHash('sha256').update(read(name)).digest('hex'),
+    }));
   await build({
     entryPoints: [join(FRONTEND, 'service-worker/service-worker.ts')],
     outdir: webFolder,
     bundle: true,
     minify: true,
-    define: { BUILD: JSON.stringify({ id: hash.digest('hex').slice(0, 16), files }) },
+    define: { FILES: JSON.stringify(files) },
   });
 }

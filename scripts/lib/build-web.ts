@@ -53,7 +53,7 @@ export function buildWeb(): Promise<void> {
       await exportApp(['--platform', 'web', '--output-dir', WEB_FOLDER]);
       copyFileSync(packageFile('maplibre-gl', `dist/${MAP_WORKER}`), join(WEB_FOLDER, MAP_WORKER));
       copyFileSync(new URL(import.meta.resolve('unpdf/pdfjs')), join(WEB_FOLDER, PDF_RENDERER));
-      await buildServiceWorker(WEB_FOLDER);
+      await buildServiceWorker(WEB_FOLDER, [MAP_WORKER]);
       precompress(WEB_FOLDER);
     },
   });

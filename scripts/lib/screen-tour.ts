@@ -67,7 +67,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['map-search', '/map', 'map-search-sheet', 'map-search'],
       ['map-panel', `/map?lat=${lat}&lng=${lng}&defectId=${finding.id}`, 'map-panel-open'],
       ['findings', '/findings', 'defect-row-'],
-      ['findings-filters', '/findings', 'findings-filter-sheet', 'findings-filters'],
+      ['findings-filters', '/findings', 'filter-sheet', 'findings-filters'],
       ['defect', `/defects/${finding.id}`, 'defect-history'],
       ['reject', `/defects/${finding.id}`, 'reject-sheet', 'defect-reject'],
       ['review', '/review', 'review-finding-'],

@@ -1,4 +1,4 @@
-import { problem, type Page } from '@road-inspect/domain';
+import { LIMITS, problem, type Page } from '@road-inspect/domain';
 import type { z } from 'zod';
 
 export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Position>): Position {
@@ -9,7 +9,7 @@ export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Positio
   }
 }
 
-/** Cuts a page from up to `limit + 1` rows. The extra row only shows that there is a next page. */
+/** Makes a page from up to `limit + 1` rows. The extra row only shows that there is a next page. */
 export function cutPage<Row>(
   rows: Row[],
   limit: number,
@@ -20,4 +20,12 @@ export function cutPage<Row>(
   const nextCursor =
     last === undefined ? null : Buffer.from(JSON.stringify(positionOf(last))).toString('base64url');
   return { items, nextCursor };
+}
+
+/** A list's total as the API gives it. */
+export function cappedTotal(counted: number): { total: number; totalIsExact: boolean } {
+  return {
+    total: Math.min(counted, LIMITS.exactTotal),
+    totalIsExact: counted <= LIMITS.exactTotal,
+  };
 }

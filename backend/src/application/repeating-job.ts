@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Services } from './services';
 
-/** Starts with the server and returns the way to stop. Several instances may run one at the same time. */
+/** Starts with the server and returns a function that stops it. Several instances may run one at the same time. */
 export type BackgroundJob = (
   services: Services,
   onError: (error: unknown) => void,

@@ -7,15 +7,11 @@ export function settingOrInitial(
   initial: string,
 ): Promise<string> {
   return database.write(async ({ db }) => {
-    await db
+    const { value } = await db
       .insertInto('settings')
       .values({ name, value: initial })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const { value } = await db
-      .selectFrom('settings')
-      .select('value')
-      .where('name', '=', name)
+      .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
+      .returning('value')
       .executeTakeFirstOrThrow();
     return value;
   });

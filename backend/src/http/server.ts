@@ -22,7 +22,7 @@ export interface ServerOptions {
   /** The browser build. Without it, only the API is served. */
   webFolder?: string | undefined;
   logLevel?: string;
-  /** The addresses of reverse proxies whose `X-Forwarded-For` is believed. */
+  /** The addresses of reverse proxies whose `X-Forwarded-For` is trusted. */
   trustProxy?: string | undefined;
 }
 

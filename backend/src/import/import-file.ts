@@ -1,5 +1,5 @@
 import { boundsOfPositions, type Bounds, type Position } from '@road-inspect/domain';
-import type { ImportKind } from '../adapters/database/schema/imports';
+import type { ImportKind } from '../adapters/database/tables/imports';
 import { loadRoadIndex } from '../application/network/road-index';
 import type { Services } from '../application/services';
 import { readSetting, saveSetting } from '../application/settings';

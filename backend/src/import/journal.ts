@@ -3,7 +3,7 @@ import { hostname } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, problem, SECOND_MS } from '@road-inspect/domain';
 import type { Transaction } from '../adapters/database/database';
-import type { ImportKind, ImportRow } from '../adapters/database/schema/imports';
+import type { ImportKind, ImportRow } from '../adapters/database/tables/imports';
 import { relinkToRoads } from '../application/network/relink';
 import { repeatingJob } from '../application/repeating-job';
 import type { Services } from '../application/services';
@@ -11,7 +11,7 @@ import { defectStore } from './stores/defect-store';
 import { assetStore, roadStore } from './stores/network-stores';
 
 // One long transaction would hold up every phone's writes. So an import adds its rows in short ones,
-// and notes each batch in a journal from which any process can take the whole import back.
+// and notes each batch in a journal from which any process can roll the whole import back.
 
 const STORES = { roads: roadStore, assets: assetStore, defects: defectStore };
 const LONGEST_SILENCE_MS = 5 * MINUTE_MS;
@@ -19,8 +19,8 @@ const CHECK_EVERY_MS = 2 * SECOND_MS;
 /** Longer than the wait between a SQLite writer's tries, so that a waiting server gets its turn. */
 const PAUSE_MS = 8;
 
-/** Announces nothing: one `bulk` change at the end spares the server an event for each row. */
-async function writeQuietly<Result>(
+/** Announces nothing: one `bulk` change at the end avoids an event for each row. */
+async function writeWithoutEvents<Result>(
   { database }: Services,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
@@ -83,13 +83,13 @@ export interface AddedBatch {
   keys: string[];
 }
 
-/** A step that can be taken back. `add` takes the organization's lock when it needs it. */
+/** A step that can be rolled back. `add` takes the organization's lock when it needs it. */
 export function addingStep(
   services: Services,
   run: ImportRow,
   add: (transaction: Transaction) => Promise<AddedBatch[]>,
 ): Promise<AddedBatch[]> {
-  return writeQuietly(services, async (transaction) => {
+  return writeWithoutEvents(services, async (transaction) => {
     const batches = await add(transaction);
     await confirmRunning(services, transaction, run);
     for (const { number, keys } of batches)
@@ -101,13 +101,13 @@ export function addingStep(
   });
 }
 
-/** Once this commits, the import stands. */
+/** Once this commits, the import can no longer be rolled back. */
 export function lastStep<Result>(
   services: Services,
   run: ImportRow,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return writeQuietly(services, async (transaction) => {
+  return writeWithoutEvents(services, async (transaction) => {
     await confirmRunning(services, transaction, run);
     await transaction.db.deleteFrom('importBatches').where('importId', '=', run.id).execute();
     return work(transaction);
@@ -151,7 +151,7 @@ export async function undoImport(
   run: ImportRow,
   signal?: AbortSignal,
 ): Promise<void> {
-  while (await writeQuietly(services, (transaction) => undoOneBatch(transaction, run)))
+  while (await writeWithoutEvents(services, (transaction) => undoOneBatch(transaction, run)))
     if (signal?.aborted) return;
   await endImport(services, run);
 }
@@ -166,7 +166,7 @@ function hasExited(pid: number): boolean {
   }
 }
 
-/** Takes back each import whose process was killed or whose machine went down. */
+/** Rolls back each import whose process was killed or whose machine went down. */
 export async function undoAbandonedImports(
   services: Services,
   signal?: AbortSignal,

@@ -2,7 +2,7 @@ import type { Field } from './column-names';
 
 export type DateOrder = 'dmy' | 'mdy';
 
-/** The flags that settle what a file leaves open. */
+/** The flags that resolve what is ambiguous in a file. */
 export interface ReadOptions {
   /** Columns by field. An empty name leaves the field unread. */
   map?: Partial<Record<Field, string>>;

@@ -72,7 +72,7 @@ function describe(position: Position | undefined): string {
   return `latitude ${position?.[1]}, longitude ${position?.[0]}`;
 }
 
-/** Gives each row its geometry in WGS 84 degrees. Refuses a file whose positions are mostly doubtful. */
+/** Gives each row its geometry in WGS 84 degrees. Refuses a file whose positions are mostly implausible. */
 export function placeRows(reading: Reading, needsLines: boolean): PlacedRow[] {
   const { table, finder, options, project, area, skipped, notices } = reading;
   const geometryIn = findGeometrySource(table, finder, {

@@ -1,19 +1,19 @@
 import { setImmediate as yieldToSignals } from 'node:timers/promises';
+import { mortonOf } from '@road-inspect/domain';
 import { batchesOf } from '../adapters/database/batches';
 import type { Transaction } from '../adapters/database/database';
-import type { ImportRow } from '../adapters/database/schema/imports';
+import type { ImportRow } from '../adapters/database/tables/imports';
 import type { Services } from '../application/services';
 import type { Entry } from './entries';
 import { addingStep, type AddedBatch } from './journal';
 import type { Store } from './stores/store';
-import { inWriteOrder } from './write-order';
 
 /** A phone's write waits for at most one batch, and the commit after it. */
 const ROWS_PER_BATCH = 2000;
 /** A step may add this many times the rows of all before it. */
 const STEP_GROWTH = 3;
 /** Bounds the changed pages that wait in memory, and the time that their commit takes. */
-const MOST_BATCHES_PER_STEP = 50;
+const MAX_BATCHES_PER_STEP = 50;
 /** PostgreSQL stores one step's rows while the next step's are made ready. */
 const STEPS_AT_ONCE = { sqlite: 1, postgres: 3 };
 
@@ -31,13 +31,16 @@ export async function writeAdded<Content>(
   entries: Entry<Content>[],
   { now, onWritten, signal }: Adding,
 ): Promise<void> {
-  const batches = batchesOf(inWriteOrder(entries, store.dateOf), ROWS_PER_BATCH);
+  // Neighbours share index pages and rollup squares. In the file's own order an import takes twice as long.
+  const placed = entries.map((entry) => ({ entry, place: mortonOf(entry.at) }));
+  const byPlace = placed.sort((a, b) => a.place - b.place).map(({ entry }) => entry);
+  const batches = batchesOf(byPlace, ROWS_PER_BATCH);
   let next = 0;
   let written = 0;
 
   // The larger the indexes, the more pages a commit rewrites, so steps grow with the import.
   async function addBatches(transaction: Transaction): Promise<AddedBatch[]> {
-    const most = Math.min(1 + STEP_GROWTH * next, MOST_BATCHES_PER_STEP);
+    const most = Math.min(1 + STEP_GROWTH * next, MAX_BATCHES_PER_STEP);
     const added: AddedBatch[] = [];
     do {
       const number = next++;
@@ -47,7 +50,7 @@ export async function writeAdded<Content>(
       added.push({ number, keys: batch.map(({ key }) => key) });
       await yieldToSignals();
       signal?.throwIfAborted();
-    } while (added.length < most && transaction.gainsByGoingOn());
+    } while (added.length < most && transaction.shouldBatchMore());
     return added;
   }
 

@@ -1,6 +1,6 @@
 import { batchesOf } from '../adapters/database/batches';
 import type { Transaction } from '../adapters/database/database';
-import type { ImportRow } from '../adapters/database/schema/imports';
+import type { ImportRow } from '../adapters/database/tables/imports';
 import type { Services } from '../application/services';
 import type { Entry } from './entries';
 import { lastStep } from './journal';
@@ -49,7 +49,7 @@ export async function writePlan<Content>(
   const onWritten = (rows: number): void => onProgress?.(rows, total);
   await writeAdded(services, run, store, plan.added, { now, onWritten, signal });
 
-  // The journal cannot take a change back, so all changes share the step that makes the import stand.
+  // The journal cannot roll a change back, so all changes share the final transaction.
   signal?.throwIfAborted();
   const overtaken = await lastStep(services, run, (transaction) =>
     writeChanges(transaction, run, store, plan.changed, now),

@@ -16,7 +16,7 @@ import type { Services } from '../application/services';
 
 const GREETING_PATIENCE_MS = 10 * SECOND_MS;
 /** A phone this far behind catches up sooner by reconnecting and fetching. */
-const MOST_UNSENT_BYTES = 2 * 1024 * 1024;
+const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
 const POLICY_VIOLATION = 1008;
 
 const greetingSchema = z.object({ accessToken: z.string() });
@@ -31,7 +31,7 @@ function readMessage<Message>(schema: z.ZodType<Message>, text: string): Message
 }
 
 function send(socket: WebSocket, message: Buffer): void {
-  if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
   else socket.send(message, { binary: false });
 }
 

@@ -1,5 +1,5 @@
 import type { networkEndpoints } from '@road-inspect/domain';
-import { loadAsset } from '../application/network/asset-records';
+import { loadAsset } from '../application/assets/asset-records';
 import { listAssets, listRoads } from '../application/network/network-search';
 import { loadRoad } from '../application/network/road-records';
 import type { Handlers } from './handler';

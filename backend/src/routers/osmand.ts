@@ -5,7 +5,7 @@ import { holderOfApiKey } from '../application/accounts/callers';
 import { ingestTrackerReport, reportOfJson, reportOfParameters } from '../application/fleet/osmand';
 import type { Services } from '../application/services';
 
-const MOST_REPORT_BYTES = 16 * 1024;
+const MAX_REPORT_BYTES = 16 * 1024;
 
 /** Tracker apps can be given an address but no header, so the API key is part of the path. */
 export async function registerOsmAndRoute(app: FastifyInstance, services: Services): Promise<void> {
@@ -17,7 +17,7 @@ export async function registerOsmAndRoute(app: FastifyInstance, services: Servic
   app.route<{ Params: { key: string } }>({
     method: ['GET', 'POST'],
     url: '/ingest/osmand/:key',
-    bodyLimit: MOST_REPORT_BYTES,
+    bodyLimit: MAX_REPORT_BYTES,
     schema: {
       summary: 'One position from a GPS tracker app, in the OsmAnd protocol',
       tags: ['ingest'],

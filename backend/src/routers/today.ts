@@ -1,13 +1,13 @@
 import { toTimestamp, type todayEndpoints } from '@road-inspect/domain';
-import { findingsBriefing } from '../application/defects/findings-briefing';
+import { findingsToday } from '../application/today/findings-today';
 import { loadFleetToday } from '../application/fleet/fleet-records';
-import { ordersToday } from '../application/work-orders/orders-today';
+import { ordersToday } from '../application/today/orders-today';
 import type { Handlers } from './handler';
 
 export const todayHandlers: Handlers<typeof todayEndpoints> = {
   getToday: async (services, caller, position) => ({
     asOf: toTimestamp(services.now()),
-    findings: await findingsBriefing(services, caller, position),
+    findings: await findingsToday(services, caller, position),
     fleet: await loadFleetToday(services, caller),
     orders: await ordersToday(services, caller),
   }),

@@ -1,5 +1,5 @@
 import type { planningEndpoints, workOrderEndpoints } from '@road-inspect/domain';
-import { listBacklogDefects, listBacklogRoads } from '../application/work-orders/backlog';
+import { listBacklogDefects, listBacklogRoads } from '../application/planning/backlog';
 import { editWorkOrder } from '../application/work-orders/editing';
 import { createWorkOrder, issueWorkOrders } from '../application/work-orders/issuing';
 import { addMilestone, listMilestones } from '../application/work-orders/milestones';

@@ -10,11 +10,12 @@ import {
 } from '@road-inspect/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { loadDefects } from '../../src/application/defects/defect-records';
-import { matches, rowsOf } from '../../src/application/defects/search/search';
-import { totalOf } from '../../src/application/defects/search/total';
 import { batchesOf } from '../../src/adapters/database/batches';
+import { loadDefects } from '../../src/application/defects/defect-records';
+import { matches, rowsOf } from '../../src/application/defects/search/planner';
+import { totalOf } from '../../src/application/defects/search/total';
 import type { TestClient } from '../support/client';
+import { networkOf } from '../support/network';
 import { startTestServer, TOWN_CENTRE } from '../support/test-server';
 
 const NOON = Date.parse('2026-08-27T09:00:00Z');
@@ -41,6 +42,8 @@ test(
     // Enough rows that broad queries take the routes made for a large organization.
     const dice = fc.sample(fc.noBias(fc.nat(9999)), { seed: 7, numRuns: 16_000 * 7 });
     const roll = (sides: number) => dice.pop()! % sides;
+    const [roadId] = await networkOf(server, org).saveRoads({});
+    const [repairId] = await org.seedDefects({ lat: -33.9, lng: 151.2 });
     const ids = await org.seedDefects(
       ...Array.from({ length: 16_000 }, (_, index) => ({
         ...(index % 500 === 0 ? at(0, 0) : at(roll(8000) - 4000, roll(6000) - 3000)),
@@ -50,11 +53,11 @@ test(
         source: index % 9 === 0 ? ('manual' as const) : ('ai' as const),
         // Whole days, so that hundreds share each time and the id must break the tie.
         firstSeenAt: NOON - roll(60) * DAY_MS,
-        roadId: index % 100 === 0 ? org.teamId : null,
-        failedRepairOf: index % 70 === 0 ? org.id : null,
+        roadId: index % 100 === 0 ? roadId : null,
+        failedRepairOf: index % 70 === 0 ? repairId : null,
       })),
-      { lat: -33.9, lng: 151.2 },
     );
+    ids.push(repairId!);
     const everything: Defect[] = [];
     for (const batch of batchesOf(ids))
       everything.push(...(await loadDefects(server.services, org.id, batch)));
@@ -75,7 +78,7 @@ test(
       { radiusM: 4500, status: ['rejected'] },
       { bounds: [southWest.lng, southWest.lat, northEast.lng, northEast.lat] },
       { bounds: [0, 0, 1, 1], radiusM: 100 },
-      { roadId: org.teamId },
+      { roadId },
       { failedRepair: true, status: ['pending'] },
     ];
     const far = [
@@ -187,10 +190,11 @@ test('a query that makes no sense is refused with the reason', async () => {
 
 test('Today gives an inspector what waits nearby, and an engineer what is severe or has come back', async () => {
   const org = await (await startTestServer()).organization();
+  const [repairId] = await org.seedDefects({ status: 'resolved' });
   const [near, severe, again, decided, undone] = await org.seedDefects(
     at(100, 0),
     { ...at(1500, 0), severity: 5 },
-    { ...at(9000, 0), failedRepairOf: org.id },
+    { ...at(9000, 0), failedRepairOf: repairId },
     {},
     { ...at(0, 5000) },
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import type { ImportKind } from '../../src/adapters/database/schema/imports';
+import type { ImportKind } from '../../src/adapters/database/tables/imports';
 import { countDefects } from '../../src/application/map/defect-counts';
 import { importFile, type ImportRequest } from '../../src/import/import-file';
 import {

@@ -25,6 +25,7 @@ import {
 import { countDefects } from '../../src/application/map/defect-counts';
 import { at, line, networkOf } from '../support/network';
 import { startTestServer, TOWN_CENTRE, type TestServer } from '../support/test-server';
+import { orderFor } from '../support/work-orders';
 
 const PHONE = { width: 390, height: 844 };
 
@@ -118,7 +119,7 @@ describe('defect tiles', () => {
     const server = await startTestServer();
     const org = await server.organization();
     const [id] = await org.seedDefects({ status: 'validated' });
-    await change(server, org.id, id!, { openWorkOrderId: randomUUID() });
+    await org.engineer.call('createWorkOrder', orderFor(id!));
 
     const { pins } = await org.operations.call('getDefectTile', tileAt(TOWN_CENTRE, 16));
     expect(pins).toEqual([

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { recordAssetResult } from '../../src/application/network/asset-records';
+import { recordAssetResult } from '../../src/application/assets/asset-records';
 import { relinkToRoads } from '../../src/application/network/relink';
 import { loadRoadLocator } from '../../src/application/network/road-locator';
 import { saveRoads, type NewRoad } from '../../src/application/network/save-network';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { lockDefect, updateDefect } from '../../src/application/defects/defect-writes';
 import { saveRoads } from '../../src/application/network/save-network';
+import { attachScan } from '../support/meshes';
 import { addMilestone, orderFor, startDepot } from '../support/work-orders';
 
 async function depotWithRoads(...names: string[]) {
@@ -27,20 +28,8 @@ async function depotWithRoads(...names: string[]) {
     volumeL: number,
     defect: Parameters<typeof depot.validatedDefect>[0],
   ) {
-    const id = randomUUID();
-    const defectId = await depot.validatedDefect({ ...defect, scanId: id });
-    const scan = {
-      id,
-      orgId: depot.id,
-      defectId,
-      volumeL,
-      meshKey: '',
-      depthMm: 40,
-      areaCm2: 900,
-      scannedAt: 0,
-      requestHash: '',
-    };
-    await database.write(({ db }) => db.insertInto('scans').values(scan).execute());
+    const defectId = await depot.validatedDefect(defect);
+    await attachScan(depot.server, depot, defectId, { volumeL, depthMm: 40, areaCm2: 900 });
     return defectId;
   }
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS, MINUTE_MS, MOST_TRAIL_POINTS } from '@road-inspect/domain';
+import { DAY_MS, LIMITS, MINUTE_MS, MAX_TRAIL_POINTS } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
 import { countFleet } from '../../src/application/fleet/fleet-records';
 import { addVehicle, removeVehicle, updateVehicle } from '../../src/application/fleet/provisioning';
@@ -99,7 +99,7 @@ test('the trail holds the last 24 hours only, simplified', async () => {
   await send(ping(DAY_S + 60), ...weaving.slice(0, 4000));
   await send(...weaving.slice(4000));
   const { items, pingCount } = await trail();
-  expect([pingCount, items.length]).toEqual([7000, MOST_TRAIL_POINTS]);
+  expect([pingCount, items.length]).toEqual([7000, MAX_TRAIL_POINTS]);
 });
 
 test("only operations see trails and nearest vehicles, and only their own organization's", async () => {

@@ -16,10 +16,10 @@ test('a bulk writer goes on until another waits, which leaves no sign behind', a
   const { folder, first, second } = await twoWriters();
   let waiting: Promise<string> | undefined;
 
-  await first.write(async ({ gainsByGoingOn }) => {
-    expect(gainsByGoingOn()).toBe(true);
+  await first.write(async ({ shouldBatchMore }) => {
+    expect(shouldBatchMore()).toBe(true);
     waiting = second.write(async () => 'written');
-    await expect.poll(gainsByGoingOn).toBe(false);
+    await expect.poll(shouldBatchMore).toBe(false);
   });
 
   expect(await waiting).toBe('written');
@@ -30,6 +30,6 @@ test('the sign of a waiter that was killed counts once', async () => {
   const { file, first } = await twoWriters();
   await writeFile(`${file}-waiting`, '');
   expect(
-    await first.write(async ({ gainsByGoingOn }) => [gainsByGoingOn(), gainsByGoingOn()]),
+    await first.write(async ({ shouldBatchMore }) => [shouldBatchMore(), shouldBatchMore()]),
   ).toEqual([false, true]);
 });

@@ -48,7 +48,7 @@ export type Grant = z.infer<typeof grantSchema>;
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-const passwordChangeSchema = z
+export const passwordChangeSchema = z
   .object({ current: passwordSchema, new: passwordSchema })
   .superRefine((change, context) => {
     const fault = passwordFault(change.new, change.current);

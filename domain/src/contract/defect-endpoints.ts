@@ -70,7 +70,7 @@ export const defectReportSchema = z
   .refine(isRealPosition, UNREAL_POSITION);
 export type DefectReport = z.infer<typeof defectReportSchema>;
 
-const correctionSchema = z.object({
+export const correctionSchema = z.object({
   type: defectTypeSchema.optional(),
   severity: severitySchema.optional(),
 });
@@ -82,7 +82,7 @@ export const rejectionSchema = z.object({ reason: noteSchema.min(1, 'Give a reas
 const findingsPreviewSchema = defectPageSchema.omit({ nextCursor: true });
 export type FindingsPreview = z.infer<typeof findingsPreviewSchema>;
 
-export const findingsBriefingSchema = z.object({
+export const findingsTodaySchema = z.object({
   /** For inspectors: pending findings within `radiusM`, or anywhere when that is null. */
   waiting: findingsPreviewSchema.extend({ radiusM: z.number().nullable() }).nullable(),
   /** For engineers. */
@@ -91,7 +91,7 @@ export const findingsBriefingSchema = z.object({
   /** The caller's own work since midnight in the organization's time zone. */
   done: z.object({ validated: z.int(), rejected: z.int(), reported: z.int(), inspected: z.int() }),
 });
-export type FindingsBriefing = z.infer<typeof findingsBriefingSchema>;
+export type FindingsToday = z.infer<typeof findingsTodaySchema>;
 
 export const defectEndpoints = {
   listDefects: {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findingsBriefingSchema } from './defect-endpoints';
+import { findingsTodaySchema } from './defect-endpoints';
 import type { EndpointTable } from './endpoint';
 import { latSchema, lngSchema, timestampSchema } from './fields';
 import { fleetTodaySchema } from './fleet';
@@ -8,7 +8,7 @@ import { ordersTodaySchema } from './planning';
 /** A section is null for a role that has no use for it. */
 const todaySchema = z.object({
   asOf: timestampSchema,
-  findings: findingsBriefingSchema.nullable(),
+  findings: findingsTodaySchema.nullable(),
   fleet: fleetTodaySchema.nullable(),
   orders: ordersTodaySchema,
 });

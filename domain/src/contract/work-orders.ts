@@ -20,7 +20,7 @@ import { milestoneSchema, orderStatusSchema, prioritySchema, workOrderSchema } f
 export const ORDER_SCOPES = ['mine', 'team', 'organization'] as const;
 export type OrderScope = (typeof ORDER_SCOPES)[number];
 
-const orderFilterSchema = z.object({
+export const orderFilterSchema = z.object({
   /** `team` when absent. */
   scope: z.enum(ORDER_SCOPES).optional(),
   /** A title fragment. An order's number or id finds that order alone, whatever the other filters. */

@@ -1,3 +1,5 @@
+import { bearing } from '@turf/bearing';
+
 export interface LatLng {
   lat: number;
   lng: number;
@@ -21,18 +23,13 @@ export function distanceM(from: LatLng, to: LatLng): number {
 
 /** Degrees clockwise from north, from 0 up to 360. */
 export function bearingDegrees(from: LatLng, to: LatLng): number {
-  const turn = (to.lng - from.lng) * RADIANS;
-  const east = Math.sin(turn) * Math.cos(to.lat * RADIANS);
-  const north =
-    Math.cos(from.lat * RADIANS) * Math.sin(to.lat * RADIANS) -
-    Math.sin(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * Math.cos(turn);
-  return (Math.atan2(east, north) / RADIANS + 360) % 360;
+  return (bearing([from.lng, from.lat], [to.lng, to.lat]) + 360) % 360;
 }
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
-export function compassPointOf(bearing: number): (typeof COMPASS_POINTS)[number] {
-  return COMPASS_POINTS[Math.round(bearing / 45) % 8] ?? 'n';
+export function compassPointOf(degrees: number): (typeof COMPASS_POINTS)[number] {
+  return COMPASS_POINTS[Math.round(degrees / 45) % 8] ?? 'n';
 }
 
 export function isWithinBounds({ lat, lng }: LatLng, [west, south, east, north]: Bounds): boolean {

@@ -1,3 +1,4 @@
+import { circle } from '@turf/circle';
 import { z } from 'zod';
 import { distanceM, type Bounds, type LatLng } from './distance';
 
@@ -102,4 +103,8 @@ export function anchorOf(geometry: Geometry): LatLng {
     }
   }
   return centreOf(boundsOf(geometry));
+}
+
+export function discAround(centre: LatLng, radiusM: number): ReturnType<typeof circle> {
+  return circle(toPosition(centre), radiusM, { units: 'meters' });
 }

@@ -1,3 +1,4 @@
+import { getChildren, tileToBBOX } from '@mapbox/tilebelt';
 import type { Bounds, LatLng } from './distance';
 
 export interface Tile {
@@ -39,10 +40,11 @@ export function tileAt(point: LatLng, z: number): Tile {
 }
 
 export function tileBounds({ z, x, y }: Tile): Bounds {
-  const side = 2 ** z;
-  const northWest = fromWorld({ x: x / side, y: y / side });
-  const southEast = fromWorld({ x: (x + 1) / side, y: (y + 1) / side });
-  return [northWest.lng, southEast.lat, southEast.lng, northWest.lat];
+  return tileToBBOX([x, y, z]) as Bounds;
+}
+
+export function quartersOf({ z, x, y }: Tile): Tile[] {
+  return getChildren([x, y, z]).map((child) => ({ x: child[0], y: child[1], z: child[2] }));
 }
 
 export function tilesCovering([west, south, east, north]: Bounds, z: number): Tile[] {

@@ -42,7 +42,7 @@ export function tilesInView(kind: TileKind, camera: Camera, size: ViewSize): Til
   return tilesCovering(boundsInView(camera, size), Math.min(max, Math.floor(camera.zoom)));
 }
 
-const LEAST_FENCE_DEGREES = 0.03;
+const MIN_FENCE_DEGREES = 0.03;
 
 /** Tukey's fences: values further than twice the interquartile range from the middle half are strays. */
 function fences(values: number[]): [number, number] {
@@ -51,7 +51,7 @@ function fences(values: number[]): [number, number] {
   const [low = 0, high = 0] = [sorted[rank], sorted[sorted.length - 1 - rank]].sort(
     (a = 0, b = 0) => a - b,
   );
-  const margin = Math.max(2 * (high - low), LEAST_FENCE_DEGREES);
+  const margin = Math.max(2 * (high - low), MIN_FENCE_DEGREES);
   return [low - margin, high + margin];
 }
 

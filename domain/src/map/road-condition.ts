@@ -1,6 +1,6 @@
 import type { RoadCondition } from '../contract/map';
 
-/** A shorter road counts as this long, or one crack would condemn every slip road. */
+/** A shorter road counts as this long, or one crack would rate every slip road bad. */
 const SHORTEST_RATED_M = 250;
 
 /** The score from which a road is in each condition. */

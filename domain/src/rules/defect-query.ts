@@ -9,7 +9,7 @@ export const NEARBY_RADIUS_M = 25;
 export const WAITING_RADIUS_M = 2000;
 
 /** The lists behind Today's cards, which each card's action then opens. */
-export const BRIEFING_QUERIES = {
+export const TODAY_QUERIES = {
   pending: { status: ['pending'], source: ['ai'], sort: 'severity' },
   severe: { status: ['pending'], source: ['ai'], severity: [4, 5], sort: 'severity' },
   failedRepairs: { status: [...OPEN_DEFECT_STATUSES], failedRepair: true },
@@ -59,7 +59,7 @@ export function defectScopeOf(query: DefectQuery, timeZone: string): DefectScope
   };
 }
 
-/** The test that the server applies in SQL, for records that are already at hand. */
+/** The test that the server applies in SQL, for records that are already loaded. */
 export function defectMatcher(query: DefectQuery, timeZone: string): (defect: Defect) => boolean {
   const { seenFrom, seenTo, circle, bounds } = defectScopeOf(query, timeZone);
 

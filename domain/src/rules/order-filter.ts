@@ -32,29 +32,34 @@ export function ownerOfOrders(
     : { column: 'teamId', value: viewer.teamId };
 }
 
-/** The orders that the API lists for a filter, from among those at hand. */
+function isNamedBy(reference: OrderReference | null, order: WorkOrder): boolean {
+  return reference !== null && order[reference.column] === reference.value;
+}
+
+/** The test that the server applies in SQL, for orders that are already loaded. */
+export function orderMatcher(filter: OrderFilter, viewer: Viewer): (order: WorkOrder) => boolean {
+  const { dueFrom, dueTo } = filter;
+  const reference = orderReferenceIn(filter.q);
+  const owner = ownerOfOrders(filter, viewer);
+  const fragment = foldForSearch(filter.q ?? '');
+  return (order) =>
+    isNamedBy(reference, order) ||
+    (order[owner.column] === owner.value &&
+      (!filter.unassigned || order.assigneeId === null) &&
+      admits(filter.status, order.status) &&
+      admits(filter.priority, order.priority) &&
+      (dueFrom === undefined || (order.dueDate !== null && order.dueDate >= dueFrom)) &&
+      (dueTo === undefined || (order.dueDate !== null && order.dueDate <= dueTo)) &&
+      (fragment === '' || foldForSearch(order.title).includes(fragment)));
+}
+
+/** The orders that the API lists for a filter, from among those already loaded. */
 export function selectOrders(
   orders: readonly WorkOrder[],
   filter: OrderFilter,
   viewer: Viewer,
 ): WorkOrder[] {
   const reference = orderReferenceIn(filter.q);
-  const named = reference && orders.find((order) => order[reference.column] === reference.value);
-  if (named) return [named];
-
-  const { dueFrom, dueTo } = filter;
-  const owner = ownerOfOrders(filter, viewer);
-  const fragment = foldForSearch(filter.q ?? '');
-  return orders
-    .filter(
-      ({ dueDate, ...order }) =>
-        order[owner.column] === owner.value &&
-        (!filter.unassigned || order.assigneeId === null) &&
-        admits(filter.status, order.status) &&
-        admits(filter.priority, order.priority) &&
-        (dueFrom === undefined || (dueDate !== null && dueDate >= dueFrom)) &&
-        (dueTo === undefined || (dueDate !== null && dueDate <= dueTo)) &&
-        (fragment === '' || foldForSearch(order.title).includes(fragment)),
-    )
-    .sort(compareOrders);
+  const named = orders.find((order) => isNamedBy(reference, order));
+  return named ? [named] : orders.filter(orderMatcher(filter, viewer)).sort(compareOrders);
 }

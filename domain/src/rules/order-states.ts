@@ -1,13 +1,15 @@
 import type { User } from '../contract/accounts';
-import type { Defect, DefectAction, DefectStatus } from '../contract/defect';
+import type { Defect, DefectAction } from '../contract/defect';
 import { problem, type Problem } from '../contract/problem';
 import {
   OPEN_ORDER_STATUSES,
   ORDER_STATUSES,
+  type Milestone,
   type OrderStatus,
   type WorkOrder,
 } from '../contract/work-order';
 import { may } from './permissions';
+import { captureTimeOf } from './reported-times';
 
 type Worker = Pick<User, 'role' | 'teamId'>;
 type OrderState = Pick<WorkOrder, 'status' | 'teamId'>;
@@ -69,11 +71,15 @@ interface MilestoneIntent {
   basedOnVersion?: number | undefined;
   note: string;
   photoKeys: readonly string[];
+  capturedAt?: string | undefined;
 }
 
 export interface MilestoneEffect {
   status: OrderStatus;
   arrivedAfterClosing: boolean;
+  /** The milestone's time, and the order's closing time after it, in epoch milliseconds. */
+  createdAt: number;
+  closedAt: number | null;
 }
 
 /**
@@ -82,8 +88,10 @@ export interface MilestoneEffect {
  */
 export function effectOfMilestone(
   user: Worker,
-  order: OrderState & { lastReopenedVersion: number | null },
+  order: OrderState & { createdAt: number; closedAt: number | null },
+  timeline: readonly Pick<Milestone, 'previousStatus' | 'status' | 'orderVersion'>[],
   intent: MilestoneIntent,
+  now: number,
 ): MilestoneEffect {
   const seen = intent.basedOnStatus ?? order.status;
   const wanted = intent.status ?? seen;
@@ -95,11 +103,18 @@ export function effectOfMilestone(
 
   const isOpen = isOpenOrderStatus(order.status);
   // Whoever reopened it asked for more work than the author knew of, though the status may look the same.
-  const missedReopening = (order.lastReopenedVersion ?? 0) > (intent.basedOnVersion ?? Infinity);
+  const missedReopening = timeline.some(
+    (step) =>
+      step.orderVersion > (intent.basedOnVersion ?? Infinity) &&
+      orderMoveOf(step.previousStatus, step.status) === 'reopen',
+  );
   const arrivedAfterClosing =
     (!isOpen && seen !== order.status) || (isOpenOrderStatus(seen) && missedReopening);
   const changesNothing = move === 'note' || arrivedAfterClosing || (move === 'reopen' && isOpen);
-  return { status: changesNothing ? order.status : wanted, arrivedAfterClosing };
+  const status = changesNothing ? order.status : wanted;
+  const createdAt = Math.max(order.createdAt, captureTimeOf(intent.capturedAt, now));
+  const closedAt = isOpenOrderStatus(status) ? null : (order.closedAt ?? createdAt);
+  return { status, arrivedAfterClosing, createdAt, closedAt };
 }
 
 /** A validated defect with no open order: it awaits one, in the backlog. */
@@ -118,17 +133,18 @@ export function refusalToOpenOrder(
   return isFit ? null : problem('defect_not_validated');
 }
 
-/** The state that an order's status gives its defect. */
-export function defectStateUnder(order: Pick<WorkOrder, 'id' | 'status'>): DefectState {
-  const status: DefectStatus = order.status === 'done' ? 'resolved' : 'validated';
-  return { status, openWorkOrderId: isOpenOrderStatus(order.status) ? order.id : null };
-}
-
-/** What a defect's history says when its order has just opened or closed. */
-export function defectActionUnder({
+/** What an order that has just opened or closed makes of its defect, and the entry for its history. */
+export function defectUnderOrder({
+  id,
   status,
   version,
-}: Pick<WorkOrder, 'status' | 'version'>): DefectAction {
-  if (isOpenOrderStatus(status)) return version === 1 ? 'ordered' : 'order_reopened';
-  return status === 'done' ? 'resolved' : 'order_cancelled';
+}: Pick<WorkOrder, 'id' | 'status' | 'version'>): { patch: DefectState; action: DefectAction } {
+  if (isOpenOrderStatus(status))
+    return {
+      patch: { status: 'validated', openWorkOrderId: id },
+      action: version === 1 ? 'ordered' : 'order_reopened',
+    };
+  return status === 'done'
+    ? { patch: { status: 'resolved', openWorkOrderId: null }, action: 'resolved' }
+    : { patch: { status: 'validated', openWorkOrderId: null }, action: 'order_cancelled' };
 }

@@ -12,7 +12,7 @@ export function captureTimeOf(capturedAt: string | undefined, now: number): numb
 /** How far each time that a machine reports may lie ahead of the server's clock. */
 const TOLERANCES_MS = { recordedAt: MINUTE_MS, seenAt: 10 * MINUTE_MS, scannedAt: 10 * MINUTE_MS };
 
-/** Why a machine's time is not believed. One in the future would hide every report until then. */
+/** Why a machine's time is not accepted. One in the future would hide every report until then. */
 export function clockFault(
   field: keyof typeof TOLERANCES_MS,
   time: number,

@@ -16,12 +16,12 @@ export interface RawPing extends LatLng {
   recordedAt: number;
 }
 
-export interface BelievedPing extends RawPing {
+export interface AcceptedPing extends RawPing {
   speedKmh: number;
   heading: number;
 }
 
-export function toVehiclePosition(ping: BelievedPing): VehiclePosition {
+export function toVehiclePosition(ping: AcceptedPing): VehiclePosition {
   const { lat, lng, speedKmh, heading } = ping;
   return { lat, lng, speedKmh, heading, recordedAt: toTimestamp(ping.recordedAt) };
 }
@@ -35,7 +35,7 @@ function isJump(from: RawPing, to: RawPing): boolean {
   return metres > GPS_ERROR_M && speedKmhOver(metres, from, to) > FASTEST_VEHICLE_KMH;
 }
 
-function withSpeedAndHeading(ping: RawPing, before: BelievedPing | null): BelievedPing {
+function withSpeedAndHeading(ping: RawPing, before: AcceptedPing | null): AcceptedPing {
   let { speedKmh, heading } = ping;
   if (before && (speedKmh === null || heading === null)) {
     const metres = distanceM(before, ping);
@@ -55,30 +55,30 @@ function withSpeedAndHeading(ping: RawPing, before: BelievedPing | null): Believ
 }
 
 /**
- * Decides which of one vehicle's pings to believe, for the live pin and the trail alike. A ping that
- * no vehicle could have reached is doubted until enough others agree with it.
+ * Decides which of one vehicle's pings to accept, for the live pin and the trail alike. A ping that
+ * no vehicle could have reached is held back as `doubted` until enough others agree with it.
  */
 export class Tracker {
   constructor(
-    public latest: BelievedPing | null = null,
+    public latest: AcceptedPing | null = null,
     public doubted: RawPing[] = [],
   ) {}
 
   /**
-   * Returns the pings that are believed because of this one: none, itself, or several when it settles
+   * Returns the pings that are accepted because of this one: none, itself, or several when it confirms
    * that the vehicle is at a new place. A ping older than the latest changes nothing.
    */
-  follow(ping: RawPing): BelievedPing[] {
+  follow(ping: RawPing): AcceptedPing[] {
     if (this.latest && ping.recordedAt <= this.latest.recordedAt) return [];
-    if (!this.latest || !isJump(this.latest, ping)) return this.believe([ping], this.latest);
+    if (!this.latest || !isJump(this.latest, ping)) return this.accept([ping], this.latest);
 
-    const witness = this.doubted.at(-1);
-    if (witness && ping.recordedAt <= witness.recordedAt) return [];
-    this.doubted = witness && !isJump(witness, ping) ? [...this.doubted, ping] : [ping];
-    return this.doubted.length < AGREEING_PINGS ? [] : this.believe(this.doubted, null);
+    const lastJump = this.doubted.at(-1);
+    if (lastJump && ping.recordedAt <= lastJump.recordedAt) return [];
+    this.doubted = lastJump && !isJump(lastJump, ping) ? [...this.doubted, ping] : [ping];
+    return this.doubted.length < AGREEING_PINGS ? [] : this.accept(this.doubted, null);
   }
 
-  private believe(pings: RawPing[], before: BelievedPing | null): BelievedPing[] {
+  private accept(pings: RawPing[], before: AcceptedPing | null): AcceptedPing[] {
     this.latest = before;
     this.doubted = [];
     return pings.map((ping) => (this.latest = withSpeedAndHeading(ping, this.latest)));

@@ -7,47 +7,47 @@ import {
   AGREEING_PINGS,
   toVehiclePosition,
   Tracker,
-  type BelievedPing,
+  type AcceptedPing,
   type RawPing,
 } from './tracking';
 
 export const TRAIL_SPAN_MS = DAY_MS;
-export const MOST_TRAIL_POINTS = 2000;
+export const MAX_TRAIL_POINTS = 2000;
 export const TRAIL_GAP_MS = 5 * MINUTE_MS;
 const SHORTEST_STOP_MS = 3 * MINUTE_MS;
 const STOP_RADIUS_M = 50;
 const TOLERANCE_M = 5;
 
-interface Waypoint extends BelievedPing {
+interface Waypoint extends AcceptedPing {
   leg: number;
   distanceM: number;
   isAnchor: boolean;
 }
 
-/** Runs of believable pings, parted by silences and by moves that no vehicle could have driven. */
-function legsOf(pings: Iterable<RawPing>): BelievedPing[][] {
+/** Runs of plausible pings, parted by silences and by moves that no vehicle could have driven. */
+function legsOf(pings: Iterable<RawPing>): AcceptedPing[][] {
   const tracker = new Tracker();
-  const legs: BelievedPing[][] = [];
+  const legs: AcceptedPing[][] = [];
   for (const ping of pings) {
-    const believed = tracker.follow(ping);
+    const accepted = tracker.follow(ping);
     const leg = legs.at(-1) ?? [];
     const last = leg.at(-1);
-    if (believed.length > 1) {
+    if (accepted.length > 1) {
       // The leg before was the jump after all, as when a tracker's first fix is far out.
       if (leg.length < AGREEING_PINGS) legs.pop();
-      legs.push(believed);
-    } else if (last && ping.recordedAt - last.recordedAt <= TRAIL_GAP_MS) leg.push(...believed);
-    else if (believed.length > 0) legs.push(believed);
+      legs.push(accepted);
+    } else if (last && ping.recordedAt - last.recordedAt <= TRAIL_GAP_MS) leg.push(...accepted);
+    else if (accepted.length > 0) legs.push(accepted);
   }
   return legs;
 }
 
 /** The last ping of the stop that begins with `arrival`, if one does. */
 function departureFrom(
-  leg: readonly BelievedPing[],
-  arrival: BelievedPing,
+  leg: readonly AcceptedPing[],
+  arrival: AcceptedPing,
   arrivalIndex: number,
-): BelievedPing | null {
+): AcceptedPing | null {
   if (arrival.speedKmh > IDLE_SPEED_KMH) return null;
   let departure = arrival;
   for (let index = arrivalIndex + 1; ; index++) {
@@ -65,8 +65,8 @@ export function buildTrail(pings: readonly RawPing[]): Trail {
   let [drivenM, drivingMs, topSpeedKmh] = [0, 0, 0];
 
   legsOf(pings).forEach((legPings, leg) => {
-    let before: BelievedPing | null = null;
-    let departure: BelievedPing | null = null;
+    let before: AcceptedPing | null = null;
+    let departure: AcceptedPing | null = null;
     for (const [index, ping] of legPings.entries()) {
       if (departure && ping !== departure) continue;
       const endsStop: boolean = departure !== null;
@@ -99,7 +99,7 @@ export function buildTrail(pings: readonly RawPing[]): Trail {
     }
   });
 
-  const kept = simplifyTrack(waypoints, (point) => point.isAnchor, TOLERANCE_M, MOST_TRAIL_POINTS);
+  const kept = simplifyTrack(waypoints, (point) => point.isAnchor, TOLERANCE_M, MAX_TRAIL_POINTS);
   return {
     items: kept.map((point) => ({
       ...toVehiclePosition(point),

@@ -1,1 +1,1 @@
-export { ChangePasswordScreen as default } from '@/src/components/account/ChangePasswordScreen';
+export { ChangePasswordScreen as default } from '@/src/components/accounts/ChangePasswordScreen';

@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
 import { DashboardScreen } from '@/src/components/dashboard/DashboardScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
 
-export default function DashboardRoute(): ReactNode {
-  return (
-    <RoleGate action="view_dashboard">
-      <DashboardScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('view_dashboard', DashboardScreen);

@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/src/components/account/ProfileScreen';
+export { ProfileScreen as default } from '@/src/components/accounts/ProfileScreen';

@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
 import { ReviewScreen } from '@/src/components/review/ReviewScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
 
-export default function ReviewRoute(): ReactNode {
-  return (
-    <RoleGate action="review_defect">
-      <ReviewScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('review_defect', ReviewScreen);

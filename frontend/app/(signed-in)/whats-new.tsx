@@ -1,1 +1,1 @@
-export { WhatsNewScreen as default } from '@/src/components/account/WhatsNewScreen';
+export { WhatsNewScreen as default } from '@/src/components/accounts/WhatsNewScreen';

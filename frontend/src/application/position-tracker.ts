@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Fix, Gps } from '@/src/services/gps';
+import { logged } from './log';
 
 export interface PositionState {
   status: 'off' | 'searching' | 'found' | 'denied';
@@ -46,7 +47,7 @@ export class PositionTracker {
   private followPermission(mayAsk: boolean): void {
     void this.gps
       .permission()
-      .catch(() => 'denied' as const)
+      .catch(logged('check the location permission', 'denied'))
       .then((permission) => {
         if (permission === 'granted' || (mayAsk && permission === 'unasked')) this.ask();
         else if (permission === 'denied') this.deny();

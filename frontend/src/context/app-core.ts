@@ -1,13 +1,11 @@
 import { createContext, useContext } from 'react';
 import { Dimensions } from 'react-native';
 import { connectHttpApi } from '@/src/api/http-api';
+import { openLog } from '@/src/application/log';
 import { prepareFirstView } from '@/src/application/map/first-view';
+import { persistedStore } from '@/src/application/persisted-store';
 import { PositionTracker } from '@/src/application/position-tracker';
-import {
-  createPreferences,
-  keepPreferences,
-  type PreferenceStore,
-} from '@/src/application/preferences';
+import { preferencesSchema, type PreferenceStore } from '@/src/application/preferences';
 import { syncLanguage } from '@/src/application/session/language-sync';
 import { SessionManager } from '@/src/application/session/session-manager';
 import { applyLanguage } from '@/src/i18n/i18n';
@@ -26,7 +24,7 @@ export interface AppCore {
 }
 
 function startAppCore(): AppCore {
-  const preferences = createPreferences();
+  const preferences = persistedStore(deviceStorage, 'preferences', preferencesSchema);
   const sessions = new SessionManager(
     {
       connectApi: connectHttpApi,
@@ -43,7 +41,8 @@ function startAppCore(): AppCore {
   sessions.store.subscribe(({ session }, before) => {
     if (session && session !== before.session) syncLanguage(session, preferences);
   });
-  void keepPreferences(preferences, deviceStorage).then(() => sessions.restore());
+  void openLog(deviceStorage);
+  void Promise.resolve(preferences.restore()).then(() => sessions.restore());
   const position = new PositionTracker(gps);
   deviceSignals.onForeground(() => position.resume());
   return { preferences, sessions, position };

@@ -1,4 +1,6 @@
+import i18next from 'i18next';
 import { createStore } from 'zustand/vanilla';
+import { logError } from '@/src/application/log';
 
 export interface Question {
   title: string;
@@ -35,4 +37,9 @@ export function askToConfirm(question: Question): Promise<boolean> {
 
 export function showToast(toast: Toast): void {
   overlays.setState({ toast });
+}
+
+export function showUnexpectedError(error: unknown): void {
+  logError('action', error);
+  showToast({ tone: 'danger', message: i18next.t('errors.unexpected') });
 }

@@ -2,10 +2,10 @@ import { isProblem } from '@road-inspect/domain';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Unreachable } from '@/src/application/unreachable';
-import errors from '@/src/i18n/locales/en/errors.json';
+import { MESSAGES, type Messages } from '@/src/i18n/messages';
 
-function isTranslated(code: string): code is keyof typeof errors {
-  return code in errors;
+function isTranslated(code: string): code is keyof Messages['errors'] {
+  return code in MESSAGES.en.errors;
 }
 
 /** Known error codes are translated; any other message of the server's is shown as sent. */

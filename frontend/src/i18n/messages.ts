@@ -1,10 +1,60 @@
-import type { Language } from '@road-inspect/domain';
-import { el } from './locales/el';
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { it } from './locales/it';
-import { uk } from './locales/uk';
+import { LANGUAGES, TERMS, type Language, type Terms } from '@road-inspect/domain';
+import account from './locales/account.json';
+import assets from './locales/assets.json';
+import auth from './locales/auth.json';
+import capture from './locales/capture.json';
+import common from './locales/common.json';
+import dashboard from './locales/dashboard.json';
+import defects from './locales/defects.json';
+import devices from './locales/devices.json';
+import errors from './locales/errors.json';
+import findings from './locales/findings.json';
+import fleet from './locales/fleet.json';
+import map from './locales/map.json';
+import more from './locales/more.json';
+import offline from './locales/offline.json';
+import orders from './locales/orders.json';
+import outbox from './locales/outbox.json';
+import planning from './locales/planning.json';
+import reports from './locales/reports.json';
+import review from './locales/review.json';
+import scans from './locales/scans.json';
+import today from './locales/today.json';
 
-export type Messages = typeof en;
+/** Each file holds one feature's texts in every language. */
+const FEATURES = {
+  account,
+  assets,
+  auth,
+  capture,
+  common,
+  dashboard,
+  defects,
+  devices,
+  errors,
+  findings,
+  fleet,
+  map,
+  more,
+  offline,
+  orders,
+  outbox,
+  planning,
+  reports,
+  review,
+  scans,
+  today,
+};
 
-export const MESSAGES: Record<Language, Messages> = { en, es, it, uk, el };
+export type Messages = { [Name in keyof typeof FEATURES]: (typeof FEATURES)[Name]['en'] } & {
+  terms: Terms;
+};
+
+function messagesIn(language: Language): Messages {
+  const features = Object.entries(FEATURES).map(([name, texts]) => [name, texts[language]]);
+  return { ...Object.fromEntries(features), terms: TERMS[language] };
+}
+
+export const MESSAGES = Object.fromEntries(
+  LANGUAGES.map((language) => [language, messagesIn(language)]),
+) as Record<Language, Messages>;

@@ -1,6 +1,7 @@
 import type { LatLng } from '@road-inspect/domain';
-import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { logError } from '@/src/application/log';
+import * as Location from 'expo-location';
 
 export interface Fix extends LatLng {
   accuracyM: number | null;
@@ -8,7 +9,7 @@ export interface Fix extends LatLng {
   takenAt: number;
 }
 
-/** `unasked`: a prompt could still settle it. */
+/** `unasked`: the system would still show its prompt. */
 export type GpsPermission = 'granted' | 'denied' | 'unasked';
 
 export interface Gps {
@@ -55,7 +56,10 @@ export const gps: Gps = {
         () => Platform.OS === 'ios' && onDenied(),
       );
     }
-    const subscription = subscribe().catch(onDenied);
+    const subscription = subscribe().catch((error: unknown) => {
+      logError('watch the GPS', error);
+      onDenied();
+    });
     return () => void subscription.then((active) => active?.remove());
   },
 };

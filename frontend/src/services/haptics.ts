@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-// Feedback is a nicety: a phone with no motor must not fail the action.
+// Feedback is optional: a phone with no motor must not fail the action.
 const ignore = (): void => undefined;
 
 export const haptics = {

@@ -1,6 +1,6 @@
-import { problem, type accountEndpoints, type Grant } from '@road-inspect/domain';
+import { problem, type Grant } from '@road-inspect/domain';
 import type { FakeBackend } from './fake-backend';
-import type { FakeHandlers } from './handler';
+import type { FakeHandlers } from './handlers';
 
 function grantFor(backend: FakeBackend, refreshToken: string): Grant {
   const user = backend.userOfSession(refreshToken);
@@ -14,7 +14,7 @@ function grantFor(backend: FakeBackend, refreshToken: string): Grant {
   };
 }
 
-export const accountHandlers: FakeHandlers<typeof accountEndpoints> = {
+export const accountHandlers: FakeHandlers = {
   health: () => ({ ok: true }),
   listDemoLogins: (backend) => ({ items: backend.demoLogins, nextCursor: null }),
   login(backend, _visitor, { email, password }) {

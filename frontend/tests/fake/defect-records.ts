@@ -1,5 +1,7 @@
 import {
-  problem,
+  defectReportSchema,
+  NO_HISTORY_DETAILS,
+  reportedDefect,
   toTimestamp,
   traitsOf,
   type Defect,
@@ -9,43 +11,20 @@ import {
   type User,
 } from '@road-inspect/domain';
 import type { FakeBackend } from './fake-backend';
+import { found } from './lookups';
 
 export const FAKE_CENTRE = { lat: 40.63, lng: 22.95 };
 
-function createDefectTable() {
-  return new Map<string, DefectDetail>();
-}
-
-export function defectsOf(backend: FakeBackend) {
-  return backend.table(createDefectTable);
-}
-
-function createRecounts() {
-  return { revision: 0 };
-}
-
-export function recountsOf(backend: FakeBackend) {
-  return backend.table(createRecounts);
-}
-
-export function defectOf(backend: FakeBackend, id: string) {
-  const defect = defectsOf(backend).get(id);
-  if (!defect) throw problem('not_found');
-  return defect;
-}
+const createDefects = () => new Map<string, DefectDetail>();
+const createRecounts = () => ({ revision: 0 });
+export const defectsOf = (backend: FakeBackend) => backend.table(createDefects);
+export const recountsOf = (backend: FakeBackend) => backend.table(createRecounts);
+export const defectOf = (backend: FakeBackend, id: string) => found(defectsOf(backend).get(id));
 
 type Entry = Pick<DefectHistoryEntry, 'action'> & Partial<DefectHistoryEntry> & { by?: User };
 
 function entryOf({ by, ...entry }: Entry, at: string): DefectHistoryEntry {
-  return {
-    actorName: by?.displayName ?? null,
-    at,
-    reason: null,
-    type: null,
-    severity: null,
-    workOrderId: null,
-    ...entry,
-  };
+  return { ...NO_HISTORY_DETAILS, actorName: by?.displayName ?? null, at, ...entry };
 }
 
 function store(backend: FakeBackend, defect: DefectDetail) {
@@ -75,39 +54,32 @@ export function seedDefect(
   fields: Partial<DefectDetail> = {},
   reporter?: User,
 ): Defect {
-  const seenAt = fields.lastSeenAt ?? toTimestamp(backend.now());
+  const { type = 'pothole', severity = 3, photoKeys = [backend.storePhoto()], lastSeenAt } = fields;
+  const report = defectReportSchema.parse({
+    id: backend.newId(),
+    type,
+    severity,
+    photoKeys,
+    ...FAKE_CENTRE,
+  });
+  const at = lastSeenAt ?? toTimestamp(backend.now());
   const isAi = fields.source !== 'manual';
   return store(backend, {
-    id: backend.newId(),
-    orgId: backend.organization.id,
-    type: 'pothole',
-    severity: 3,
-    source: 'ai',
-    confidence: isAi ? 0.9 : null,
-    status: isAi ? 'pending' : 'validated',
-    rejectReason: null,
-    ...FAKE_CENTRE,
-    accuracyM: null,
-    placedByHand: false,
-    roadId: null,
-    roadName: null,
-    firstSeenAt: seenAt,
-    lastSeenAt: seenAt,
-    sightingCount: 1,
-    aiType: isAi ? (fields.type ?? 'pothole') : null,
-    aiSeverity: isAi ? (fields.severity ?? 3) : null,
-    failedRepairOf: null,
-    decidedBy: null,
-    decidedByName: null,
-    decidedAt: null,
+    ...reportedDefect(
+      report,
+      reporter ?? backend.users.inspector,
+      backend.presentPhotos(photoKeys).photos,
+      Date.parse(at),
+    ),
+    ...(isAi && {
+      source: 'ai',
+      status: 'pending',
+      confidence: 0.9,
+      aiType: type,
+      aiSeverity: severity,
+    }),
     reportedBy: reporter?.id ?? null,
-    note: '',
-    ...backend.presentPhotos(fields.photoKeys ?? [backend.storePhoto()]),
-    scanId: null,
-    openWorkOrderId: null,
-    updatedAt: seenAt,
-    version: 1,
-    history: [entryOf({ action: isAi ? 'detected' : 'reported', by: reporter }, seenAt)],
+    history: [entryOf({ action: isAi ? 'detected' : 'reported', by: reporter }, at)],
     sightings: [],
     ...fields,
   });

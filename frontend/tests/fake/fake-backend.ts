@@ -45,6 +45,7 @@ function copyOf<Value>(value: Value): Value {
 export class FakeBackend {
   private lastId = 0;
   private readonly tables = new Map<() => unknown, unknown>();
+  private readonly requests = new Map<string, string>();
   private readonly accessTokens = new Map<string, string>();
   readonly organization: Organization = {
     id: this.newId(),
@@ -65,6 +66,11 @@ export class FakeBackend {
   /** The local URI that each media key was uploaded from. */
   readonly uploads = new Map<string, string>();
   readonly script = new Script();
+  /** Laid over a handler's reply. A function is given the call's input. */
+  readonly canned: {
+    [Name in EndpointName]?:
+      Partial<OutputOf<Name>> | ((input: InputOf<Name>) => Partial<OutputOf<Name>>);
+  } = {};
   demoLogins: DemoLogin[] = [];
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs = 0;
@@ -122,13 +128,21 @@ export class FakeBackend {
     };
   }
 
+  /** Runs a create, unless the same one has run before. */
+  once(user: User, request: { id: string }, create: () => unknown) {
+    const content = JSON.stringify([user.id, request]);
+    if (!this.requests.has(request.id)) create();
+    else if (this.requests.get(request.id) !== content) throw problem('id_conflict');
+    this.requests.set(request.id, content);
+  }
+
   /** Calls an endpoint at once, as a colleague on another phone would. */
   callAs<Name extends EndpointName>(user: User, name: Name, input?: InputOf<Name>): OutputOf<Name> {
     const { access, params, query, body, response }: Endpoint = ENDPOINTS[name];
     if (access !== 'public' && access !== 'api_key' && !may(user.role, access))
       throw problem('forbidden');
     const handler = FAKE_HANDLERS[name] as
-      ((backend: FakeBackend, user: User, input: object) => unknown) | undefined;
+      ((backend: FakeBackend, user: User, input: object) => object) | undefined;
     if (!handler) throw new Error(`The fake has no handler for ${name}`);
     const { ...given } = copyOf(input ?? {}) as Record<string, unknown>;
     const inUrl = [params, query].map((schema) => schema && parseOrRefuse(schema, given));
@@ -136,7 +150,12 @@ export class FakeBackend {
       Object.entries(given).filter(([field]) => !(field in { ...params?.shape, ...query?.shape })),
     );
     const parsed = Object.assign({}, body && parseOrRefuse(body, rest), ...inUrl);
-    return copyOf(response.parse(handler(this, user, parsed))) as OutputOf<Name>;
+    const canned: unknown = this.canned[name];
+    const reply = {
+      ...handler(this, user, parsed),
+      ...(typeof canned === 'function' ? canned(parsed) : canned),
+    };
+    return copyOf(response.parse(reply)) as OutputOf<Name>;
   }
 
   emit(...events: LiveEvent[]) {

@@ -1,29 +1,34 @@
-import type { Endpoints } from '@road-inspect/domain';
+import type { EndpointName, OutputOf, ParsedInputOf, User } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
-import { dashboardHandlers } from './dashboard';
-import { fleetHandlers } from './fleet';
+import { cannedHandlers } from './canned';
 import { defectHandlers } from './defects';
-import type { FakeHandlers } from './handler';
+import type { FakeBackend } from './fake-backend';
+import { fleetHandlers } from './fleet';
 import { inspectionHandlers } from './inspections';
 import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { reportHandlers } from './reports';
 import { scanHandlers } from './scans';
-import { todayHandlers } from './today';
-import { planningHandlers } from './planning';
 import { workOrderHandlers } from './work-orders';
 
-export const FAKE_HANDLERS: FakeHandlers<Endpoints> = {
+/** They run after the fake has enforced the endpoint's access rule and schemas. */
+export type FakeHandlers = {
+  [Name in EndpointName]?: (
+    backend: FakeBackend,
+    user: User,
+    input: ParsedInputOf<Name>,
+  ) => OutputOf<Name>;
+};
+
+export const FAKE_HANDLERS: FakeHandlers = {
+  ...cannedHandlers,
   ...accountHandlers,
   ...defectHandlers,
   ...networkHandlers,
   ...mapHandlers,
   ...inspectionHandlers,
   ...fleetHandlers,
-  ...dashboardHandlers,
   ...reportHandlers,
   ...scanHandlers,
-  ...todayHandlers,
   ...workOrderHandlers,
-  ...planningHandlers,
 };

@@ -19,11 +19,10 @@ import {
   type Defect,
   type DefectFilter,
   type DefectTile,
-  type mapEndpoints,
   type Tile,
 } from '@road-inspect/domain';
 import { defectsOf, recountsOf } from './defect-records';
-import type { FakeHandlers } from './handler';
+import type { FakeHandlers } from './handlers';
 import { networkOf, roadsOf } from './network';
 
 const isSame = (a: Tile, b: Tile) => a.x === b.x && a.y === b.y;
@@ -44,14 +43,13 @@ export function defectTileOf(
   return { pins: [], cells: grid.cells(), revision };
 }
 
-export const mapHandlers: FakeHandlers<typeof mapEndpoints> = {
+export const mapHandlers: FakeHandlers = {
   getMapStart(backend, _user, { width, height, ...filter }) {
     const defects = [...defectsOf(backend).values()];
     const extent =
-      extentWithoutStrays(roadsOf(backend).map(({ geometry }) => boundsOf(geometry))) ??
-      extentWithoutStrays(
-        [...networkOf(backend).assets.values()].map(({ geometry }) => boundsOf(geometry)),
-      ) ??
+      [roadsOf(backend), [...networkOf(backend).assets.values()]]
+        .map((places) => extentWithoutStrays(places.map(({ geometry }) => boundsOf(geometry))))
+        .find(Boolean) ??
       extentWithoutStrays(defects.map(({ lat, lng }): Bounds => [lng, lat, lng, lat]));
     const camera = extent && cameraFitting(extent, { width, height });
     const tiles = camera ? tilesInView('defects', camera, { width, height }) : [];

@@ -1,22 +1,14 @@
 import {
   anchorOf,
-  assetTypesNamedBy,
-  DEFAULT_PAGE_ROWS,
-  distanceM,
-  foldForSearch,
   lengthM,
-  OPEN_DEFECT_STATUSES,
-  problem,
-  SEVERITIES,
+  networkSearchRules,
   type Asset,
-  type Geometry,
-  type networkEndpoints,
   type NetworkQuery,
   type Road,
 } from '@road-inspect/domain';
-import { defectsOf } from './defect-records';
 import type { FakeBackend } from './fake-backend';
-import type { FakeHandlers } from './handler';
+import type { FakeHandlers } from './handlers';
+import { found, pageFrom } from './lookups';
 
 const createNetwork = () => ({ roads: new Map<string, Road>(), assets: new Map<string, Asset>() });
 export const networkOf = (backend: FakeBackend) => backend.table(createNetwork);
@@ -56,67 +48,17 @@ export function addAsset(
   return asset;
 }
 
-function search<Item extends { geometry: Geometry; type?: string }>(
-  items: Iterable<Item>,
-  textOf: (item: Item) => string,
-  { q = '', lat, lng }: NetworkQuery,
-) {
-  if ((lat === undefined) !== (lng === undefined)) throw problem('invalid_input');
-  const words = foldForSearch(q).split(' ');
-  const away = (item: Item) =>
-    lat === undefined ? 0 : distanceM({ lat, lng: lng! }, anchorOf(item.geometry));
-  return [...items]
-    .filter((item) =>
-      words.every(
-        (word) =>
-          foldForSearch(textOf(item)).includes(word) ||
-          assetTypesNamedBy(word).includes(item.type ?? ''),
-      ),
-    )
-    .sort((a, b) => away(a) - away(b) || textOf(a).localeCompare(textOf(b)));
+function search<Item extends Road | Asset>(items: Iterable<Item>, query: NetworkQuery) {
+  const { matches, compare } = networkSearchRules(query);
+  const placed = [...items].map((item) => ({ ...anchorOf(item.geometry), ...item }));
+  return pageFrom(placed.filter(matches).sort(compare), query);
 }
 
-function page<Item>(items: Item[], { cursor, limit = DEFAULT_PAGE_ROWS }: NetworkQuery) {
-  const end = Number(cursor ?? 0) + limit;
-  return {
-    items: items.slice(end - limit, end),
-    nextCursor: end < items.length ? String(end) : null,
-  };
-}
+export const roadsOf = (backend: FakeBackend) => [...networkOf(backend).roads.values()];
 
-function found<Item>(item: Item | undefined): Item {
-  if (!item) throw problem('not_found');
-  return item;
-}
-
-export function roadsOf(backend: FakeBackend): Road[] {
-  const open = [...defectsOf(backend).values()].filter(({ status }) =>
-    OPEN_DEFECT_STATUSES.includes(status),
-  );
-  return [...networkOf(backend).roads.values()].map((road) => ({
-    ...road,
-    openBySeverity: SEVERITIES.map(
-      (severity) =>
-        open.filter((defect) => defect.roadId === road.id && defect.severity === severity).length,
-    ),
-  }));
-}
-
-export const networkHandlers: FakeHandlers<typeof networkEndpoints> = {
-  listRoads(backend, _user, query) {
-    const roads = search(roadsOf(backend), ({ name }) => name, query);
-    const isFirstOfName = (road: Road) => roads.find(({ name }) => name === road.name) === road;
-    return page(query.onePerName ? roads.filter(isFirstOfName) : roads, query);
-  },
-  getRoad: (backend, _user, { id }) => found(roadsOf(backend).find((road) => road.id === id)),
-  listAssets: (backend, _user, query) =>
-    page(
-      search(
-        networkOf(backend).assets.values(),
-        ({ name, type, roadName }) => `${name} ${type} ${roadName ?? ''}`,
-        query,
-      ),
-      query,
-    ),
+export const networkHandlers: FakeHandlers = {
+  listRoads: (backend, _user, query) => search(roadsOf(backend), query),
+  getRoad: (backend, _user, { id }) => found(networkOf(backend).roads.get(id)),
+  listAssets: (backend, _user, query) => search(networkOf(backend).assets.values(), query),
   getAsset: (backend, _user, { id }) => found(networkOf(backend).assets.get(id)),
 };

@@ -1,17 +1,13 @@
-import { problem, toTimestamp, type Report, type reportEndpoints } from '@road-inspect/domain';
+import { toTimestamp, type Report } from '@road-inspect/domain';
 import type { FakeBackend } from './fake-backend';
-import type { FakeHandlers } from './handler';
-import { pageFrom } from './work-orders';
+import type { FakeHandlers } from './handlers';
+import { found, pageFrom } from './lookups';
 
 const createReports = () => new Map<string, Report>();
 
 export const reportsOf = (backend: FakeBackend) => backend.table(createReports);
 
-function reportOf(backend: FakeBackend, id: string) {
-  const report = reportsOf(backend).get(id);
-  if (!report) throw problem('not_found');
-  return report;
-}
+const reportOf = (backend: FakeBackend, id: string) => found(reportsOf(backend).get(id));
 
 /** Does the background job's part: reports stay queued until a test calls this. */
 export function finishReports(backend: FakeBackend, status: 'ready' | 'failed' = 'ready') {
@@ -22,28 +18,23 @@ export function finishReports(backend: FakeBackend, status: 'ready' | 'failed' =
   }
 }
 
-export const reportHandlers: FakeHandlers<typeof reportEndpoints> = {
+export const reportHandlers: FakeHandlers = {
   listReports: (backend, _user, page) => pageFrom([...reportsOf(backend).values()].reverse(), page),
   createReport(backend, user, request) {
-    const asked = {
-      ...request,
-      language: request.language ?? user.language ?? 'en',
-      requestedBy: user.id,
-    };
-    const existing = reportsOf(backend).get(request.id);
-    if (existing && JSON.stringify({ ...existing, ...asked }) !== JSON.stringify(existing))
-      throw problem('id_conflict');
-    const report = existing ?? {
-      ...asked,
-      orgId: user.orgId,
-      status: 'queued',
-      fileKey: null,
-      fileUrl: null,
-      requestedByName: user.displayName,
-      createdAt: toTimestamp(backend.now()),
-    };
-    reportsOf(backend).set(report.id, report);
-    return report;
+    backend.once(user, request, () =>
+      reportsOf(backend).set(request.id, {
+        ...request,
+        language: request.language ?? user.language ?? 'en',
+        orgId: user.orgId,
+        status: 'queued',
+        fileKey: null,
+        fileUrl: null,
+        requestedBy: user.id,
+        requestedByName: user.displayName,
+        createdAt: toTimestamp(backend.now()),
+      }),
+    );
+    return reportOf(backend, request.id);
   },
   getReport: (backend, _user, { id }) => reportOf(backend, id),
   retryReport(backend, _user, { id }) {

@@ -1,14 +1,8 @@
-import {
-  may,
-  problem,
-  toTimestamp,
-  type Scan,
-  type scanEndpoints,
-  type ScanFigures,
-} from '@road-inspect/domain';
+import { may, toTimestamp, type Scan, type ScanFigures } from '@road-inspect/domain';
 import { changeDefect } from './defect-records';
 import type { FakeBackend } from './fake-backend';
-import type { FakeHandlers } from './handler';
+import type { FakeHandlers } from './handlers';
+import { found } from './lookups';
 
 const createScans = () => new Map<string, Scan>();
 
@@ -23,10 +17,9 @@ export function seedScan(backend: FakeBackend, defectId: string, figures: ScanFi
   return id;
 }
 
-export const scanHandlers: FakeHandlers<typeof scanEndpoints> = {
+export const scanHandlers: FakeHandlers = {
   getScan(backend, user, { id }) {
-    const scan = backend.table(createScans).get(id);
-    if (!scan) throw problem('not_found');
+    const scan = found(backend.table(createScans).get(id));
     return may(user.role, 'view_scan') ? scan : { ...scan, meshUrl: null };
   },
 };

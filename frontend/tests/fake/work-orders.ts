@@ -1,32 +1,27 @@
 import {
   dateInZone,
-  DEFAULT_PAGE_ROWS,
-  defectActionUnder,
-  defectStateUnder,
+  defectUnderOrder,
   editsBetween,
   effectOfMilestone,
   isOpenOrderStatus,
-  isOverdue,
-  orderMoveOf,
   problem,
   refusalToOpenOrder,
   selectOrders,
   toTimestamp,
   type Milestone,
   type NewWorkOrder,
-  type TeamMember,
+  type Problem,
   type User,
   type WorkOrder,
-  type workOrderEndpoints,
 } from '@road-inspect/domain';
 import { changeDefect, defectOf } from './defect-records';
 import type { FakeBackend } from './fake-backend';
-import type { FakeHandlers } from './handler';
+import type { FakeHandlers } from './handlers';
+import { found, pageFrom } from './lookups';
 
 const createTables = () => ({
   orders: new Map<string, WorkOrder>(),
   milestones: [] as Milestone[],
-  requests: new Map<string, string>(),
 });
 const tablesOf = (backend: FakeBackend) => backend.table(createTables);
 
@@ -34,31 +29,9 @@ export const ordersOf = (backend: FakeBackend) => [...tablesOf(backend).orders.v
 export const dateOf = (backend: FakeBackend) =>
   dateInZone(backend.now(), backend.organization.timeZone);
 
-export function pageFrom<Item>(
-  items: Item[],
-  { cursor = '0', limit = DEFAULT_PAGE_ROWS }: { cursor?: string; limit?: number },
-) {
-  const end = Number(cursor) + limit;
-  return {
-    items: items.slice(Number(cursor), end),
-    nextCursor: end < items.length ? String(end) : null,
-  };
-}
-
-function orderOf(backend: FakeBackend, id: string) {
-  const order = tablesOf(backend).orders.get(id);
-  if (!order) throw problem('not_found');
-  return order;
-}
-
-/** Runs a create, unless the same one has been run before. */
-function once(backend: FakeBackend, user: User, request: { id: string }, create: () => void) {
-  const { requests } = tablesOf(backend);
-  const content = JSON.stringify([user.id, request]);
-  if (!requests.has(request.id)) create();
-  else if (requests.get(request.id) !== content) throw problem('id_conflict');
-  requests.set(request.id, content);
-}
+const orderOf = (backend: FakeBackend, id: string) => found(tablesOf(backend).orders.get(id));
+const timelineOf = (backend: FakeBackend, id: string) =>
+  tablesOf(backend).milestones.filter(({ workOrderId }) => workOrderId === id);
 
 function assigneeNameOf(
   { members }: FakeBackend,
@@ -81,11 +54,8 @@ function save(backend: FakeBackend, user: User, order: WorkOrder, before?: WorkO
     const refusal =
       isOpen && refusalToOpenOrder(defectOf(backend, order.defectId), before ? 'reopened' : 'new');
     if (refusal) throw refusal;
-    changeDefect(backend, order.defectId, defectStateUnder(order), {
-      action: defectActionUnder(order),
-      by: user,
-      workOrderId: order.id,
-    });
+    const { patch, action } = defectUnderOrder(order);
+    changeDefect(backend, order.defectId, patch, { action, by: user, workOrderId: order.id });
   }
   tablesOf(backend).orders.set(order.id, order);
   backend.emit({ type: 'work_order', id: order.id, record: order });
@@ -100,7 +70,6 @@ function change(
 ) {
   const now = toTimestamp(backend.now());
   const after = { ...before, ...patch, updatedAt: now, version: before.version + 1 };
-  after.closedAt = isOpenOrderStatus(after.status) ? null : (before.closedAt ?? now);
   save(backend, user, after, before);
   tablesOf(backend).milestones.push({
     id: backend.newId(),
@@ -120,10 +89,10 @@ function change(
   });
 }
 
-export function createOrder(backend: FakeBackend, user: User, request: NewWorkOrder) {
+function createOrder(backend: FakeBackend, user: User, request: NewWorkOrder) {
   const { orgId, teamId, teamName } = user;
   const now = toTimestamp(backend.now());
-  once(backend, user, request, () =>
+  backend.once(user, request, () =>
     save(backend, user, {
       ...request,
       orgId,
@@ -144,27 +113,13 @@ export function createOrder(backend: FakeBackend, user: User, request: NewWorkOr
   return orderOf(backend, request.id);
 }
 
-export function teamOf(backend: FakeBackend, teamId: string): TeamMember[] {
-  return backend.members
-    .filter(({ user, suspended }) => user.teamId === teamId && !suspended)
-    .map(({ user }) => {
-      const open = ordersOf(backend).filter(
-        ({ assigneeId, closedAt }) => assigneeId === user.id && closedAt === null,
-      );
-      return {
-        ...user,
-        openOrders: open.length,
-        overdueOrders: open.filter((order) => isOverdue(order, dateOf(backend))).length,
-      };
-    })
-    .sort((first, second) => first.displayName.localeCompare(second.displayName));
-}
-
-export const workOrderHandlers: FakeHandlers<typeof workOrderEndpoints> = {
-  listTeam: (backend, user, { teamId = user.teamId }) => ({
-    items: teamOf(backend, teamId),
-    nextCursor: null,
-  }),
+export const workOrderHandlers: FakeHandlers = {
+  listTeam: ({ members }, caller, { teamId = caller.teamId }) =>
+    pageFrom(
+      members
+        .filter(({ user, suspended }) => user.teamId === teamId && !suspended)
+        .map(({ user }) => ({ ...user, openOrders: 0, overdueOrders: 0 })),
+    ),
   listWorkOrders(backend, user, query) {
     const orders = selectOrders(ordersOf(backend), query, user);
     const page = pageFrom(orders, query);
@@ -182,40 +137,52 @@ export const workOrderHandlers: FakeHandlers<typeof workOrderEndpoints> = {
     if (edits.length > 0) change(backend, user, before, edited, { edits });
     return orderOf(backend, fields.id);
   },
-  listMilestones(backend, _user, query) {
-    const { id } = orderOf(backend, query.workOrderId);
-    return pageFrom(
-      tablesOf(backend).milestones.filter(({ workOrderId }) => workOrderId === id),
-      query,
-    );
-  },
+  issueWorkOrders: (backend, user, { items }) => ({
+    results: items.map((item) => {
+      try {
+        return {
+          defectId: item.defectId,
+          workOrder: createOrder(backend, user, item),
+          problem: null,
+        };
+      } catch (error) {
+        return { defectId: item.defectId, workOrder: null, problem: (error as Problem).toBody() };
+      }
+    }),
+  }),
+  listMilestones: (backend, _user, query) =>
+    pageFrom(timelineOf(backend, orderOf(backend, query.workOrderId).id), query),
   addMilestone(backend, user, request) {
-    const { id, workOrderId, note, photoKeys, capturedAt } = request;
-    once(backend, user, request, () => {
+    const { id, workOrderId, note, photoKeys } = request;
+    backend.once(user, request, () => {
       const order = orderOf(backend, workOrderId);
-      const reopening = tablesOf(backend).milestones.findLast(
-        (step) =>
-          step.workOrderId === workOrderId &&
-          orderMoveOf(step.previousStatus, step.status) === 'reopen',
-      );
-      const lastReopenedVersion = reopening?.orderVersion ?? null;
-      const { status, arrivedAfterClosing } = effectOfMilestone(
+      const times = {
+        createdAt: Date.parse(order.createdAt),
+        closedAt: order.closedAt === null ? null : Date.parse(order.closedAt),
+      };
+      const { closedAt, createdAt, ...effect } = effectOfMilestone(
         user,
-        { ...order, lastReopenedVersion },
+        { ...order, ...times },
+        timelineOf(backend, workOrderId),
         request,
+        backend.now(),
       );
-      const written = {
+      const milestone = {
+        ...effect,
         id,
         note,
-        arrivedAfterClosing,
         ...backend.presentPhotos(photoKeys),
-        ...(capturedAt && { createdAt: capturedAt }),
+        createdAt: toTimestamp(createdAt),
       };
-      change(backend, user, order, { status }, written);
+      change(
+        backend,
+        user,
+        order,
+        { status: effect.status, closedAt: toTimestamp(closedAt) },
+        milestone,
+      );
     });
-    return {
-      ...tablesOf(backend).milestones.find((milestone) => milestone.id === id)!,
-      workOrder: orderOf(backend, workOrderId),
-    };
+    const milestone = found(timelineOf(backend, workOrderId).find((step) => step.id === id));
+    return { ...milestone, workOrder: orderOf(backend, workOrderId) };
   },
 };

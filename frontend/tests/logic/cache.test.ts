@@ -1,14 +1,15 @@
 import { DAY_MS } from '@road-inspect/domain';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { boundedFolder } from '@/src/application/cache/bounded-folder';
-import { STORED_QUERIES } from '@/src/application/cache/stored-queries';
+import { defineKey } from '@/src/application/cache/query-keys';
+import { todayKey } from '@/src/application/today/today';
 import { FakeBackend } from '../fake/fake-backend';
 import { memoryCacheFiles, memoryPhone } from '../support/memory-device';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 const letItSave = () => vi.advanceTimersByTimeAsync(1000);
-STORED_QUERIES.browsed = 'recent';
+defineKey('browsed', 'recent');
 
 async function signedIn() {
   const backend = new FakeBackend();
@@ -20,7 +21,7 @@ async function signedIn() {
 test('A7: after a failed refetch and three days offline, data and thumbnails still show, with their age', async () => {
   const { backend, phone, session } = await signedIn();
   const [photo] = backend.presentPhotos([backend.storePhoto()]).photos;
-  const query = { queryKey: ['today'], queryFn: () => session.api.getToday(), staleTime: 0 };
+  const query = { queryKey: todayKey(), queryFn: () => session.api.getToday(), staleTime: 0 };
   const today = await session.queryClient.fetchQuery(query);
   const fetchedAt = Date.now();
   const thumbnail = await session.thumbnails.uriOf(photo!);
@@ -31,7 +32,7 @@ test('A7: after a failed refetch and three days offline, data and thumbnails sti
 
   vi.setSystemTime(fetchedAt + 3 * DAY_MS);
   const reopened = (await phone.launch())!;
-  expect(reopened.queryClient.getQueryState(['today'])).toMatchObject({
+  expect(reopened.queryClient.getQueryState(todayKey())).toMatchObject({
     data: today,
     dataUpdatedAt: fetchedAt,
   });
@@ -43,7 +44,7 @@ test('A7: after a failed refetch and three days offline, data and thumbnails sti
 
 test('the stored cache keeps to its budget, dropping the oldest first and essentials last', async () => {
   const { phone, session } = await signedIn();
-  session.queryClient.setQueryData(['today'], 'briefing');
+  session.queryClient.setQueryData(todayKey(), 'briefing');
   session.queryClient.setQueryData(['not-listed'], 'secret');
   for (let page = 0; page < 200; page++) {
     session.queryClient.setQueryData(['browsed', page], 'δ'.repeat(60_000));
@@ -74,7 +75,7 @@ test("the cache gives way to the user's own work when storage is full", async ()
 test('signing out clears the cache, so that the next user sees none of it', async () => {
   const { backend, phone, session } = await signedIn();
   await session.thumbnails.uriOf(backend.presentPhotos([backend.storePhoto()]).photos[0]!);
-  session.queryClient.setQueryData(['today'], 'briefing');
+  session.queryClient.setQueryData(todayKey(), 'briefing');
   await letItSave();
   await phone.sessions.signOut();
   expect([...phone.device.storage.values, ...phone.device.cacheFiles.files]).toEqual([]);

@@ -4,6 +4,7 @@ import {
   heartbeatBadgeOf,
   MINUTE_MS,
   SECOND_MS,
+  toTimestamp,
 } from '@road-inspect/domain';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { devicesOf, keepFleetLive, vehiclesOf } from '@/src/application/fleet/live-fleet';
@@ -40,9 +41,8 @@ test.each([0, 10 * MINUTE_MS, -10 * MINUTE_MS, DAY_MS, -DAY_MS])(
     const { backend, session, counts } = await openFleet(
       Object.assign(new FakeBackend(), { clockOffsetMs }),
     );
-    const { id } = addFakeDevice(backend, 'Camera');
-    backend.callAs(backend.users.operations, 'ingestHeartbeats', {
-      items: [{ deviceId: id, health: 'ok' }],
+    const { id } = addFakeDevice(backend, 'Camera', {
+      lastHeartbeatAt: toTimestamp(backend.now()),
     });
     const devices = devicesOf(session);
     devices.watch();

@@ -1,6 +1,6 @@
 import { offsetByMetres } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
-import { followFix, placedByHand } from '@/src/application/place';
+import { followFix, placedByHand } from '@/src/application/capture/place';
 
 const HERE = { lat: 40.63, lng: 22.95 };
 const fix = (eastM: number, accuracyM: number, second: number) => ({

@@ -1,6 +1,6 @@
-import { BRIEFING_QUERIES } from '@road-inspect/domain';
+import { TODAY_QUERIES } from '@road-inspect/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { ReviewQueue } from '@/src/application/defects/review-queue';
+import { ReviewQueue } from '@/src/application/review/review-queue';
 import { Unreachable } from '@/src/application/unreachable';
 import { defectOf, defectsOf, seedDefect } from '../fake/defect-records';
 import { FakeBackend } from '../fake/fake-backend';
@@ -15,7 +15,7 @@ async function startReview(count: number) {
   const session = await phone.signIn('inspector');
   await expect.poll(() => session.connection.store.getState().live).toBe('live');
   const onFailure = vi.fn();
-  const queue = new ReviewQueue(session, BRIEFING_QUERIES.pending, onFailure);
+  const queue = new ReviewQueue(session, TODAY_QUERIES.pending, onFailure);
   const stop = queue.start();
   onTestFinished(() => {
     stop();

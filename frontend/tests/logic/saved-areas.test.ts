@@ -1,9 +1,9 @@
 import { boundsAround, MINUTE_MS, offsetByMetres, tileAt, toPosition } from '@road-inspect/domain';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { defectCacheOf } from '@/src/application/defects/defect-cache';
+import { defectRecords } from '@/src/application/defects/defect-records';
 import { mapTilesOf } from '@/src/application/map/session-tiles';
-import { findAssets } from '@/src/application/nearby/find-assets';
-import { findDefectsAround, likelyDuplicateOf } from '@/src/application/nearby/find-open-defects';
+import { findAssets } from '@/src/application/assets/find-assets';
+import { findDefectsAround, likelyDuplicateOf } from '@/src/application/defects/find-open-defects';
 import { savedAreasOf } from '@/src/application/saved-areas/saved-areas';
 import { Unreachable } from '@/src/application/unreachable';
 import { changeDefect, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
@@ -62,15 +62,13 @@ test('E4: after a restart with no signal, a saved area gives the map, the asset 
   expect(savedAreasOf(session).store.getState().areas).toMatchObject([
     { name: 'Egnatia', assetCount: 1 },
   ]);
-  expect(defectCacheOf(session).known().size).toBe(301);
+  expect(defectRecords(session).known().size).toBe(301);
   const tiles = mapTilesOf(session);
-  expect((await tiles.roads.recall(tileAt(FAKE_CENTRE, 14)))?.roads).toHaveLength(1);
-  expect((await tiles.defects({}).recall(tileAt(pothole, 18)))?.pins).toContainEqual(
+  expect((await tiles.roads.readStoredTile(tileAt(FAKE_CENTRE, 14)))?.roads).toHaveLength(1);
+  expect((await tiles.defects({}).readStoredTile(tileAt(pothole, 18)))?.pins).toContainEqual(
     expect.objectContaining({ id: pothole.id }),
   );
-  expect((await findAssets(session, { q: 'stop', near: FAKE_CENTRE }, String)).items).toHaveLength(
-    1,
-  );
+  expect((await findAssets(session, { q: 'stop', near: FAKE_CENTRE })).items).toHaveLength(1);
   const duplicate = likelyDuplicateOf(
     'pothole',
     FAKE_CENTRE,
@@ -85,7 +83,7 @@ test('a finding decided after the download is not pending again offline', async 
   changeDefect(backend, pothole.id, { status: 'validated' });
   await vi.advanceTimersByTimeAsync(MINUTE_MS);
   expect(
-    defectCacheOf(await reopenOffline())
+    defectRecords(await reopenOffline())
       .known()
       .get(pothole.id)?.status,
   ).toBe('validated');

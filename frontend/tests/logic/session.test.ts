@@ -1,6 +1,7 @@
 import { DAY_MS, problem } from '@road-inspect/domain';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { createPreferences } from '@/src/application/preferences';
+import { createStore } from 'zustand/vanilla';
+import { preferencesSchema } from '@/src/application/preferences';
 import { syncLanguage } from '@/src/application/session/language-sync';
 import { parseServerAddress } from '@/src/application/session/server-address';
 import { Unreachable } from '@/src/application/unreachable';
@@ -114,7 +115,7 @@ test('suspension and the end of access each end the session at its next call, wi
 
 test("a language chosen offline reaches the account later, and a colleague's own choice wins on a shared phone", async () => {
   const { backend, phone, session } = await signedIn();
-  const preferences = createPreferences();
+  const preferences = createStore(() => preferencesSchema.parse({}));
   syncLanguage(session, preferences);
   backend.goOffline();
   preferences.setState({ language: 'el', isLanguageUnsent: true });

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { keepTodayLive, TODAY_KEY } from '@/src/application/today';
+import { keepTodayLive, todayKey } from '@/src/application/today/today';
 import { FakeBackend } from '../fake/fake-backend';
 import { memoryPhone } from '../support/memory-device';
 
@@ -10,7 +10,7 @@ test('a briefing is on the phone before Today is first opened, marked to be fetc
   const session = await memoryPhone(new FakeBackend().connectApi).signIn('inspector');
   const stop = keepTodayLive(session);
   await vi.advanceTimersByTimeAsync(6000);
-  expect(session.queryClient.getQueryState(TODAY_KEY)).toMatchObject({
+  expect(session.queryClient.getQueryState(todayKey())).toMatchObject({
     status: 'success',
     isInvalidated: true,
   });

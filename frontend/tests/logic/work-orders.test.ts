@@ -1,12 +1,16 @@
 import type { Photo, WorkOrder } from '@road-inspect/domain';
 import { expect, onTestFinished, test } from 'vitest';
-import { choicesOfLink, filterOfChoices } from '@/src/application/work-orders/list-choices';
+import { filterFromParams } from '@/src/application/url-filter';
 import { keepMyOrdersOnPhone } from '@/src/application/work-orders/my-orders';
 import {
-  ORDER_KEYS,
-  orderCacheOf,
-  type TimelinesById,
-} from '@/src/application/work-orders/order-cache';
+  orderListFilterSchema,
+  toOrderFilter,
+} from '@/src/application/work-orders/order-list-filter';
+import {
+  MY_OPEN_ORDERS,
+  myTimelinesKey,
+  orderRecords,
+} from '@/src/application/work-orders/order-records';
 import { beforeAndAfter } from '@/src/application/work-orders/timeline';
 import { FakeBackend } from '../fake/fake-backend';
 import { memoryPhone } from '../support/memory-device';
@@ -18,16 +22,14 @@ async function inspectorsPhone() {
   onTestFinished(phone.kill);
   const session = await phone.signIn('inspector');
   await expect.poll(() => session.connection.store.getState().live).toBe('live');
-  session.live.on('work_order', (events) =>
-    orderCacheOf(session).apply(events.map(({ record }) => record)),
-  );
+  const myOrdersKey = orderRecords(session).kind.listKey(MY_OPEN_ORDERS);
   return {
     backend,
     start: () => session.onEnd(keepMyOrdersOnPhone(session)),
     refetch: () => session.queryClient.invalidateQueries(),
     mine: () =>
-      session.queryClient.getQueryData<WorkOrder[]>(ORDER_KEYS.myOrders)?.map(({ title }) => title),
-    timelines: () => session.queryClient.getQueryData<TimelinesById>(ORDER_KEYS.myTimelines),
+      session.queryClient.getQueryData(myOrdersKey)?.pages[0]!.items.map(({ title }) => title),
+    timelines: () => session.queryClient.getQueryData(myTimelinesKey()),
     issue: (title: string) =>
       backend.callAs(engineer, 'createWorkOrder', {
         id: backend.newId(),
@@ -98,11 +100,14 @@ test('after a second repair, "after" shows that repair and not the first', () =>
 });
 
 test("a link's unknown values are left out, and overdue means open and due before today", () => {
-  const choices = choicesOfLink(
-    { scope: 'all', priority: 'urgent,soon', due: 'overdue', assigneeId: 'me' },
-    'mine',
-  );
-  expect(filterOfChoices(choices, '  ', '2027-03-01')).toEqual({
+  const choices = filterFromParams(orderListFilterSchema, {
+    scope: 'all',
+    priority: 'urgent,soon',
+    due: 'overdue',
+    assigneeId: 'me',
+    q: '  ',
+  });
+  expect(toOrderFilter({ scope: 'mine', ...choices }, '2027-03-01')).toEqual({
     scope: 'mine',
     priority: ['urgent'],
     status: ['open', 'in_progress', 'on_hold'],

@@ -1,5 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from '@road-inspect/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS, problem, toTimestamp } from '@road-inspect/domain';
 import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { FAKE_PASSWORD } from '../fake/fake-backend';
 import { killApp, openApp, tap, type, wait } from '../support/open-app';
 import { phone } from '../support/test-phone';
@@ -113,4 +114,12 @@ test('the app loads behind the launch animation, which is gone within 1.5 s', as
   await wait(400);
   expect(cover()).toBeNull();
   moving.mockRestore();
+});
+
+test('a fault is logged, and the log is shared from More', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  phone.backend.script.failNext('getAccount', problem('internal'));
+  await openApp({ as: 'inspector', url: '/more' });
+  await tap('more-share-log');
+  expect(share.mock.calls[0]![0].message).toContain('fetch the account: 500 internal');
 });

@@ -4,7 +4,6 @@ import { printAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { seedDefect } from '../fake/defect-records';
-import { addFakeVehicle } from '../fake/fleet';
 import { finishReports, reportsOf } from '../fake/reports';
 import { seedScan } from '../fake/scans';
 import { dateOf } from '../fake/work-orders';
@@ -30,13 +29,21 @@ function scannedPothole() {
 test('the dashboard opens from Today, follows new findings, and leads to their list', async () => {
   seedDefect(phone.backend, { severity: 5 });
   seedDefect(phone.backend, { severity: 5, status: 'rejected' });
-  addFakeVehicle(phone.backend, 'Survey 1');
+  const countCritical = (total: number) => {
+    const vehicles = { moving: 0, idle: 0, offline: 1 };
+    phone.backend.canned.getDashboard = {
+      openDefects: { total, bySeverity: [0, 0, 0, 0, total] },
+      vehicles,
+    };
+  };
+  countCritical(1);
   const app = await openApp({ as: 'engineer', url: '/today' });
   await tap('today-dashboard');
   expect(screen.getByTestId('dashboard-severity-5')).toHaveTextContent(/Critical1$/);
   expect(screen.getByTestId('dashboard-vehicles-offline')).toHaveTextContent(/^1Offline/);
   expect(screen.getByText('No devices yet')).toBeOnTheScreen();
 
+  countCritical(2);
   seedDefect(phone.backend, { severity: 5 });
   await wait(3 * SECOND_MS);
   expect(screen.getByTestId('dashboard-severity-5')).toHaveTextContent(/Critical2$/);
@@ -56,6 +63,7 @@ test.each([DAY_MS, -DAY_MS])(
     phone.backend.clockOffsetMs = offsetMs;
     issueOrder('Due yesterday', -1);
     issueOrder('Due today', 0);
+    phone.backend.canned.getDashboard = { workOrders: { open: 2, overdue: 1 } };
     await openApp({ as: 'operations', url: '/more' });
     await tap('more-dashboard');
     expect(screen.getByTestId('dashboard-orders-open')).toHaveTextContent(/^2Open/);

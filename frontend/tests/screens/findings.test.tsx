@@ -6,10 +6,11 @@ import {
   type DefectDetail,
 } from '@road-inspect/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import * as thumbnails from '@/src/hooks/use-thumbnail';
-import { changeDefect, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
+import { digestOf, NO_FINDINGS } from '../fake/canned';
+import { changeDefect, defectOf, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
 import { killApp, openApp, tap, wait } from '../support/open-app';
 import { phone } from '../support/test-phone';
+import * as thumbnails from '@/src/hooks/photos/use-thumbnail';
 
 const east = (metres: number) => offsetByMetres(FAKE_CENTRE, metres, 0);
 const ago = (minutes: number) => toTimestamp(Date.now() - minutes * MINUTE_MS);
@@ -200,6 +201,10 @@ test('a report made offline tops the list as waiting to send, and keeps its plac
 test("an engineer's Today leads to the repairs that may have failed", async () => {
   const repaired = seed({ status: 'resolved' });
   const again = seed({ failedRepairOf: repaired, severity: 4 });
+  const card = digestOf(defectOf(phone.backend, again));
+  phone.backend.canned.getToday = {
+    findings: { ...NO_FINDINGS, severe: card, failedRepairs: card },
+  };
   await openApp({ as: 'engineer', url: '/today' });
   expect(screen.getByText('1 severe finding needs a decision')).toBeOnTheScreen();
   await tap('today-failed-repairs-action');

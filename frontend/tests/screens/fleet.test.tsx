@@ -7,14 +7,14 @@ import {
   type DeviceHealth,
 } from '@road-inspect/domain';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import * as vehicleRow from '@/src/components/fleet/VehicleRow';
-import * as listPage from '@/src/components/ui/ListPage';
 import { seedDefect } from '../fake/defect-records';
-import { addFakeDevice, addFakeVehicle, DEPOT, sendPing } from '../fake/fleet';
+import { addFakeDevice, addFakeVehicle, DEPOT, sendHeartbeat, sendPing } from '../fake/fleet';
 import { drawn, layOutMaps, panMap, tapMap } from '../support/map-driver';
 import { openApp, tap, type, wait } from '../support/open-app';
 import { phone } from '../support/test-phone';
 import { TestPlayer } from '../support/video-stand-ins';
+import * as vehicleRow from '@/src/components/fleet/VehicleRow';
+import * as listPage from '@/src/components/ui/ListPage';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
@@ -180,9 +180,7 @@ test('Today leads operations to the silent van and the faulty device, as they ha
   expect(screen.getByText('1 vehicle has gone silent')).toBeOnTheScreen();
   expect(screen.queryByTestId('today-faulty')).toBeNull();
 
-  backend.callAs(backend.users.operations, 'ingestHeartbeats', {
-    items: [{ deviceId: camera.id, health: 'fault' }],
-  });
+  sendHeartbeat(backend, camera, { health: 'fault' });
   await wait(300);
   expect(screen.getByTestId('today-faulty')).toHaveTextContent(/Gate cameraReports a fault/);
   await tap(`vehicle-row-${silent.id}`);
@@ -231,9 +229,7 @@ test('devices come worst first with their badges, and a heartbeat moves one up a
   );
   expect(screen.getByText('Healthy devices: 1 of 4')).toBeOnTheScreen();
 
-  backend.callAs(backend.users.operations, 'ingestHeartbeats', {
-    items: [{ deviceId: well.id, health: 'fault' }],
-  });
+  sendHeartbeat(backend, well, { health: 'fault' });
   await wait(300);
   expect(screen.getByTestId(`device-red-${well.id}`)).toBeOnTheScreen();
   await type('devices-search', 'LAT');

@@ -1,10 +1,11 @@
 import { offsetByMetres, Problem, type DefectDetail, type Role } from '@road-inspect/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
+import { digestOf, NO_FINDINGS } from '../fake/canned';
 import { defectOf, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
 import { openApp, tap, taps, type, wait } from '../support/open-app';
 import { choose } from '../support/picker-driver';
 import { phone } from '../support/test-phone';
+import * as Haptics from 'expo-haptics';
 
 const east = (metres: number) => offsetByMetres(FAKE_CENTRE, metres, 0);
 const seed = (fields: Partial<DefectDetail> = {}) => seedDefect(phone.backend, fields).id;
@@ -125,6 +126,16 @@ describe('Review', () => {
     const [a, b, c] = [10, 20, 30].map((metres, index) =>
       seed({ ...east(metres), severity: index + 1 }),
     ) as [string, string, string];
+    const briefing = (waiting: string[], validated: number) => {
+      phone.backend.canned.getToday = {
+        findings: {
+          ...NO_FINDINGS,
+          waiting: { ...digestOf(...waiting.map(stored)), radiusM: 2000 },
+          done: { ...NO_FINDINGS.done, validated },
+        },
+      };
+    };
+    briefing([a, b, c], 0);
     await openApp({ as: 'inspector', url: '/today' });
     expect(screen.getByText('3 findings are waiting within 2 km')).toBeOnTheScreen();
     await tap('today-waiting-action');
@@ -144,9 +155,11 @@ describe('Review', () => {
     await tap('defect-validate');
     expect(within(screen.getByTestId('review-validated')).getByText('2')).toBeOnTheScreen();
     await tap('review-revisit');
+    briefing([], 3);
     await tap('defect-validate');
     await tap('review-done');
     await wait(3000);
+    expect([a, b, c].map((id) => stored(id).status)).toEqual(Array(3).fill('validated'));
     expect(screen.getByText('No findings are waiting')).toBeOnTheScreen();
     expect(screen.getByText('3 jobs done today')).toBeOnTheScreen();
   });

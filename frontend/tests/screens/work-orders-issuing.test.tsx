@@ -1,9 +1,8 @@
 import type { Defect } from '@road-inspect/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { volumesOf } from '../fake/planning';
 import { ordersOf } from '../fake/work-orders';
 import { killApp, openApp, tap, taps, type, wait } from '../support/open-app';
-import { inDays, issue, shown, users, validated } from '../support/order-steps';
+import { backlogIs, inDays, issue, shown, users, validated } from '../support/order-steps';
 import { phone } from '../support/test-phone';
 
 describe('issuing an order', () => {
@@ -12,6 +11,9 @@ describe('issuing an order', () => {
     issue({ assigneeId: users().inspector.id, dueDate: inDays(-1) });
     const app = await openApp({ as: 'engineer', url: `/defects/${defect.id}` });
 
+    phone.backend.canned.listTeam = {
+      items: [{ ...users().inspector, openOrders: 1, overdueOrders: 1 }],
+    };
     await tap('defect-create-order');
     expect(shown(`assignee-${users().inspector.id}`)).toHaveTextContent(/1 open · 1 overdue/);
     await tap(`assignee-${users().inspector.id}`);
@@ -110,8 +112,8 @@ describe('issuing an order', () => {
       Defect,
       Defect,
     ];
-    validated({ roadId: phone.backend.newId(), roadName: 'Ermou', severity: 4 });
-    volumesOf(phone.backend).set(deep.id, 12.5).set(shallow.id, 2);
+    const elsewhere = validated({ roadId: phone.backend.newId(), roadName: 'Ermou', severity: 4 });
+    backlogIs([{ ...deep, volumeL: 12.5 }, { ...shallow, volumeL: 2 }, taken], [elsewhere]);
     await openApp({ as: 'engineer', url: '/today' });
 
     await tap('today-backlog-action');
@@ -123,6 +125,7 @@ describe('issuing an order', () => {
     await tap('planning-next');
     await tap(`assignee-${users().inspector.id}`);
     issue({ defectId: taken.id }, users().operations);
+    backlogIs([elsewhere]);
     await tap('planning-issue');
 
     expect(taps()).toBe(6);
@@ -142,7 +145,7 @@ describe('issuing an order', () => {
   test('Planning finds a road by name, and keeps what is selected on other roads', async () => {
     const roadId = phone.backend.newId();
     const defect = validated({ roadId });
-    validated({ roadId: phone.backend.newId(), roadName: 'Ermou' });
+    backlogIs([defect], [validated({ roadId: phone.backend.newId(), roadName: 'Ermou' })]);
     await openApp({ as: 'engineer', url: '/planning' });
     await tap(`planning-road-${roadId}`);
     await tap(`planning-defect-${defect.id}`);

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { digestOf } from '../fake/canned';
 import { defectOf } from '../fake/defect-records';
 import { ordersOf } from '../fake/work-orders';
 import { killApp, openApp, tap, taps, type, wait } from '../support/open-app';
@@ -7,6 +8,7 @@ import {
   inDays,
   issue,
   listedNumbers,
+  ordersToday,
   reconnect,
   search,
   shown,
@@ -190,12 +192,13 @@ describe('working an order', () => {
 
 describe('Today', () => {
   test('operations assign an urgent order from its card in two taps', async () => {
-    issue({ priority: 'urgent' });
+    ordersToday({ unassigned: digestOf(issue({ priority: 'urgent' })) });
     issue({ dueDate: inDays(5) });
     await openApp({ as: 'operations', url: '/today' });
     expect(shown('today-unassigned')).toHaveTextContent(/1 urgent or overdue order needs someone/);
 
     await tap('today-assign-1');
+    ordersToday({ unassigned: digestOf(), mineOpenCount: 1 });
     await tap(`assignee-${users().operations.id}`);
 
     expect(taps()).toBe(2);
@@ -205,7 +208,7 @@ describe('Today', () => {
   });
 
   test("operations go through the unassigned orders, then move one of a colleague's", async () => {
-    issue({ priority: 'urgent' });
+    ordersToday({ unassigned: digestOf(issue({ priority: 'urgent' })) });
     issue({ dueDate: inDays(5) });
     issue({ assigneeId: users().inspector.id });
     await openApp({ as: 'operations', url: '/today' });
@@ -222,15 +225,30 @@ describe('Today', () => {
     expect(shown('order-assignee')).toHaveTextContent(/Test engineer/);
   });
 
+  test('a link from Today replaces an old search', async () => {
+    ordersToday({ overdue: digestOf(issue({ dueDate: inDays(-3) })) });
+    await openApp({ as: 'engineer', url: '/today' });
+    for (let visit = 0; visit < 2; visit++) {
+      await tap('today-overdue-action');
+      expect([listedNumbers(), shown('orders-search').props.value]).toEqual([[1], '']);
+      await search('no such title');
+      expect(listedNumbers()).toEqual([]);
+      await tap('tab-today');
+    }
+  });
+
   test("an engineer's cards lead to the overdue orders and to one person's load, each time", async () => {
-    issue({ dueDate: inDays(-3) });
+    ordersToday({
+      overdue: digestOf(issue({ dueDate: inDays(-3) })),
+      teamLoad: [{ ...users().inspector, openOrders: 1, overdueOrders: 0 }],
+    });
     issue({ dueDate: inDays(2), assigneeId: users().inspector.id });
     await openApp({ as: 'engineer', url: '/today' });
 
     for (let visit = 0; visit < 2; visit++) {
       await tap('today-overdue-action');
       expect(listedNumbers()).toEqual([1]);
-      await tap('orders-due-chip');
+      await tap('orders-chip-due');
       expect(listedNumbers()).toEqual([1, 2]);
       await tap('tab-today');
     }

@@ -20,6 +20,7 @@ export function seedStreet() {
   const { backend } = phone;
   const road = addRoad(backend, {
     geometry: { type: 'LineString', coordinates: [at(-400, 0), at(400, 0)].map(toPosition) },
+    openBySeverity: [0, 1, 0, 0, 1],
   });
   const onRoad = { roadId: road.id, roadName: road.name };
   return {

@@ -1,5 +1,14 @@
-import { addDays, type Defect, type InputOf, type WorkOrder } from '@road-inspect/domain';
+import {
+  addDays,
+  foldForSearch,
+  SEVERITIES,
+  type Defect,
+  type InputOf,
+  type OrdersToday,
+  type WorkOrder,
+} from '@road-inspect/domain';
 import { screen } from '@testing-library/react-native';
+import { NO_ORDERS } from '../fake/canned';
 import { seedDefect } from '../fake/defect-records';
 import { dateOf } from '../fake/work-orders';
 import { type, wait } from './open-app';
@@ -52,4 +61,37 @@ export async function search(text: string) {
 export async function reconnect() {
   phone.backend.goOnline();
   await wait(65_000);
+}
+
+export function ordersToday(cards: Partial<OrdersToday>) {
+  phone.backend.canned.getToday = { orders: { ...NO_ORDERS, ...cards } };
+}
+
+/** Planning's replies, with one road for each list of defects. */
+export function backlogIs(...roads: (Defect & { volumeL?: number })[][]) {
+  const items = roads.map((defects) => ({
+    roadId: defects[0]!.roadId,
+    roadName: defects[0]!.roadName,
+    defectCount: defects.length,
+    worstSeverity: defects[0]!.severity,
+    countBySeverity: SEVERITIES.map(
+      (level) => defects.filter(({ severity }) => severity === level).length,
+    ),
+    scannedCount: defects.filter(({ volumeL }) => volumeL).length,
+    scannedVolumeL: defects.reduce((sum, { volumeL = 0 }) => sum + volumeL, 0),
+  }));
+  const totals = { roadCount: roads.length, defectCount: roads.flat().length, severeCount: 0 };
+  ordersToday({ backlog: totals });
+  Object.assign(phone.backend.canned, {
+    listBacklogRoads: ({ q = '' }) => ({
+      totals,
+      items: items.filter(({ roadName }) => foldForSearch(roadName!).includes(q)),
+    }),
+    listBacklogDefects: ({ roadId }: { roadId: string }) => ({
+      items: roads
+        .flat()
+        .filter((defect) => defect.roadId === roadId)
+        .map((defect) => ({ volumeL: null, ...defect })),
+    }),
+  });
 }

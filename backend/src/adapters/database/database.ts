@@ -1,9 +1,12 @@
 import type { Kysely } from 'kysely';
 import type { Change } from '../events/change';
-import type { Tables } from './tables';
+import type { Tables } from './tables/index';
 
 export type Engine = 'sqlite' | 'postgres';
 export type Queries = Kysely<Tables>;
+
+/** Times are epoch milliseconds, dates are YYYY-MM-DD text and flags are 0 or 1, alike on both engines. */
+export type Flag = 0 | 1;
 
 export interface Transaction {
   db: Queries;
@@ -15,7 +18,7 @@ export interface Transaction {
    * Whether a bulk writer should add more before it commits. SQLite's commit writes out each changed
    * page, so there it should until another process waits. PostgreSQL's costs next to nothing.
    */
-  gainsByGoingOn(): boolean;
+  shouldBatchMore(): boolean;
 }
 
 export interface Database {
@@ -24,9 +27,9 @@ export interface Database {
   read: Queries;
   /** Every write goes through here. SQLite has one writer at a time, so keep the work short. */
   write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  /** Hears the committed changes of every process. Null means that some may have been missed. */
+  /** Listens for the committed changes of every process. Null means that some may have been missed. */
   listen(listener: (change: Change | null) => void): Promise<() => Promise<void>>;
-  /** Spends memory on faster writing, for a process that is about to add many rows. */
+  /** Uses more memory for faster writing, for a process that is about to add many rows. */
   favourBulkWrites(): Promise<void>;
   migrate(): Promise<void>;
   close(): Promise<void>;

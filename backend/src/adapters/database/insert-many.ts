@@ -10,7 +10,7 @@ import {
 } from 'kysely';
 import { batchesOf } from './batches';
 import type { Queries } from './database';
-import type { Tables } from './tables';
+import type { Tables } from './tables/index';
 
 /** Few enough for the statement to stay in the cache of prepared ones. */
 const VALUES_PER_STATEMENT = 800;
@@ -24,18 +24,12 @@ interface Shape {
   rows: readonly Row[];
 }
 
-/** Unless something in it is escaped, a JSON list reads as an array, and is far quicker to write than the driver's. */
-function arrayOf(values: unknown[]): unknown {
-  const json = JSON.stringify(values);
-  return json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
-}
-
 /** PostgreSQL parses and plans each value of a list, but takes a column as one array. */
 function asArrays({ table, columns, rows }: Shape): RawBuilder<unknown> {
   // The second argument only tells PostgreSQL the array's type.
   const arrays = columns.map(
     (column) =>
-      sql`unnest(coalesce(${arrayOf(rows.map((row) => row[column]))}, array[(null::${sql.table(table)}).${sql.ref(column)}]))`,
+      sql`unnest(coalesce(${rows.map((row) => row[column])}, array[(null::${sql.table(table)}).${sql.ref(column)}]))`,
   );
   return sql`select ${sql.join(arrays)}`;
 }
@@ -81,7 +75,7 @@ export async function insertMany<Table extends keyof Tables, Returned = InsertRe
   const statements =
     db.introspection instanceof PostgresIntrospector
       ? [compile(into.expression(asArrays(shape)))]
-      : // To take back a failed statement alone, SQLite would first copy each page that it changes.
+      : // To roll back a failed statement alone, SQLite would first copy each page that it changes.
         asLists(shape, (values) => compile(into.orFail().expression(values)));
 
   let returned: Returned[] = [];

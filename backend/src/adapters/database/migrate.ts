@@ -1,11 +1,15 @@
 import type { Engine, Queries } from './database';
-import { createFirstSchema } from './schema/first-schema';
+import { createFirstSchema } from './migrations/1-first-schema/index';
+import { addDefectForeignKeys } from './migrations/2-defect-foreign-keys';
 
-/** A released migration never changes; a later release appends to this list. */
-const MIGRATIONS: ((db: Queries, engine: Engine) => Promise<void>)[] = [createFirstSchema];
+/** Append only. A released migration never changes, so it imports nothing that may. */
+const MIGRATIONS: ((db: Queries, engine: Engine) => Promise<void>)[] = [
+  createFirstSchema,
+  addDefectForeignKeys,
+];
 
-/** Runs inside one exclusive transaction, so two processes that start together migrate once. */
-export async function migrateToLatest(db: Queries, engine: Engine): Promise<void> {
+/** Runs in one exclusive transaction, so two processes that start together migrate once. True if any ran. */
+export async function migrateToLatest(db: Queries, engine: Engine): Promise<boolean> {
   await db.schema
     .createTable('migrations')
     .ifNotExists()
@@ -25,4 +29,5 @@ export async function migrateToLatest(db: Queries, engine: Engine): Promise<void
       .values({ version: index + 1 })
       .execute();
   }
+  return applied < MIGRATIONS.length;
 }

@@ -4,7 +4,7 @@ import type { Change } from '../events/change';
 import { listenForNotifications, notify } from '../events/postgres-notify';
 import type { Database, Queries } from './database';
 import { migrateToLatest } from './migrate';
-import type { Tables } from './tables';
+import type { Tables } from './tables/index';
 
 // Counts, epoch milliseconds and Morton codes all fit in a JavaScript number, as SQLite returns them.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -42,7 +42,7 @@ export function openPostgres(url: string): Database {
           db,
           announce: (change) => void changes.push(change),
           lock: (name) => lock(db, name),
-          gainsByGoingOn: () => false,
+          shouldBatchMore: () => false,
         });
         await notify(db, changes);
         return result;

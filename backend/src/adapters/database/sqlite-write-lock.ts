@@ -5,7 +5,7 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Queries } from './database';
 
-const PATIENCE_MS = 30 * SECOND_MS;
+const TIMEOUT_MS = 30 * SECOND_MS;
 const RETRY_MS = 5;
 
 async function tryToBegin(db: Queries): Promise<boolean> {
@@ -20,32 +20,32 @@ async function tryToBegin(db: Queries): Promise<boolean> {
 
 /** SQLite does not tell its writer that another process waits, so one that waits leaves an empty file. */
 export class SqliteWriteLock {
-  private readonly sign: string;
+  private readonly marker: string;
 
   constructor(databaseFile: string) {
-    this.sign = `${databaseFile}-waiting`;
+    this.marker = `${databaseFile}-waiting`;
   }
 
   /** Waits by sleeping, since SQLite's own wait would freeze the event loop. */
   async begin(db: Queries): Promise<void> {
     if (await tryToBegin(db)) return;
-    const deadline = Date.now() + PATIENCE_MS;
+    const deadline = Date.now() + TIMEOUT_MS;
     try {
       do {
         if (Date.now() > deadline) throw problem('busy');
-        // Each time, since another process that waited may have taken it away.
-        writeFileSync(this.sign, '');
+        // Each time, since another waiting process may have removed it.
+        writeFileSync(this.marker, '');
         await sleep(RETRY_MS);
       } while (!(await tryToBegin(db)));
     } finally {
-      rmSync(this.sign, { force: true });
+      rmSync(this.marker, { force: true });
     }
   }
 
-  /** Takes the sign away, so that one left by a killed process counts only once. */
+  /** Removes the marker file, so that one left by a killed process counts only once. */
   isAwaited(): boolean {
-    if (!existsSync(this.sign)) return false;
-    rmSync(this.sign, { force: true });
+    if (!existsSync(this.marker)) return false;
+    rmSync(this.marker, { force: true });
     return true;
   }
 }

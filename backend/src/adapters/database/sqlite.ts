@@ -8,7 +8,7 @@ import { appendToChangeLog, ChangeLogReader } from '../events/sqlite-change-log'
 import type { Database, Queries } from './database';
 import { migrateToLatest } from './migrate';
 import { SqliteWriteLock } from './sqlite-write-lock';
-import type { Tables } from './tables';
+import type { Tables } from './tables/index';
 
 /** Holds the pages of the indexes that a large import writes all over. */
 const BULK_CACHE_KIB = 256 * 1024;
@@ -74,7 +74,7 @@ export function openSqlite(file: string): Database {
           db,
           announce: (change) => void changes.push(change),
           lock: () => Promise.resolve(),
-          gainsByGoingOn: () => !writeLock.isAwaited(),
+          shouldBatchMore: () => !writeLock.isAwaited(),
         });
         await appendToChangeLog(db, changes);
         return outcome;
@@ -87,7 +87,16 @@ export function openSqlite(file: string): Database {
       await sql`pragma cache_size = ${sql.lit(-BULK_CACHE_KIB)}`.execute(writer);
       await sql`pragma wal_autocheckpoint = ${sql.lit(BULK_CHECKPOINT_PAGES)}`.execute(writer);
     },
-    migrate: () => inTransaction((db) => migrateToLatest(db, 'sqlite')),
+    async migrate() {
+      // A migration may rebuild a table that others refer to, so the keys are checked once at the end.
+      await sql`pragma foreign_keys = off`.execute(writer);
+      await inTransaction(async (db) => {
+        if (!(await migrateToLatest(db, 'sqlite'))) return;
+        const [broken] = (await sql`pragma foreign_key_check`.execute(db)).rows;
+        if (broken) throw new Error(`A row refers to a missing one: ${JSON.stringify(broken)}`);
+      });
+      await sql`pragma foreign_keys = on`.execute(writer);
+    },
     async close() {
       await read.destroy();
       await writer.destroy();

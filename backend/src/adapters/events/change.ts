@@ -1,7 +1,7 @@
 import type { LiveKind, Recount } from '@road-inspect/domain';
 
 /** Past this, fetching again costs a phone less than applying each event. */
-export const MOST_UNBATCHED_EVENTS = 300;
+export const MAX_UNBATCHED_EVENTS = 300;
 
 /** Records do not travel between processes; each one loads them for its own sockets. */
 export type Change =

@@ -4,7 +4,7 @@ import { INK, type Table } from './report-sheet';
 const FONT_SIZE = 8;
 const LINE = 10;
 const PADDING = 4;
-const MOST_LINES = 3;
+const MAX_LINES = 3;
 const ROWS_PER_STRETCH = 10;
 
 interface Column {
@@ -24,7 +24,7 @@ function layOut({ columns }: Table): Column[] {
 
 function linesNeeded(paper: Paper, text: string, width: number): number {
   if (paper.widthOfString(text) <= width) return 1;
-  return Math.min(MOST_LINES, Math.round(paper.heightOfString(text, { width }) / LINE));
+  return Math.min(MAX_LINES, Math.round(paper.heightOfString(text, { width }) / LINE));
 }
 
 function heightOf(paper: Paper, columns: Column[], cells: string[]): number {

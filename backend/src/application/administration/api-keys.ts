@@ -1,4 +1,4 @@
-import type { AccountTables } from '../../adapters/database/schema/accounts';
+import type { AccountTables } from '../../adapters/database/tables/accounts';
 import type { Services } from '../services';
 
 export type ApiKeyListing = Omit<AccountTables['apiKeys'], 'orgId' | 'keyHash'>;

@@ -1,5 +1,5 @@
 import { foldForSearch, problem } from '@road-inspect/domain';
-import type { AccountTables } from '../../adapters/database/schema/accounts';
+import type { AccountTables } from '../../adapters/database/tables/accounts';
 import type { Services } from '../services';
 
 export type OrganizationRow = AccountTables['organizations'];

@@ -7,7 +7,7 @@ import {
   type Role,
 } from '@road-inspect/domain';
 import type { Queries } from '../../adapters/database/database';
-import type { AccountTables } from '../../adapters/database/schema/accounts';
+import type { AccountTables } from '../../adapters/database/tables/accounts';
 import { hashPassword } from '../accounts/passwords';
 import type { Services } from '../services';
 

@@ -1,4 +1,5 @@
 import {
+  NO_HISTORY_DETAILS,
   toTimestamp,
   type Defect,
   type DefectDetail,
@@ -32,8 +33,7 @@ async function loadHistory({ database }: Services, defect: Defect): Promise<Defe
   if (entries[0]?.action === 'reported') return entries;
   // Detections and imports come by the million, so their first entry is not stored.
   const action = defect.source === 'ai' ? 'detected' : 'reported';
-  const blank = { actorName: null, reason: null, type: null, severity: null, workOrderId: null };
-  return [{ ...blank, action, at: defect.firstSeenAt }, ...entries];
+  return [{ ...NO_HISTORY_DETAILS, actorName: null, action, at: defect.firstSeenAt }, ...entries];
 }
 
 async function loadSightings(services: Services, defectId: string): Promise<Sighting[]> {

@@ -1,6 +1,7 @@
+import { NO_HISTORY_DETAILS } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
-import type { DefectHistoryRow, DefectRow } from '../../adapters/database/schema/defects';
+import type { DefectHistoryRow, DefectRow } from '../../adapters/database/tables/defects';
 import { updateDefect, type DefectPatch } from './defect-writes';
 
 type Details = Partial<Pick<DefectHistoryRow, 'reason' | 'type' | 'severity' | 'workOrderId'>>;
@@ -12,14 +13,7 @@ export async function insertDefectHistory(
   { db }: Transaction,
   entries: readonly DatedHistoryEntry[],
 ): Promise<void> {
-  const rows = entries.map((entry) => ({
-    version: 1,
-    reason: null,
-    type: null,
-    severity: null,
-    workOrderId: null,
-    ...entry,
-  }));
+  const rows = entries.map((entry) => ({ version: 1, ...NO_HISTORY_DETAILS, ...entry }));
   await insertMany(db, 'defectHistory', rows);
 }
 

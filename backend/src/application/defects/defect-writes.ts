@@ -1,14 +1,13 @@
-import { mortonOf, type LatLng } from '@road-inspect/domain';
+import { mortonOf, NEW_DEFECT, type LatLng } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
-import type { DefectRow } from '../../adapters/database/schema/defects';
-import { recount, type CountedDefect } from '../map/rollup-writes';
-import { tallyBacklog } from '../work-orders/backlog-tallies';
+import type { DefectRow } from '../../adapters/database/tables/defects';
 import { announceDefects } from './announce-defects';
+import { updateCounts, type CountedDefect } from './counts';
 import { facetOf } from './facets';
 
-// Every write to the defects table goes through this file, which keeps what derives from it in step.
+// Every write to the defects table goes through this file, which also updates the counts and announces the change.
 
 type Essentials = 'id' | 'type' | 'severity' | 'source' | 'status' | 'lat' | 'lng' | 'firstSeenAt';
 export type NewDefect = Pick<DefectRow, Essentials> &
@@ -19,24 +18,11 @@ export type DefectPatch = Partial<
 
 function toRow(orgId: string, defect: NewDefect, now: number): DefectRow {
   return {
-    confidence: null,
-    rejectReason: null,
-    accuracyM: null,
+    ...NEW_DEFECT,
     placedByHand: 0,
-    roadId: null,
     lastSeenAt: defect.firstSeenAt,
-    sightingCount: 1,
-    aiType: null,
-    aiSeverity: null,
-    failedRepairOf: null,
     resolvedAt: null,
-    decidedBy: null,
-    decidedAt: null,
-    reportedBy: null,
-    note: '',
     photos: '[]',
-    scanId: null,
-    openWorkOrderId: null,
     requestHash: null,
     updatedAt: now,
     ...defect,
@@ -45,16 +31,6 @@ function toRow(orgId: string, defect: NewDefect, now: number): DefectRow {
     facet: facetOf(defect),
     version: 1,
   };
-}
-
-async function keepCountsInStep(
-  transaction: Transaction,
-  orgId: string,
-  before: readonly CountedDefect[],
-  after: readonly CountedDefect[],
-): Promise<void> {
-  await recount(transaction.db, orgId, before, after);
-  await tallyBacklog(transaction, orgId, before, after);
 }
 
 export async function insertDefects(
@@ -67,7 +43,7 @@ export async function insertDefects(
   await insertMany(transaction.db, 'defects', rows);
   // No one sees the rows yet, so other writers need wait only for the counts.
   await transaction.lock(orgId);
-  await keepCountsInStep(transaction, orgId, [], rows);
+  await updateCounts(transaction.db, orgId, [], rows);
   await announceDefects(transaction, orgId, rows);
 }
 
@@ -105,7 +81,7 @@ export async function updateDefect(
     .where('version', '=', before.version)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await keepCountsInStep(transaction, before.orgId, [before], [after]);
+  await updateCounts(transaction.db, before.orgId, [before], [after]);
   await announceDefects(transaction, before.orgId, [after], [before]);
   return after;
 }
@@ -134,15 +110,15 @@ export async function moveDefectsToRoads(
         .where('id', 'in', batch)
         .execute();
   }
-  await keepCountsInStep(
-    transaction,
+  await updateCounts(
+    transaction.db,
     orgId,
     moves.map(({ before }) => before),
     moves.map(({ after }) => after),
   );
 }
 
-/** Takes back defects that were just inserted, with their history and sightings. It announces nothing. */
+/** Deletes defects that were just inserted, with their history and sightings. It announces nothing. */
 export async function deleteDefects(
   transaction: Transaction,
   orgId: string,
@@ -158,6 +134,6 @@ export async function deleteDefects(
     await db.deleteFrom('defectHistory').where('defectId', 'in', ownIds).execute();
     await db.deleteFrom('sightings').where('defectId', 'in', ownIds).execute();
     await db.deleteFrom('defects').where('id', 'in', ownIds).execute();
-    await keepCountsInStep(transaction, orgId, own, []);
+    await updateCounts(transaction.db, orgId, own, []);
   }
 }

@@ -5,19 +5,36 @@ import {
   matchesDefectFilter,
   SEVERITIES,
   type DefectFilter,
+  type DefectSource,
+  type DefectStatus,
   type DefectTraits,
+  type DefectType,
 } from '@road-inspect/domain';
 
+// These codes are stored. Give a new value the next free code, and never change or reuse one.
+const STATUS_CODES: Record<DefectStatus, number> = {
+  pending: 0,
+  validated: 1,
+  rejected: 2,
+  resolved: 3,
+};
+const SOURCE_CODES: Record<DefectSource, number> = { ai: 0, manual: 1 };
+const TYPE_CODES: Record<DefectType, number> = {
+  pothole: 0,
+  crack: 1,
+  rutting: 2,
+  sign_damage: 3,
+  marking_wear: 4,
+  other: 5,
+};
+
 /**
- * The four filterable traits as one number, so that one index serves every combination of filters.
- * It is stored, so a new status, type or source goes at the end of its list.
+ * The filterable traits as one number, so that one index serves every combination of filters.
+ * From the lowest bit: 2 bits of source, 5 of type, 3 of severity and 4 of status. Bits 14 to 30 are free.
  */
 export function facetOf({ status, severity, type, source }: DefectTraits): number {
   return (
-    (DEFECT_STATUSES.indexOf(status) << 10) |
-    (severity << 7) |
-    (DEFECT_TYPES.indexOf(type) << 2) |
-    DEFECT_SOURCES.indexOf(source)
+    (STATUS_CODES[status] << 10) | (severity << 7) | (TYPE_CODES[type] << 2) | SOURCE_CODES[source]
   );
 }
 

@@ -7,11 +7,11 @@ import {
   type IngestResult,
 } from '@road-inspect/domain';
 import type { Engine, Queries, Transaction } from '../../adapters/database/database';
-import type { DefectRow, SightingRow } from '../../adapters/database/schema/defects';
+import type { DefectRow, SightingRow } from '../../adapters/database/tables/defects';
 import type { StoredPhoto } from '../media/photos';
 import { loadRoadLocator } from '../network/road-locator';
 import { insertDefects, updateDefect, type NewDefect } from './defect-writes';
-import { defectsAround } from './search/defects-around';
+import { defectsAround } from './search';
 
 export interface CheckedDetection extends Pick<
   Detection,

@@ -16,7 +16,8 @@ export async function reportDefect(
   const { id, photoKeys, capturedAt, placedByHand, ...fields } = report;
   await requireOwnPhotos(services, orgId, photoKeys);
   const requestHash = requestHashOf(user.id, report);
-  const roadId = (await loadRoadLocator(services.database.read, orgId)).roadIdAt(report);
+  // Built here if need be, and not under the lock.
+  await loadRoadLocator(services.database.read, orgId);
 
   await services.database.write(async (transaction) => {
     await transaction.lock(orgId);
@@ -36,7 +37,7 @@ export async function reportDefect(
           reportedBy: user.id,
           firstSeenAt,
           photos: storedPhotosOf(photoKeys),
-          roadId,
+          roadId: (await loadRoadLocator(transaction.db, orgId)).roadIdAt(report),
           requestHash,
         },
       ],

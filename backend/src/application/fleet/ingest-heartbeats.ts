@@ -1,7 +1,7 @@
 import { clockFault, heartbeatRowSchema, type IngestReply } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
-import type { DeviceRow } from '../../adapters/database/schema/fleet';
+import type { DeviceRow } from '../../adapters/database/tables/fleet';
 import { refuse, screenRows } from '../ingest/screening';
 import type { Services } from '../services';
 import { fleetLockOf } from './provisioning';

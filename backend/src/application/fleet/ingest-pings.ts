@@ -10,7 +10,7 @@ import {
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
-import type { PositionRow, StoredPing } from '../../adapters/database/schema/fleet';
+import type { PositionRow, StoredPing } from '../../adapters/database/tables/fleet';
 import { refuse, screenRows, type Screened } from '../ingest/screening';
 import type { Services } from '../services';
 import { fleetLockOf } from './provisioning';
@@ -110,7 +110,7 @@ async function savePositions(db: Queries, positions: PositionRow[]): Promise<voi
   );
 }
 
-/** Every good ping joins the history. Only the newest believable one moves its vehicle's pin. */
+/** Every good ping joins the history. Only the newest plausible one moves its vehicle's pin. */
 export async function ingestPings(
   { database, now, pingRetentionDays }: Services,
   orgId: string,

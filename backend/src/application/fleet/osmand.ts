@@ -15,7 +15,7 @@ import { plateKeyOf } from './provisioning';
 
 const KMH_PER_UNIT = { kn: 1.852, mps: 3.6, kmh: 1 };
 /** As seconds this is in the year 5138, and as milliseconds in 1973. */
-const LEAST_EPOCH_MS = 1e11;
+const MIN_EPOCH_MS = 1e11;
 
 export interface TrackerReport {
   /** A vehicle's id or its plate. */
@@ -26,7 +26,7 @@ export interface TrackerReport {
 
 /** Seconds or milliseconds since the epoch, ISO 8601, or "yyyy-MM-dd HH:mm:ss", which is read as UTC. */
 function epochMsOf(text: string): number {
-  if (/^\d+(\.\d+)?$/.test(text)) return Number(text) * (Number(text) < LEAST_EPOCH_MS ? 1000 : 1);
+  if (/^\d+(\.\d+)?$/.test(text)) return Number(text) * (Number(text) < MIN_EPOCH_MS ? 1000 : 1);
   // An unescaped plus before the offset arrives as a space.
   const [, date, time, zone = 'Z'] =
     /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(Z|[-+ ]\d\d:?\d\d)?$/.exec(text) ?? [];

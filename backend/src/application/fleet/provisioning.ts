@@ -8,7 +8,7 @@ import {
 } from '@road-inspect/domain';
 import { z } from 'zod';
 import type { Queries } from '../../adapters/database/database';
-import type { DeviceRow, VehicleRow } from '../../adapters/database/schema/fleet';
+import type { DeviceRow, VehicleRow } from '../../adapters/database/tables/fleet';
 import type { Services } from '../services';
 
 const vehicleDetailsSchema = z.object({

@@ -1,8 +1,8 @@
 import { captureTimeOf, problem, type Inspection, type NewInspection } from '@road-inspect/domain';
 import type { Queries, Transaction } from '../../adapters/database/database';
-import type { InspectionRow } from '../../adapters/database/schema/inspections';
+import type { InspectionRow } from '../../adapters/database/tables/inspections';
 import { requireOwnPhotos, storedPhotosOf } from '../media/photos';
-import { recordAssetResult } from '../network/asset-records';
+import { recordAssetResult } from '../assets/asset-records';
 import { loadRoadLocator } from '../network/road-locator';
 import { firstOrNotFound } from '../own-records';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';

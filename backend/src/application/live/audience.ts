@@ -9,7 +9,7 @@ import {
   type SocketMessage,
 } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
-import { MOST_UNBATCHED_EVENTS } from '../../adapters/events/change';
+import { MAX_UNBATCHED_EVENTS } from '../../adapters/events/change';
 import { standingOfSessions, type Caller } from '../accounts/callers';
 import type { Services } from '../services';
 import type { LiveSource } from './live-source';
@@ -105,7 +105,7 @@ export class Audience {
 
   private async eventsOf<Kind extends LiveKind>(kind: Kind, ids: string[]): Promise<LiveEvent[]> {
     const source: LiveSource<Kind> = LIVE_SOURCES[kind];
-    if (source.batchMs === undefined && ids.length > MOST_UNBATCHED_EVENTS)
+    if (source.batchMs === undefined && ids.length > MAX_UNBATCHED_EVENTS)
       return [{ type: 'stale' }];
     const loaded = await Promise.all(
       batchesOf(ids).map((batch) => source.load(this.services, this.orgId, batch)),
@@ -123,7 +123,7 @@ export class Audience {
     const isDue = ({ caller, wantsPositions }: Listener): boolean =>
       may(caller.user.role, access) && (kind !== 'position' || wantsPositions);
     const events = [...this.listeners].some(isDue) ? await this.eventsOf(kind, ids) : [];
-    // Taken only now, since loads can overtake one another and recounts must stay in order.
+    // Read only now, since loads can finish out of order and recounts must stay in order.
     const recounts = kind === 'defect' ? this.waitingRecounts.splice(0) : [];
     if (events[0]?.type !== 'stale') events.push(...recounts);
     if (events.length === 0) return;

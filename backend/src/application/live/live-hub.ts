@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import { Audience, type Listener } from './audience';
 
 export interface LiveHub {
-  /** Returns the way to leave. */
+  /** Returns a function that unsubscribes. */
   join(listener: Listener): () => void;
   stop(): Promise<void>;
 }

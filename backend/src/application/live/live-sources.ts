@@ -2,7 +2,7 @@ import type { LiveKind } from '@road-inspect/domain';
 import { loadDefects } from '../defects/defect-records';
 import { loadInspections } from '../inspections/inspection-records';
 import { loadDevices, loadPositions } from '../fleet/fleet-records';
-import { loadAssets } from '../network/asset-records';
+import { loadAssets } from '../assets/asset-records';
 import { loadWorkOrders } from '../work-orders/order-records';
 import type { LiveSource } from './live-source';
 

@@ -8,8 +8,8 @@ import {
   type ParsedInputOf,
 } from '@road-inspect/domain';
 import type { Queries } from '../../adapters/database/database';
-import { loadAssetIndex } from '../network/asset-index';
-import { keptUntilRevised } from '../network/revisions';
+import { loadAssetIndex } from '../assets/asset-index';
+import { cachedUntilRevised } from '../network/revisions';
 import { loadRoadIndex } from '../network/road-index';
 import { readDefectTile } from './defect-tiles';
 import { squareOfKey } from './rollup-squares';
@@ -17,7 +17,7 @@ import { squareOfKey } from './rollup-squares';
 /** Squares of about a kilometre. */
 const EXTENT_LEVEL = 15;
 
-const loadNetworkExtent = keptUntilRevised(['roads', 'assets'], async (db, orgId) => {
+const loadNetworkExtent = cachedUntilRevised(['roads', 'assets'], async (db, orgId) => {
   const roads = await loadRoadIndex(db, orgId);
   const { items } = roads.items.length > 0 ? roads : await loadAssetIndex(db, orgId);
   return extentWithoutStrays(items.map(({ bounds }) => bounds));

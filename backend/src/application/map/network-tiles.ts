@@ -10,8 +10,8 @@ import {
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import type { Queries } from '../../adapters/database/database';
-import { loadAssetIndex } from '../network/asset-index';
-import { loadAssets } from '../network/asset-records';
+import { loadAssetIndex } from '../assets/asset-index';
+import { loadAssets } from '../assets/asset-records';
 import { loadRoadIndex } from '../network/road-index';
 import type { Services } from '../services';
 

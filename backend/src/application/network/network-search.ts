@@ -9,8 +9,8 @@ import {
 import { z } from 'zod';
 import { cutPage, decodeCursor } from '../cursor';
 import type { Services } from '../services';
-import { loadAssetIndex } from './asset-index';
-import { loadAssets } from './asset-records';
+import { loadAssetIndex } from '../assets/asset-index';
+import { loadAssets } from '../assets/asset-records';
 import type { Place, PlaceIndex } from './place-index';
 import { loadRoadIndex } from './road-index';
 import { loadRoads } from './road-records';

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Transaction } from '../../adapters/database/database';
+import { COUNTED_COLUMNS } from '../defects/counts';
 import { moveDefectsToRoads } from '../defects/defect-writes';
-import { COUNTED_COLUMNS } from '../map/rollup-writes';
 import type { Services } from '../services';
 import { inExternalIdOrder, markRevised, ROWS_PER_READ } from './revisions';
 import { loadRoadLocator } from './road-locator';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { Queries, Transaction } from '../../adapters/database/database';
-import type { NetworkPart } from '../../adapters/database/schema/network';
+import type { NetworkPart } from '../../adapters/database/tables/network';
 
 const ORGANIZATIONS_IN_MEMORY = 32;
 export const ROWS_PER_READ = 2000;
@@ -24,7 +24,10 @@ export async function markRevised(
 type Loader<Index> = (db: Queries, orgId: string) => Promise<Index>;
 
 /** Keeps what `build` makes for an organization until one of `parts` is revised, by any process. */
-export function keptUntilRevised<Index>(parts: NetworkPart[], build: Loader<Index>): Loader<Index> {
+export function cachedUntilRevised<Index>(
+  parts: NetworkPart[],
+  build: Loader<Index>,
+): Loader<Index> {
   const kept = new LRUCache<string, { revision: string; index: Promise<Index> }>({
     max: ORGANIZATIONS_IN_MEMORY,
   });

@@ -6,11 +6,11 @@ import {
   type RoadGeometry,
 } from '@road-inspect/domain';
 import { PlaceIndex, type Place } from './place-index';
-import { inExternalIdOrder, keptUntilRevised, ROWS_PER_READ } from './revisions';
+import { inExternalIdOrder, cachedUntilRevised, ROWS_PER_READ } from './revisions';
 
 export type IndexedRoad = Place & TileableRoad;
 
-export const loadRoadIndex = keptUntilRevised(['roads'], async (db, orgId) => {
+export const loadRoadIndex = cachedUntilRevised(['roads'], async (db, orgId) => {
   const roads: IndexedRoad[] = [];
   const pages = inExternalIdOrder((after) =>
     db

@@ -6,7 +6,7 @@ import {
   type LatLng,
 } from '@road-inspect/domain';
 import Flatbush from 'flatbush';
-import { keptUntilRevised } from './revisions';
+import { cachedUntilRevised } from './revisions';
 import { loadRoadIndex, type IndexedRoad } from './road-index';
 
 export interface RoadLocator {
@@ -65,6 +65,6 @@ function locatorOver(roads: readonly IndexedRoad[]): RoadLocator {
 }
 
 /** One small query when the roads have not changed. Inside a transaction, pass its own `db`. */
-export const loadRoadLocator = keptUntilRevised(['roads'], async (db, orgId) =>
+export const loadRoadLocator = cachedUntilRevised(['roads'], async (db, orgId) =>
   locatorOver((await loadRoadIndex(db, orgId)).items),
 );

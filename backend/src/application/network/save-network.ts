@@ -6,8 +6,10 @@ import {
   type RoadClass,
   type RoadGeometry,
 } from '@road-inspect/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
+import type { AssetRow, NetworkPart, RoadRow } from '../../adapters/database/tables/network';
 import { markRevised } from './revisions';
 import { loadRoadLocator } from './road-locator';
 
@@ -32,15 +34,45 @@ export interface SaveCounts {
   updated: number;
 }
 
-/** PostgreSQL refuses a statement that writes one row twice. */
-function lastOfEach<Item extends { externalId: string }>(items: readonly Item[]): Item[] {
-  return [...new Map(items.map((item) => [item.externalId, item])).values()];
-}
+type NewRow = Omit<RoadRow | AssetRow, 'id' | 'orgId'>;
 
-/** An updated row keeps its old id, which tells it from a new one. */
-function addTo(counts: SaveCounts, offered: { id: string }[], written: { id: string }[]): void {
-  const newIds = new Set(offered.map(({ id }) => id));
-  for (const { id } of written) counts[newIds.has(id) ? 'imported' : 'updated']++;
+/** Inserts rows, or updates those with the same external id in which a `compared` column differs. */
+async function upsert(
+  transaction: Transaction,
+  orgId: string,
+  table: NetworkPart,
+  given: NewRow[],
+  compared: string[],
+): Promise<SaveCounts> {
+  const counts = { imported: 0, updated: 0 };
+  const column = (owner: string, name: string): RawBuilder<unknown> => sql.ref(`${owner}.${name}`);
+  const updates = Object.keys(given[0] ?? {}).map((name) => [
+    name,
+    name === 'version' ? sql`${column(table, name)} + 1` : column('excluded', name),
+  ]);
+  const differences = compared.map(
+    (name) => sql`${column(table, name)} <> ${column('excluded', name)}`,
+  );
+  // PostgreSQL refuses a statement that writes one row twice.
+  for (const batch of batchesOf([...new Map(given.map((row) => [row.externalId, row])).values()])) {
+    const rows = batch.map((row) => ({ ...row, id: randomUUID() as string, orgId }));
+    const written = await transaction.db
+      .insertInto(table)
+      .values(rows as RoadRow[] & AssetRow[])
+      .onConflict((conflict) =>
+        conflict
+          .columns(['orgId', 'externalId'])
+          .doUpdateSet(Object.fromEntries(updates))
+          .where(sql<SqlBool>`${sql.join(differences, sql` or `)}`),
+      )
+      .returning('id')
+      .execute();
+    // An updated row keeps its old id, which tells it from a new one.
+    const newIds = new Set(rows.map(({ id }) => id));
+    for (const { id } of written) counts[newIds.has(id) ? 'imported' : 'updated']++;
+  }
+  if (counts.imported + counts.updated > 0) await markRevised(transaction, orgId, table);
+  return counts;
 }
 
 export async function saveRoads(
@@ -49,43 +81,14 @@ export async function saveRoads(
   roads: readonly NewRoad[],
 ): Promise<SaveCounts> {
   await transaction.lock(orgId);
-  const counts = { imported: 0, updated: 0 };
-  for (const batch of batchesOf(lastOfEach(roads))) {
-    const rows = batch.map(({ externalId, name, roadClass, geometry }) => ({
-      id: randomUUID(),
-      orgId,
-      externalId,
-      name,
-      roadClass,
-      lengthM: lengthM(geometry),
-      geometry: JSON.stringify(geometry),
-    }));
-    const written = await transaction.db
-      .insertInto('roads')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['orgId', 'externalId'])
-          .doUpdateSet(({ ref }) => ({
-            name: ref('excluded.name'),
-            roadClass: ref('excluded.roadClass'),
-            lengthM: ref('excluded.lengthM'),
-            geometry: ref('excluded.geometry'),
-          }))
-          .where(({ eb, or, ref }) =>
-            or(
-              (['name', 'roadClass', 'geometry'] as const).map((column) =>
-                eb(`roads.${column}`, '<>', ref(`excluded.${column}`)),
-              ),
-            ),
-          ),
-      )
-      .returning('id')
-      .execute();
-    addTo(counts, rows, written);
-  }
-  if (counts.imported + counts.updated > 0) await markRevised(transaction, orgId, 'roads');
-  return counts;
+  const rows = roads.map(({ externalId, name, roadClass, geometry }) => ({
+    externalId,
+    name,
+    roadClass,
+    lengthM: lengthM(geometry),
+    geometry: JSON.stringify(geometry),
+  }));
+  return upsert(transaction, orgId, 'roads', rows, ['name', 'roadClass', 'geometry']);
 }
 
 /** Each asset is given its nearest road. An update keeps the asset's inspections. */
@@ -95,50 +98,18 @@ export async function saveAssets(
   assets: readonly NewAsset[],
 ): Promise<SaveCounts> {
   await transaction.lock(orgId);
-  const locator = await loadRoadLocator(transaction.db, orgId);
-  const counts = { imported: 0, updated: 0 };
-  for (const batch of batchesOf(lastOfEach(assets))) {
-    const rows = batch.map(({ externalId, type, name, geometry }) => {
-      const anchor = anchorOf(geometry);
-      return {
-        id: randomUUID(),
-        orgId,
-        externalId,
-        type,
-        name,
-        geometry: JSON.stringify(geometry),
-        ...anchor,
-        roadId: locator.roadIdAt(anchor),
-        version: 1,
-      };
-    });
-    const written = await transaction.db
-      .insertInto('assets')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['orgId', 'externalId'])
-          .doUpdateSet(({ eb, ref }) => ({
-            type: ref('excluded.type'),
-            name: ref('excluded.name'),
-            geometry: ref('excluded.geometry'),
-            lat: ref('excluded.lat'),
-            lng: ref('excluded.lng'),
-            roadId: ref('excluded.roadId'),
-            version: eb('assets.version', '+', 1),
-          }))
-          .where(({ eb, or, ref }) =>
-            or(
-              (['type', 'name', 'geometry'] as const).map((column) =>
-                eb(`assets.${column}`, '<>', ref(`excluded.${column}`)),
-              ),
-            ),
-          ),
-      )
-      .returning('id')
-      .execute();
-    addTo(counts, rows, written);
-  }
-  if (counts.imported + counts.updated > 0) await markRevised(transaction, orgId, 'assets');
-  return counts;
+  const { roadIdAt } = await loadRoadLocator(transaction.db, orgId);
+  const rows = assets.map(({ externalId, type, name, geometry }) => {
+    const anchor = anchorOf(geometry);
+    return {
+      externalId,
+      type,
+      name,
+      ...anchor,
+      geometry: JSON.stringify(geometry),
+      roadId: roadIdAt(anchor),
+      version: 1,
+    };
+  });
+  return upsert(transaction, orgId, 'assets', rows, ['type', 'name', 'geometry']);
 }

@@ -6,7 +6,7 @@ import {
   type DefectStatus,
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
-import type { DefectRow } from '../../adapters/database/schema/defects';
+import type { DefectRow } from '../../adapters/database/tables/defects';
 import { INK } from '../../adapters/pdf/report-sheet';
 import type { ReportBody, ReportScope } from './report-scope';
 import { tallyRows } from './tally';

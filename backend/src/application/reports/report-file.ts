@@ -5,7 +5,7 @@ import {
   TERMS,
   type ReportTemplate,
 } from '@road-inspect/domain';
-import type { ReportRow } from '../../adapters/database/schema/reports';
+import type { ReportRow } from '../../adapters/database/tables/reports';
 import { mediaKeyFor } from '../../adapters/media/media-store';
 import { renderReport } from '../../adapters/pdf/render-report';
 import type { Services } from '../services';

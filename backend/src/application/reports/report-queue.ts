@@ -1,13 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND_MS } from '@road-inspect/domain';
-import type { ReportRow } from '../../adapters/database/schema/reports';
+import type { ReportRow } from '../../adapters/database/tables/reports';
 import { repeatingJob } from '../repeating-job';
 import type { Services } from '../services';
 
 const POLL_MS = 400;
 export const CLAIM_MS = 30 * SECOND_MS;
 /** A report that has taken this many servers down with it is not tried on another. */
-const MOST_ATTEMPTS = 3;
+const MAX_ATTEMPTS = 3;
 
 /** False when another server has claimed or finished the report since it was read. */
 async function updateIfUntouched(
@@ -37,7 +37,7 @@ async function claimOldest(services: Services): Promise<ReportRow | null> {
     .limit(1)
     .executeTakeFirst();
   if (!waiting) return null;
-  if (waiting.attempts >= MOST_ATTEMPTS) {
+  if (waiting.attempts >= MAX_ATTEMPTS) {
     await updateIfUntouched(services, waiting, { status: 'failed' });
     return null;
   }

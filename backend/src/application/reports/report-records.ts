@@ -9,7 +9,7 @@ import {
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { ReportRow } from '../../adapters/database/schema/reports';
+import type { ReportRow } from '../../adapters/database/tables/reports';
 import { cutPage, decodeCursor } from '../cursor';
 import type { Services } from '../services';
 

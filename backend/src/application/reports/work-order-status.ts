@@ -5,7 +5,7 @@ import {
   ORDER_STATUSES,
   PRIORITIES,
 } from '@road-inspect/domain';
-import type { WorkOrderRow } from '../../adapters/database/schema/work-orders';
+import type { WorkOrderRow } from '../../adapters/database/tables/work-orders';
 import { INK } from '../../adapters/pdf/report-sheet';
 import type { ReportBody, ReportScope } from './report-scope';
 import { tallyRows } from './tally';

@@ -9,7 +9,7 @@ import {
   type ScanInput,
 } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
-import type { ScanRow } from '../../adapters/database/schema/scans';
+import type { ScanRow } from '../../adapters/database/tables/defects';
 import { lockDefect, updateDefect } from '../defects/defect-writes';
 import { refusedRow } from '../ingest/screening';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';

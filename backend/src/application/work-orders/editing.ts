@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { editsBetween, type ParsedInputOf, type WorkOrder } from '@road-inspect/domain';
 import type { Queries } from '../../adapters/database/database';
-import type { WorkOrderRow } from '../../adapters/database/schema/work-orders';
+import type { WorkOrderRow } from '../../adapters/database/tables/work-orders';
 import type { Services } from '../services';
 import { loadWorkOrder } from './order-records';
 import { lockOrder, saveOrderChange, type OrderAuthor } from './order-writes';

@@ -8,27 +8,14 @@ import {
   type WorkOrder,
 } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
-import type { DefectRow } from '../../adapters/database/schema/defects';
+import type { DefectRow } from '../../adapters/database/tables/defects';
+import { takeNumbers } from '../counters';
 import { lockDefect } from '../defects/defect-writes';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
 import { loadWorkOrder, loadWorkOrders } from './order-records';
-import { settleDefect, toOrderRow, type OrderAuthor } from './order-writes';
+import { toOrderRow, updateOrderDefect, type OrderAuthor } from './order-writes';
 import { requireAssignable } from './team';
-
-async function nextOrderNumber({ db }: Transaction, orgId: string): Promise<number> {
-  const { lastNumber } = await db
-    .insertInto('workOrderCounters')
-    .values({ orgId, lastNumber: 1 })
-    .onConflict((conflict) =>
-      conflict
-        .column('orgId')
-        .doUpdateSet((eb) => ({ lastNumber: eb('workOrderCounters.lastNumber', '+', 1) })),
-    )
-    .returning('lastNumber')
-    .executeTakeFirstOrThrow();
-  return lastNumber;
-}
 
 async function claimDefect(
   transaction: Transaction,
@@ -62,7 +49,7 @@ async function issue(
     ...order,
     orgId,
     teamId,
-    number: await nextOrderNumber(transaction, orgId),
+    number: await takeNumbers(db, 'workOrderCounters', orgId),
     status: 'open',
     createdBy: author.id,
     createdAt: now,
@@ -73,7 +60,7 @@ async function issue(
   });
   await db.insertInto('workOrders').values(row).execute();
   transaction.announce({ kind: 'work_order', orgId, ids: [row.id] });
-  if (defect) await settleDefect(transaction, defect, row, author);
+  if (defect) await updateOrderDefect(transaction, defect, row, author);
 }
 
 export async function createWorkOrder(

@@ -1,9 +1,7 @@
 import {
-  captureTimeOf,
   DEFAULT_PAGE_ROWS,
   effectOfMilestone,
   isOpenOrderStatus,
-  OPEN_ORDER_STATUSES,
   problem,
   refusalToOpenOrder,
   toTimestamp,
@@ -18,10 +16,11 @@ import type { Transaction } from '../../adapters/database/database';
 import { cutPage, decodeCursor } from '../cursor';
 import { lockDefect } from '../defects/defect-writes';
 import { presentPhotos, requireOwnPhotos, storedPhotosOf } from '../media/photos';
+import { firstOrNotFound } from '../own-records';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
 import { loadWorkOrder } from './order-records';
-import { lockOrder, saveOrderChange, settleDefect, type OrderAuthor } from './order-writes';
+import { lockOrder, saveOrderChange, updateOrderDefect, type OrderAuthor } from './order-writes';
 
 type MilestoneRequest = ParsedInputOf<'addMilestone'>;
 
@@ -63,17 +62,6 @@ export async function listMilestones(
   return cutPage(milestones, limit, ({ orderVersion }) => orderVersion);
 }
 
-async function lastReopeningOf({ db }: Transaction, workOrderId: string): Promise<number | null> {
-  const { version } = await db
-    .selectFrom('milestones')
-    .select(({ fn }) => fn.max<number | null>('orderVersion').as('version'))
-    .where('workOrderId', '=', workOrderId)
-    .where('previousStatus', 'not in', OPEN_ORDER_STATUSES)
-    .where('status', 'in', OPEN_ORDER_STATUSES)
-    .executeTakeFirstOrThrow();
-  return version;
-}
-
 /** Returns the milestone's place in the timeline. */
 async function record(
   transaction: Transaction,
@@ -83,22 +71,21 @@ async function record(
 ): Promise<number> {
   const order = await lockOrder(transaction, author.orgId, request.workOrderId);
   const requestHash = requestHashOf(author.id, request);
-  if (await isRepeatedCreate(transaction.db, 'milestones', request.id, requestHash)) {
-    const { orderVersion } = await transaction.db
-      .selectFrom('milestones')
-      .select('orderVersion')
-      .where('id', '=', request.id)
-      .executeTakeFirstOrThrow();
-    return orderVersion;
-  }
+  const timeline = await transaction.db
+    .selectFrom('milestones')
+    .select(['id', 'orderVersion', 'previousStatus', 'status'])
+    .where('workOrderId', '=', order.id)
+    .execute();
+  if (await isRepeatedCreate(transaction.db, 'milestones', request.id, requestHash))
+    return firstOrNotFound(timeline.filter(({ id }) => id === request.id)).orderVersion;
 
-  const lastReopenedVersion = await lastReopeningOf(transaction, order.id);
-  const { status, arrivedAfterClosing } = effectOfMilestone(
+  const { status, closedAt, arrivedAfterClosing, createdAt } = effectOfMilestone(
     author,
-    { ...order, lastReopenedVersion },
+    order,
+    timeline,
     request,
+    now,
   );
-  const createdAt = Math.max(order.createdAt, captureTimeOf(request.capturedAt, now));
   const opensOrCloses = isOpenOrderStatus(status) !== isOpenOrderStatus(order.status);
   const defect =
     opensOrCloses && order.defectId !== null
@@ -110,7 +97,7 @@ async function record(
   const after = await saveOrderChange(
     transaction,
     order,
-    { status, closedAt: isOpenOrderStatus(status) ? null : (order.closedAt ?? createdAt) },
+    { status, closedAt },
     {
       id: request.id,
       authorId: author.id,
@@ -122,7 +109,7 @@ async function record(
     },
     now,
   );
-  if (defect) await settleDefect(transaction, defect, after, author);
+  if (defect) await updateOrderDefect(transaction, defect, after, author);
   return after.version;
 }
 

@@ -13,8 +13,8 @@ import {
 } from '@road-inspect/domain';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import type { Tables } from '../../adapters/database/tables';
-import { cutPage, decodeCursor } from '../cursor';
+import type { Tables } from '../../adapters/database/tables/index';
+import { cappedTotal, cutPage, decodeCursor } from '../cursor';
 import type { Services } from '../services';
 import { loadWorkOrder, loadWorkOrders } from './order-records';
 import { teamIdsOf } from './team';
@@ -38,13 +38,6 @@ async function idOfNamedOrder(
 }
 
 type OrderQuery = SelectQueryBuilder<Tables, 'workOrders', { id: string }>;
-
-function totalOf(counted: number): { total: number; totalIsExact: boolean } {
-  return {
-    total: Math.min(counted, LIMITS.exactTotal),
-    totalIsExact: counted <= LIMITS.exactTotal,
-  };
-}
 
 /** Stops just past the largest exact total, so that years of closed orders cost no more. */
 async function countOrders({ database }: Services, parts: OrderQuery[]): Promise<number> {
@@ -71,7 +64,7 @@ export async function listWorkOrders(
     return {
       items: [await loadWorkOrder(services, orgId, namedId)],
       nextCursor: null,
-      ...totalOf(1),
+      ...cappedTotal(1),
     };
 
   const { status = [], priority = [], dueFrom, dueTo } = filter;
@@ -109,7 +102,7 @@ export async function listWorkOrders(
   // To count a fragment's matches is to read every title, so a search counts its first page alone.
   const count = async () =>
     nextCursor && !fragment
-      ? totalOf(await countOrders(services, parts))
+      ? cappedTotal(await countOrders(services, parts))
       : { total: items.length, totalIsExact: !nextCursor };
   return {
     items: await loadWorkOrders(

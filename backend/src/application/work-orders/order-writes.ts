@@ -1,14 +1,13 @@
 import {
-  defectActionUnder,
-  defectStateUnder,
+  defectUnderOrder,
   foldForSearch,
   problem,
   rankOfOrder,
   type User,
 } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
-import type { DefectRow } from '../../adapters/database/schema/defects';
-import type { MilestoneRow, WorkOrderRow } from '../../adapters/database/schema/work-orders';
+import type { DefectRow } from '../../adapters/database/tables/defects';
+import type { MilestoneRow, WorkOrderRow } from '../../adapters/database/tables/work-orders';
 import { changeDefect } from '../defects/defect-history';
 
 // Orders are written under their organization's lock, the same one that guards its defects.
@@ -38,7 +37,7 @@ export async function lockOrder(
   return row;
 }
 
-/** Every change to an order is saved together with the milestone that tells of it. */
+/** Every change to an order is saved together with the milestone that records it. */
 export async function saveOrderChange(
   { db, announce }: Transaction,
   before: WorkOrderRow,
@@ -70,14 +69,14 @@ export async function saveOrderChange(
 }
 
 /** Brings a defect into step with an order that has just opened or closed. */
-export async function settleDefect(
+export async function updateOrderDefect(
   transaction: Transaction,
   defect: DefectRow,
   order: WorkOrderRow,
   author: OrderAuthor,
 ): Promise<void> {
-  const state = defectStateUnder(order);
-  const resolvedAt = state.status === 'resolved' ? order.closedAt : null;
-  const entry = { action: defectActionUnder(order), actorId: author.id, workOrderId: order.id };
-  await changeDefect(transaction, defect, { ...state, resolvedAt }, entry, order.updatedAt);
+  const { patch, action } = defectUnderOrder(order);
+  const resolvedAt = patch.status === 'resolved' ? order.closedAt : null;
+  const entry = { action, actorId: author.id, workOrderId: order.id };
+  await changeDefect(transaction, defect, { ...patch, resolvedAt }, entry, order.updatedAt);
 }

@@ -1,7 +1,7 @@
 import { FIRST_CLOSED_RANK, firstRankDueOn, problem, type TeamMember } from '@road-inspect/domain';
 import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../../adapters/database/database';
-import type { Tables } from '../../adapters/database/tables';
+import type { Tables } from '../../adapters/database/tables/index';
 import type { Services } from '../services';
 
 /** A whole organization's orders are read team by team, which is how they are indexed. */

@@ -1,5 +1,5 @@
 import { Argument, InvalidArgumentError, Option, type Command } from 'commander';
-import type { ImportKind } from '../../adapters/database/schema/imports';
+import type { ImportKind } from '../../adapters/database/tables/imports';
 import { COLUMN_NAMES, type Field } from '../../import/column-names';
 import type { ImportRequest, ImportResult } from '../../import/import-file';
 import type { ReadOptions } from '../../import/options';

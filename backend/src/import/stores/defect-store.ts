@@ -1,5 +1,5 @@
 import type { Queries } from '../../adapters/database/database';
-import type { DefectRow } from '../../adapters/database/schema/defects';
+import type { DefectRow } from '../../adapters/database/tables/defects';
 import { sha256, uuidOfHash } from '../../adapters/hash';
 import {
   deleteDefects,
@@ -61,7 +61,6 @@ export const defectStore: Store<DefectContent> = {
   keyFor: idFor,
   fingerprintOf,
   nameOf: () => '',
-  dateOf: ({ reportedAt, closedAt }) => reportedAt ?? closedAt ?? Infinity,
   canMove: false,
 
   async find(db, orgId, ids) {
@@ -122,6 +121,12 @@ export const defectStore: Store<DefectContent> = {
       ['workOrders', 'defectHistory', 'sightings', 'scans'],
       ids,
     );
+    const recurrences = await transaction.db
+      .selectFrom('defects')
+      .select('failedRepairOf')
+      .where('failedRepairOf', 'in', ids)
+      .execute();
+    for (const { failedRepairOf } of recurrences) if (failedRepairOf) kept.add(failedRepairOf);
     await deleteDefects(
       transaction,
       orgId,

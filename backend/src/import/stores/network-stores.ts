@@ -1,57 +1,66 @@
 import { anchorOf, type Geometry } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
+import type { NetworkPart } from '../../adapters/database/tables/network';
+import { moveDefectsToRoads } from '../../application/defects/defect-writes';
 import { markRevised } from '../../application/network/revisions';
 import { saveAssets, saveRoads } from '../../application/network/save-network';
-import { withExternalIds, type Entry } from '../entries';
+import { withExternalIds } from '../entries';
 import type { AssetContent, RoadContent } from '../network-rows';
 import type { Store } from './store';
 
-const NETWORK_RULES = {
-  keyFor: (_orgId: string, keyInFile: string) => keyInFile,
-  nameOf: ({ name }: { name: string }) => name,
-  dateOf: () => 0,
-  canMove: true,
-  // The app edits neither roads nor assets, and an update keeps an asset's inspections.
-  findDecided: () => Promise.resolve(new Set<string>()),
-};
+type NetworkContent = RoadContent | AssetContent;
 
-function saveRoadEntries(
-  transaction: Transaction,
-  orgId: string,
-  entries: Entry<RoadContent>[],
-): Promise<unknown> {
-  return saveRoads(transaction, orgId, withExternalIds(entries));
-}
-
-function saveAssetEntries(
-  transaction: Transaction,
-  orgId: string,
-  entries: Entry<AssetContent>[],
-): Promise<unknown> {
-  return saveAssets(transaction, orgId, withExternalIds(entries));
+/** What roads and assets share. `kindOf` gives a road's class or an asset's type. */
+function networkStore<Content extends NetworkContent>(
+  table: NetworkPart,
+  kindOf: (content: Content) => string,
+  save: (
+    transaction: Transaction,
+    orgId: string,
+    items: (Content & { externalId: string })[],
+  ) => Promise<unknown>,
+): Omit<Store<Content>, 'remove'> {
+  const write: Store<Content>['add'] = (transaction, orgId, entries) =>
+    save(transaction, orgId, withExternalIds(entries));
+  return {
+    keyFor: (_orgId, keyInFile) => keyInFile,
+    nameOf: ({ name }) => name,
+    fingerprintOf: (content) =>
+      [content.name, kindOf(content), JSON.stringify(content.geometry)].join('\t'),
+    canMove: true,
+    // The app edits neither roads nor assets, and an update keeps an asset's inspections.
+    findDecided: () => Promise.resolve(new Set()),
+    add: write,
+    change: write,
+    async find(db, orgId, keys) {
+      const rows = await db
+        .selectFrom(table)
+        .selectAll()
+        .where('orgId', '=', orgId)
+        .where('externalId', 'in', keys)
+        .execute();
+      return rows.map((row) => ({
+        key: row.externalId,
+        at: anchorOf(JSON.parse(row.geometry) as Geometry),
+        name: row.name,
+        fingerprint: [row.name, kindOf(row as unknown as Content), row.geometry].join('\t'),
+      }));
+    },
+  };
 }
 
 export const roadStore: Store<RoadContent> = {
-  ...NETWORK_RULES,
-  fingerprintOf: ({ name, roadClass, geometry }) =>
-    [name, roadClass, JSON.stringify(geometry)].join('\t'),
-  async find(db, orgId, keys) {
-    const rows = await db
-      .selectFrom('roads')
-      .selectAll()
-      .where('orgId', '=', orgId)
+  ...networkStore<RoadContent>('roads', ({ roadClass }) => roadClass, saveRoads),
+  async remove(transaction, orgId, keys) {
+    const linked = await transaction.db
+      .selectFrom('defects')
+      .innerJoin('roads', 'roads.id', 'defects.roadId')
+      .selectAll('defects')
+      .where('roads.orgId', '=', orgId)
       .where('externalId', 'in', keys)
       .execute();
-    return rows.map(({ externalId, name, roadClass, geometry }) => ({
-      key: externalId,
-      at: anchorOf(JSON.parse(geometry) as Geometry),
-      name,
-      fingerprint: [name, roadClass, geometry].join('\t'),
-    }));
-  },
-  add: saveRoadEntries,
-  change: saveRoadEntries,
-  async remove(transaction, orgId, keys) {
+    // They are given their nearest remaining road when the import ends.
+    await moveDefectsToRoads(transaction, orgId, linked, () => null);
     await transaction.db
       .deleteFrom('roads')
       .where('orgId', '=', orgId)
@@ -62,24 +71,7 @@ export const roadStore: Store<RoadContent> = {
 };
 
 export const assetStore: Store<AssetContent> = {
-  ...NETWORK_RULES,
-  fingerprintOf: ({ name, type, geometry }) => [name, type, JSON.stringify(geometry)].join('\t'),
-  async find(db, orgId, keys) {
-    const rows = await db
-      .selectFrom('assets')
-      .selectAll()
-      .where('orgId', '=', orgId)
-      .where('externalId', 'in', keys)
-      .execute();
-    return rows.map(({ externalId, name, type, geometry, lat, lng }) => ({
-      key: externalId,
-      at: { lat, lng },
-      name,
-      fingerprint: [name, type, geometry].join('\t'),
-    }));
-  },
-  add: saveAssetEntries,
-  change: saveAssetEntries,
+  ...networkStore<AssetContent>('assets', ({ type }) => type, saveAssets),
   async remove(transaction, orgId, keys) {
     await transaction.db
       .deleteFrom('assets')

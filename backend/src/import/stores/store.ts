@@ -15,8 +15,6 @@ export interface Store<Content> {
   /** Equal to a stored record's when importing `content` would change nothing. */
   fingerprintOf(content: Content): string;
   nameOf(content: Content): string;
-  /** What an index by date sorts the record by. */
-  dateOf(content: Content): number;
   /** Whether an import may change a record's position. */
   canMove: boolean;
   find(db: Queries, orgId: string, keys: string[]): Promise<StoredRecord[]>;
@@ -34,6 +32,6 @@ export interface Store<Content> {
     entries: Entry<Content>[],
     now: number,
   ): Promise<unknown>;
-  /** Takes back what `add` wrote, except a record that other work refers to by now. */
+  /** Deletes what `add` wrote, except a record that other work refers to by now. */
   remove(transaction: Transaction, orgId: string, keys: string[]): Promise<void>;
 }

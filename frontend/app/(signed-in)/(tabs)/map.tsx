@@ -1,1 +1,1 @@
-export { MapScreen as default } from '@/src/components/map/tab/MapScreen';
+export { MapScreen as default } from '@/src/components/map-tab/MapScreen';

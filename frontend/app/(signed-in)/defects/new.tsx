@@ -1,1 +1,4 @@
-export { NewDefectScreen as default } from '@/src/components/capture/NewDefectScreen';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
+import { NewDefectScreen } from '@/src/components/capture/NewDefectScreen';
+
+export default onlyFor('report_defect', NewDefectScreen);

@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
-import { LiveViewScreen } from '@/src/components/devices/LiveViewScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
+import { LiveViewScreen } from '@/src/components/fleet/devices/LiveViewScreen';
 
-export default function LiveViewRoute(): ReactNode {
-  return (
-    <RoleGate action="monitor_fleet">
-      <LiveViewScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('monitor_fleet', LiveViewScreen);

@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
-import { DevicesScreen } from '@/src/components/devices/DevicesScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
+import { DevicesScreen } from '@/src/components/fleet/devices/DevicesScreen';
 
-export default function DevicesRoute(): ReactNode {
-  return (
-    <RoleGate action="monitor_fleet">
-      <DevicesScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('monitor_fleet', DevicesScreen);

@@ -1,1 +1,4 @@
-export { NewInspectionScreen as default } from '@/src/components/inspections/NewInspectionScreen';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
+import { NewInspectionScreen } from '@/src/components/inspections/NewInspectionScreen';
+
+export default onlyFor('inspect_asset', NewInspectionScreen);

@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
 import { ReportScreen } from '@/src/components/reports/ReportScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
 
-export default function ReportRoute(): ReactNode {
-  return (
-    <RoleGate action="use_reports">
-      <ReportScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('use_reports', ReportScreen);

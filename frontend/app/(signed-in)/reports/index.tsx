@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
 import { ReportsScreen } from '@/src/components/reports/ReportsScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
 
-export default function ReportsRoute(): ReactNode {
-  return (
-    <RoleGate action="use_reports">
-      <ReportsScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('use_reports', ReportsScreen);

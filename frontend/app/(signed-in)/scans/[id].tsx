@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
 import { ScanScreen } from '@/src/components/scans/ScanScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
 
-export default function ScanRoute(): ReactNode {
-  return (
-    <RoleGate action="view_scan">
-      <ScanScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('view_scan', ScanScreen);

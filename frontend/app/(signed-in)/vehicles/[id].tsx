@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
 import { VehicleScreen } from '@/src/components/fleet/VehicleScreen';
-import { RoleGate } from '@/src/components/shell/RoleGate';
 
-export default function VehicleRoute(): ReactNode {
-  return (
-    <RoleGate action="monitor_fleet">
-      <VehicleScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('monitor_fleet', VehicleScreen);

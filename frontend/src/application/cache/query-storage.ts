@@ -1,15 +1,16 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { KeyValueStore } from '@/src/services/key-value-store';
+import { logError, logged } from '../log';
 import { readStored } from '../stored-json';
-import { STORED_QUERIES } from './stored-queries';
+import { storageOf } from './query-keys';
 
 const CACHE_PREFIX = 'cache/';
 // Android's AsyncStorage holds 6 MB in all and 2 MB a value. At two bytes a character, this leaves the
 // outbox and drafts at least half.
-const MOST_CHARACTERS = 1_500_000;
-const MOST_CHARACTERS_A_QUERY = 400_000;
-const MOST_CHARACTERS_IF_ESSENTIAL = 900_000;
+const MAX_CHARACTERS = 1_500_000;
+const MAX_CHARACTERS_A_QUERY = 400_000;
+const MAX_CHARACTERS_IF_ESSENTIAL = 900_000;
 const STORED_PAGES = 3;
 const WRITE_DELAY_MS = 500;
 
@@ -31,10 +32,6 @@ interface Held {
   isEssential: boolean;
 }
 
-function keepingOf(queryKey: readonly unknown[]): 'recent' | 'essential' | undefined {
-  return STORED_QUERIES[String(queryKey[0])];
-}
-
 function firstPagesOf(data: unknown, count: number): unknown {
   const paged = pagedSchema.safeParse(data).data;
   return paged
@@ -50,12 +47,13 @@ export async function clearCachedValues(storage: KeyValueStore): Promise<void> {
   await Promise.all(keys.map((key) => storage.remove(key)));
 }
 
-/** Storage for the user's own work: when a write finds no room, the cache gives way and it is tried again. */
+/** Storage for the user's own work: when a write finds no room, the cache is cleared and the write retried. */
 export function withRoomFromCache(storage: KeyValueStore): KeyValueStore {
   return {
     ...storage,
     set: (key, value) =>
-      storage.set(key, value).catch(async () => {
+      storage.set(key, value).catch(async (error: unknown) => {
+        logError('store, before clearing the cache', error);
         await clearCachedValues(storage);
         await storage.set(key, value);
       }),
@@ -81,7 +79,7 @@ export class QueryStorage {
 
   /** Fills the client from storage, then stores what changes. */
   async start(): Promise<void> {
-    const keys = await this.storage.keys().catch(() => []);
+    const keys = await this.storage.keys().catch(logged('list the cache', []));
     await Promise.allSettled(
       keys.filter((key) => key.startsWith(CACHE_PREFIX)).map((key) => this.restore(key)),
     );
@@ -89,7 +87,7 @@ export class QueryStorage {
       if (
         event.type !== 'updated' ||
         event.action.type !== 'success' ||
-        !keepingOf(event.query.queryKey)
+        !storageOf(event.query.queryKey)
       )
         return;
       this.changed.add(event.query);
@@ -118,7 +116,7 @@ export class QueryStorage {
     this.held.set(key, {
       characters: text.length,
       updatedAt: entry.updatedAt,
-      isEssential: keepingOf(entry.queryKey) === 'essential',
+      isEssential: storageOf(entry.queryKey) === 'essential',
     });
   }
 
@@ -126,7 +124,7 @@ export class QueryStorage {
     for (const query of this.changed) {
       this.changed.delete(query);
       // A copy that cannot be stored is simply fetched again.
-      await this.write(query).catch(() => undefined);
+      await this.write(query).catch(logged('store a query'));
     }
   }
 
@@ -140,10 +138,9 @@ export class QueryStorage {
         data: firstPagesOf(state.data, count),
       });
     const full = withPages(STORED_PAGES);
-    const text = full.length > MOST_CHARACTERS_A_QUERY ? withPages(1) : full;
-    const isEssential = keepingOf(queryKey) === 'essential';
-    if (text.length > (isEssential ? MOST_CHARACTERS_IF_ESSENTIAL : MOST_CHARACTERS_A_QUERY))
-      return;
+    const text = full.length > MAX_CHARACTERS_A_QUERY ? withPages(1) : full;
+    const isEssential = storageOf(queryKey) === 'essential';
+    if (text.length > (isEssential ? MAX_CHARACTERS_IF_ESSENTIAL : MAX_CHARACTERS_A_QUERY)) return;
     this.held.set(key, {
       characters: text.length,
       updatedAt: state.dataUpdatedAt,
@@ -155,12 +152,12 @@ export class QueryStorage {
 
   private async trimToBudget(): Promise<void> {
     let total = [...this.held.values()].reduce((sum, { characters }) => sum + characters, 0);
-    if (total <= MOST_CHARACTERS) return;
+    if (total <= MAX_CHARACTERS) return;
     const leastWantedFirst = [...this.held].sort(
       ([, a], [, b]) => Number(a.isEssential) - Number(b.isEssential) || a.updatedAt - b.updatedAt,
     );
     for (const [key, { characters }] of leastWantedFirst) {
-      if (total <= MOST_CHARACTERS) return;
+      if (total <= MAX_CHARACTERS) return;
       total -= characters;
       this.held.delete(key);
       await this.storage.remove(key);

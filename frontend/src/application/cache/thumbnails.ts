@@ -1,9 +1,10 @@
 import type { Photo } from '@road-inspect/domain';
 import type { Api } from '@/src/api/api';
 import type { CacheFiles, FileFolder } from '@/src/services/file-folder';
+import { logged } from '../log';
 import { boundedFolder } from './bounded-folder';
 
-const MOST_RECENT_BYTES = 40 * 1024 * 1024;
+const MAX_RECENT_BYTES = 40 * 1024 * 1024;
 
 export type ThumbnailSource = Pick<Photo, 'key' | 'thumbnailUrl'>;
 
@@ -23,7 +24,7 @@ export class Thumbnails {
     private readonly api: Api,
   ) {
     this.saved = files.folder('saved-thumbnails', 'durable');
-    this.recent = boundedFolder(files.folder('thumbnails', 'purgeable'), MOST_RECENT_BYTES);
+    this.recent = boundedFolder(files.folder('thumbnails', 'purgeable'), MAX_RECENT_BYTES);
   }
 
   /** The local copy, fetched first if need be. Where none can be had, the server's URL. */
@@ -33,10 +34,7 @@ export class Thumbnails {
     const uri =
       this.loading.get(key) ??
       this.localCopy(thumbnailFileName(key), url)
-        .then(
-          (local) => local ?? url,
-          () => url,
-        )
+        .then((local) => local ?? url, logged('store a thumbnail', url))
         .finally(() => this.loading.delete(key));
     this.loading.set(key, uri);
     return uri;

@@ -1,5 +1,7 @@
 import type { Device, SocketPreference, Vehicle, VehiclePosition } from '@road-inspect/domain';
+import { defineKey } from '../cache/query-keys';
 import { perSession, type Session } from '../session/session';
+import { stopAll } from '../stop-all';
 import { LiveList } from './live-list';
 
 // The server writes every time in UTC with the same digits, so two of them compare as text.
@@ -7,7 +9,7 @@ import { LiveList } from './live-list';
 export const vehiclesOf = perSession(
   (session): LiveList<Vehicle, VehiclePosition> =>
     new LiveList(session, {
-      queryKey: ['vehicles'],
+      queryKey: defineKey('vehicles')(),
       fetch: (signal) => session.api.listVehicles({}, { signal }),
       merge: (vehicle, lastPing) =>
         lastPing.recordedAt > (vehicle.lastPing?.recordedAt ?? '')
@@ -20,7 +22,7 @@ export const vehiclesOf = perSession(
 export const devicesOf = perSession(
   (session): LiveList<Device, Device> =>
     new LiveList(session, {
-      queryKey: ['devices'],
+      queryKey: defineKey('devices')(),
       fetch: (signal) => session.api.listDevices({}, { signal }),
       // Only its vitals, since the device may have been renamed or moved since the event.
       merge: (device, { lastHeartbeatAt, health, batteryPct, storagePct }) =>
@@ -36,10 +38,9 @@ function tellPreference(session: Session): void {
 }
 
 export function keepFleetLive(session: Session): () => void {
-  const stops = [
+  return stopAll(
     session.live.onReady(() => tellPreference(session)),
     session.live.on('position', (events) => vehiclesOf(session).receive(events)),
     session.live.on('device', (events) => devicesOf(session).receive(events)),
-  ];
-  return () => stops.forEach((stop) => stop());
+  );
 }

@@ -1,9 +1,10 @@
 import { SECOND_MS, type Page } from '@road-inspect/domain';
 import { QueryObserver, type QueryKey } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { Replay } from '../live/replay';
 import type { Session } from '../session/session';
 
-const LEAST_PUBLISH_MS = 250;
+const MIN_PUBLISH_MS = 250;
 /** A fleet of 2,000 is redrawn once a second, which leaves a phone time to answer the thumb. */
 const PUBLISH_MS_PER_ITEM = 0.5;
 const POLL_SECONDS = 15;
@@ -11,7 +12,7 @@ const POLL_SECONDS = 15;
 export interface LiveListState<Item> {
   /** Undefined until the first reply. An item keeps its identity until it changes. */
   byId: ReadonlyMap<string, Item> | undefined;
-  /** The server's time that ages count to. It stands still while events may be missed. */
+  /** The server's time that ages count to. It is frozen while events may be missed. */
   now: number;
   error: unknown;
 }
@@ -31,8 +32,7 @@ interface LiveListOptions<Item, Update> {
 export class LiveList<Item extends { id: string }, Update = unknown> {
   readonly store: StoreApi<LiveListState<Item>>;
   private readonly observer: QueryObserver<Page<Item>>;
-  /** The last event of each item, for a slow reply to be brought up to. */
-  private readonly updates = new Map<string, Update>();
+  private readonly replay = new Replay<this, { id: string; record: Update }>();
   private items: Map<string, Item> | undefined;
   private hasChanged = false;
   /** Whether the list was fetched since the socket began to deliver its events. */
@@ -55,7 +55,10 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
     }));
     this.observer = new QueryObserver(session.queryClient, {
       queryKey: options.queryKey,
-      queryFn: ({ signal }) => options.fetch(signal),
+      queryFn: ({ signal }) => {
+        this.replay.begin(this);
+        return options.fetch(signal);
+      },
       staleTime: 0,
       structuralSharing: false,
     });
@@ -67,7 +70,7 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
 
   readonly refetch = (): Promise<unknown> => this.observer.refetch({ cancelRefetch: false });
 
-  /** Returns the way to stop. */
+  /** Returns a function that stops watching. */
   watch(): () => void {
     if (this.watchers++ === 0) this.stopWatching = this.start();
     return () => {
@@ -77,8 +80,8 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
 
   receive(events: { id: string; record: Update }[]): void {
     if (!this.isWatched) return;
+    this.replay.add(events);
     for (const { id, record } of events) {
-      this.updates.set(id, record);
       const item = this.items?.get(id);
       if (item) this.items?.set(id, this.options.merge(item, record));
     }
@@ -98,6 +101,7 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
     const stopObserving = this.observer.subscribe(({ data, error, isFetching }) => {
       if (data && data !== lastReply) this.replace(data.items);
       lastReply = data;
+      if (!isFetching) this.replay.end(this);
       if (!isFetching && error !== this.store.getState().error) this.store.setState({ error });
     });
     const stopListening = this.session.connection.store.subscribe(({ live }) => {
@@ -113,15 +117,10 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
   }
 
   private replace(fetched: Item[]): void {
-    this.items = new Map();
-    for (const item of fetched) {
-      const update = this.updates.get(item.id);
-      this.items.set(item.id, update ? this.options.merge(item, update) : item);
-    }
-    this.hasChanged = true;
+    this.items = new Map(fetched.map((item) => [item.id, item]));
     this.isCurrent = this.session.connection.store.getState().live === 'live';
     this.now = this.session.now();
-    this.publish();
+    this.receive(this.replay.end(this));
   }
 
   private publish(): void {
@@ -135,7 +134,7 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
         this.coolingDown = undefined;
         if (this.isPublishDue) this.publish();
       },
-      Math.max(LEAST_PUBLISH_MS, this.items.size * PUBLISH_MS_PER_ITEM),
+      Math.max(MIN_PUBLISH_MS, this.items.size * PUBLISH_MS_PER_ITEM),
     );
     this.store.setState({ byId, now: this.now });
   }

@@ -11,7 +11,7 @@ export interface Stretch {
   width: number;
 }
 
-/** Lays a day along the scrubber. On a plain axis a drive would be a hair beside the night, so waits are folded. */
+/** Lays a day along the scrubber. On a plain axis the night would dwarf each drive, so waits are compressed. */
 export class TimeAxis {
   readonly stretches: Stretch[];
 

@@ -6,6 +6,7 @@ import {
   type SocketMessage,
 } from '@road-inspect/domain';
 import type { Api, ApiLink, EventSocket } from '@/src/api/api';
+import { logged } from '../log';
 import type { Connection } from './connection';
 
 const SILENCE_LIMIT_MS = 2.5 * SOCKET_HEARTBEAT_MS;
@@ -37,7 +38,7 @@ export class LiveSync {
     });
   }
 
-  /** Hears the events of one type, in the batches that they arrive in. `stale` also follows each reconnect. */
+  /** Listens for the events of one type, in the batches that they arrive in. `stale` also follows each reconnect. */
   on<Type extends LiveEvent['type']>(
     type: Type,
     listener: (events: EventOf<Type>[]) => void,
@@ -110,7 +111,7 @@ export class LiveSync {
     this.link.renewToken(token).then(
       () => isFirstFailure && !this.socket && this.connect(),
       // The retry is already waiting, unless the failure ended the session.
-      () => undefined,
+      logged('renew the token'),
     );
   }
 

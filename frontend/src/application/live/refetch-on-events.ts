@@ -2,6 +2,7 @@ import type { LiveEvent } from '@road-inspect/domain';
 import type { QueryKey } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import type { Session } from '../session/session';
+import { stopAll } from '../stop-all';
 
 /** For counts that only the server can work out: fetches them again on events, at most once an interval. */
 export function refetchOnEvents(
@@ -14,9 +15,5 @@ export function refetchOnEvents(
     leading: true,
     maxWait: intervalMs,
   });
-  const stops = types.map((type) => live.on(type, refetch));
-  return () => {
-    refetch.cancel();
-    for (const stop of stops) stop();
-  };
+  return stopAll(refetch.cancel, ...types.map((type) => live.on(type, refetch)));
 }

@@ -67,12 +67,12 @@ export function reachAt(zoom: number): number {
 export const largestFirst = (a: Mark, b: Mark): number => b.total - a.total;
 
 /** `first` as it was given, until another joins it and it becomes a copy. */
-interface Gathering {
+interface Cluster {
   first: Mark;
   mark: Mark;
 }
 
-function join(gathering: Gathering, other: Mark): void {
+function join(gathering: Cluster, other: Mark): void {
   if (gathering.mark === gathering.first)
     gathering.mark = { ...gathering.first, pins: gathering.first.pins.slice() };
   const { mark } = gathering;
@@ -89,13 +89,13 @@ export function mergeCrowded(marks: readonly Mark[], zoom: number): Mark[] {
   const squares = 1 / (2 * reachAt(zoom));
   // Keys need only differ between neighbours, and small ones are the quickest to look up.
   const keyOf = (column: number, row: number): number => ((column & 0x3fff) << 14) | (row & 0x3fff);
-  const grid = new Map<number, Gathering[]>();
-  const gatherings: Gathering[] = [];
+  const grid = new Map<number, Cluster[]>();
+  const clustersFound: Cluster[] = [];
   for (const mark of marks) {
     const { x, y } = mark;
     const column = Math.round(x * squares);
     const row = Math.round(y * squares);
-    let nearest: Gathering | undefined;
+    let nearest: Cluster | undefined;
     let least = Infinity;
     for (let corner = 0; corner < 4; corner++) {
       const neighbours = grid.get(keyOf(column - (corner & 1), row - (corner >> 1)));
@@ -116,7 +116,7 @@ export function mergeCrowded(marks: readonly Mark[], zoom: number): Mark[] {
     const gathering = { first: mark, mark };
     const key = keyOf(Math.floor(x * squares), Math.floor(y * squares));
     if (!grid.get(key)?.push(gathering)) grid.set(key, [gathering]);
-    gatherings.push(gathering);
+    clustersFound.push(gathering);
   }
-  return gatherings.map(({ mark }) => mark);
+  return clustersFound.map(({ mark }) => mark);
 }

@@ -10,7 +10,7 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { largestFirst, markOfCell, markOfPin, mergeCrowded, reachAt, type Mark } from './clusters';
 import { PIN_LIFT } from './hit-test';
 import { pointFeature } from './map-source';
-import { remembered } from './remembered';
+import { memoize } from '../memoize';
 import type { Drawing, ShownTile } from './tile-feed';
 
 export type PinLook = Defect['status'] | 'ordered' | 'waiting';
@@ -78,14 +78,14 @@ interface TileMarks {
 }
 
 // With these, a live event costs the clustering of one tile and of the seams, not of the whole view.
-const markOfHeldPin = remembered(markOfPin);
-const markOfHeldCell = remembered(markOfCell);
-const featureOfMark = remembered((mark: Mark) => featureOf(mark));
-const clusteredParts = remembered((_content: DefectTile) => new Map<string, TileMarks>());
+const markOfHeldPin = memoize(markOfPin);
+const markOfHeldCell = memoize(markOfCell);
+const featureOfMark = memoize((mark: Mark) => featureOf(mark));
+const clusteredParts = memoize((_content: DefectTile) => new Map<string, TileMarks>());
 
 function clusterTile({ pins, cells }: DefectTile, tile: Tile, level: number): TileMarks {
   const side = 2 ** tile.z;
-  // What is held may be a larger tile that stands in for this one.
+  // The cache may hold a larger tile in place of this one.
   const inside = [...cells.map(markOfHeldCell), ...pins.map(markOfHeldPin)].filter(
     ({ x, y }) => Math.floor(x * side) === tile.x && Math.floor(y * side) === tile.y,
   );

@@ -1,9 +1,12 @@
 import { tilesInView, type Camera, type ViewSize } from '@road-inspect/domain';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import { defineKey } from '../cache/query-keys';
 import type { Session } from '../session/session';
-import { mapSettingsOf, restoreMapSettings } from './map-settings';
+import { mapSettingsOf } from './map-settings';
 import { mapTilesOf } from './session-tiles';
 import type { TileCache } from './tile-cache';
+
+const mapStartKey = defineKey<Camera | null>('map-start');
 
 function wantView<Content>(cache: TileCache<Content>, camera: Camera, size: ViewSize): void {
   for (const tile of tilesInView(cache.set.kind, camera, size)) cache.want(tile);
@@ -17,7 +20,7 @@ function wantRoads(session: Session, camera: Camera, size: ViewSize): void {
 /** The camera that fits the network, or null when there is none. Its defects come with it. */
 export function networkFitQuery(session: Session, size: ViewSize): UseQueryOptions<Camera | null> {
   return queryOptions<Camera | null>({
-    queryKey: ['map-start'],
+    queryKey: mapStartKey(),
     async queryFn() {
       const { filter } = mapSettingsOf(session).getState();
       const camera = await mapTilesOf(session).fitNetwork(size, filter);
@@ -31,7 +34,7 @@ export function networkFitQuery(session: Session, size: ViewSize): UseQueryOptio
 
 /** Asks for what the map will open on, so that it arrives while the first screen is built. It waits for no reply. */
 export async function prepareFirstView(session: Session, size: ViewSize): Promise<void> {
-  await restoreMapSettings(session);
+  await mapSettingsOf(session).restore();
   const { camera, filter } = mapSettingsOf(session).getState();
   if (!camera) return void session.queryClient.prefetchQuery(networkFitQuery(session, size));
   wantView(mapTilesOf(session).defects(filter), camera, size);

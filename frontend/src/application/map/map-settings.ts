@@ -1,11 +1,10 @@
 import { cameraSchema, defectFilterSchema } from '@road-inspect/domain';
-import debounce from 'lodash.debounce';
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { perSession, type Session } from '../session/session';
-import { readStored } from '../stored-json';
+import { persistedStore } from '../persisted-store';
+import { perSession } from '../session/session';
 
-const STORE_AFTER_MS = 400;
+/** The camera changes many times in one drag. */
+const STORE_EVERY_MS = 400;
 
 export const MAP_MODES = ['defects', 'fleet'] as const;
 
@@ -21,21 +20,6 @@ const settingsSchema = z.object({
 export type MapSettings = z.infer<typeof settingsSchema>;
 
 /** How this user left the map on this server. */
-export const mapSettingsOf = perSession((): StoreApi<MapSettings> =>
-  createStore(() => settingsSchema.parse({})),
+export const mapSettingsOf = perSession(({ storage, owner }) =>
+  persistedStore(storage, `map/${owner}`, settingsSchema, STORE_EVERY_MS),
 );
-
-/** Reads the stored settings, and stores every change from then on. */
-export async function restoreMapSettings(session: Session): Promise<void> {
-  const key = `map/${session.owner}`;
-  const settings = mapSettingsOf(session);
-  // A choice that cannot be stored still holds until the app closes.
-  const store = debounce(
-    () => void session.storage.set(key, JSON.stringify(settings.getState())).catch(() => undefined),
-    STORE_AFTER_MS,
-    { leading: true },
-  );
-  settings.setState({ ...(await readStored(session.storage.get(key), settingsSchema)) });
-  settings.subscribe(store);
-  session.onEnd(store.flush);
-}

@@ -1,10 +1,4 @@
-import {
-  offsetByMetres,
-  toPosition,
-  type Camera,
-  type LatLng,
-  type ViewSize,
-} from '@road-inspect/domain';
+import type { Camera, LatLng, ViewSize } from '@road-inspect/domain';
 import type { Feature, FeatureCollection, GeoJsonProperties, Geometry, Point } from 'geojson';
 import type {
   CircleLayerSpecification,
@@ -68,15 +62,4 @@ export function onFeaturesChange(
 
 export function hasText(layer: MapLayer): boolean {
   return layer.type === 'symbol' && layer.layout?.['text-field'] !== undefined;
-}
-
-const DISC_CORNERS = 48;
-
-/** Within this circle on the ground lies the true position. */
-export function accuracyDisc(centre: LatLng, radiusM: number): Feature {
-  const ring = Array.from({ length: DISC_CORNERS + 1 }, (_, corner) => {
-    const angle = ((corner % DISC_CORNERS) / DISC_CORNERS) * 2 * Math.PI;
-    return toPosition(offsetByMetres(centre, Math.cos(angle) * radiusM, Math.sin(angle) * radiusM));
-  });
-  return { type: 'Feature', geometry: { type: 'Polygon', coordinates: [ring] }, properties: {} };
 }

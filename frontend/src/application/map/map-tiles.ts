@@ -1,7 +1,9 @@
+import { LRUCache } from 'lru-cache';
 import {
   asMapFilter,
   boundsOf,
   matchesDefectFilter,
+  MAX_VIEW_SIDE,
   pinOf,
   TILE_ZOOMS,
   tileAt,
@@ -17,25 +19,27 @@ import {
   type RoadTile,
   type Tile,
   type ViewSize,
-  MAX_VIEW_SIDE,
 } from '@road-inspect/domain';
-import { newerOf } from '../live/newer';
+import { newerOf } from '../live/versions';
 import { cellPatch, pinPatch, refetchCells } from './defect-patches';
 import { TileCache, type TilePatch } from './tile-cache';
 import { assetTiles, defectTiles, roadTiles, type TileApi } from './tile-sets';
 import type { TileStore } from './tile-store';
 
-const MOST_FILTERS_IN_MEMORY = 3;
+const MAX_FILTERS_IN_MEMORY = 3;
 
 /** All of a session's tiles, shared by every map on screen and kept current by live events. */
 export class MapTiles {
   readonly roads: TileCache<RoadTile>;
   readonly condition: TileCache<RoadTile>;
   readonly assets: TileCache<AssetTile>;
-  private readonly byFilter = new Map<
+  private readonly byFilter = new LRUCache<
     string,
     { filter: DefectFilter; cache: TileCache<DefectTile> }
-  >();
+  >({
+    max: MAX_FILTERS_IN_MEMORY,
+    dispose: ({ cache }) => cache.stop(),
+  });
   private changesHeard = 0;
   private isStopped = false;
 
@@ -55,12 +59,7 @@ export class MapTiles {
       filter: asMapFilter(filter),
       cache: new TileCache(set, this.store, this.now),
     };
-    this.byFilter.delete(set.name);
     this.byFilter.set(set.name, held);
-    for (const [name, { cache }] of [...this.byFilter].slice(0, -MOST_FILTERS_IN_MEMORY)) {
-      cache.stop();
-      this.byFilter.delete(name);
-    }
     return held.cache;
   }
 

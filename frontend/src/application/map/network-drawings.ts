@@ -9,7 +9,7 @@ import {
 } from '@road-inspect/domain';
 import type { Feature } from 'geojson';
 import { pointFeature } from './map-source';
-import { remembered } from './remembered';
+import { memoize } from '../memoize';
 import type { Drawing } from './tile-feed';
 
 /** Street zoom: from here the assets show. */
@@ -19,7 +19,7 @@ const ROAD_NAMES_FROM_ZOOM = 11;
 /** Local roads are drawn to recede behind the others, which would leave a network of nothing else faint. */
 const UNCLASSIFIED_RANK = ROAD_CLASSES.indexOf('secondary');
 
-const roadFeatures = remembered((content: RoadTile) =>
+const roadFeatures = memoize((content: RoadTile) =>
   content.roads.map(({ id, name, roadClass, condition, path }): Feature => ({
     type: 'Feature',
     geometry: {

@@ -8,12 +8,12 @@ import {
   type Road,
   type RoadTile,
 } from '@road-inspect/domain';
-import { findAssets } from '../nearby/find-assets';
-import { fromServerOrPhone } from '../nearby/server-or-phone';
+import { findAssets } from '../assets/find-assets';
+import { fromServerOrPhone } from '../live/server-or-phone';
 import type { Session } from '../session/session';
 import { mapTilesOf } from './session-tiles';
 
-const MOST_RESULTS = 8;
+const MAX_RESULTS = 8;
 
 /** The id is null for a road that was found in an overview tile. */
 export type FoundRoad = Pick<Road, 'name' | 'roadClass' | 'geometry'> & { id: string | null };
@@ -50,7 +50,6 @@ export async function searchNetwork(
   session: Session,
   q: string,
   near: LatLng | null,
-  typeName: (type: string) => string,
 ): Promise<NetworkMatches> {
   const { roads, condition } = mapTilesOf(session);
   const [found, assets] = await Promise.all([
@@ -61,7 +60,7 @@ export async function searchNetwork(
           q,
           ...near,
           onePerName: true,
-          limit: MOST_RESULTS + 1,
+          limit: MAX_RESULTS + 1,
         });
         return { items: items.filter(({ name }) => name !== ''), isPartial: false };
       },
@@ -70,11 +69,11 @@ export async function searchNetwork(
         isPartial: true,
       }),
     ),
-    q ? findAssets(session, { q, near }, typeName) : { items: [] },
+    q ? findAssets(session, { q, near }) : { items: [] },
   ]);
   return {
-    roads: found.items.slice(0, MOST_RESULTS),
-    assets: assets.items.slice(0, MOST_RESULTS),
+    roads: found.items.slice(0, MAX_RESULTS),
+    assets: assets.items.slice(0, MAX_RESULTS),
     isPartial: found.isPartial,
   };
 }

@@ -1,11 +1,12 @@
 import type { FileFolder } from '@/src/services/file-folder';
+import { assetRecords } from '../assets/asset-records';
 import { boundedFolder } from '../cache/bounded-folder';
-import { defectCacheOf } from '../defects/defect-cache';
+import { defectRecords } from '../defects/defect-records';
 import { perSession, type Session } from '../session/session';
 import { MapTiles } from './map-tiles';
 import { tileStoreIn } from './tile-store';
 
-const MOST_RECENT_BYTES = 30 * 1024 * 1024;
+const MAX_RECENT_BYTES = 30 * 1024 * 1024;
 /** The socket opens just after the first tiles are asked for. Checking those again can wait until they are drawn. */
 const FIRST_CHECK_AFTER_MS = 2000;
 
@@ -15,7 +16,7 @@ export function savedTilesFolder({ cacheFiles }: Session): FileFolder {
 }
 
 export const mapTilesOf = perSession((session) => {
-  const recent = boundedFolder(session.cacheFiles.folder('tiles', 'purgeable'), MOST_RECENT_BYTES);
+  const recent = boundedFolder(session.cacheFiles.folder('tiles', 'purgeable'), MAX_RECENT_BYTES);
   const tiles = new MapTiles(
     session.api,
     tileStoreIn(recent, savedTilesFolder(session)),
@@ -23,13 +24,13 @@ export const mapTilesOf = perSession((session) => {
   );
   const firstCheckAt = Date.now() + FIRST_CHECK_AFTER_MS;
   let check: ReturnType<typeof setTimeout> | undefined;
-  const stops = [
+  session.onEnd(
     // Events, and the replies to this user's own changes, which come even when the socket cannot.
-    defectCacheOf(session).onChange((defects) =>
+    defectRecords(session).onChange((defects) =>
       tiles.defectsChanged(defects, session.connection.store.getState().live === 'live'),
     ),
     session.live.on('recount', (recounts) => tiles.defectsRecounted(recounts)),
-    session.live.on('asset', (events) => tiles.assetsChanged(events.map(({ record }) => record))),
+    assetRecords(session).onChange((assets) => tiles.assetsChanged(assets)),
     session.live.on('stale', () => {
       clearTimeout(check);
       check = setTimeout(
@@ -40,7 +41,6 @@ export const mapTilesOf = perSession((session) => {
     () => clearTimeout(check),
     session.connection.onReconnect(() => tiles.markAllStale()),
     () => tiles.stop(),
-  ];
-  for (const stop of stops) session.onEnd(stop);
+  );
   return tiles;
 });

@@ -1,8 +1,11 @@
+import { LRUCache } from 'lru-cache';
 import { TILE_ZOOMS, type Tile, type TileKind } from '@road-inspect/domain';
 import debounce from 'lodash.debounce';
+import { Replay } from '../live/replay';
+import { logError } from '../log';
 import { tileName, type StoredTile, type TileStore } from './tile-store';
 
-const MOST_TILES_IN_MEMORY = 120;
+const MAX_TILES_IN_MEMORY = 120;
 const STORE_CHANGES_AFTER_MS = 2000;
 
 /** One kind of tile under one filter. */
@@ -14,7 +17,7 @@ export interface TileSet<Content> {
   /** Holds all that the tiles inside it would, so that they need not be fetched. */
   isComplete?(content: Content): boolean;
   /** With no connection, makes a tile that was never fetched from those of another set. */
-  standIn?: { name: string; adapt(content: Content): Content | null };
+  fallback?: { name: string; adapt(content: Content): Content | null };
 }
 
 export interface HeldTile<Content> extends StoredTile<Content> {
@@ -30,8 +33,6 @@ interface Entry<Content> {
   tile: Tile;
   held?: HeldTile<Content>;
   state: TileState;
-  /** Events that came during the request, which its reply may not reflect. */
-  missed: TilePatch<Content>[];
 }
 
 /** The key of the tile, or of the one `up` zooms further out. */
@@ -42,7 +43,8 @@ function keyOf({ z, x, y }: Tile, up = 0): number {
 
 /** The tiles of one set: from memory, then the store, and always from the server when they may be old. */
 export class TileCache<Content> {
-  private readonly entries = new Map<number, Entry<Content>>();
+  private readonly entries = new LRUCache<number, Entry<Content>>({ max: MAX_TILES_IN_MEMORY });
+  private readonly replay = new Replay<Entry<Content>, TilePatch<Content>>();
   private readonly listeners = new Set<() => void>();
   private readonly unstored = new Set<Entry<Content>>();
   private readonly storeChangesSoon = debounce(() => this.storeChanges(), STORE_CHANGES_AFTER_MS, {
@@ -60,16 +62,16 @@ export class TileCache<Content> {
     return () => void this.listeners.delete(listener);
   }
 
-  /** The tile, or the one around it that stands in for it. */
+  /** The tile, or else a larger one that contains it. */
   find(tile: Tile): HeldTile<Content> | undefined {
     const around = this.around(tile);
     return (this.completeAmong(around) ?? around.find(({ held }) => held))?.held;
   }
 
   /** As `find`, looking in the store too. It asks nothing of the server. */
-  async recall(tile: Tile): Promise<Content | undefined> {
-    const entry: Entry<Content> = { tile, held: this.find(tile), state: 'stale', missed: [] };
-    if (!entry.held) await this.restore(entry, this.lineage(tile));
+  async readStoredTile(tile: Tile): Promise<Content | undefined> {
+    const entry: Entry<Content> = { tile, held: this.find(tile), state: 'stale' };
+    if (!entry.held) await this.restore(entry, this.ancestors(tile));
     return entry.held?.content;
   }
 
@@ -79,7 +81,7 @@ export class TileCache<Content> {
 
   stateOf(tile: Tile): TileState {
     return (
-      (this.completeAmong(this.around(tile)) ?? this.entries.get(keyOf(tile)))?.state ?? 'stale'
+      (this.completeAmong(this.around(tile)) ?? this.entries.peek(keyOf(tile)))?.state ?? 'stale'
     );
   }
 
@@ -100,7 +102,7 @@ export class TileCache<Content> {
     for (const [tile, patch] of changes) {
       for (const entry of this.around(tile)) {
         const { held, state } = entry;
-        if (state === 'loading') entry.missed.push(patch);
+        this.replay.add([patch], entry);
         this.apply(entry, patch);
         hasChanged ||= entry.held !== held || entry.state !== state;
       }
@@ -110,7 +112,7 @@ export class TileCache<Content> {
 
   markAllStale(): void {
     for (const entry of this.entries.values()) {
-      if (entry.state === 'loading') entry.missed.push(() => null);
+      if (entry.state === 'loading') this.replay.add([() => null], entry);
       else entry.state = 'stale';
     }
     this.announce();
@@ -125,19 +127,19 @@ export class TileCache<Content> {
     this.entries.clear();
   }
 
-  /** The tile and those that contain it, the closest first. */
-  private lineage({ z, x, y }: Tile): Tile[] {
+  /** The tile and its ancestors, the closest first. */
+  private ancestors({ z, x, y }: Tile): Tile[] {
     const tiles: Tile[] = [];
     for (let up = 0; z - up >= TILE_ZOOMS[this.set.kind].min; up++)
       tiles.push({ z: z - up, x: x >> up, y: y >> up });
     return tiles;
   }
 
-  /** The entries of the tile's lineage. Every event asks many times over, so it builds no tiles. */
+  /** The entries of the tile's ancestors. Every event asks many times over, so it builds no tiles. */
   private around(tile: Tile): Entry<Content>[] {
     const found: Entry<Content>[] = [];
     for (let up = 0; up <= tile.z; up++) {
-      const entry = this.entries.get(keyOf(tile, up));
+      const entry = this.entries.peek(keyOf(tile, up));
       if (entry) found.push(entry);
     }
     return found;
@@ -149,32 +151,28 @@ export class TileCache<Content> {
     );
   }
 
-  /** A Map keeps its keys in order of insertion, so the first is the one unused for longest. */
   private touch(tile: Tile): Entry<Content> {
     const key = keyOf(tile);
-    const entry = this.entries.get(key) ?? { tile, state: 'stale', missed: [] };
-    this.entries.delete(key);
+    const entry = this.entries.get(key) ?? { tile, state: 'stale' };
     this.entries.set(key, entry);
-    for (const oldest of this.entries.keys()) {
-      if (this.entries.size <= MOST_TILES_IN_MEMORY) break;
-      this.entries.delete(oldest);
-    }
     return entry;
   }
 
   private async load(entry: Entry<Content>): Promise<void> {
     entry.state = 'loading';
+    this.replay.begin(entry);
     const restoring = entry.held ? undefined : this.restore(entry, [entry.tile]);
     try {
       const content = await this.set.fetch(entry.tile);
-      if (this.entries.get(keyOf(entry.tile)) === entry) this.accept(entry, content);
-    } catch {
+      if (this.entries.peek(keyOf(entry.tile)) === entry) this.accept(entry, content);
+    } catch (error) {
+      logError('fetch a tile', error);
       await restoring;
-      if (!entry.held) await this.restore(entry, this.lineage(entry.tile).slice(1));
-      if (!entry.held) await this.restoreStandIn(entry);
+      if (!entry.held) await this.restore(entry, this.ancestors(entry.tile).slice(1));
+      if (!entry.held) await this.restoreFallback(entry);
       entry.state = 'failed';
-      entry.missed = [];
     }
+    this.replay.end(entry);
     this.announce();
   }
 
@@ -184,7 +182,7 @@ export class TileCache<Content> {
     const content = held && JSON.stringify(held) === JSON.stringify(fetched) ? held : fetched;
     entry.held = { tile: entry.tile, content, savedAt: this.now() };
     entry.state = 'fresh';
-    for (const patch of entry.missed.splice(0)) this.apply(entry, patch);
+    for (const patch of this.replay.end(entry)) this.apply(entry, patch);
     this.write(entry);
   }
 
@@ -216,8 +214,8 @@ export class TileCache<Content> {
     }
   }
 
-  private async restoreStandIn(entry: Entry<Content>): Promise<void> {
-    if (this.set.standIn) await this.restore(entry, this.lineage(entry.tile), this.set.standIn);
+  private async restoreFallback(entry: Entry<Content>): Promise<void> {
+    if (this.set.fallback) await this.restore(entry, this.ancestors(entry.tile), this.set.fallback);
   }
 
   private write({ held }: Entry<Content>): void {

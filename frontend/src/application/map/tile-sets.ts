@@ -18,7 +18,7 @@ export function roadTiles(api: TileApi, withCondition = false): TileSet<RoadTile
     kind: 'roads',
     name: 'condition',
     fetch: (tile) => api.getRoadTile({ ...tile, condition: true }),
-    standIn: { name: 'roads', adapt: (content) => content },
+    fallback: { name: 'roads', adapt: (content) => content },
   };
 }
 
@@ -37,7 +37,7 @@ export function defectTiles(api: TileApi, filter: DefectFilter = {}): TileSet<De
     name: nameFor(filter),
     fetch: (tile) => api.getDefectTile({ ...tile, ...asMapFilter(filter) }),
     isComplete: ({ cells }) => cells.length === 0,
-    standIn: {
+    fallback: {
       name: nameFor({}),
       adapt: ({ pins, cells }) =>
         cells.length > 0

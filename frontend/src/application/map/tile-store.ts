@@ -1,5 +1,6 @@
 import type { Tile } from '@road-inspect/domain';
 import type { FileFolder } from '@/src/services/file-folder';
+import { logged } from '../log';
 
 export interface StoredTile<Content> {
   savedAt: number;
@@ -28,7 +29,7 @@ export function tileStoreIn(written: FileFolder, ...alsoRead: FileFolder[]): Til
           folder
             .readText(name)
             .then((text) => JSON.parse(text ?? 'null') as StoredTile<Content> | null)
-            .catch(() => null),
+            .catch(logged('read a tile', null)),
         ),
       );
       return copies.reduce((newest, copy) =>
@@ -36,7 +37,7 @@ export function tileStoreIn(written: FileFolder, ...alsoRead: FileFolder[]): Til
       );
     },
     async write(name, tile) {
-      await written.writeText(name, JSON.stringify(tile)).catch(() => undefined);
+      await written.writeText(name, JSON.stringify(tile)).catch(logged('store a tile'));
     },
   };
 }

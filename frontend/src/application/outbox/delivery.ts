@@ -1,5 +1,6 @@
 import { isProblem, type Problem } from '@road-inspect/domain';
 import type { Api } from '@/src/api/api';
+import { logError } from '../log';
 import type { PhotoFiles } from '../photos/photo-ports';
 import { Unreachable } from '../unreachable';
 import { UPLOAD_KINDS, type RecordOf, type UploadKind } from './kinds';
@@ -86,6 +87,7 @@ async function sendPhotosThenRecord(
     if (signal.aborted) return { type: 'stalled' };
     return { type: 'sent', sent: await post(api, upload, photoKeys) };
   } catch (error) {
+    logError(`send ${upload.kind}`, error);
     return outcomeOfError(error, currentPhoto);
   }
 }

@@ -1,13 +1,14 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { logged } from '../log';
 import { photoNameFor } from '../photos/photo-names';
 import type { PhotoPicker, PhotoSource } from '../photos/photo-ports';
-import { awaitPicked, keepPicked, type PhotoTrouble } from '../photos/take-photos';
+import { awaitPicked, keepPicked, type PhotoError } from '../photos/take-photos';
 import { UPLOAD_KINDS, type PayloadOf, type UploadKind } from './kinds';
 import type { Outbox } from './outbox';
 import type { StoredDraft } from './stored-work';
 import type { WorkPorts } from './work-ports';
-import type { WorkShelf } from './work-shelf';
+import type { WorkStorage } from './work-storage';
 
 export interface DraftForm<Kind extends UploadKind, Fields> {
   kind: Kind;
@@ -24,7 +25,7 @@ export interface DraftState<Fields> {
   /** How many picked photos are still being resized and stored. */
   preparing: number;
   isPicking: boolean;
-  photoTrouble: PhotoTrouble | null;
+  photoError: PhotoError | null;
   /** A form that nobody has touched leaves no draft. */
   isTouched: boolean;
   /** False while the latest change is in memory alone, because storage refused it. */
@@ -34,9 +35,9 @@ export interface DraftState<Fields> {
 
 export interface DraftContext {
   ports: WorkPorts;
-  shelf: WorkShelf;
+  storage: WorkStorage;
   outbox: Outbox;
-  /** Hears each change: the draft as it stands, or null once it is saved or discarded. */
+  /** Called on each change with the draft, or null once it is saved or discarded. */
   onChange(id: string, stored: StoredDraft | null): void;
 }
 
@@ -60,7 +61,7 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
       photos: stored?.localPhotoPaths ?? [],
       preparing: 0,
       isPicking: false,
-      photoTrouble: null,
+      photoError: null,
       isTouched: stored !== undefined,
       isStored: true,
       phase: 'editing',
@@ -82,7 +83,7 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     const { isTouched, phase } = this.state;
     if (phase !== 'editing' || this.room <= 0) return;
     // Stored first, since Android may kill the app while the camera is in front.
-    await this.change({ isPicking: true, isTouched: true, photoTrouble: null });
+    await this.change({ isPicking: true, isTouched: true, photoError: null });
     await this.attach(this.context.ports.picker.pick(source, this.room));
     if (!isTouched) await this.dropIfBlank();
   }
@@ -92,10 +93,12 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     const { photos, newId } = this.context.ports;
     for (const name of names.slice(0, this.room)) {
       const copyName = photoNameFor(this.id, newId());
-      await photos.copy(name, copyName).then(
-        () => this.change({ photos: [...this.state.photos, copyName] }),
-        () => undefined,
-      );
+      await photos
+        .copy(name, copyName)
+        .then(
+          () => this.change({ photos: [...this.state.photos, copyName] }),
+          logged('copy a photo'),
+        );
     }
   }
 
@@ -106,8 +109,8 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
 
   async removePhoto(name: string): Promise<void> {
     const photos = this.state.photos.filter((photo) => photo !== name);
-    if (await this.change({ photos, photoTrouble: null }))
-      await this.context.shelf.removePhotos([name]);
+    if (await this.change({ photos, photoError: null }))
+      await this.context.storage.removePhotos([name]);
   }
 
   /** Queues the record. Every further call is the same save. If it rejects, the draft is as it was. */
@@ -122,7 +125,7 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
   async discard(): Promise<void> {
     if (this.state.phase !== 'editing') return;
     const work = { id: this.id, localPhotoPaths: this.state.photos };
-    await this.finish('discarded', () => this.context.shelf.remove(work));
+    await this.finish('discarded', () => this.context.storage.remove(work));
   }
 
   private get state(): DraftState<Fields> {
@@ -165,7 +168,7 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     void this.change({
       isPicking: this.openPickers > 0,
       preparing: this.state.preparing + taken.length,
-      photoTrouble: taken.length < uris.length ? 'too_many' : trouble,
+      photoError: taken.length < uris.length ? 'too_many' : trouble,
     });
     // One at a time: a decoded camera photo takes about 50 MB.
     for (const uri of taken) {
@@ -173,7 +176,7 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
       const { photos, preparing } = this.state;
       await this.change({
         preparing: preparing - 1,
-        ...('name' in kept ? { photos: [...photos, kept.name] } : { photoTrouble: kept.trouble }),
+        ...('name' in kept ? { photos: [...photos, kept.name] } : { photoError: kept.trouble }),
       });
     }
   }
@@ -184,7 +187,9 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     if (phase !== 'editing' || photos.length + preparing > 0 || isPicking || this.isEdited) return;
     this.store.setState({ isTouched: false });
     this.context.onChange(this.id, null);
-    await this.context.shelf.remove({ id: this.id, localPhotoPaths: [] }).catch(() => undefined);
+    await this.context.storage
+      .remove({ id: this.id, localPhotoPaths: [] })
+      .catch(logged('remove a blank draft'));
   }
 
   /** True if the change reached storage. */
@@ -204,10 +209,9 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
       savedAt: this.context.ports.clock.now(),
     };
     this.context.onChange(this.id, stored);
-    const isStored = await this.context.shelf.write(stored).then(
-      () => true,
-      () => false,
-    );
+    const isStored = await this.context.storage
+      .write(stored)
+      .then(() => true, logged('store a draft', false));
     if (isStored !== this.state.isStored) this.store.setState({ isStored });
     return isStored;
   }

@@ -1,16 +1,17 @@
 import { createStore } from 'zustand/vanilla';
+import { logged } from '../log';
 import type { PhotoSource } from '../photos/photo-ports';
-import { awaitPicked, keepPicked, type PhotoTrouble } from '../photos/take-photos';
+import { awaitPicked, keepPicked, type PhotoError } from '../photos/take-photos';
 import { Draft, type DraftForm } from './draft';
 import type { UploadKind } from './kinds';
 import { Outbox } from './outbox';
 import { serializeWork, type StoredDraft, type UnreadableWork } from './stored-work';
 import type { WorkPorts } from './work-ports';
-import { WorkShelf } from './work-shelf';
+import { WorkStorage } from './work-storage';
 
 export interface FieldWorkState {
   /** `unavailable`: storage could not be listed, so there may be work that is not shown. */
-  shelf: 'loading' | 'ready' | 'unavailable';
+  status: 'loading' | 'ready' | 'unavailable';
   drafts: StoredDraft[];
   unreadable: UnreadableWork[];
 }
@@ -19,31 +20,31 @@ export interface FieldWorkState {
 export class FieldWork {
   readonly outbox: Outbox;
   readonly store = createStore<FieldWorkState>(() => ({
-    shelf: 'loading',
+    status: 'loading',
     drafts: [],
     unreadable: [],
   }));
-  private readonly shelf: WorkShelf;
+  private readonly storage: WorkStorage;
   /** A draft has one object, so that a photo still being prepared lands in a reopened form. */
   private readonly openDrafts = new Map<string, unknown>();
 
   constructor(readonly ports: WorkPorts) {
-    this.shelf = new WorkShelf(ports.storage, ports.photos, ports.owner);
-    this.outbox = new Outbox(this.shelf, ports);
+    this.storage = new WorkStorage(ports.storage, ports.photos, ports.owner);
+    this.outbox = new Outbox(this.storage, ports);
   }
 
   /** Reads what earlier runs left, and starts sending it. May be called again after a failure. */
   async load(): Promise<void> {
-    const contents = await this.shelf.readAll().catch(() => null);
-    if (!contents) return this.store.setState({ shelf: 'unavailable' });
+    const contents = await this.storage.readAll().catch(logged('list unsent work', null));
+    if (!contents) return this.store.setState({ status: 'unavailable' });
     // Only now can no form hold a photo whose draft is not in storage.
-    if (this.store.getState().shelf === 'loading')
-      await this.shelf.sweepPhotos().catch(() => undefined);
+    if (this.store.getState().status === 'loading')
+      await this.storage.sweepPhotos().catch(logged('remove stray photos'));
     const { work, unreadable } = contents;
     this.outbox.adopt(work.filter((entry) => entry.stage === 'queued'));
     const found = work.filter((entry) => entry.stage === 'draft');
     this.store.setState(({ drafts }) => ({
-      shelf: 'ready',
+      status: 'ready',
       unreadable,
       drafts: [...drafts, ...found.filter(({ id }) => !this.openDrafts.has(id))],
     }));
@@ -70,19 +71,19 @@ export class FieldWork {
   async discardDraft(stored: StoredDraft): Promise<void> {
     const open = this.openDrafts.get(stored.id);
     if (open instanceof Draft) return open.discard();
-    await this.shelf.remove(stored);
+    await this.storage.remove(stored);
     this.list(stored.id, null);
   }
 
   async discardUnreadable(work: UnreadableWork): Promise<void> {
-    await this.shelf.remove(work);
+    await this.storage.remove(work);
     this.store.setState(({ unreadable }) => ({
       unreadable: unreadable.filter(({ id }) => id !== work.id),
     }));
   }
 
   /** Picks a photo to stand in for a queued item's faulty one. */
-  async retakePhoto(uploadId: string, source: PhotoSource): Promise<PhotoTrouble | null> {
+  async retakePhoto(uploadId: string, source: PhotoSource): Promise<PhotoError | null> {
     const { uris, trouble } = await awaitPicked(this.ports.picker.pick(source, 1));
     if (uris[0] === undefined) return trouble;
     const kept = await keepPicked(this.ports, uploadId, uris[0]);
@@ -99,13 +100,13 @@ export class FieldWork {
     form: DraftForm<Kind, Fields>,
     stored?: StoredDraft & { fields: Fields },
   ): Draft<Kind, Fields> {
-    const { ports, shelf, outbox } = this;
+    const { ports, storage, outbox } = this;
     const onChange = (id: string, current: StoredDraft | null): void => {
       if (current) this.openDrafts.set(id, draft);
       else this.openDrafts.delete(id);
       this.list(id, current);
     };
-    const draft = new Draft(form, { ports, shelf, outbox, onChange }, stored);
+    const draft = new Draft(form, { ports, storage, outbox, onChange }, stored);
     return draft;
   }
 

@@ -8,6 +8,11 @@ import {
 } from '@road-inspect/domain';
 import { z } from 'zod';
 import type { Api } from '@/src/api/api';
+import { defectRecords } from '../defects/defect-records';
+import { inspectionRecords } from '../inspections/inspection-records';
+import type { Session } from '../session/session';
+import { orderRecords, timelineKey } from '../work-orders/order-records';
+import { mergeTimelines } from '../work-orders/timeline';
 
 /** The endpoint that each kind of queued work goes to. */
 interface UploadEndpoints {
@@ -28,6 +33,8 @@ interface KindRules<Kind extends UploadKind> {
   minPhotos: number;
   /** Must be safe to repeat: the same payload gives the same record. */
   send(api: Api, payload: PayloadOf<Kind>, photoKeys: string[]): Promise<RecordOf<Kind>>;
+  /** Puts the server's record into the cache, without waiting for its event. */
+  onSent(session: Session, record: RecordOf<Kind>): void;
   /** Items that give the same answer are sent in the order in which they were saved. */
   sequenceOf?(payload: PayloadOf<Kind>): string;
 }
@@ -37,11 +44,13 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
     schema: z.object(defectReportSchema.shape).omit({ photoKeys: true }),
     minPhotos: 1,
     send: (api, payload, photoKeys) => api.createDefect({ ...payload, photoKeys }),
+    onSent: (session, defect) => defectRecords(session).accept([defect]),
   },
   inspection: {
     schema: z.object(newInspectionSchema.shape).omit({ photoKeys: true }),
     minPhotos: 1,
     send: (api, payload, photoKeys) => api.createInspection({ ...payload, photoKeys }),
+    onSent: (session, inspection) => inspectionRecords(session).accept([inspection]),
   },
   milestone: {
     schema: z
@@ -50,6 +59,12 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
       .extend({ workOrderId: idSchema }),
     minPhotos: 0,
     send: (api, payload, photoKeys) => api.addMilestone({ ...payload, photoKeys }),
+    onSent(session, { workOrder, ...milestone }) {
+      session.queryClient.setQueryData(timelineKey(workOrder.id), (held) =>
+        mergeTimelines(held, [milestone]),
+      );
+      orderRecords(session).accept([workOrder]);
+    },
     sequenceOf: ({ workOrderId }) => workOrderId,
   },
 };

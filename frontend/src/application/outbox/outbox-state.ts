@@ -8,7 +8,7 @@ export interface OutboxState {
   uploads: PendingUpload[];
   sending: { id: string; photo: string | null; fraction: number } | null;
   /** The items that wait out a delay after a server fault. */
-  restingIds: string[];
+  backoffIds: string[];
   /** The last try got no answer. */
   isStalled: boolean;
 }
@@ -40,6 +40,6 @@ function isHeld(upload: PendingUpload, uploads: readonly PendingUpload[]): boole
 export function statusOf(upload: PendingUpload, state: OutboxState): UploadStatus {
   if (upload.failure) return 'failed';
   if (state.sending?.id === upload.id) return 'sending';
-  if (state.restingIds.includes(upload.id)) return 'retrying';
+  if (state.backoffIds.includes(upload.id)) return 'retrying';
   return isHeld(upload, state.uploads) ? 'held' : 'waiting';
 }

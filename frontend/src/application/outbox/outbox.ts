@@ -1,14 +1,15 @@
 import { SECOND_MS } from '@road-inspect/domain';
 import { createStore } from 'zustand/vanilla';
+import { logged } from '../log';
 import { deliver, type Outcome, type SentRecord } from './delivery';
 import type { PayloadOf, UploadKind } from './kinds';
 import { MAX_ATTEMPTS, statusOf, type OutboxState } from './outbox-state';
 import type { PendingUpload } from './stored-work';
 import type { Cancel, WorkPorts } from './work-ports';
-import type { WorkShelf } from './work-shelf';
+import type { WorkStorage } from './work-storage';
 
 /** About four minutes in all, so that a server's restart fails nothing. */
-const restAfterAttemptMs = (attempts: number): number => 3 * 4 ** (attempts - 1) * SECOND_MS;
+const backoffMs = (attempts: number): number => 3 * 4 ** (attempts - 1) * SECOND_MS;
 const pauseAfterStallMs = (stalls: number): number => Math.min(2 ** stalls, 60) * SECOND_MS;
 
 /** A request made on a link that has since died hangs until its timeout, which for a photo is minutes. */
@@ -32,11 +33,11 @@ export class Outbox {
   readonly store = createStore<OutboxState>(() => ({
     uploads: [],
     sending: null,
-    restingIds: [],
+    backoffIds: [],
     isStalled: false,
   }));
   private readonly sentListeners = new Set<(sent: SentRecord) => void>();
-  private readonly rests = new Map<string, Cancel>();
+  private readonly backoffs = new Map<string, Cancel>();
   /** The number of the stall that each item last met. */
   private readonly stalledAt = new Map<string, number>();
   private stallCount = 0;
@@ -48,7 +49,7 @@ export class Outbox {
   private isClosed = false;
 
   constructor(
-    private readonly shelf: WorkShelf,
+    private readonly storage: WorkStorage,
     private readonly ports: WorkPorts,
   ) {}
 
@@ -70,12 +71,12 @@ export class Outbox {
       position: this.nextPosition++,
       uploadedKeys: {},
     } as PendingUpload;
-    await this.shelf.write(upload);
+    await this.storage.write(upload);
     this.include([upload]);
     this.wake();
   }
 
-  /** Listeners hear of a record just before its item leaves, so it is never absent from a list. */
+  /** Listeners are called just before the item leaves the outbox, so it is never absent from a list. */
   onSent(listener: (sent: SentRecord) => void): Cancel {
     this.sentListeners.add(listener);
     return () => void this.sentListeners.delete(listener);
@@ -91,12 +92,12 @@ export class Outbox {
   }
 
   sendNow(): void {
-    for (const id of this.rests.keys()) this.endRest(id);
+    for (const id of this.backoffs.keys()) this.endBackoff(id);
     this.wake();
   }
 
   async retry(id: string): Promise<void> {
-    await this.note(id, FRESH_START);
+    await this.saveProgress(id, FRESH_START);
     this.sendNow();
   }
 
@@ -108,10 +109,10 @@ export class Outbox {
     const localPhotoPaths = upload.localPhotoPaths.flatMap((name) =>
       name === faulty ? replacements : name,
     );
-    const mended = { ...upload, ...FRESH_START, localPhotoPaths };
-    await this.shelf.write(mended);
-    this.replace(mended);
-    await this.shelf.removePhotos([faulty]);
+    const repaired = { ...upload, ...FRESH_START, localPhotoPaths };
+    await this.storage.write(repaired);
+    this.replace(repaired);
+    await this.storage.removePhotos([faulty]);
     this.wake();
   }
 
@@ -121,7 +122,7 @@ export class Outbox {
     if (this.store.getState().sending?.id === id) this.inFlight?.abort();
     this.forget(id);
     try {
-      await this.shelf.remove(upload);
+      await this.storage.remove(upload);
     } catch (error) {
       this.include([upload]);
       throw error;
@@ -135,7 +136,7 @@ export class Outbox {
     this.isClosed = true;
     this.inFlight?.abort();
     this.cancelPause?.();
-    for (const cancel of this.rests.values()) cancel();
+    for (const cancel of this.backoffs.values()) cancel();
   }
 
   private async drain(): Promise<void> {
@@ -150,7 +151,7 @@ export class Outbox {
     }
   }
 
-  /** An item that got no answer goes to the back, in case it is the item that the link chokes on. */
+  /** An item that got no answer goes to the back, in case it is the one that keeps timing out. */
   private nextDue(): PendingUpload | undefined {
     const state = this.store.getState();
     const turnOf = ({ id }: PendingUpload): number => this.stalledAt.get(id) ?? 0;
@@ -173,7 +174,7 @@ export class Outbox {
       signal,
       onProgress: show,
       onUploaded: (photo, key) =>
-        this.note(id, { uploadedKeys: { ...this.find(id)?.uploadedKeys, [photo]: key } }),
+        this.saveProgress(id, { uploadedKeys: { ...this.find(id)?.uploadedKeys, [photo]: key } }),
     });
   }
 
@@ -186,17 +187,18 @@ export class Outbox {
       for (const listener of this.sentListeners) listener(outcome.sent);
       this.forget(id);
       // If the entry will not go, the next start sends it again, and the server knows its id.
-      return this.shelf.remove(upload).catch(() => undefined);
+      return this.storage.remove(upload).catch(logged('remove sent work'));
     }
     // Another browser tab may have sent the item, and deleted its files.
-    if (!(await this.shelf.holds(id).catch(() => true))) return this.forget(id);
-    if (outcome.type === 'failed') return this.note(id, { failure: outcome.failure });
+    if (!(await this.storage.holds(id).catch(logged('read queued work', true))))
+      return this.forget(id);
+    if (outcome.type === 'failed') return this.saveProgress(id, { failure: outcome.failure });
 
     const { problem } = outcome;
     const attempts = upload.attempts + 1;
     const isExhausted = attempts >= MAX_ATTEMPTS;
-    if (!isExhausted) this.rest(id, restAfterAttemptMs(attempts));
-    return this.note(id, {
+    if (!isExhausted) this.startBackoff(id, backoffMs(attempts));
+    return this.saveProgress(id, {
       attempts,
       failure: isExhausted ? { reason: 'exhausted', problem, photo: null } : null,
       // A server restored from a backup has lost photos that it once took.
@@ -212,28 +214,28 @@ export class Outbox {
     });
   }
 
-  private rest(id: string, delayMs: number): void {
+  private startBackoff(id: string, delayMs: number): void {
     if (this.isClosed) return;
     const cancel = this.ports.clock.after(delayMs, () => {
-      this.endRest(id);
+      this.endBackoff(id);
       void this.drain();
     });
-    this.rests.set(id, cancel);
-    this.store.setState({ restingIds: [...this.rests.keys()] });
+    this.backoffs.set(id, cancel);
+    this.store.setState({ backoffIds: [...this.backoffs.keys()] });
   }
 
-  private endRest(id: string): void {
-    this.rests.get(id)?.();
-    if (this.rests.delete(id)) this.store.setState({ restingIds: [...this.rests.keys()] });
+  private endBackoff(id: string): void {
+    this.backoffs.get(id)?.();
+    if (this.backoffs.delete(id)) this.store.setState({ backoffIds: [...this.backoffs.keys()] });
   }
 
   /** Progress only saves work, so sending goes on when storage is too full to record it. */
-  private async note(id: string, progress: Progress): Promise<void> {
+  private async saveProgress(id: string, progress: Progress): Promise<void> {
     const upload = this.find(id);
     if (!upload || this.isClosed) return;
     const changed = { ...upload, ...progress };
     this.replace(changed);
-    await this.shelf.write(changed).catch(() => undefined);
+    await this.storage.write(changed).catch(logged('store progress'));
   }
 
   private find(id: string): PendingUpload | undefined {
@@ -254,7 +256,7 @@ export class Outbox {
   }
 
   private forget(id: string): void {
-    this.endRest(id);
+    this.endBackoff(id);
     this.stalledAt.delete(id);
     this.store.setState(({ uploads }) => ({ uploads: uploads.filter((item) => item.id !== id) }));
   }

@@ -19,6 +19,6 @@ export type PhotoSource = 'camera' | 'library';
 export interface PhotoPicker {
   /** The addresses of the chosen files; none when the user backs out. */
   pick(source: PhotoSource, limit: number): Promise<string[] | 'camera_denied'>;
-  /** What was chosen while Android had killed the app. Answers once. */
+  /** What was chosen while Android had killed the app. A second call gives nothing. */
   recover(): Promise<string[]>;
 }

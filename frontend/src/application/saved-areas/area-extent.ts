@@ -7,18 +7,18 @@ import {
   type Bounds,
 } from '@road-inspect/domain';
 
-export const MOST_AREAS = 5;
-export const MOST_AREA_FINDINGS = 3000;
+export const MAX_AREAS = 5;
+export const MAX_AREA_FINDINGS = 3000;
 export const LONGEST_AREA_SIDE_M = 25_000;
 /** Saving from street zoom still gives a walk's worth of map. */
-const LEAST_REACH_M = 500;
+const MIN_REACH_M = 500;
 
 // Rough sizes, only for the figure shown before a download.
 const BYTES_A_FINDING = 14_000;
 const BYTES_A_STREET_TILE = 25_000;
 
 export function areaAround(view: Bounds): Bounds {
-  const [west, south, east, north] = boundsAround(centreOf(view), LEAST_REACH_M);
+  const [west, south, east, north] = boundsAround(centreOf(view), MIN_REACH_M);
   return [
     Math.min(west, view[0]),
     Math.min(south, view[1]),

@@ -17,9 +17,9 @@ import type { TileSet } from '../map/tile-cache';
 import { assetTiles, defectTiles, roadTiles } from '../map/tile-sets';
 import { tileName, type StoredTile } from '../map/tile-store';
 import { Unreachable } from '../unreachable';
-import { MOST_AREA_FINDINGS } from './area-extent';
+import { MAX_AREA_FINDINGS } from './area-extent';
 
-/** Further out than this, the area is a speck. */
+/** Further out than this, the area is too small to see. */
 const WIDEST_ZOOM = 8;
 const DOWNLOADS_AT_ONCE = 6;
 
@@ -110,7 +110,7 @@ export class AreaDownload {
         limit: LIMITS.pageRows,
       });
       this.contents.defects.push(...page.items);
-      if (this.contents.defects.length > MOST_AREA_FINDINGS) throw problem('too_large');
+      if (this.contents.defects.length > MAX_AREA_FINDINGS) throw problem('too_large');
       this.report(span, this.contents.defects.length, page.total);
       cursor = page.nextCursor ?? undefined;
     } while (cursor !== undefined);

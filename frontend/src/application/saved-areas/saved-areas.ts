@@ -1,10 +1,12 @@
 import { MINUTE_MS, type Bounds, type Defect } from '@road-inspect/domain';
 import debounce from 'lodash.debounce';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileFolder } from '@/src/services/file-folder';
-import { defectCacheOf } from '../defects/defect-cache';
-import { newerOf } from '../live/newer';
+import { defectRecords } from '../defects/defect-records';
+import { newerOf } from '../live/versions';
+import { logged } from '../log';
 import { savedTilesFolder } from '../map/session-tiles';
 import { perSession, type Session } from '../session/session';
 import { readStored } from '../stored-json';
@@ -44,19 +46,19 @@ export class SavedAreas {
   private readonly tiles: FileFolder;
   private readonly unwritten = new Set<string>();
   private readonly writeChangesSoon = debounce(
-    () => void this.inTurn(() => this.writeChanges()),
+    () => void this.inOrder(() => this.writeChanges()),
     MINUTE_MS / 6,
     { maxWait: MINUTE_MS },
   );
   private downloading = new AbortController();
-  private working: Promise<void>;
+  private readonly limit = pLimit(1);
   private hasEnded = false;
 
   constructor(private readonly session: Session) {
     this.folder = session.cacheFiles.folder('saved-areas', 'durable');
     this.tiles = savedTilesFolder(session);
-    this.working = this.read().catch(() => this.setAreas([]));
-    session.onEnd(defectCacheOf(session).onChange((records) => this.follow(records)));
+    void this.inOrder(() => this.read());
+    session.onEnd(defectRecords(session).onChange((records) => this.follow(records)));
     session.onEnd(() => {
       this.hasEnded = true;
       this.writeChangesSoon.cancel();
@@ -66,11 +68,11 @@ export class SavedAreas {
 
   /** Downloads an area, or brings it up to date. Until that succeeds, an earlier copy stays. */
   save(bounds: Bounds): Promise<void> {
-    if (this.store.getState().download) return this.working;
+    if (this.store.getState().download) return this.inOrder(() => Promise.resolve());
     const id = areaIdOf(bounds);
     const { signal } = (this.downloading = new AbortController());
     this.store.setState({ download: { id, fraction: 0 }, failure: null });
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       const failure = await this.download(id, bounds, signal).then(
         () => null,
         (error: unknown) => (signal.aborted ? null : { id, error }),
@@ -85,7 +87,7 @@ export class SavedAreas {
   }
 
   remove(id: string): Promise<void> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       await this.folder.remove(id);
       this.setAreas(this.areas.filter((area) => area.id !== id));
       await this.removeUnusedFiles();
@@ -97,21 +99,22 @@ export class SavedAreas {
   }
 
   /** One job at a time, since the clean-up after one would take the files of another. */
-  private inTurn(job: () => Promise<void>): Promise<void> {
-    this.working = this.working.then(job).catch(() => undefined);
-    return this.working;
+  private inOrder(job: () => Promise<void>): Promise<void> {
+    return this.limit(job).catch(logged('update saved areas'));
   }
 
   private setAreas(areas: SavedArea[]): void {
     this.store.setState({ areas: areas.sort((a, b) => b.savedAt - a.savedAt) });
-    defectCacheOf(this.session).saved.setState(
+    defectRecords(this.session).saved.setState(
       areas.flatMap(({ defects }) => defects),
       true,
     );
   }
 
   private async read(): Promise<void> {
-    const names = (await this.folder.list()).map(({ name }) => name);
+    const names = (await this.folder.list().catch(logged('list saved areas', []))).map(
+      ({ name }) => name,
+    );
     const areas = await Promise.all(
       names.map((name) => readStored(this.folder.readText(name), storedAreaSchema)),
     );
@@ -153,7 +156,7 @@ export class SavedAreas {
     }
   }
 
-  /** Keeps saved findings in step with decisions, so that one decided this morning is not pending again offline. */
+  /** Updates saved findings with each decision, so that one decided this morning is not pending again offline. */
   private follow(records: Defect[]): void {
     const changed = new Map(records.map((record) => [record.id, record]));
     for (const area of this.areas) {

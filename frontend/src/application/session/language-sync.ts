@@ -1,3 +1,4 @@
+import { logged } from '../log';
 import type { PreferenceStore } from '../preferences';
 import type { Session } from './session';
 
@@ -10,7 +11,7 @@ export function syncLanguage(session: Session, preferences: PreferenceStore): vo
       session.api.updateAccount({ language }).then(
         (account) => session.account.setState(account),
         // Tried again when the account is next fetched, as it is on each reconnect.
-        () => undefined,
+        logged('save the language'),
       );
     } else if (accountLanguage && (isLanguageUnsent || language !== accountLanguage)) {
       preferences.setState({ language: accountLanguage, isLanguageUnsent: false });

@@ -1,4 +1,7 @@
-export type AddressResult = { address: string } | { fault: 'invalid' | 'needs_https' };
+import { z } from 'zod';
+
+export type AddressFault = 'invalid' | 'needs_https';
+type AddressResult = { address: string } | { fault: AddressFault };
 
 const ADDRESS =
   /^(https?):\/\/([\p{L}\d._-]+|\[[\da-f:]+\])(:\d{1,5})?((?:\/[^\s/?#]+)*?)(?:\/api)?\/*$/iu;
@@ -16,4 +19,14 @@ export function parseServerAddress(
   return address.startsWith('https') || allowsPlainHttp(address)
     ? { address }
     : { fault: 'needs_https' };
+}
+
+export function serverAddressSchema(
+  allowsPlainHttp: (address: string) => boolean,
+): z.ZodType<string> {
+  return z.string().transform((typed, context) => {
+    const result = parseServerAddress(typed, allowsPlainHttp);
+    if ('fault' in result) context.addIssue(result.fault);
+    return 'address' in result ? result.address : typed;
+  });
 }

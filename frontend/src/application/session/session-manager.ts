@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/src/api/api';
 import { clearCachedValues, withRoomFromCache } from '../cache/query-storage';
 import type { Device } from '../device';
+import { logged } from '../log';
 import { Session } from './session';
 import { ownerOf, StoredSession, type Profile, type Tokens } from './stored-session';
 
@@ -81,7 +82,7 @@ export class SessionManager {
     // With no signal the token cannot be revoked, but it leaves the phone all the same.
     session.api
       .logout({ refreshToken: session.tokens.current().refreshToken })
-      .catch(() => undefined);
+      .catch(logged('revoke the session'));
     await this.close(session, null);
   }
 

@@ -10,8 +10,10 @@ import { Thumbnails } from '../cache/thumbnails';
 import type { Device } from '../device';
 import { Connection } from '../live/connection';
 import { LiveSync } from '../live/live-sync';
+import { logged } from '../log';
+import type { Stop } from '../stop-all';
 import { ownerOf, type Profile, type StoredSession, type Tokens } from './stored-session';
-import { TokenKeeper } from './token-keeper';
+import { TokenManager } from './token-manager';
 
 /** A smaller difference is the delay of the reply, not an error of the phone's clock. */
 const CLOCK_TOLERANCE_MS = 3 * SECOND_MS;
@@ -38,9 +40,9 @@ export class Session {
   /** For the user's own work. Put `owner` in the keys. */
   readonly storage: KeyValueStore;
   readonly cacheFiles: CacheFiles;
-  readonly tokens: TokenKeeper;
+  readonly tokens: TokenManager;
   private readonly queryStorage: QueryStorage;
-  private readonly endings: (() => void)[] = [];
+  private readonly stops: (() => void)[] = [];
   private clockOffsetMs: number;
   private hasEnded = false;
 
@@ -53,7 +55,7 @@ export class Session {
     this.storage = withRoomFromCache(device.storage);
     this.cacheFiles = device.cacheFiles;
     this.connection = new Connection(() => this.api.health());
-    this.tokens = new TokenKeeper(options.tokens, {
+    this.tokens = new TokenManager(options.tokens, {
       refresh: (refreshToken) => this.api.refresh({ refreshToken }),
       onGrant: ({ user, organization, ...tokens }) => {
         void stored.saveTokens(this.owner, tokens);
@@ -79,8 +81,8 @@ export class Session {
   /** The server's time, right even when the phone's clock is not. */
   readonly now = (): number => Date.now() + this.clockOffsetMs;
 
-  onEnd(ending: () => void): void {
-    this.endings.push(ending);
+  onEnd(...stops: Stop[]): void {
+    this.stops.push(...stops);
   }
 
   async start(): Promise<void> {
@@ -90,7 +92,7 @@ export class Session {
       this.live.connect();
       void this.connection.check();
     };
-    this.endings.push(
+    this.onEnd(
       this.live.on('stale', () => this.fetchAgain()),
       // Behind a proxy that blocks sockets, this is the only cue to catch up.
       this.connection.onReconnect(() => this.fetchAgain()),
@@ -108,17 +110,16 @@ export class Session {
     this.hasEnded = true;
     this.live.stop();
     this.tokens.forget();
-    for (const ending of this.endings.splice(0)) ending();
+    for (const stop of this.stops.splice(0)) stop();
     await this.queryStorage.stop();
     this.queryClient.clear();
   }
 
   private fetchAgain(): void {
     void this.queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-    this.api.getAccount().then(
-      (account) => this.account.setState(account),
-      () => undefined,
-    );
+    this.api
+      .getAccount()
+      .then((account) => this.account.setState(account), logged('fetch the account'));
   }
 
   private accountChanged({ user }: Account, before: Account): void {

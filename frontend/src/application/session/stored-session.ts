@@ -1,7 +1,9 @@
 import { accountSchema } from '@road-inspect/domain';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { KeyValueStore } from '@/src/services/key-value-store';
 import type { SecretStore } from '@/src/services/secret-store';
+import { logged } from '../log';
 import { readStored } from '../stored-json';
 
 const PROFILE_KEY = 'session';
@@ -38,7 +40,7 @@ export function ownerOf({
 
 /** Tokens live in the keychain, which takes only small values; the rest lives beside the cache. */
 export class StoredSession {
-  private writing: Promise<unknown> = Promise.resolve();
+  private readonly limit = pLimit(1);
 
   constructor(
     private readonly storage: KeyValueStore,
@@ -55,26 +57,25 @@ export class StoredSession {
   }
 
   saveProfile(profile: Profile): Promise<unknown> {
-    return this.inTurn(() =>
+    return this.inOrder(() =>
       this.storage.set(PROFILE_KEY, JSON.stringify({ ...profile, format: 1 })),
     );
   }
 
   saveTokens(owner: string, { accessToken, refreshToken }: Tokens): Promise<unknown> {
-    return this.inTurn(() =>
+    return this.inOrder(() =>
       this.secrets.set(TOKENS_KEY, JSON.stringify({ owner, accessToken, refreshToken })),
     );
   }
 
   clear(): Promise<unknown> {
-    return this.inTurn(() =>
+    return this.inOrder(() =>
       Promise.allSettled([this.storage.remove(PROFILE_KEY), this.secrets.remove(TOKENS_KEY)]),
     );
   }
 
   /** In order, so that a slow save cannot undo a sign-out. A failed one costs only a new sign-in. */
-  private inTurn(write: () => Promise<unknown>): Promise<unknown> {
-    this.writing = this.writing.then(write).catch(() => undefined);
-    return this.writing;
+  private inOrder(write: () => Promise<unknown>): Promise<unknown> {
+    return this.limit(write).catch(logged('store the session'));
   }
 }

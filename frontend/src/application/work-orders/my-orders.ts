@@ -1,13 +1,10 @@
 import { MINUTE_MS, type Photo, type WorkOrder } from '@road-inspect/domain';
-import { QueryObserver, skipToken } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver, skipToken } from '@tanstack/react-query';
+import { rowsOfPages } from '../live/patch-list';
+import { logged } from '../log';
 import type { Session } from '../session/session';
-import {
-  MOST_ORDERS_KEPT,
-  MY_OPEN_ORDERS,
-  ORDER_KEYS,
-  orderCacheOf,
-  type TimelinesById,
-} from './order-cache';
+import { stopAll } from '../stop-all';
+import { MY_OPEN_ORDERS, myTimelinesKey, orderRecords } from './order-records';
 import { fetchTimeline, isWholeTimeline } from './timeline';
 
 /** Catches up where a proxy blocks the event socket. */
@@ -28,14 +25,14 @@ async function storeDetails(
   signal: AbortSignal,
 ): Promise<void> {
   const { api, queryClient } = session;
-  const held = queryClient.getQueryData<TimelinesById>(ORDER_KEYS.myTimelines) ?? {};
-  let timelines: TimelinesById = Object.fromEntries(orders.map(({ id }) => [id, held[id] ?? []]));
-  queryClient.setQueryData(ORDER_KEYS.myTimelines, timelines);
+  const held = queryClient.getQueryData(myTimelinesKey()) ?? {};
+  let timelines = Object.fromEntries(orders.map(({ id }) => [id, held[id] ?? []]));
+  queryClient.setQueryData(myTimelinesKey(), timelines);
   for (const order of orders) {
     if (isWholeTimeline(timelines[order.id] ?? [], order)) continue;
     timelines = { ...timelines, [order.id]: await fetchTimeline(api, order.id, signal) };
     if (signal.aborted) return;
-    queryClient.setQueryData(ORDER_KEYS.myTimelines, timelines);
+    queryClient.setQueryData(myTimelinesKey(), timelines);
   }
   const records = orders.flatMap(({ id, defect }) => [defect, ...(timelines[id] ?? [])]);
   await storeThumbnails(
@@ -47,40 +44,30 @@ async function storeDetails(
 
 /** Keeps the user's open orders on the phone, with their timelines and thumbnails, opened or not. */
 export function keepMyOrdersOnPhone(session: Session): () => void {
-  const { api, queryClient } = session;
-  const orders = new QueryObserver(queryClient, {
-    queryKey: ORDER_KEYS.myOrders,
-    queryFn: async ({ signal }) => {
-      const cache = orderCacheOf(session);
-      const fetching = api.listWorkOrders(
-        { ...MY_OPEN_ORDERS, limit: MOST_ORDERS_KEPT },
-        { signal },
-      );
-      const [{ items }, changed] = await cache.withChangesDuring(fetching);
-      return cache.myOrdersAmong([...items, ...changed]);
-    },
+  const { queryClient } = session;
+  const orders = new InfiniteQueryObserver(queryClient, {
+    ...orderRecords(session).listOptions(MY_OPEN_ORDERS),
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
   // Observed only so that the cache never drops it as unused.
   const timelines = new QueryObserver(queryClient, {
-    queryKey: ORDER_KEYS.myTimelines,
+    queryKey: myTimelinesKey(),
     queryFn: skipToken,
   });
 
   let storing = new AbortController();
-  const stops = [
+  return stopAll(
+    () => storing.abort(),
     timelines.subscribe(() => undefined),
     orders.subscribe(({ data, isSuccess, isFetching }) => {
       if (!isSuccess || isFetching) return;
       storing.abort();
       storing = new AbortController();
       // What fails here is tried again when the orders are next fetched, as on reconnecting.
-      storeDetails(session, data, storing.signal).catch(() => undefined);
+      storeDetails(session, rowsOfPages(data.pages), storing.signal).catch(
+        logged('store my orders'),
+      );
     }),
-  ];
-  return () => {
-    storing.abort();
-    for (const stop of stops) stop();
-  };
+  );
 }

@@ -40,8 +40,8 @@ export async function fetchTimeline(
   return timeline;
 }
 
-/** Why an order stands still: the milestone that put it on hold or cancelled it. */
-export function reasonForStandstill(
+/** The milestone that put an order on hold or cancelled it. */
+export function holdOrCancelMilestone(
   status: OrderStatus,
   timeline: readonly Milestone[],
 ): Milestone | undefined {

@@ -2,19 +2,19 @@ import { distanceM, type Asset, type LatLng } from '@road-inspect/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsset } from '@/src/hooks/use-asset';
-import { useInspections } from '@/src/hooks/use-inspections';
-import { useAssetTypeName } from '@/src/hooks/map/use-asset-type-name';
+import { useAsset } from '@/src/hooks/assets/use-asset';
+import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { useInspections } from '@/src/hooks/inspections/use-inspections';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { useMay } from '@/src/hooks/use-session';
+import { roadBeside } from '../inspections/AssetRow';
 import { InspectionCard } from '../inspections/InspectionCard';
 import { ResultTag } from '../inspections/ResultTag';
 import { AssetIcon } from '../map/MapIcon';
 import { MiniMap } from '../map/MiniMap';
-import { AppText, BlankSlate, Button, Capitals, ListPage, Page, QueryFallback, Row } from '../ui';
-import { roadBeside } from './AssetRow';
+import { AppText, Button, Capitals, EmptyState, ListPage, Row, WaitingPage } from '../ui';
 
 function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | null }): ReactNode {
   const { t } = useTranslation();
@@ -66,7 +66,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
         </>
       }
       empty={
-        <BlankSlate
+        <EmptyState
           icon="clipboard"
           title={t('assets.noInspections')}
           hint={t('assets.noInspectionsHint')}
@@ -91,9 +91,5 @@ export function AssetScreen(): ReactNode {
   const position = useRoughPosition(10);
   const query = useAsset(id, position);
   if (query.data) return <AssetDetail asset={query.data} position={position} />;
-  return (
-    <Page>
-      <QueryFallback query={query} />
-    </Page>
-  );
+  return <WaitingPage query={query} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { DraftHandle } from '@/src/application/outbox/draft';
 import { showToast } from '@/src/context/overlays';
-import { useConfirmedDiscard } from '@/src/hooks/use-confirmed-discard';
+import { useConfirmedDiscard } from '@/src/hooks/outbox/use-confirmed-discard';
 import { Button, Notice } from '../ui';
 
 /** Says that a form was taken up from its draft, or that the phone has no room to keep one. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LikelyDuplicate } from '@/src/application/nearby/find-open-defects';
+import type { LikelyDuplicate } from '@/src/application/defects/find-open-defects';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { AppText, Card, Column, Icon, Row, Thumbnail } from '../ui';

@@ -2,7 +2,7 @@ import type { LatLng } from '@road-inspect/domain';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { defectForm, inspectionForm } from '@/src/application/capture-forms';
+import { defectForm, inspectionForm } from '@/src/application/capture/capture-forms';
 import { Segmented } from '../ui';
 
 const FORMS = { defect: defectForm, inspection: inspectionForm };

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 import type { DraftHandle } from '@/src/application/outbox/draft';
 import { askToConfirm } from '@/src/context/overlays';
 import { useFormat } from '@/src/hooks/use-format';
-import { useLocalPhotos } from '@/src/hooks/use-local-photos';
+import { useLocalPhotos } from '@/src/hooks/photos/use-local-photos';
 import { radii, space, themedStyles, useTheme } from '@/src/theme';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { Button, Field, Icon, Row, Thumbnail, Touchable } from '../ui';
-import { PhotoTroubleNotice } from './PhotoTroubleNotice';
+import { PhotoErrorNotice } from './PhotoErrorNotice';
 
 const TILE_HEIGHT = 92;
 
@@ -25,7 +25,7 @@ export function PhotoField({
   const { number } = useFormat();
   const styles = useStyles();
   const { tones } = useTheme();
-  const { photos: names, preparing, photoTrouble } = useStore(draft.store);
+  const { photos: names, preparing, photoError } = useStore(draft.store);
   const photos = useLocalPhotos(names);
   const [viewed, setViewed] = useState<string | null>(null);
   const viewedIndex = photos.findIndex(({ key }) => key === viewed);
@@ -98,7 +98,7 @@ export function PhotoField({
           />
         </Row>
       )}
-      <PhotoTroubleNotice trouble={photoTrouble} />
+      <PhotoErrorNotice trouble={photoError} />
       {viewedIndex >= 0 && (
         <PhotoViewer photos={photos} firstIndex={viewedIndex} onClose={() => setViewed(null)} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ROUGH_ACCURACY_M } from '@/src/application/place';
-import { useDraftPlace, type PlacedDraft } from '@/src/hooks/use-draft-place';
+import { ROUGH_ACCURACY_M } from '@/src/application/capture/place';
+import { useDraftPlace, type PlacedDraft } from '@/src/hooks/capture/use-draft-place';
 import { useFormat } from '@/src/hooks/use-format';
 import { PinPicker } from '../map/PinPicker';
 import { AppText, Button, Field, Notice, Row, Tag } from '../ui';

@@ -2,14 +2,25 @@ import { OPEN_ORDER_STATUSES, VEHICLE_STATUSES, type Dashboard } from '@road-ins
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { OrderListFilter } from '@/src/application/work-orders/order-list-filter';
 import { useFormat } from '@/src/hooks/use-format';
 import { useMay } from '@/src/hooks/use-session';
 import { space } from '@/src/theme';
 import { STATUS_LOOKS } from '../fleet/vehicle-looks';
-import { AppText, Capitals, Card, Column, FigureStrip, Icon, ProgressRing, Row } from '../ui';
+import {
+  AppText,
+  Capitals,
+  Card,
+  Column,
+  FigureStrip,
+  Icon,
+  ordersLink,
+  ProgressRing,
+  Row,
+} from '../ui';
 
-function openOrders(filter: { status: string } | { due: 'overdue' }): void {
-  router.dismissTo({ pathname: '/work-orders', params: { scope: 'organization', ...filter } });
+function openOrders(filter: OrderListFilter): void {
+  router.dismissTo(ordersLink({ scope: 'organization', ...filter }));
 }
 
 export function OrderFigures({ open, overdue }: Dashboard['workOrders']): ReactNode {
@@ -23,7 +34,7 @@ export function OrderFigures({ open, overdue }: Dashboard['workOrders']): ReactN
           {
             label: t('dashboard.open'),
             value: number(open),
-            onPress: () => openOrders({ status: OPEN_ORDER_STATUSES.join(',') }),
+            onPress: () => openOrders({ status: [...OPEN_ORDER_STATUSES] }),
             testID: 'dashboard-orders-open',
           },
           {

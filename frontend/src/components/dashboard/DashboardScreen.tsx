@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDashboard } from '@/src/hooks/use-dashboard';
+import { useDashboard } from '@/src/hooks/dashboard/use-dashboard';
 import { useFormat } from '@/src/hooks/use-format';
 import { space } from '@/src/theme';
-import { SimulatedTag } from '../shell/SimulatedTag';
+import { SimulatedTag } from '../accounts/SimulatedTag';
 import { Button, Column, DataAge, Page, QueryFallback } from '../ui';
 import { DeviceFigures, FleetFigures, OrderFigures } from './DashboardCards';
 import { SeverityBars } from './SeverityBars';

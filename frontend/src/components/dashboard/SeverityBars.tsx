@@ -10,6 +10,7 @@ import {
   Capitals,
   Card,
   Column,
+  findingsLink,
   Icon,
   ProgressBar,
   Row,
@@ -20,8 +21,9 @@ import {
 const WORST_FIRST = [...SEVERITIES].reverse();
 
 function openFindings(severity?: number): void {
-  const status = OPEN_DEFECT_STATUSES.join(',');
-  router.dismissTo({ pathname: '/findings', params: { status, ...(severity && { severity }) } });
+  router.dismissTo(
+    findingsLink({ status: [...OPEN_DEFECT_STATUSES], severity: severity ? [severity] : [] }),
+  );
 }
 
 export function SeverityBars({ total, bySeverity }: Dashboard['openDefects']): ReactNode {

@@ -1,6 +1,7 @@
-import type { Correction, Defect } from '@road-inspect/domain';
-import { useState, type ReactNode } from 'react';
+import { correctionSchema, type Correction, type Defect } from '@road-inspect/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useForm } from '@/src/hooks/use-form';
 import { SeverityTiles } from '../capture/SeverityTiles';
 import { Button, SelectField, Sheet } from '../ui';
 import { defectFilterGroups } from './DefectFilterFields';
@@ -20,8 +21,10 @@ export function CorrectionSheet({
 }: CorrectionSheetProps): ReactNode {
   const { t } = useTranslation();
   const groups = defectFilterGroups(t);
-  const [type, setType] = useState(defect.type);
-  const [severity, setSeverity] = useState(defect.severity);
+  const form = useForm(
+    { type: defect.type, severity: defect.severity },
+    { schema: correctionSchema },
+  );
   return (
     <Sheet
       isOpen={isOpen}
@@ -34,13 +37,13 @@ export function CorrectionSheet({
           tone="live"
           icon="check"
           label={t('defects.validate')}
-          onPress={() => onValidate({ type, severity })}
+          onPress={() => form.submit(onValidate)}
           testID="correction-confirm"
         />
       }
     >
-      <SelectField {...groups.type} value={type} onChange={setType} testID="correction-type" />
-      <SeverityTiles value={severity} onChange={setSeverity} testID="correction-severity" />
+      <SelectField {...groups.type} {...form.field('type')} testID="correction-type" />
+      <SeverityTiles {...form.field('severity')} testID="correction-severity" />
     </Sheet>
   );
 }

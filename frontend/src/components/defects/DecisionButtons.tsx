@@ -12,7 +12,7 @@ interface DecisionButtonsProps {
   onDecide: (verdict: Verdict) => void;
   /** The decision that is on its way. */
   busyWith?: ReviewStep['action'] | undefined;
-  /** Beside the way to correct. */
+  /** Shown beside the Correct button. */
   children?: ReactNode;
 }
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { roadText } from '@/src/hooks/use-defect-words';
+import { roadText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { AppText, Card, Column, Icon, Row, SeverityBadge, Thumbnail, Touchable } from '../ui';

@@ -12,7 +12,7 @@ export const STATUS_LOOKS: Record<DefectStatus, { tone: Tone; icon: IconName }> 
   resolved: { tone: 'live', icon: 'check-circle' },
 };
 
-/** A defect's status or, until the server has it, how its sending stands. */
+/** A defect's status or, until the server has it, its upload status. */
 export function DefectStatusTag({
   defect,
   testID,

@@ -1,7 +1,7 @@
 import { LIMITS, REJECT_PRESETS, rejectionSchema, type RejectPreset } from '@road-inspect/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { haptics } from '@/src/services/haptics';
+import { useForm } from '@/src/hooks/use-form';
 import { Button, Card, LinkRow, Sheet, TextField, type IconName } from '../ui';
 
 const PRESET_ICONS: Record<RejectPreset, IconName> = {
@@ -21,15 +21,11 @@ interface RejectSheetProps {
 /** One tap on a preset rejects. Typed text outlasts the sheet being closed, and a failed send. */
 export function RejectSheet({ isOpen, onReject, onClose }: RejectSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [hasTried, setTried] = useState(false);
-  const reason = rejectionSchema.safeParse({ reason: text }).data?.reason;
-
-  function rejectWithText(): void {
-    setTried(true);
-    if (reason) onReject(reason);
-    else haptics.error();
-  }
+  const form = useForm(
+    { reason: '' },
+    { schema: rejectionSchema, messages: { reason: t('defects.reasonRequired') } },
+  );
+  const rejectWithText = (): void => form.submit(({ reason }) => onReject(reason));
 
   return (
     <Sheet
@@ -41,11 +37,9 @@ export function RejectSheet({ isOpen, onReject, onClose }: RejectSheetProps): Re
         <>
           <TextField
             label={t('defects.otherReason')}
-            value={text}
+            {...form.text('reason')}
             maxLength={LIMITS.noteLength}
             returnKeyType="send"
-            error={hasTried && !reason ? t('defects.reasonRequired') : undefined}
-            onChangeText={setText}
             onSubmitEditing={rejectWithText}
             testID="reject-reason"
           />

@@ -1,16 +1,14 @@
-import { BRIEFING_QUERIES, type FindingsPreview, type Today } from '@road-inspect/domain';
+import { TODAY_QUERIES, type FindingsPreview, type Today } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { filterToParams } from '@/src/application/defects/findings-filter';
-import { totalValues } from '@/src/hooks/use-defect-words';
+import { totalValues } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { DefectLink } from '../defects/DefectCard';
-import { reviewLink } from '../review/review-link';
-import { TaskCard } from '../today/TaskCard';
-import { FigureStrip, Row } from '../ui';
+import { FigureStrip, findingsLink, Row, TaskCard } from '../ui';
+import { reviewLink } from './review-link';
 
 const DISTANCE_STEP_M = 50;
 const SHOWN_ROWS = 2;
@@ -87,7 +85,7 @@ export function SevereFindingsCard({ today }: { today: Today }): ReactNode {
       action={{
         label: t('findings.today.startReview'),
         onPress: () =>
-          router.push(reviewLink({ severity: BRIEFING_QUERIES.severe.severity }, 'worst')),
+          router.push(reviewLink({ severity: TODAY_QUERIES.severe.severity }, 'worst')),
       }}
       testID="today-severe"
     >
@@ -110,11 +108,7 @@ export function FailedRepairsCard({ today }: { today: Today }): ReactNode {
       hint={t('findings.today.failedRepairsHint')}
       action={{
         label: t('findings.today.seeAll'),
-        onPress: () =>
-          router.navigate({
-            pathname: '/findings',
-            params: filterToParams(BRIEFING_QUERIES.failedRepairs),
-          }),
+        onPress: () => router.navigate(findingsLink(TODAY_QUERIES.failedRepairs)),
       }}
       testID="today-failed-repairs"
     >

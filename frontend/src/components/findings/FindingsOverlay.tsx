@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { FindingsFilter } from '@/src/application/defects/findings-filter';
+import type { FindingsFilter } from '@/src/application/findings/findings-filter';
 import { useMay, useOnline } from '@/src/hooks/use-session';
 import { radii, space, themedStyles } from '@/src/theme';
-import { reviewLink } from '../review/review-link';
+import { reviewLink } from './review-link';
 import { Button, useBottomRoom } from '../ui';
 
 interface FindingsOverlayProps {

@@ -1,24 +1,24 @@
 import { DEFECT_SORTS, type Defect } from '@road-inspect/domain';
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  filterToParams,
+  findingsFilterSchema,
   needsPosition,
   type FindingsFilter,
-} from '@/src/application/defects/findings-filter';
-import { totalValues } from '@/src/hooks/use-defect-words';
-import { useFilterParams, useFindings } from '@/src/hooks/use-findings';
+} from '@/src/application/findings/findings-filter';
+import { totalValues } from '@/src/hooks/defects/use-defect-words';
+import { useFindings } from '@/src/hooks/findings/use-findings';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { useAccount } from '@/src/hooks/use-session';
+import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { sizes } from '@/src/theme';
 import { DefectCard } from '../defects/DefectCard';
-import { BlankSlate, IconButton, ListPage, Notice, RemovableChip, Row, Segmented } from '../ui';
+import { EmptyState, FilterChips, IconButton, ListPage, Notice, Segmented } from '../ui';
 import { activeFilters } from './active-filters';
-import { FilterSheet } from './FilterSheet';
+import { FindingsFilterSheet } from './FindingsFilterSheet';
 import { FindingsOverlay } from './FindingsOverlay';
 import { PositionNotice } from './PositionNotice';
 import { useListHold } from './use-list-hold';
@@ -31,7 +31,7 @@ export function FindingsScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { organization } = useAccount();
-  const filter = useFilterParams();
+  const { filter, setFilter } = useUrlFilter(findingsFilterSchema);
   const hold = useListHold();
   const { query, rows, waiting, count, isPartial } = useFindings(filter, hold.isHeld);
   const origin = useRoughPosition(DISTANCE_STEP_M);
@@ -46,7 +46,7 @@ export function FindingsScreen(): ReactNode {
   }
 
   function changeFilter(next: FindingsFilter): void {
-    router.setParams(filterToParams(next));
+    setFilter(next);
     goToTop();
   }
 
@@ -59,18 +59,7 @@ export function FindingsScreen(): ReactNode {
         onChange={(sort) => changeFilter({ ...filter, sort })}
         testID="findings-sort"
       />
-      {active.length > 0 && (
-        <Row wrap>
-          {active.map(({ id, label, without }) => (
-            <RemovableChip
-              key={id}
-              label={label}
-              onRemove={() => changeFilter(without)}
-              testID={`findings-chip-${id}`}
-            />
-          ))}
-        </Row>
-      )}
+      <FilterChips active={active} onChange={changeFilter} testID="findings-chip" />
       {needsPosition(filter) && <PositionNotice />}
       {isPartial && (
         <Notice
@@ -108,7 +97,7 @@ export function FindingsScreen(): ReactNode {
         renderItem={(defect) => <DefectCard defect={defect} origin={origin} />}
         controls={controls}
         empty={
-          <BlankSlate
+          <EmptyState
             icon="search"
             title={t('findings.empty')}
             hint={active.length === 0 && !isPartial ? t('findings.emptyHint') : undefined}
@@ -140,7 +129,7 @@ export function FindingsScreen(): ReactNode {
         }}
       />
       {isFiltering && (
-        <FilterSheet
+        <FindingsFilterSheet
           filter={filter}
           result={count && t('findings.show', totalValues(format, count))}
           onChange={changeFilter}

@@ -1,21 +1,15 @@
 import type { TFunction } from 'i18next';
-import type { FindingsFilter } from '@/src/application/defects/findings-filter';
+import type { FindingsFilter } from '@/src/application/findings/findings-filter';
 import type { Formats } from '@/src/i18n/formats';
 import { DEFECT_FILTER_NAMES, defectFilterGroups } from '../defects/DefectFilterFields';
+import { activeFiltersOf, type ActiveFilter } from '../ui';
 
-export interface ActiveFilter {
-  id: string;
-  label: string;
-  without: FindingsFilter;
-}
-
-/** Each choice in force, in words, with the filter that is left when it is taken away. */
 export function activeFilters(
   t: TFunction,
   format: Formats,
   filter: FindingsFilter,
   roadName: string | null | undefined,
-): ActiveFilter[] {
+): ActiveFilter<FindingsFilter>[] {
   const groups = defectFilterGroups(t);
   const chosen = DEFECT_FILTER_NAMES.flatMap((name) => {
     const values: (string | number)[] = filter[name] ?? [];
@@ -36,8 +30,5 @@ export function activeFilters(
     from: from && t('findings.filter.since', { date: format.calendarDate(from) }),
     to: to && t('findings.filter.until', { date: format.calendarDate(to) }),
   };
-  const single = Object.entries(labels).flatMap(([id, label]) =>
-    label ? { id, label, without: { ...filter, [id]: undefined } } : [],
-  );
-  return [...single, ...chosen];
+  return [...activeFiltersOf(filter, labels), ...chosen];
 }

@@ -1,8 +1,8 @@
 import { VEHICLE_STATUSES } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LegendEntry } from '../map/LegendEntry';
 import { MapIcon } from '../map/MapIcon';
-import { LegendEntry } from '../map/tab/DefectLegend';
 import { Section } from '../ui';
 
 export function FleetLegend(): ReactNode {

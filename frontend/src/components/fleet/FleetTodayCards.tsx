@@ -7,12 +7,11 @@ import { useFleetToday } from '@/src/hooks/fleet/use-fleet-today';
 import { useVehicles } from '@/src/hooks/fleet/use-live-list';
 import { useFormat } from '@/src/hooks/use-format';
 import { space } from '@/src/theme';
-import { BADGE_LOOKS } from '../devices/device-looks';
-import { TaskCard } from '../today/TaskCard';
-import { Column, FigureStrip, IconDisc, LinkRow } from '../ui';
+import { Column, FigureStrip, IconDisc, LinkRow, TaskCard } from '../ui';
+import { BADGE_LOOKS } from './devices/device-looks';
 import { LivePause } from './LivePause';
-import { STATUS_LOOKS } from './vehicle-looks';
 import { openDevice, openVehicle } from './vehicle-links';
+import { STATUS_LOOKS } from './vehicle-looks';
 import { VehicleRow } from './VehicleRow';
 
 /** Vehicles that fell silent and devices that failed. Nothing when there are none. */

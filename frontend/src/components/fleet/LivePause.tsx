@@ -5,7 +5,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useLiveState } from '@/src/hooks/use-session';
 import { Notice } from '../ui';
 
-/** Says that a list stands still, and since when. Nothing while it is live. */
+/** Says that a list is not updating, and since when. Nothing while it is live. */
 export function LivePause<Item extends { id: string }>({
   list,
 }: {

@@ -1,13 +1,22 @@
-import { SECOND_MS, vehicleStatusOf, type LatLng } from '@road-inspect/domain';
+import {
+  SECOND_MS,
+  vehicleStatusOf,
+  type LatLng,
+  type NearVehicle,
+  type Page,
+} from '@road-inspect/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineKey } from '@/src/application/cache/query-keys';
 import { useFormat } from '@/src/hooks/use-format';
 import { useMay, useOnline, useSession } from '@/src/hooks/use-session';
 import { AppText, Button, Card, Notice, Section, Spinner } from '../ui';
 import { openVehicle } from './vehicle-links';
 import { VehicleRow } from './VehicleRow';
+
+const nearestKey = defineKey<Page<NearVehicle> & { asOf: number }, [LatLng]>('nearest-vehicles');
 
 const REFRESH_MS = 10 * SECOND_MS;
 
@@ -19,7 +28,7 @@ export function NearestVehicles({ place: { lat, lng } }: { place: LatLng }): Rea
   const online = useOnline();
   const isAllowed = useMay('monitor_fleet');
   const { data, error, refetch } = useQuery({
-    queryKey: ['nearest-vehicles', lat, lng],
+    queryKey: nearestKey({ lat, lng }),
     queryFn: async ({ signal }) => ({
       ...(await api.listNearestVehicles({ lat, lng }, { signal })),
       asOf: now(),

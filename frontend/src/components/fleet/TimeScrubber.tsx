@@ -24,7 +24,7 @@ interface TimeScrubberProps {
 
 const percent = (share: number): DimensionValue => `${100 * share}%`;
 
-/** Drives stand tall, stops lie low, and gaps leave the bare line. */
+/** Drives are tall bars, stops are short ones, and gaps have none. */
 const StageBars = memo(function StageBars({ axis }: { axis: TimeAxis }): ReactNode {
   const styles = useStyles();
   return axis.stretches.map(

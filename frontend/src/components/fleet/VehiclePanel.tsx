@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLiveItem, type Watched } from '@/src/hooks/fleet/use-live-list';
 import { useMay } from '@/src/hooks/use-session';
-import { PanelHeading } from '../map/tab/PanelHeading';
+import { PanelHeading } from '../map/PanelHeading';
 import { Button, IconDisc, Row } from '../ui';
 import { openVehicle } from './vehicle-links';
 import { STATUS_LOOKS } from './vehicle-looks';

@@ -14,10 +14,10 @@ import {
 import { useTrail } from '@/src/hooks/fleet/use-trail';
 import { useFormat } from '@/src/hooks/use-format';
 import { space } from '@/src/theme';
-import { LiveDeviceCard } from '../devices/DeviceCard';
-import { SimulatedTag } from '../shell/SimulatedTag';
+import { LiveDeviceCard } from './devices/DeviceCard';
+import { SimulatedTag } from '../accounts/SimulatedTag';
 import {
-  BlankSlate,
+  EmptyState,
   Button,
   Card,
   Column,
@@ -106,7 +106,7 @@ export function VehicleScreen(): ReactNode {
     return (
       <Page>
         {isLoaded ? (
-          <BlankSlate icon="truck" title={t('fleet.unknown')} testID="vehicle-unknown" />
+          <EmptyState icon="truck" title={t('fleet.unknown')} testID="vehicle-unknown" />
         ) : (
           <QueryFallback query={progress} />
         )}

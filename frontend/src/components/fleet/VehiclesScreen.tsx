@@ -3,30 +3,33 @@ import {
   VEHICLE_STATUSES,
   vehicleStatusOf,
   type Vehicle,
-  type VehicleStatus,
 } from '@road-inspect/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { searchFilterSchema } from '@/src/application/url-filter';
 import { usePicked, useProgress, useVehicles, type Watched } from '@/src/hooks/fleet/use-live-list';
-import { useDebounced } from '@/src/hooks/use-debounced';
 import { useFormat } from '@/src/hooks/use-format';
 import { useMay } from '@/src/hooks/use-session';
+import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { radii } from '@/src/theme';
-import { SimulatedTag } from '../shell/SimulatedTag';
-import { BlankSlate, Card, ListPage, SearchField } from '../ui';
+import { SimulatedTag } from '../accounts/SimulatedTag';
+import { Card, EmptyState, ListPage, SearchField } from '../ui';
 import { LivePause } from './LivePause';
 import { StatusFilter } from './StatusFilter';
 import { openVehicle, showOnMap } from './vehicle-links';
 import { VehicleRow } from './VehicleRow';
+
+const filterSchema = searchFilterSchema.extend({ status: z.enum(VEHICLE_STATUSES).optional() });
 
 /** "nka1234" finds the plate NKA-1234. */
 function squeeze(text: string): string {
   return foldForSearch(text).replace(/[\s-]/g, '');
 }
 
-/** Answers once for each vehicle, since it is asked again on every ping. */
+/** Memoized for each vehicle, since it runs again on every ping. */
 function matcherFor(search: string): (vehicle: Vehicle) => boolean {
   const wanted = squeeze(search);
   const answers = new Map<string, boolean>();
@@ -81,13 +84,10 @@ const LiveVehicleRow = memo(function LiveVehicleRow({
 
 export function VehiclesScreen(): ReactNode {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ status?: string; opens?: string }>();
-  const [status, setStatus] = useState<VehicleStatus | undefined>(
-    VEHICLE_STATUSES.find((known) => known === params.status),
-  );
-  const [search, setSearch] = useState('');
-  const settledSearch = useDebounced(search);
-  const matches = useMemo(() => matcherFor(settledSearch), [settledSearch]);
+  const params = useLocalSearchParams<{ opens?: string }>();
+  const { filter, setFilter, change, search } = useUrlFilter(filterSchema);
+  const { status, q = '' } = filter;
+  const matches = useMemo(() => matcherFor(q), [q]);
   const vehicles = useVehicles();
   const ids = usePicked(
     vehicles,
@@ -101,10 +101,6 @@ export function VehiclesScreen(): ReactNode {
         .map(({ id }) => id),
   );
   const onOpen = useMay('monitor_fleet') && params.opens !== 'map' ? openVehicle : showOnMap;
-  const clear = (): void => {
-    setSearch('');
-    setStatus(undefined);
-  };
 
   return (
     <ListPage
@@ -119,25 +115,24 @@ export function VehiclesScreen(): ReactNode {
       renderItem={(id) => <LiveVehicleRow vehicles={vehicles} id={id} onOpen={onOpen} />}
       controls={
         <>
-          <SearchField
-            label={t('fleet.search')}
-            value={search}
-            onChangeText={setSearch}
-            testID="vehicles-search"
+          <SearchField label={t('fleet.search')} {...search} testID="vehicles-search" />
+          <StatusFilter
+            vehicles={vehicles}
+            value={status}
+            onChange={(chosen) => change({ status: chosen })}
           />
-          <StatusFilter vehicles={vehicles} value={status} onChange={setStatus} />
           <LivePause list={vehicles} />
         </>
       }
       empty={
-        status || settledSearch ? (
-          <BlankSlate
+        status || q ? (
+          <EmptyState
             icon="search"
             title={t('fleet.noMatch')}
-            action={{ label: t('common.clearFilters'), onPress: clear }}
+            action={{ label: t('common.clearFilters'), onPress: () => setFilter({}) }}
           />
         ) : (
-          <BlankSlate icon="truck" title={t('fleet.none')} hint={t('fleet.noneHint')} />
+          <EmptyState icon="truck" title={t('fleet.none')} hint={t('fleet.noneHint')} />
         )
       }
       testID="vehicles"

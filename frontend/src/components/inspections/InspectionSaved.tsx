@@ -3,8 +3,9 @@ import { router, type Href } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ChosenAsset, DefectDraft } from '@/src/application/capture-forms';
-import { useAssetTypeName } from '@/src/hooks/map/use-asset-type-name';
+import type { ChosenAsset, DefectDraft } from '@/src/application/capture/capture-forms';
+import { logged } from '@/src/application/log';
+import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { space } from '@/src/theme';
 import { UnsentNotice } from '../outbox/UnsentNotice';
 import { AppText, Button, Card, Column, Fact, goBack, IconDisc, Notice, Page, Row } from '../ui';
@@ -32,7 +33,11 @@ export function InspectionSaved({
   const typeName = useAssetTypeName();
   useEffect(
     () => () =>
-      void (offer && !offer.store.getState().isTouched && offer.discard().catch(() => undefined)),
+      void (
+        offer &&
+        !offer.store.getState().isTouched &&
+        offer.discard().catch(logged('discard an unused draft'))
+      ),
     [offer],
   );
 

@@ -1,21 +1,23 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInspections } from '@/src/hooks/use-inspections';
+import { z } from 'zod';
+import { useInspections } from '@/src/hooks/inspections/use-inspections';
 import { useAccount, useMay } from '@/src/hooks/use-session';
-import { BlankSlate, Button, ListPage, Segmented } from '../ui';
+import { useUrlFilter } from '@/src/hooks/use-url-filter';
+import { Button, EmptyState, ListPage, Segmented } from '../ui';
 import { InspectionCard } from './InspectionCard';
 
 const SCOPES = ['mine', 'all'] as const;
+const filterSchema = z.object({ scope: z.enum(SCOPES).optional() });
 
 /** Every inspection, those of free locations included, which no asset would show. */
 export function InspectionsScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const mayInspect = useMay('inspect_asset');
-  const [scope, setScope] = useState<(typeof SCOPES)[number]>(
-    user.role === 'inspector' ? 'mine' : 'all',
-  );
+  const { filter, change } = useUrlFilter(filterSchema);
+  const { scope = user.role === 'inspector' ? 'mine' : 'all' } = filter;
   const { query, items } = useInspections(scope === 'mine' ? { createdBy: user.id } : {});
   const scopes = SCOPES.map((value) => ({ value, label: t(`assets.scope.${value}`) }));
 
@@ -37,13 +39,13 @@ export function InspectionsScreen(): ReactNode {
             label={t('assets.scope.label')}
             choices={scopes}
             value={scope}
-            onChange={setScope}
+            onChange={(chosen) => change({ scope: chosen })}
             testID="inspections-scope"
           />
         )
       }
       empty={
-        <BlankSlate
+        <EmptyState
           icon="clipboard"
           title={t('assets.noInspections')}
           hint={t('assets.noInspectionsHint')}

@@ -4,28 +4,26 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import {
+  completeInspectionSchema,
   defectFormAfter,
   inspectionForm,
   parseFormParams,
   type DefectDraft,
   type FormParams,
   type InspectionDraft,
-} from '@/src/application/capture-forms';
-import { placeOfAsset, recordedPlace } from '@/src/application/place';
-import { useAsset } from '@/src/hooks/use-asset';
-import { useAssetTypeName } from '@/src/hooks/map/use-asset-type-name';
-import { useDraft, useSaveDraft } from '@/src/hooks/use-draft';
-import { useFieldWork } from '@/src/hooks/use-field-work';
+} from '@/src/application/capture/capture-forms';
+import { placeOfAsset, recordedPlace } from '@/src/application/capture/place';
+import { useAsset } from '@/src/hooks/assets/use-asset';
+import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
+import { useFieldWork } from '@/src/hooks/outbox/use-field-work';
 import { usePosition, useRoughPosition } from '@/src/hooks/use-position';
 import { useSession } from '@/src/hooks/use-session';
 import { ChoiceTiles } from '../capture/ChoiceTiles';
-import { DraftNotice } from '../capture/DraftNotice';
+import { DraftPage } from '../capture/DraftPage';
 import { FormSwitch } from '../capture/FormSwitch';
 import { PhotoField } from '../capture/PhotoField';
 import { PlaceField } from '../capture/PlaceField';
-import { SaveFooter } from '../capture/SaveFooter';
-import { useRequiredFields } from '../capture/use-required-fields';
-import { RoleGate } from '../shell/RoleGate';
 import { Icon, Page, TextField } from '../ui';
 import { InspectionSaved } from './InspectionSaved';
 import { RESULT_LOOKS } from './ResultTag';
@@ -63,36 +61,22 @@ function InspectionForm({
   const [isResumed] = useState(isTouched);
   const [offer, setOffer] = useState<DefectDraft | null>(null);
   const [isSent, setSent] = useState(false);
-  const save = useSaveDraft(draft);
   const position = useRoughPosition(RESORT_AFTER_M);
   useLinkedAsset(draft, params.assetId);
   usePosition({ ask: true });
   useEffect(() => work.outbox.onSent(({ id }) => id === draft.id && setSent(true)), [work, draft]);
-  const required = useRequiredFields({
-    subject: {
-      isMissing: !subject,
-      label: t('capture.inspection.subject'),
-      error: t('capture.inspection.subjectRequired'),
-    },
-    result: {
-      isMissing: !result,
-      label: t('capture.inspection.result'),
-      error: t('capture.inspection.resultRequired'),
-    },
-    photos: {
-      isMissing: photos.length === 0,
-      label: t('capture.photos.label'),
-      error: t('capture.photos.required'),
-    },
-    place: {
-      isMissing: subject === 'free' && !place,
-      label: t('capture.place.label'),
-      error: t('capture.place.required'),
+  const form = useDraftForm(draft, {
+    schema: completeInspectionSchema,
+    messages: {
+      subject: t('capture.inspection.subjectRequired'),
+      result: t('capture.inspection.resultRequired'),
+      photos: t('capture.photos.required'),
+      place: t('capture.place.required'),
     },
   });
 
   async function submit(): Promise<void> {
-    if (!subject || !result || photos.length === 0 || !place) return required.complain();
+    if (!result || !place) return;
     const { id } = draft;
     const inspection = {
       id,
@@ -103,7 +87,7 @@ function InspectionForm({
       capturedAt: toTimestamp(now()),
     };
     // The defect takes its copies first, since the inspection's photos are deleted once it is sent.
-    await save.run(inspection, async () => {
+    await form.save(inspection, async () => {
       if (result === 'pass') return setOffer(null);
       const note = [asset && (asset.name || typeName(asset.type)), notes.trim()]
         .filter(Boolean)
@@ -126,32 +110,30 @@ function InspectionForm({
       />
     );
   return (
-    <Page
-      testID="new-inspection"
+    <DraftPage
+      draft={draft}
+      form={form}
+      labels={{
+        subject: t('capture.inspection.subject'),
+        result: t('capture.inspection.result'),
+        photos: t('capture.photos.label'),
+        place: t('capture.place.label'),
+      }}
       heading={{ title: t('capture.inspection.title') }}
       barTrailing={!params.assetId && <FormSwitch current="inspection" point={params.point} />}
-      scrollRef={required.scrollRef}
-      footer={
-        <SaveFooter
-          draft={draft}
-          save={save}
-          obstacle={required.obstacle}
-          label={t('capture.inspection.submit')}
-          onPress={() => void submit()}
-          testID="new-inspection-save"
-        />
-      }
+      saveLabel={t('capture.inspection.submit')}
+      onSave={submit}
+      testID="new-inspection"
+      saveTestID="new-inspection-save"
     >
-      <DraftNotice draft={draft} />
       <SubjectField
         subject={subject}
         near={params.point ?? position}
-        onChange={(chosen) => draft.edit({ subject: chosen })}
-        error={required.errorOf('subject')}
+        onChange={(chosen) => form.set({ subject: chosen })}
+        error={form.errorOf('subject')}
       />
       <ChoiceTiles
         label={t('capture.inspection.result')}
-        error={required.errorOf('result')}
         tiles={INSPECTION_RESULTS.map((value) => ({
           value,
           label: t(`terms.inspectionResult.${value}`),
@@ -160,37 +142,27 @@ function InspectionForm({
             <Icon name={RESULT_LOOKS[value].icon} tone={RESULT_LOOKS[value].tone} size={24} />
           ),
         }))}
-        value={result}
-        onChange={(chosen) => draft.edit({ result: chosen })}
+        {...form.field('result')}
         testID="new-inspection-result"
       />
-      <PhotoField draft={draft} error={required.errorOf('photos')} />
+      <PhotoField draft={draft} error={form.errorOf('photos')} />
       {subject === 'free' && (
-        <PlaceField draft={draft} isResumed={isResumed} error={required.errorOf('place')} />
+        <PlaceField draft={draft} isResumed={isResumed} error={form.errorOf('place')} />
       )}
       <TextField
         multiline
         label={t('capture.inspection.notes')}
         placeholder={t('capture.inspection.notesPlaceholder')}
         maxLength={LIMITS.noteLength}
-        value={notes}
-        onChangeText={(text) => draft.edit({ notes: text })}
+        {...form.text('notes')}
         testID="new-inspection-notes"
       />
-    </Page>
+    </DraftPage>
   );
 }
 
 export function NewInspectionScreen(): ReactNode {
   const params = parseFormParams(useLocalSearchParams());
   const draft = useDraft(inspectionForm(params));
-  return (
-    <RoleGate action="inspect_asset">
-      {draft ? (
-        <InspectionForm key={draft.id} draft={draft} params={params} />
-      ) : (
-        <Page>{null}</Page>
-      )}
-    </RoleGate>
-  );
+  return draft ? <InspectionForm key={draft.id} draft={draft} params={params} /> : <Page />;
 }

@@ -1,10 +1,10 @@
 import type { Asset, LatLng } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChosenAsset } from '@/src/application/capture-forms';
-import { useFoundAssets } from '@/src/hooks/use-asset';
-import { AssetRow } from '../assets/AssetRow';
-import { AssetSearchSheet } from '../assets/AssetSearchSheet';
+import type { ChosenAsset } from '@/src/application/capture/capture-forms';
+import { useFoundAssets } from '@/src/hooks/assets/use-asset';
+import { AssetRow } from './AssetRow';
+import { AssetSearchSheet } from './AssetSearchSheet';
 import { AppText, Button, Card, Field, LinkRow, Row } from '../ui';
 
 const SUGGESTED_ASSETS = 3;

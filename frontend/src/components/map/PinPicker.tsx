@@ -1,4 +1,4 @@
-import { boundsInView, isWithinBounds, type LatLng } from '@road-inspect/domain';
+import { boundsInView, discAround, isWithinBounds, type LatLng } from '@road-inspect/domain';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { movedOnScreen, PIN_LIFT, screenOffset } from '@/src/application/map/hit-test';
 import {
-  accuracyDisc,
   collectionOf,
   pointFeature,
   type MapSource,
@@ -120,7 +119,7 @@ export function PinPicker({
     return [
       {
         id: 'accuracy',
-        features: collectionOf(pin && accuracyM && !dragged ? [accuracyDisc(pin, accuracyM)] : []),
+        features: collectionOf(pin && accuracyM && !dragged ? [discAround(pin, accuracyM)] : []),
         layers: accuracyLayers,
       },
       {

@@ -1,6 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { toPosition, type Camera } from '@road-inspect/domain';
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { logError } from '@/src/application/log';
 import type { MapSource } from '@/src/application/map/map-source';
 import { SourceSync } from './maplibre-sources.web';
 import { emptyStyle, loadIcons } from './maplibre-style.web';
@@ -39,7 +40,8 @@ function createMap(
       attributionControl: false,
       fadeDuration: 0,
     });
-  } catch {
+  } catch (error) {
+    logError('start WebGL', error);
     container.remove();
     return null;
   }

@@ -8,15 +8,15 @@ import {
   type MapLayer,
   type MapSource,
 } from '@/src/application/map/map-source';
-import { remembered } from '@/src/application/map/remembered';
+import { memoize } from '@/src/application/memoize';
 import { toSpecification } from './maplibre-style.web';
 
 /** Past this, loading a source whole is quicker than changing it feature by feature. */
-const MOST_PATCHED_FEATURES = 20;
+const MAX_PATCHED_FEATURES = 20;
 
 /** Two features that would be drawn alike get the same id. */
-const withId = remembered((feature: Feature) => ({ ...feature, id: JSON.stringify(feature) }));
-const byId = remembered(
+const withId = memoize((feature: Feature) => ({ ...feature, id: JSON.stringify(feature) }));
+const byId = memoize(
   ({ features }: FeatureCollection) =>
     new Map(features.map(withId).map((feature) => [feature.id, feature])),
 );
@@ -27,7 +27,7 @@ function patch(source: GeoJSONSource, before: FeatureCollection, after: FeatureC
   const remove = [...drawn.keys()].filter((id) => !wanted.has(id));
   const add = [...wanted.values()].filter(({ id }) => !drawn.has(id));
   const changes = remove.length + add.length;
-  if (changes > MOST_PATCHED_FEATURES) void source.setData(collectionOf([...wanted.values()]));
+  if (changes > MAX_PATCHED_FEATURES) void source.setData(collectionOf([...wanted.values()]));
   else if (changes > 0) void source.updateData({ remove, add });
 }
 
@@ -80,10 +80,8 @@ export class SourceSync {
       if (!before && (data.features.length === 0 || this.isWaiting)) continue;
       this.drawn.set(id, { layers, data });
       if (data !== before?.data) this.load(source, before?.data, data);
-      // The map's own addLayer would write out the whole style again to check each layer. A test checks them.
       if (before?.layers !== layers)
-        for (const layer of layers)
-          this.map.style.addLayer(toSpecification(layer, id), layerAbove, { validate: false });
+        for (const layer of layers) this.map.addLayer(toSpecification(layer, id), layerAbove);
       if (!before && source.hasLivePoints) this.waitUntilDrawn(id);
       layerAbove = layers[0]?.id ?? layerAbove;
     }

@@ -1,11 +1,12 @@
 import { may } from '@road-inspect/domain';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/src/hooks/use-session';
-import { SimulatedTag } from '../shell/SimulatedTag';
+import { SimulatedTag } from '../accounts/SimulatedTag';
 import { Card, LinkRow, Page, Section } from '../ui';
 import { PreferenceRows } from './PreferenceRows';
+import { ShareLogRow } from './ShareLogRow';
 import { SignOutRow } from './SignOutRow';
 import { MORE_SECTIONS, useMoreLinks } from './use-more-links';
 
@@ -28,18 +29,19 @@ export function MoreScreen(): ReactNode {
         return (
           <Section key={section} title={t(`more.sections.${section}`)}>
             <Card padding="none">
-              {rows.map(({ name, icon, title, hint, count, href }) => (
+              {rows.map(({ name, icon, title, hint, count }) => (
                 <LinkRow
                   key={name}
                   icon={icon}
                   title={title}
                   hint={hint}
                   count={count}
-                  onPress={() => router.push(href)}
+                  onPress={() => router.push(`/${name}` as Href)}
                   testID={`more-${name}`}
                 />
               ))}
               {section === 'phone' && <PreferenceRows />}
+              {section === 'account' && <ShareLogRow />}
             </Card>
           </Section>
         );

@@ -5,7 +5,7 @@ import { APPEARANCES } from '@/src/application/preferences';
 import { useAppCore } from '@/src/context/app-core';
 import { useFormat } from '@/src/hooks/use-format';
 import { LANGUAGE_NAMES } from '@/src/i18n/i18n';
-import { LanguageSheet } from '../shell/LanguageSheet';
+import { LanguageSheet } from '../accounts/LanguageSheet';
 import { LinkRow, OptionSheet } from '../ui';
 
 const APPEARANCE_ICONS = { dark: 'moon', daylight: 'sun' } as const;

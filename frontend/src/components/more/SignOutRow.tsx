@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppCore } from '@/src/context/app-core';
 import { askToConfirm } from '@/src/context/overlays';
-import { useUnsentCounts } from '@/src/hooks/use-field-work';
+import { useUnsentCounts } from '@/src/hooks/outbox/use-field-work';
 import { LinkRow } from '../ui';
 
 export function SignOutRow(): ReactNode {

@@ -1,20 +1,18 @@
 import type { Action } from '@road-inspect/domain';
-import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useUnsentCounts } from '@/src/hooks/use-field-work';
+import { useUnsentCounts } from '@/src/hooks/outbox/use-field-work';
 import type { IconName } from '../ui';
 
 export const MORE_SECTIONS = ['tools', 'phone', 'account'] as const;
 
 export interface MoreLink {
-  /** Its row's `testID` is `more-<name>`. */
+  /** It opens `/<name>`, and its row's `testID` is `more-<name>`. */
   name: string;
   section: (typeof MORE_SECTIONS)[number];
   icon: IconName;
   title: string;
   hint?: string;
   count?: number;
-  href: Href;
   /** Hidden from roles that may not do this. */
   action?: Action;
 }
@@ -30,7 +28,6 @@ export function useMoreLinks(): MoreLink[] {
       title: t('outbox.title'),
       hint: t('outbox.hint'),
       count: unsent,
-      href: '/outbox',
     },
     {
       name: 'saved-areas',
@@ -38,7 +35,6 @@ export function useMoreLinks(): MoreLink[] {
       icon: 'download-cloud',
       title: t('offline.areas.title'),
       hint: t('offline.areas.hint'),
-      href: '/saved-areas',
     },
     {
       name: 'inspections',
@@ -46,7 +42,6 @@ export function useMoreLinks(): MoreLink[] {
       icon: 'clipboard',
       title: t('assets.inspections'),
       hint: t('assets.inspectionsHint'),
-      href: '/inspections',
     },
     {
       name: 'planning',
@@ -54,7 +49,6 @@ export function useMoreLinks(): MoreLink[] {
       icon: 'layers',
       title: t('planning.title'),
       hint: t('planning.hint'),
-      href: '/planning',
       action: 'manage_work_order',
     },
     {
@@ -63,7 +57,6 @@ export function useMoreLinks(): MoreLink[] {
       icon: 'truck',
       title: t('fleet.vehicles'),
       hint: t('fleet.vehiclesHint'),
-      href: '/vehicles',
       action: 'monitor_fleet',
     },
     {
@@ -72,7 +65,6 @@ export function useMoreLinks(): MoreLink[] {
       icon: 'video',
       title: t('devices.title'),
       hint: t('devices.hint'),
-      href: '/devices',
       action: 'monitor_fleet',
     },
     {
@@ -81,7 +73,6 @@ export function useMoreLinks(): MoreLink[] {
       icon: 'bar-chart-2',
       title: t('dashboard.title'),
       hint: t('dashboard.hint'),
-      href: '/dashboard',
       action: 'view_dashboard',
     },
     {
@@ -90,7 +81,6 @@ export function useMoreLinks(): MoreLink[] {
       icon: 'file-text',
       title: t('reports.title'),
       hint: t('reports.hint'),
-      href: '/reports',
       action: 'use_reports',
     },
     {
@@ -98,21 +88,18 @@ export function useMoreLinks(): MoreLink[] {
       section: 'account',
       icon: 'user',
       title: t('account.profile.title'),
-      href: '/profile',
     },
     {
       name: 'change-password',
       section: 'account',
       icon: 'key',
       title: t('account.password.title'),
-      href: '/change-password',
     },
     {
       name: 'whats-new',
       section: 'account',
       icon: 'star',
       title: t('account.news.title'),
-      href: '/whats-new',
     },
   ];
 }

@@ -6,8 +6,8 @@ import { UPLOAD_KINDS } from '@/src/application/outbox/kinds';
 import type { PendingUpload, UploadFailure } from '@/src/application/outbox/stored-work';
 import type { PhotoSource } from '@/src/application/photos/photo-ports';
 import { useErrorText } from '@/src/hooks/use-error-text';
-import { useFieldWork } from '@/src/hooks/use-field-work';
-import { PhotoTroubleNotice } from '../capture/PhotoTroubleNotice';
+import { useFieldWork } from '@/src/hooks/outbox/use-field-work';
+import { PhotoErrorNotice } from '../capture/PhotoErrorNotice';
 import { AppText, Button, Column, ErrorNotice } from '../ui';
 
 /** Why an item was not sent, and what can be done about that. */
@@ -68,7 +68,7 @@ export function FailureRemedy({
               testID="outbox-send-without"
             />
           )}
-          <PhotoTroubleNotice trouble={mend.data ?? null} />
+          <PhotoErrorNotice trouble={mend.data ?? null} />
           <ErrorNotice error={mend.error} />
         </>
       )}

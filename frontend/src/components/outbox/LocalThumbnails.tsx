@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useLocalPhotos } from '@/src/hooks/use-local-photos';
+import { useLocalPhotos } from '@/src/hooks/photos/use-local-photos';
 import { Row, Thumbnail } from '../ui';
 
 interface LocalThumbnailsProps {

@@ -7,9 +7,9 @@ import type {
   StoredDraft,
   UnreadableWork,
 } from '@/src/application/outbox/stored-work';
-import { useFieldWork, useUploads } from '@/src/hooks/use-field-work';
+import { useFieldWork, useUploads } from '@/src/hooks/outbox/use-field-work';
 import { space } from '@/src/theme';
-import { BlankSlate, Button, Capitals, ListPage, Notice } from '../ui';
+import { EmptyState, Button, Capitals, ListPage, Notice } from '../ui';
 import { DraftCard } from './DraftCard';
 import { UnreadableCard } from './UnreadableCard';
 import { UploadCard } from './UploadCard';
@@ -28,7 +28,7 @@ function section(id: SectionName, rows: readonly OutboxRow[]): OutboxRow[] {
 export function OutboxScreen(): ReactNode {
   const { t } = useTranslation();
   const work = useFieldWork();
-  const { shelf, drafts, unreadable } = useStore(work.store);
+  const { status, drafts, unreadable } = useStore(work.store);
   const uploads = useUploads();
   const isStalled = useStore(work.outbox.store, (state) => state.isStalled);
   const waiting = uploads.filter(({ failure }) => !failure);
@@ -71,7 +71,7 @@ export function OutboxScreen(): ReactNode {
       renderItem={renderRow}
       listProps={{ getItemType: ({ stage }) => stage }}
       controls={
-        shelf === 'unavailable' && (
+        status === 'unavailable' && (
           <Notice tone="danger" icon="alert-circle" message={t('outbox.unavailable')}>
             <Button
               compact
@@ -84,8 +84,8 @@ export function OutboxScreen(): ReactNode {
         )
       }
       empty={
-        shelf === 'ready' ? (
-          <BlankSlate
+        status === 'ready' ? (
+          <EmptyState
             icon="check"
             tone="live"
             title={t('outbox.empty')}

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UnreadableWork } from '@/src/application/outbox/stored-work';
-import { useConfirmedDiscard } from '@/src/hooks/use-confirmed-discard';
-import { useFieldWork } from '@/src/hooks/use-field-work';
+import { useConfirmedDiscard } from '@/src/hooks/outbox/use-confirmed-discard';
+import { useFieldWork } from '@/src/hooks/outbox/use-field-work';
 import { AppText, Button, Card, Column, IconButton, IconDisc, Row } from '../ui';
 import { LocalThumbnails } from './LocalThumbnails';
 

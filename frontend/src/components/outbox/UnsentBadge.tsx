@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UploadStatus } from '@/src/application/outbox/outbox-state';
-import { useUploadStatus } from '@/src/hooks/use-field-work';
+import { useUploadStatus } from '@/src/hooks/outbox/use-field-work';
 import type { Tone } from '@/src/theme';
 import { Tag, type IconName } from '../ui';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useUnsent } from '@/src/hooks/use-field-work';
+import { useUnsent } from '@/src/hooks/outbox/use-field-work';
 import { UnsentBadge } from './UnsentBadge';
 
 /** Says that an asset's result is about to change. Nothing when it has no inspection in the outbox. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUploadStatus } from '@/src/hooks/use-field-work';
+import { useUploadStatus } from '@/src/hooks/outbox/use-field-work';
 import { Button, Notice } from '../ui';
 import { UPLOAD_LOOKS } from './UnsentBadge';
 

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnsentCounts } from '@/src/hooks/use-field-work';
-import { TaskCard } from '../today/TaskCard';
+import { useUnsentCounts } from '@/src/hooks/outbox/use-field-work';
+import { TaskCard } from '../ui';
 
-const MOST_PRESSING_FIRST = ['failed', 'waiting', 'drafts', 'unreadable'] as const;
+const MAX_PRESSING_FIRST = ['failed', 'waiting', 'drafts', 'unreadable'] as const;
 
 /** Today's reminder of work that is only on this phone. It needs nothing from the server. */
 export function UnsentWorkCard(): ReactNode {
   const { t } = useTranslation();
   const counts = useUnsentCounts();
-  const [title, ...others] = MOST_PRESSING_FIRST.filter((name) => counts[name] > 0).map((name) =>
+  const [title, ...others] = MAX_PRESSING_FIRST.filter((name) => counts[name] > 0).map((name) =>
     t(`outbox.count.${name}`, { count: counts[name] }),
   );
   if (title === undefined) return null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
-import { useFieldWork } from '@/src/hooks/use-field-work';
+import { useFieldWork } from '@/src/hooks/outbox/use-field-work';
 import { radii, themedStyles } from '@/src/theme';
 import { AppText, Icon, ProgressRing, Row } from '../ui';
 import { LocalThumbnails } from './LocalThumbnails';

@@ -1,22 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UploadKind } from '@/src/application/outbox/kinds';
 import type { StoredWork } from '@/src/application/outbox/stored-work';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
-import { AppText, Column, IconButton, IconDisc, Row, type IconName } from '../ui';
+import { AppText, Column, IconButton, IconDisc, Row } from '../ui';
+import { KIND_CARDS, type CardWords } from './kind-cards';
 
-const KIND_ICONS: Record<UploadKind, IconName> = {
-  defect: 'alert-triangle',
-  inspection: 'clipboard',
-  milestone: 'tool',
-};
-
-interface WorkHeadingProps {
+interface WorkHeadingProps extends Omit<CardWords, 'note'> {
   work: StoredWork;
-  /** What tells it from others of its kind. */
-  title?: string | undefined;
-  leading?: ReactNode;
   onDiscard: () => void;
 }
 
@@ -26,7 +17,7 @@ export function WorkHeading({ work, title, leading, onDiscard }: WorkHeadingProp
   const age = useFormat().ago(work.savedAt, useNow());
   return (
     <Row gap={12}>
-      {leading ?? <IconDisc name={KIND_ICONS[work.kind]} />}
+      {leading ?? <IconDisc name={KIND_CARDS[work.kind].icon} />}
       <Column fill gap={0}>
         <AppText variant="strong">{title ?? kind}</AppText>
         <AppText variant="small" tone="muted">

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { collectionOf, pointFeature, type MapSource } from '@/src/application/map/map-source';
-import { useUnsent } from '@/src/hooks/use-field-work';
+import { useUnsent } from '@/src/hooks/outbox/use-field-work';
 import { useTheme } from '@/src/theme';
 
 /** A ring on the map around each asset or place whose inspection is waiting to send. */

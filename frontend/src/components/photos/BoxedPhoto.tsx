@@ -3,7 +3,7 @@ import { Image, type ImageLoadEventData } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useApi } from '@/src/hooks/use-session';
-import { useThumbnail } from '@/src/hooks/use-thumbnail';
+import { useThumbnail } from '@/src/hooks/photos/use-thumbnail';
 import { THEMES } from '@/src/theme';
 import { Icon } from '../ui';
 import { placePhoto, type Size } from './photo-layout';

@@ -11,7 +11,7 @@ export interface Rect extends Size {
 }
 
 /** The share of the frame that the box may take before the photo is drawn smaller. */
-const MOST_BOX_SHARE = 0.9;
+const MAX_BOX_SHARE = 0.9;
 const WHOLE: Box = { x: 0, y: 0, width: 1, height: 1 };
 
 function offsetAlong(frame: number, drawn: number, focus: number): number {
@@ -24,7 +24,7 @@ export function placePhoto(photo: Size, frame: Size, box: Box | null, fit: 'fill
   const [across, down] = [frame.width / photo.width, frame.height / photo.height];
   const whole = Math.min(across, down);
   const holdingBox = box
-    ? MOST_BOX_SHARE * Math.min(across / box.width, down / box.height)
+    ? MAX_BOX_SHARE * Math.min(across / box.width, down / box.height)
     : Infinity;
   const scale =
     fit === 'whole' ? whole : Math.max(whole, Math.min(Math.max(across, down), holdingBox));

@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { durations } from '@/src/theme';
 import type { Size } from './photo-layout';
 
-const MOST_ZOOM = 6;
+const MAX_ZOOM = 6;
 const TAP_ZOOM = 2.5;
 const SWIPE_DISTANCE = 60;
 
@@ -52,7 +52,7 @@ export function useZoom({ width, height }: Size, onSwipe: (step: number) => void
       scale.value = withTiming(target, timing);
     };
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      const next = Math.min(MOST_ZOOM, Math.max(1, scale.value * scaleChange));
+      const next = Math.min(MAX_ZOOM, Math.max(1, scale.value * scaleChange));
       const growth = next / scale.value;
       const [atX, atY] = [focalX - width / 2, focalY - height / 2];
       scale.value = next;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
-import { useBacklogDefects } from '@/src/hooks/work-orders/use-backlog';
+import { useBacklogDefects } from '@/src/hooks/planning/use-backlog';
 import { sizes, space, themedStyles } from '@/src/theme';
 import { AppText, Button, Icon, IconButton, QueryFallback, Row, Touchable } from '../ui';
 import { SiteHeadline } from '../work-orders/SiteHeadline';

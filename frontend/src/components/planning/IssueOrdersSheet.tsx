@@ -2,9 +2,9 @@ import { proposeOrder, TERMS, type BacklogDefect } from '@road-inspect/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/hooks/use-format';
+import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useAccount } from '@/src/hooks/use-session';
-import { useIssueOrders } from '@/src/hooks/work-orders/use-order-changes';
-import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
+import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { newId } from '@/src/services/new-id';
 import { Button, DateField, ErrorNotice, Field, Sheet } from '../ui';
 import { AssigneePicker } from '../work-orders/form/AssigneePicker';
@@ -22,7 +22,7 @@ export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersShee
   const { user } = useAccount();
   const { language } = useFormat();
   const today = useOrgDate();
-  const issue = useIssueOrders();
+  const issue = useOrderChange('issueWorkOrders');
   const [assigneeId, setAssigneeId] = useState<string | null>(null);
   const [dueDate, setDueDate] = useState(
     () =>
@@ -43,7 +43,7 @@ export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersShee
   );
 
   if (issue.data) {
-    const count = issue.data.filter(({ workOrder }) => workOrder !== null).length;
+    const count = issue.data.results.filter(({ workOrder }) => workOrder !== null).length;
     return (
       <Sheet
         isOpen
@@ -51,7 +51,7 @@ export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersShee
         onClose={onClose}
         footer={<Button label={t('common.done')} onPress={onClose} testID="planning-done" />}
       >
-        <IssueResults defects={defects} results={issue.data} onLeave={onClose} />
+        <IssueResults defects={defects} results={issue.data.results} onLeave={onClose} />
       </Sheet>
     );
   }

@@ -1,11 +1,12 @@
 import { LIMITS, type BacklogDefect, type BacklogRoad } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { searchFilterSchema } from '@/src/application/url-filter';
 import { showToast } from '@/src/context/overlays';
-import { useDebounced } from '@/src/hooks/use-debounced';
+import { useBacklogRoads } from '@/src/hooks/planning/use-backlog';
 import { useFormat } from '@/src/hooks/use-format';
-import { useBacklogRoads } from '@/src/hooks/work-orders/use-backlog';
-import { AppText, BlankSlate, Button, Card, FigureStrip, ListPage, Row, SearchField } from '../ui';
+import { useUrlFilter } from '@/src/hooks/use-url-filter';
+import { AppText, Button, Card, EmptyState, FigureStrip, ListPage, Row, SearchField } from '../ui';
 import { BacklogRoadCard } from './BacklogRoadCard';
 import { IssueOrdersSheet } from './IssueOrdersSheet';
 
@@ -14,8 +15,8 @@ const keyOf = ({ roadId }: BacklogRoad): string => roadId ?? 'none';
 export function PlanningScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [search, setSearch] = useState('');
-  const wanted = useDebounced(search).trim();
+  const { filter, setFilter, search } = useUrlFilter(searchFilterSchema);
+  const wanted = filter.q ?? '';
   const query = useBacklogRoads(wanted);
   // A road whose counts change between two pages comes twice.
   const roads = query.data && [
@@ -88,13 +89,8 @@ export function PlanningScreen(): ReactNode {
       controls={
         <>
           {figures}
-          {(figures || search !== '') && (
-            <SearchField
-              label={t('planning.search')}
-              value={search}
-              onChangeText={setSearch}
-              testID="planning-search"
-            />
+          {(figures || search.value !== '') && (
+            <SearchField label={t('planning.search')} {...search} testID="planning-search" />
           )}
         </>
       }
@@ -109,14 +105,14 @@ export function PlanningScreen(): ReactNode {
       )}
       empty={
         wanted ? (
-          <BlankSlate
+          <EmptyState
             icon="search"
             title={t('planning.noMatch')}
-            action={{ label: t('common.clear'), onPress: () => setSearch('') }}
+            action={{ label: t('common.clear'), onPress: () => setFilter({}) }}
             testID="planning-no-match"
           />
         ) : (
-          <BlankSlate
+          <EmptyState
             icon="check-circle"
             tone="live"
             title={t('planning.empty')}

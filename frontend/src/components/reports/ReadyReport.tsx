@@ -3,18 +3,17 @@ import { lazy, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ReportFile } from '@/src/application/reports/report-files';
-import { showToast } from '@/src/context/overlays';
-import { useReportFile } from '@/src/hooks/use-reports';
+import { showUnexpectedError } from '@/src/context/overlays';
+import { useReportFile } from '@/src/hooks/reports/use-reports';
 import { printPdf, sharePdf } from '@/src/services/pdf-export';
-import { BlankSlate, Button, LoadOnDemand, QueryFallback, Row } from '../ui';
+import { Button, EmptyState, LoadOnDemand, QueryFallback, Row } from '../ui';
 import { ReportFrame } from './ReportFrame';
 
 const PdfPages = lazy(() => import('./PdfPages'));
 
 function ExportButtons({ file }: { file: ReportFile }): ReactNode {
   const { t } = useTranslation();
-  const handOver = (way: typeof sharePdf): void =>
-    void way(file).catch(() => showToast({ tone: 'danger', message: t('errors.unexpected') }));
+  const handOver = (way: typeof sharePdf): void => void way(file).catch(showUnexpectedError);
   return (
     <Row wrap>
       <Button
@@ -43,7 +42,7 @@ export function ReadyReport({ report }: { report: Report }): ReactNode {
   const [isUnreadable, setUnreadable] = useState(false);
   const giveUp = useCallback(() => setUnreadable(true), []);
   const unreadable = (
-    <BlankSlate icon="file" title={t('reports.unreadable')} hint={t('reports.unreadableHint')} />
+    <EmptyState icon="file" title={t('reports.unreadable')} hint={t('reports.unreadableHint')} />
   );
   return (
     <ReportFrame report={report} footer={file && <ExportButtons file={file} />}>

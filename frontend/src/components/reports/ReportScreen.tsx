@@ -1,29 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReport, useRetryReport } from '@/src/hooks/use-reports';
-import { BlankSlate, Button, ErrorNotice, Page, QueryFallback } from '../ui';
+import { useQueueReport, useReport } from '@/src/hooks/reports/use-reports';
+import { Button, EmptyState, ErrorNotice, WaitingPage } from '../ui';
 import { ReadyReport } from './ReadyReport';
 import { ReportFrame } from './ReportFrame';
 
 export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useReport(useLocalSearchParams<{ id: string }>().id);
-  const retrying = useRetryReport();
+  const retrying = useQueueReport('retryReport');
   const report = query.data;
 
   if (!report) {
-    return (
-      <Page>
-        <QueryFallback query={query} />
-      </Page>
-    );
+    return <WaitingPage query={query} />;
   }
   if (report.status === 'ready') return <ReadyReport report={report} />;
   if (report.status === 'queued') {
     return (
       <ReportFrame report={report}>
-        <BlankSlate
+        <EmptyState
           icon="clock"
           tone="info"
           title={t('reports.queuedTitle')}
@@ -40,14 +36,14 @@ export function ReportScreen(): ReactNode {
         icon="rotate-cw"
         label={t('common.retry')}
         status={retrying.isPending ? 'pending' : 'idle'}
-        onPress={() => retrying.mutate(report.id)}
+        onPress={() => retrying.mutate({ id: report.id })}
         testID="report-retry"
       />
     </>
   );
   return (
     <ReportFrame report={report} footer={footer}>
-      <BlankSlate
+      <EmptyState
         icon="alert-triangle"
         tone="danger"
         title={t('reports.failedTitle')}

@@ -1,15 +1,16 @@
-import { dateInZone, newReportSchema, type NewReport } from '@road-inspect/domain';
+import { dateInZone, newReportSchema, type NewReport, type Report } from '@road-inspect/domain';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { periodOf } from '@/src/application/reports/report-periods';
+import { useQueueReport, useReports } from '@/src/hooks/reports/use-reports';
+import { useForm } from '@/src/hooks/use-form';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
-import { useGenerateReport, useReports } from '@/src/hooks/use-reports';
 import { useAccount } from '@/src/hooks/use-session';
 import { newId } from '@/src/services/new-id';
 import { space } from '@/src/theme';
-import { BlankSlate, Button, Capitals, Column, ErrorNotice, ListPage } from '../ui';
+import { Button, Capitals, Column, EmptyState, ErrorNotice, ListPage } from '../ui';
 import { ReportCard } from './ReportCard';
 import { ReportForm } from './ReportForm';
 
@@ -18,30 +19,25 @@ export function ReportsScreen(): ReactNode {
   const { language } = useFormat();
   const today = dateInZone(useNow(), useAccount().organization.timeZone);
   const query = useReports();
-  const generating = useGenerateReport();
-  const [request, setRequest] = useState<NewReport>(() => ({
-    id: newId(),
-    template: 'defects_summary',
-    ...periodOf('month', today),
-  }));
-  const isValid = newReportSchema.safeParse(request).success;
+  const generating = useQueueReport('createReport');
+  const form = useForm<NewReport, NewReport>(
+    { id: newId(), template: 'defects_summary', ...periodOf('month', today) },
+    {
+      schema: newReportSchema,
+      isEager: true,
+      messages: { periodTo: t('reports.backwards'), periodFrom: t('reports.backwards') },
+    },
+  );
 
   // The id stays the same until the request changes, so that trying again never makes two reports.
   function startAnother(change: Partial<NewReport> = {}): void {
-    setRequest({ ...request, ...change, id: newId() });
+    form.set({ ...change, id: newId() });
     generating.reset();
   }
 
-  function generate(): void {
-    generating.mutate(
-      { ...request, language },
-      {
-        onSuccess({ id }) {
-          startAnother();
-          router.push(`/reports/${id}`);
-        },
-      },
-    );
+  function onSuccess({ id }: Report): void {
+    startAnother();
+    router.push(`/reports/${id}`);
   }
 
   return (
@@ -50,9 +46,9 @@ export function ReportsScreen(): ReactNode {
       controls={
         <Column gap={space.xl}>
           <ReportForm
-            request={request}
+            request={form.values}
             today={today}
-            periodError={isValid ? undefined : t('reports.backwards')}
+            periodError={form.errorOf('periodTo') ?? form.errorOf('periodFrom')}
             onChange={startAnother}
           />
           <Capitals role="heading" aria-level={2}>
@@ -64,7 +60,7 @@ export function ReportsScreen(): ReactNode {
       items={query.data}
       keyOf={({ id }) => id}
       renderItem={(report) => <ReportCard report={report} />}
-      empty={<BlankSlate icon="file-text" title={t('reports.none')} hint={t('reports.noneHint')} />}
+      empty={<EmptyState icon="file-text" title={t('reports.none')} hint={t('reports.noneHint')} />}
       footer={
         <>
           <ErrorNotice error={generating.error} />
@@ -72,8 +68,10 @@ export function ReportsScreen(): ReactNode {
             icon="file-plus"
             label={t('reports.generate')}
             status={generating.status}
-            disabled={!isValid}
-            onPress={generate}
+            disabled={form.invalid.length > 0}
+            onPress={() =>
+              form.submit((request) => generating.mutate({ ...request, language }, { onSuccess }))
+            }
             testID="report-generate"
           />
         </>

@@ -3,12 +3,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { needsPosition } from '@/src/application/defects/findings-filter';
-import type { ReviewState } from '@/src/application/defects/review-queue';
-import { totalValues } from '@/src/hooks/use-defect-words';
-import { useFilterParams } from '@/src/hooks/use-findings';
+import { findingsFilterSchema, needsPosition } from '@/src/application/findings/findings-filter';
+import type { ReviewState } from '@/src/application/review/review-queue';
+import { totalValues } from '@/src/hooks/defects/use-defect-words';
+import { useReviewQueue, type ReviewOrder } from '@/src/hooks/review/use-review-queue';
 import { useFormat } from '@/src/hooks/use-format';
-import { useReviewQueue, type ReviewOrder } from '@/src/hooks/use-review-queue';
+import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { haptics } from '@/src/services/haptics';
 import { space } from '@/src/theme';
 import { DecisionButtons } from '../defects/DecisionButtons';
@@ -59,7 +59,7 @@ function Progress({ state }: { state: ReviewState }): ReactNode {
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const column = useColumn();
-  const filter = useFilterParams();
+  const { filter } = useUrlFilter(findingsFilterSchema);
   const order = useLocalSearchParams().order === 'nearest' ? 'nearest' : 'worst';
   const { queue, state } = useReviewQueue(filter, order);
   const [defect] = state.upcoming;

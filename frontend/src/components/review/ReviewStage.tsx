@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { directionText, roadText } from '@/src/hooks/use-defect-words';
+import { directionText, roadText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { useSession } from '@/src/hooks/use-session';

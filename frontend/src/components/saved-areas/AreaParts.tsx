@@ -1,11 +1,11 @@
 import { centreOf, isProblem, type Bounds, type Geometry } from '@road-inspect/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_AREA_FINDINGS, sidesOf } from '@/src/application/saved-areas/area-extent';
+import { MAX_AREA_FINDINGS, sidesOf } from '@/src/application/saved-areas/area-extent';
 import { Unreachable } from '@/src/application/unreachable';
 import { useErrorText } from '@/src/hooks/use-error-text';
 import { useFormat } from '@/src/hooks/use-format';
-import { useSavedAreas } from '@/src/hooks/use-saved-areas';
+import { useSavedAreas } from '@/src/hooks/saved-areas/use-saved-areas';
 import { MiniMap } from '../map/MiniMap';
 import { AppText, Button, Column, Notice, ProgressBar, Row } from '../ui';
 
@@ -44,7 +44,7 @@ export function AreaProgress({ id, children }: { id: string; children: ReactNode
 
   function reasonOf(error: unknown): string {
     if (isProblem(error, 'too_large'))
-      return t('offline.areas.tooMany', { most: format.number(MOST_AREA_FINDINGS) });
+      return t('offline.areas.tooMany', { most: format.number(MAX_AREA_FINDINGS) });
     return isProblem(error) || error instanceof Unreachable
       ? errorText(error)
       : t('offline.areas.failed');

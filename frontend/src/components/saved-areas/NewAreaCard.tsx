@@ -5,12 +5,12 @@ import {
   estimateBytes,
   isTooWide,
   LONGEST_AREA_SIDE_M,
-  MOST_AREA_FINDINGS,
-  MOST_AREAS,
+  MAX_AREA_FINDINGS,
+  MAX_AREAS,
 } from '@/src/application/saved-areas/area-extent';
 import { areaIdOf } from '@/src/application/saved-areas/saved-areas';
 import { useFormat } from '@/src/hooks/use-format';
-import { useOpenFindingCount, useSavedAreas } from '@/src/hooks/use-saved-areas';
+import { useOpenFindingCount, useSavedAreas } from '@/src/hooks/saved-areas/use-saved-areas';
 import { useOnline } from '@/src/hooks/use-session';
 import { space } from '@/src/theme';
 import { Button, Card, Column, Fact, Notice, QueryFallback } from '../ui';
@@ -26,22 +26,22 @@ export function NewAreaCard({ bounds }: { bounds: Bounds }): ReactNode {
   const query = useOpenFindingCount(bounds);
   const count = query.data;
 
-  function obstacle(): string | null {
+  function blocker(): string | null {
     if (isTooWide(bounds))
       return t('offline.areas.tooWide', { most: format.distance(LONGEST_AREA_SIDE_M) });
-    if ((count ?? 0) > MOST_AREA_FINDINGS)
-      return t('offline.areas.tooMany', { most: format.number(MOST_AREA_FINDINGS) });
-    if ((areas?.length ?? 0) >= MOST_AREAS) return t('offline.areas.full', { most: MOST_AREAS });
+    if ((count ?? 0) > MAX_AREA_FINDINGS)
+      return t('offline.areas.tooMany', { most: format.number(MAX_AREA_FINDINGS) });
+    if ((areas?.length ?? 0) >= MAX_AREAS) return t('offline.areas.full', { most: MAX_AREAS });
     return online ? null : t('offline.areas.needsConnection');
   }
-  const reason = obstacle();
+  const reason = blocker();
 
   return (
     <Column gap={space.md}>
       <AreaOutline bounds={bounds} />
       <Card testID="new-area">
         <Fact label={t('offline.areas.extent')} value={sides} />
-        {count !== undefined && count <= MOST_AREA_FINDINGS && (
+        {count !== undefined && count <= MAX_AREA_FINDINGS && (
           <>
             <Fact label={t('offline.areas.openFindings')} value={format.number(count)} />
             <Fact

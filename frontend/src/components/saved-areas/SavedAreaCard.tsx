@@ -6,7 +6,7 @@ import type { SavedArea } from '@/src/application/saved-areas/saved-areas';
 import { askToConfirm } from '@/src/context/overlays';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
-import { useSavedAreas } from '@/src/hooks/use-saved-areas';
+import { useSavedAreas } from '@/src/hooks/saved-areas/use-saved-areas';
 import { useOnline } from '@/src/hooks/use-session';
 import { AppText, Button, Card, Column, FigureStrip, IconButton, IconDisc, Row } from '../ui';
 import { AreaProgress, useSidesText } from './AreaParts';

@@ -2,12 +2,13 @@ import { boundsSchema } from '@road-inspect/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterFromParams } from '@/src/application/defects/findings-filter';
+import { findingsFilterSchema } from '@/src/application/findings/findings-filter';
 import { areaAround } from '@/src/application/saved-areas/area-extent';
 import { areaIdOf } from '@/src/application/saved-areas/saved-areas';
+import { filterFromParams } from '@/src/application/url-filter';
+import { useSavedAreas } from '@/src/hooks/saved-areas/use-saved-areas';
 import { useFormat } from '@/src/hooks/use-format';
-import { useSavedAreas } from '@/src/hooks/use-saved-areas';
-import { AppText, BlankSlate, Page, Section, Spinner } from '../ui';
+import { AppText, EmptyState, Page, Section, Spinner } from '../ui';
 import { NewAreaCard } from './NewAreaCard';
 import { SavedAreaCard } from './SavedAreaCard';
 
@@ -16,7 +17,9 @@ export function SavedAreasScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { areas } = useSavedAreas();
-  const view = boundsSchema.safeParse(filterFromParams(useLocalSearchParams()).bounds).data;
+  const view = boundsSchema.safeParse(
+    filterFromParams(findingsFilterSchema, useLocalSearchParams()).bounds,
+  ).data;
   const offered = view && areaAround(view);
   const isOffered = offered !== undefined && !areas?.some(({ id }) => id === areaIdOf(offered));
   const heading = {
@@ -47,7 +50,7 @@ export function SavedAreasScreen(): ReactNode {
         </Section>
       )}
       {areas.length === 0 && !isOffered && (
-        <BlankSlate
+        <EmptyState
           icon="download-cloud"
           title={t('offline.areas.none')}
           hint={t('offline.areas.noneHint')}

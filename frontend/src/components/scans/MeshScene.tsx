@@ -13,7 +13,7 @@ interface MeshSceneProps {
 /** After a pause, the first frame's delay is the length of the pause. */
 const LONGEST_FRAME_SECONDS = 0.1;
 
-/** Draws a frame only when the camera has moved, to spare the battery. */
+/** Draws a frame only when the camera has moved, to save the battery. */
 export function MeshScene({ geometry, orbit, isSpinning }: MeshSceneProps): ReactNode {
   const redraw = useThree(({ invalidate }) => invalidate);
   useEffect(() => {

@@ -8,6 +8,7 @@ import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-ges
 import { useReducedMotion } from 'react-native-reanimated';
 import type { BufferGeometry } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { defineKey } from '@/src/application/cache/query-keys';
 import { dragged, FIRST_ORBIT, zoomed, type Orbit } from '@/src/application/scans/orbit';
 import { useApi } from '@/src/hooks/use-session';
 import { space } from '@/src/theme';
@@ -17,6 +18,8 @@ import { Canvas } from './fiber-canvas';
 import { MeshScene } from './MeshScene';
 import { scanGeometryOf } from './scan-geometry';
 
+const meshQueryKey = defineKey<BufferGeometry, [meshKey: string]>('mesh');
+
 const ZOOM_STEP = 1.3;
 const CAMERA = { fov: 38, near: 0.05, far: 50 };
 
@@ -24,7 +27,7 @@ const CAMERA = { fov: 38, near: 0.05, far: 50 };
 function useScanGeometry({ meshKey, meshUrl }: Scan): BufferGeometry | undefined {
   const api = useApi();
   return useQuery({
-    queryKey: ['mesh', meshKey],
+    queryKey: meshQueryKey(meshKey),
     async queryFn({ signal }) {
       const url = api.mediaUrl(meshUrl ?? '');
       const { data } = await axios.get<ArrayBuffer>(url, { responseType: 'arraybuffer', signal });

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScan } from '@/src/hooks/use-scan';
+import { useScan } from '@/src/hooks/scans/use-scan';
 import { useMay } from '@/src/hooks/use-session';
 import { Button, Card, QueryFallback, Section } from '../ui';
 import { ScanReadout } from './ScanReadout';
 
-/** Everyone sees a scan's figures; engineers also get the way to its mesh. */
+/** Everyone sees a scan's figures; engineers also get a link to its mesh. */
 export function ScanFiguresCard({ scanId }: { scanId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useScan(scanId);

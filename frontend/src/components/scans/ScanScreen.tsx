@@ -4,10 +4,10 @@ import { lazy, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
-import { useScan } from '@/src/hooks/use-scan';
+import { useScan } from '@/src/hooks/scans/use-scan';
 import { space } from '@/src/theme';
-import { SimulatedTag } from '../shell/SimulatedTag';
-import { BlankSlate, Card, Column, LoadOnDemand, Page, QueryFallback } from '../ui';
+import { SimulatedTag } from '../accounts/SimulatedTag';
+import { EmptyState, Card, Column, LoadOnDemand, Page, QueryFallback } from '../ui';
 import { ScanReadout } from './ScanReadout';
 
 // Made anew for each try, since `lazy` remembers a failure.
@@ -17,7 +17,7 @@ function MeshCard({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();
   const [{ Viewer, key }, setViewer] = useState(newViewer);
   const unavailable = (
-    <BlankSlate
+    <EmptyState
       icon="box"
       title={t('scans.unavailable')}
       hint={t('scans.unavailableHint')}

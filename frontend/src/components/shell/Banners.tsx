@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccessReminder } from '@/src/hooks/use-access-reminder';
+import { useAccessReminder } from '@/src/hooks/accounts/use-access-reminder';
 import { useFormat } from '@/src/hooks/use-format';
 import { useOnline } from '@/src/hooks/use-session';
 import { space, toneFill, useTheme, type Tone } from '@/src/theme';

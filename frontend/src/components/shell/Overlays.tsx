@@ -25,7 +25,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  // At the top and deaf to taps, so that it never takes one meant for a control beneath it.
+  // At the top and transparent to taps, so that it never takes one meant for a control beneath it.
   return (
     <View
       pointerEvents={action ? 'box-none' : 'none'}

@@ -4,16 +4,13 @@ import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppCore } from '@/src/context/app-core';
 import { SessionContext } from '@/src/context/session-context';
-import { SESSION_FEATURES } from '@/src/hooks/session-features';
+import { startSessionServices } from '@/src/context/session-services';
 import { Banners } from './Banners';
 
 export function SignedInShell(): ReactNode {
   const session = useStore(useAppCore().sessions.store, (state) => state.session);
 
-  useEffect(() => {
-    const stops = session ? SESSION_FEATURES.map((start) => start(session)) : [];
-    return () => stops.forEach((stop) => stop());
-  }, [session]);
+  useEffect(() => (session ? startSessionServices(session) : undefined), [session]);
 
   if (!session) return null;
   return (

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useAccount } from '@/src/hooks/use-session';
-import { useToday } from '@/src/hooks/use-today';
+import { useToday } from '@/src/hooks/today/use-today';
 import { space } from '@/src/theme';
 import { UnsentWorkCard } from '../outbox/UnsentWorkCard';
-import { SimulatedTag } from '../shell/SimulatedTag';
+import { SimulatedTag } from '../accounts/SimulatedTag';
 import { Column, DataAge, Page, QueryFallback } from '../ui';
 import { TODAY_CARDS } from './today-cards';
 

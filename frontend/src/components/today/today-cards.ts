@@ -13,8 +13,8 @@ import {
   MyOrdersDueCard,
   OverdueOrdersCard,
   TeamLoadCard,
-} from '../work-orders/today/OrderTaskCards';
-import { UnassignedOrdersCard } from '../work-orders/today/UnassignedOrdersCard';
+} from '../work-orders/today-cards/OrderTaskCards';
+import { UnassignedOrdersCard } from '../work-orders/today-cards/UnassignedOrdersCard';
 
 /** Each role's briefing, most pressing first. A card with nothing to say renders nothing. */
 // prettier-ignore

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { radii, sizes, space, themedStyles, toneFill } from '@/src/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -32,29 +31,6 @@ export function Chip({ label, isOn, icon, leading, trailingIcon, ...props }: Chi
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} tone={tone} size={16} />}
     </Touchable>
-  );
-}
-
-/** A filter in force, which a tap takes away. */
-export function RemovableChip({
-  label,
-  onRemove,
-  testID,
-}: {
-  label: string;
-  onRemove: () => void;
-  testID?: string;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Chip
-      isOn
-      label={label}
-      trailingIcon="x"
-      aria-label={t('common.remove', { name: label })}
-      onPress={onRemove}
-      testID={testID}
-    />
   );
 }
 

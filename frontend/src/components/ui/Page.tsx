@@ -47,7 +47,7 @@ export function usePullToRefresh(
 }
 
 export interface PageFrameProps {
-  children: ReactNode;
+  children?: ReactNode;
   /** Outside the tabs a page has a back button, unless this is set. */
   isRoot?: boolean;
   /** At the right of the back button's bar. */

@@ -13,7 +13,7 @@ import { Button } from './Button';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 
-export interface BlankSlateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   hint?: string | undefined;
@@ -22,15 +22,15 @@ export interface BlankSlateProps {
   testID?: string;
 }
 
-/** Stands where content would be, and says what to do next. */
-export function BlankSlate({
+/** Shown in place of content, and says what to do next. */
+export function EmptyState({
   icon,
   title,
   hint,
   tone,
   action,
   testID,
-}: BlankSlateProps): ReactNode {
+}: EmptyStateProps): ReactNode {
   return (
     <View testID={testID} style={styles.centre}>
       <IconDisc name={icon} tone={tone ?? 'secondary'} size={56} />
@@ -71,7 +71,7 @@ export function QueryFallback({ query }: { query: QueryProgress }): ReactNode {
   const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
   if (!online || query.error instanceof Unreachable) {
     return (
-      <BlankSlate
+      <EmptyState
         icon="wifi-off"
         tone="warning"
         title={t('offline.nothingSaved')}
@@ -84,7 +84,7 @@ export function QueryFallback({ query }: { query: QueryProgress }): ReactNode {
   if (!query.error) return <Spinner />;
   const isFinal = isProblem(query.error, 'not_found', 'forbidden');
   return (
-    <BlankSlate
+    <EmptyState
       icon="alert-triangle"
       tone="danger"
       title={t('common.loadFailed')}

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ThumbnailSource } from '@/src/application/cache/thumbnails';
-import { useThumbnail } from '@/src/hooks/use-thumbnail';
+import { useThumbnail } from '@/src/hooks/photos/use-thumbnail';
 import { radii, useTheme } from '@/src/theme';
 import { Icon } from './Icon';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrderList } from '@/src/hooks/work-orders/use-order-list';
-import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
+import { useOrgDate } from '@/src/hooks/use-org-date';
+import { useOrderList } from '@/src/hooks/work-orders/use-work-order';
 import { Section } from '../ui';
 import { OrderCard } from './OrderCard';
 
@@ -9,7 +9,7 @@ import { OrderCard } from './OrderCard';
 export function DefectOrders({ defectId }: { defectId: string }): ReactNode {
   const { t } = useTranslation();
   const today = useOrgDate();
-  const { orders = [] } = useOrderList({ defectId });
+  const { items: orders = [] } = useOrderList({ defectId });
   if (orders.length === 0) return null;
   return (
     <Section title={t('orders.title')}>

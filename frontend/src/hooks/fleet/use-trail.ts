@@ -10,16 +10,19 @@ import { useIsFocused } from 'expo-router';
 import type { FeatureCollection } from 'geojson';
 import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { defineKey } from '@/src/application/cache/query-keys';
 import { lineThrough } from '@/src/application/fleet/journey';
 import { collectionOf, NO_FEATURES } from '@/src/application/map/map-source';
 import { useApi } from '../use-session';
 import type { Watched } from './use-live-list';
 
+const trailKey = defineKey<Trail, [vehicleId: string | null]>('trail');
+
 /** Nothing is fetched for a null id. */
 export function useTrail(vehicleId: string | null): UseQueryResult<Trail> {
   const api = useApi();
   return useQuery({
-    queryKey: ['trail', vehicleId],
+    queryKey: trailKey(vehicleId),
     queryFn: ({ signal }) => api.getTrail({ id: vehicleId ?? '' }, { signal }),
     enabled: vehicleId !== null,
     subscribed: useIsFocused(),

@@ -1,21 +1,24 @@
 import type { LatLng } from '@road-inspect/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { defineKey } from '@/src/application/cache/query-keys';
 import { searchNetwork, type NetworkMatches } from '@/src/application/map/network-search';
 import { useDebounced } from '../use-debounced';
 import { useOnline, useSession } from '../use-session';
-import { useAssetTypeName } from './use-asset-type-name';
+
+const searchKey = defineKey<NetworkMatches, [string, LatLng | null, online: boolean]>(
+  'network-search',
+);
 
 export function useNetworkSearch(
   text: string,
   centre: LatLng | null,
 ): UseQueryResult<NetworkMatches> {
   const session = useSession();
-  const typeName = useAssetTypeName();
   const q = useDebounced(text.trim());
   const near = centre && { lat: centre.lat, lng: centre.lng };
   return useQuery({
-    queryKey: ['network-search', q, near, useOnline()],
-    queryFn: () => searchNetwork(session, q, near, typeName),
+    queryKey: searchKey(q, near, useOnline()),
+    queryFn: () => searchNetwork(session, q, near),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

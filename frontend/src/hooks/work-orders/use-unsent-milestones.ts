@@ -1,6 +1,6 @@
 import { isOpenOrderStatus, type OrderStatus, type WorkOrder } from '@road-inspect/domain';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
-import { useUnsent } from '../use-field-work';
+import { useUnsent } from '../outbox/use-field-work';
 
 export interface UnsentMilestones {
   /** Oldest first. */

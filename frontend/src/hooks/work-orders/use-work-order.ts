@@ -1,36 +1,33 @@
-import { SECOND_MS, type Milestone, type WorkOrder } from '@road-inspect/domain';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { newerOf } from '@/src/application/live/newer';
 import {
-  ORDER_KEYS,
-  orderCacheOf,
-  type TimelinesById,
-} from '@/src/application/work-orders/order-cache';
+  SECOND_MS,
+  selectOrders,
+  type Milestone,
+  type OrderFilter,
+  type WorkOrder,
+} from '@road-inspect/domain';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  myTimelinesKey,
+  orderRecords,
+  timelineKey,
+} from '@/src/application/work-orders/order-records';
 import {
   fetchTimeline,
   isWholeTimeline,
   mergeTimelines,
 } from '@/src/application/work-orders/timeline';
-import { useSession } from '../use-session';
+import { useRecordList, type RecordList } from '../use-records';
+import { useAccount, useSession } from '../use-session';
 
-/** The newest copy on the phone shows at once, be it from a list or from the user's own orders. */
-export function useWorkOrder(id: string): {
-  query: UseQueryResult<WorkOrder>;
-  order: WorkOrder | undefined;
-} {
-  const session = useSession();
-  const cache = orderCacheOf(session);
-  const query = useQuery({
-    queryKey: ORDER_KEYS.order(id),
-    queryFn: async ({ signal }) => {
-      const [order, changed] = await cache.withChangesDuring(
-        session.api.getWorkOrder({ id }, { signal }),
-      );
-      return changed.filter((copy) => copy.id === id).reduce(newerOf, order);
-    },
-  });
-  const held = cache.all().find((order) => order.id === id);
-  return { query, order: query.data ? newerOf(held, query.data) : held };
+/** While the server has not answered, the orders that the phone holds are shown, if any match. */
+export function useOrderList(filter: OrderFilter): RecordList<WorkOrder> {
+  const records = orderRecords(useSession());
+  const { user } = useAccount();
+  const list = useRecordList(orderRecords, filter);
+  const { data, isError } = list.query;
+  // Selected again, since an order's exact number finds that order alone.
+  const items = selectOrders(list.items ?? (isError ? [] : records.select(filter)), filter, user);
+  return { ...list, items: data || items.length > 0 ? items : undefined };
 }
 
 export interface Timeline {
@@ -41,20 +38,22 @@ export interface Timeline {
 
 export function useTimeline(order: WorkOrder): Timeline {
   const { api, queryClient } = useSession();
-  const queryKey = ORDER_KEYS.timeline(order.id);
+  const queryKey = timelineKey(order.id);
   const query = useQuery({
     queryKey,
     queryFn: async ({ signal }) => {
       const fetched = await fetchTimeline(api, order.id, signal);
-      return mergeTimelines(queryClient.getQueryData<Milestone[]>(queryKey), fetched);
+      return mergeTimelines(queryClient.getQueryData(queryKey), fetched);
     },
     staleTime: 0,
     // A milestone added during the first fetch is in the order's version and not in the reply.
     refetchInterval: ({ state: { data, error } }) =>
       data && !error && !isWholeTimeline(data, order) ? SECOND_MS : false,
   });
-  const kept = useQuery<TimelinesById>({ queryKey: ORDER_KEYS.myTimelines, queryFn: skipToken })
-    .data?.[order.id];
+  const kept = useQuery<Record<string, Milestone[]>>({
+    queryKey: myTimelinesKey(),
+    queryFn: skipToken,
+  }).data?.[order.id];
   const milestones = mergeTimelines(kept, query.data);
   return { query, milestones, isWhole: isWholeTimeline(milestones, order) };
 }

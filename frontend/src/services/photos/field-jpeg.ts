@@ -1,5 +1,6 @@
 import { LIMITS } from '@road-inspect/domain';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { logged } from '@/src/application/log';
 import { isCutShort } from './is-cut-short';
 
 const JPEG_QUALITY = 0.8;
@@ -20,7 +21,7 @@ async function render(
 export async function toFieldJpeg(pickedUri: string, content: Uint8Array): Promise<string | null> {
   if (isCutShort(content)) return null;
   // Measured after decoding, which turns it upright: the picker's own figures may be sideways.
-  const upright = await render(pickedUri).catch(() => null);
+  const upright = await render(pickedUri).catch(logged('decode a photo', null));
   if (!upright) return null;
   const edge = LIMITS.photoLongEdge;
   let fitted = upright;

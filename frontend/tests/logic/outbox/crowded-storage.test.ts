@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@road-inspect/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { defectKeys } from '@/src/application/defects/defect-cache';
+import { defectRecords } from '@/src/application/defects/defect-records';
 import { FieldWork } from '@/src/application/outbox/field-work';
 import type { WorkPorts } from '@/src/application/outbox/work-ports';
 import type { Session } from '@/src/application/session/session';
@@ -35,10 +35,13 @@ test("A6: within Android's limits, with 10,000 defects browsed and 100 full item
 
   for (let round = 0; round < 100; round++) {
     const items = Array.from({ length: 100 }, () => ({ ...defect, id: randomUUID() }));
-    session.queryClient.setQueryData(defectKeys.list({ roadId: randomUUID() }), {
-      pages: [{ items, nextCursor: null }],
-      pageParams: [null],
-    });
+    session.queryClient.setQueryData(
+      defectRecords(session).kind.listKey({ roadId: randomUUID() }),
+      {
+        pages: [{ items, nextCursor: null }],
+        pageParams: [null],
+      },
+    );
     await vi.advanceTimersByTimeAsync(1000);
     const id = randomUUID();
     const localPhotoPaths = Array.from(

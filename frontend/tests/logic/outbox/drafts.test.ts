@@ -99,8 +99,8 @@ test('a bad file, one photo too many and a denied camera are each reported, and 
   const pick = async (picks: SimulatedPhone['picks']) => {
     phone.picks = picks;
     await phone.until(draft.addPhotos('library'));
-    const { photos, photoTrouble } = draft.store.getState();
-    return [photos.length, photoTrouble];
+    const { photos, photoError } = draft.store.getState();
+    return [photos.length, photoError];
   };
 
   expect(await pick('camera_denied')).toEqual([0, 'camera_denied']);

@@ -77,7 +77,7 @@ async function live(phone: SimulatedPhone, schedule: Action[]) {
 
   function fill(kind: UploadKind, photos: number) {
     const { work, user: author } = phone;
-    if (isFilling || work.store.getState().shelf !== 'ready') return;
+    if (isFilling || work.store.getState().status !== 'ready') return;
     const earlier = unfinished.get(author);
     const hasDraft = work.store.getState().drafts.some(({ href }) => href === `/${earlier?.note}`);
     const filing = earlier && hasDraft ? earlier : { kind, photos, note: `filing ${++filings}` };

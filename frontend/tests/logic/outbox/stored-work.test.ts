@@ -51,7 +51,7 @@ test('storage that cannot be listed says so and loses nothing', async () => {
   await phone.save('defect', 'hole');
   phone.fault = (operation) => (operation === 'read' ? new Error('locked') : undefined);
   await phone.until(phone.launch());
-  expect(phone.work.store.getState().shelf).toBe('unavailable');
+  expect(phone.work.store.getState().status).toBe('unavailable');
 
   phone.fault = noFault;
   void phone.work.load();

@@ -52,8 +52,8 @@ export function nearestWithinM(origin: LatLng, [west, south, east, north]: Bound
     const candidates = foot > south && foot < north ? [foot] : [south, north];
     return Math.min(...candidates.map((candidate) => distanceM(origin, { lat: candidate, lng })));
   };
-  const isAbreast = origin.lng >= west && origin.lng <= east;
-  return isAbreast ? toMeridian(origin.lng) : Math.min(toMeridian(west), toMeridian(east));
+  const isWithinLongitudes = origin.lng >= west && origin.lng <= east;
+  return isWithinLongitudes ? toMeridian(origin.lng) : Math.min(toMeridian(west), toMeridian(east));
 }
 
 export function farthestWithinM({ lat, lng }: LatLng, bounds: Bounds): number {

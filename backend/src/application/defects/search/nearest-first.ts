@@ -2,6 +2,7 @@ import {
   LIMITS,
   MORTON_ZOOM,
   mortonRangeOfTile,
+  quartersOf,
   tileAt,
   type Bounds,
   type LatLng,
@@ -17,10 +18,18 @@ import {
   reachOf,
   SLACK_M,
 } from './great-circle';
-import { areaOf, matches, rangeTable, rowsOf, type Route, type Search, type Sql } from './search';
+import {
+  areaOf,
+  matches,
+  rangeTable,
+  rowsOf,
+  type IndexChoice,
+  type Search,
+  type Sql,
+} from './planner';
 
 /** A tile with more defects than this is split, not read. */
-const MOST_READ_AT_ONCE = 1000;
+const MAX_READ_AT_ONCE = 1000;
 /** Tiles looked into with one query. Their number doubles for as long as the page is not full. */
 const TILES_AT_ONCE = { first: 4, most: 32 };
 /** Some 250 m across, which is seldom crowded. */
@@ -36,14 +45,6 @@ interface Extent {
   first: number | null;
   last: number | null;
   crowded: number | null;
-}
-
-function quartersOf({ z, x, y }: Tile): Tile[] {
-  return [0, 1, 2, 3].map((corner) => ({
-    z: z + 1,
-    x: 2 * x + (corner & 1),
-    y: 2 * y + (corner >> 1),
-  }));
 }
 
 function overlaps(a: Bounds, b: Bounds): boolean {
@@ -79,7 +80,7 @@ async function extentsOf(search: Search, tiles: Tile[]): Promise<(Extent | undef
   const extents = await rowsOf<Extent>(
     search,
     sql`select ranges.column1 as start, (${codes} limit 1) as first, (${codes} desc limit 1) as last,
-      (${codes} limit 1 offset ${sql.lit(MOST_READ_AT_ONCE)}) as crowded from ${rangeTable(ranges)}`,
+      (${codes} limit 1 offset ${sql.lit(MAX_READ_AT_ONCE)}) as crowded from ${rangeTable(ranges)}`,
   );
   return ranges.map(([start]) => extents.find((extent) => extent.start === start));
 }
@@ -93,7 +94,7 @@ export async function nearestFirst(
   origin: LatLng,
   after: DistancePosition | undefined,
   count: number,
-  route: Route,
+  index: IndexChoice,
   total: Promise<number>,
 ): Promise<DistancePosition[]> {
   const haversine = haversineFrom(origin);
@@ -110,8 +111,8 @@ export async function nearestFirst(
   const area = areaOf(search);
   const isShort = async (): Promise<boolean> => (await total) <= LIMITS.exactTotal;
   // Counting a large area is slow, so there the walk sets out before it is known to be needed.
-  if (route === 'road' || search.query.failedRepair || (route !== 'place' && (await isShort())))
-    return nearestOf(matches(search, route));
+  if (index === 'road' || search.query.failedRepair || (index !== 'place' && (await isShort())))
+    return nearestOf(matches(search, index));
 
   let page: DistancePosition[] = [];
   const home = tileAt(area ? movedInto(area, origin) : origin, START_ZOOM);
@@ -130,7 +131,7 @@ export async function nearestFirst(
     const last = page[count - 1];
     const isSparse = wanted > TILES_AT_ONCE.first && page.length < count / 4;
     const isLate = wanted > TILES_AT_ONCE.most;
-    if ((isSparse || isLate) && (await isShort())) return nearestOf(matches(search, route));
+    if ((isSparse || isLate) && (await isShort())) return nearestOf(matches(search, index));
     const radiusM = Math.min(
       last ? metresOf(last.haversine) + SLACK_M : Infinity,
       search.circle?.radiusM ?? Infinity,
@@ -144,8 +145,8 @@ export async function nearestFirst(
 
     const toRead: MortonRange[] = [];
     const extents = await extentsOf(search, tiles);
-    for (const [index, whole] of tiles.entries()) {
-      const extent = extents[index];
+    for (const [at, whole] of tiles.entries()) {
+      const extent = extents[at];
       if (!extent || extent.first === null || extent.last === null) continue;
       const tile = smallestHolding(whole, extent.first, extent.last);
       if (extent.crowded !== null && tile.z < MORTON_ZOOM) quartersOf(tile).forEach(enqueue);

@@ -1,7 +1,15 @@
 import { SEVERITIES } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import { facetsMatching } from '../facets';
-import { areaOf, matches, rowsOf, rowsOn, type Route, type Search, type Sql } from './search';
+import {
+  areaOf,
+  matches,
+  rowsOf,
+  rowsOn,
+  type IndexChoice,
+  type Search,
+  type Sql,
+} from './planner';
 
 /** The newest page of a sample this many pages long starts a fortieth of the way down the list. */
 const SAMPLED_PAGES = 40;
@@ -67,12 +75,12 @@ export async function newestFirst(
   whole: Search,
   after: TimePosition | undefined,
   count: number,
-  route: Route,
+  index: IndexChoice,
 ): Promise<TimePosition[]> {
   const search = limited(whole, '<', after);
-  if (route === 'place') return newestByPlace(search, count);
-  const floor = route === 'time' && !areaOf(search) ? await floorByFacet(search, count) : undefined;
-  return newestOf(search, matches(limited(search, '>=', floor), route), count);
+  if (index === 'place') return newestByPlace(search, count);
+  const floor = index === 'time' && !areaOf(search) ? await floorByFacet(search, count) : undefined;
+  return newestOf(search, matches(limited(search, '>=', floor), index), count);
 }
 
 /** One severity after another, each newest first, until the page is full. */
@@ -80,7 +88,7 @@ export async function worstFirst(
   search: Search,
   after: SeverityPosition | undefined,
   count: number,
-  route: Route,
+  index: IndexChoice,
 ): Promise<SeverityPosition[]> {
   const wanted = search.query.severity?.length ? search.query.severity : SEVERITIES;
   const found: SeverityPosition[] = [];
@@ -95,7 +103,7 @@ export async function worstFirst(
       ofSeverity,
       severity === after?.severity ? after : undefined,
       count - found.length,
-      route,
+      index,
     );
     found.push(...rows.map((row) => ({ ...row, severity })));
   }

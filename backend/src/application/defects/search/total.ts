@@ -11,10 +11,10 @@ import { countDefects } from '../../map/defect-counts';
 import { forEachTally, ROLLUP_LEVELS, rollupKey, type Tallies } from '../../map/rollup-squares';
 import { facetsMatching } from '../facets';
 import { farthestWithinM, reachOf, SLACK_M } from './great-circle';
-import { areaOf, isDated, matches, rowsOf, type Route, type Search } from './search';
+import { areaOf, isDated, matches, rowsOf, type IndexChoice, type Search } from './planner';
 
 /** The finest level of the rollup is read at which an area is fewer squares across than this. */
-const MOST_SQUARES_ACROSS = 12;
+const MAX_SQUARES_ACROSS = 12;
 /** In an area with this share of the defects, those within some dates are soon found by date. */
 const LARGE_SHARE = 0.2;
 
@@ -23,7 +23,7 @@ function squaresInside({ circle }: Search, area: Bounds): Tile[] {
   const level = ROLLUP_LEVELS.findLast((candidate) => {
     const first = tileAt({ lat: north, lng: west }, candidate);
     const last = tileAt({ lat: south, lng: east }, candidate);
-    return Math.max(last.x - first.x, last.y - first.y) < MOST_SQUARES_ACROSS;
+    return Math.max(last.x - first.x, last.y - first.y) < MAX_SQUARES_ACROSS;
   });
   if (level === undefined) return [];
   return tilesCovering(area, level).filter((square) => {
@@ -54,10 +54,10 @@ async function countInside(search: Search, area: Bounds): Promise<number> {
   return total;
 }
 
-async function countRows(search: Search, route: Route): Promise<number> {
+async function countRows(search: Search, index: IndexChoice): Promise<number> {
   const [row] = await rowsOf<{ count: number }>(
     search,
-    sql`select count(*) as count from (select 1 from (${matches(search, route)}) as matches
+    sql`select count(*) as count from (select 1 from (${matches(search, index)}) as matches
       limit ${sql.lit(LIMITS.exactTotal + 1)}) as found`,
   );
   return row?.count ?? 0;
@@ -68,17 +68,17 @@ async function countEverywhere({ db, orgId, query }: Search): Promise<number> {
 }
 
 /** Exact up to the limit of an exact total. Past that, it is only sure to be past it. */
-export async function totalOf(search: Search, route: Route): Promise<number> {
+export async function totalOf(search: Search, index: IndexChoice): Promise<number> {
   const { query, limits } = search;
   // The rollup knows each defect's facet and square, and nothing else.
   const isFacetsOnly = !isDated(search) && limits.length === 0;
   const area = areaOf(search);
-  if (route === 'time' && !area && isFacetsOnly && !query.failedRepair)
+  if (index === 'time' && !area && isFacetsOnly && !query.failedRepair)
     return countEverywhere(search);
-  if (route !== 'place' || !area) return countRows(search, route);
+  if (index !== 'place' || !area) return countRows(search, index);
 
   const inside = await countInside(search, area);
-  if (inside <= LIMITS.exactTotal) return countRows(search, route);
+  if (inside <= LIMITS.exactTotal) return countRows(search, index);
   if (isFacetsOnly) return inside;
-  return countRows(search, inside > LARGE_SHARE * (await countEverywhere(search)) ? 'time' : route);
+  return countRows(search, inside > LARGE_SHARE * (await countEverywhere(search)) ? 'time' : index);
 }

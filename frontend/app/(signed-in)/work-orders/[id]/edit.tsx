@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
-import { RoleGate } from '@/src/components/shell/RoleGate';
+import { onlyFor } from '@/src/components/accounts/RoleGate';
 import { EditWorkOrderScreen } from '@/src/components/work-orders/form/EditWorkOrderScreen';
 
-export default function EditWorkOrderRoute(): ReactNode {
-  return (
-    <RoleGate action="manage_work_order">
-      <EditWorkOrderScreen />
-    </RoleGate>
-  );
-}
+export default onlyFor('manage_work_order', EditWorkOrderScreen);

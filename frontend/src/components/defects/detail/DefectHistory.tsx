@@ -2,7 +2,7 @@ import type { DefectAction, DefectHistoryEntry } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { reasonText } from '@/src/hooks/use-defect-words';
+import { reasonText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import type { Tone } from '@/src/theme';
 import { AppText, Card, Section, TimelineStep, type IconName } from '../../ui';

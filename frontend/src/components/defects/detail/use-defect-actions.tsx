@@ -11,8 +11,8 @@ import {
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReviewStep } from '@/src/hooks/use-defect';
-import { useRefusalText } from '@/src/hooks/use-defect-words';
+import { useReviewStep } from '@/src/hooks/defects/use-defect';
+import { useRefusalText } from '@/src/hooks/defects/use-defect-words';
 import { useAccount, useOnline, useSession } from '@/src/hooks/use-session';
 import { Button, Notice } from '../../ui';
 import { DecisionButtons } from '../DecisionButtons';

@@ -11,7 +11,7 @@ const CLUSTER_RADII = [15, 16, 19, 22] as const;
 const IS_CLUSTER: Expression = ['==', ['get', 'kind'], 'cluster'];
 const IS_POINT: Expression = ['==', ['geometry-type'], 'Point'];
 const LABEL_LENGTH: Expression = ['length', ['to-string', ['get', 'label']]];
-// Pins never give way to one another, and road names give way to them.
+// Pins may overlap one another, and hide road names.
 const ALWAYS_SHOWN = { 'icon-allow-overlap': true, 'icon-padding': 0 } as const;
 
 function byLabelLength(
@@ -189,7 +189,7 @@ export function selectedPinLayers(theme: Theme): MapLayer[] {
   ];
 }
 
-/** For `accuracyDisc` polygons, and for the user's own dot. */
+/** For `discAround` polygons, and for the user's own dot. */
 export function positionLayers(theme: Theme): MapLayer[] {
   const colour = theme.isDark ? '#5892E8' : '#1F66D1';
   return [

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
 import { beforeAndAfter } from '@/src/application/work-orders/timeline';
-import { useLocalPhotos } from '@/src/hooks/use-local-photos';
+import { useLocalPhotos } from '@/src/hooks/photos/use-local-photos';
 import { radii } from '@/src/theme';
 import { PhotoViewer } from '../../photos/PhotoViewer';
 import { Capitals, Column, Row, Thumbnail, Touchable } from '../../ui';

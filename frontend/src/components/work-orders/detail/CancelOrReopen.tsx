@@ -1,16 +1,18 @@
 import {
   isOpenOrderStatus,
   LIMITS,
-  milestoneFault,
-  orderMoveOf,
+  noteSchema,
+  type Milestone,
   type OrderStatus,
   type WorkOrder,
 } from '@road-inspect/domain';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { showToast } from '@/src/context/overlays';
-import { useCancelOrReopen } from '@/src/hooks/work-orders/use-order-changes';
-import { newId } from '@/src/services/new-id';
+import { useForm } from '@/src/hooks/use-form';
+import { useRequestId } from '@/src/hooks/use-stable';
+import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { Button, ErrorNotice, Sheet, TextField } from '../../ui';
 
 const MOVES = {
@@ -22,53 +24,43 @@ function moveFrom(status: OrderStatus): keyof typeof MOVES {
   return isOpenOrderStatus(status) ? 'cancel' : 'reopen';
 }
 
-export function CancelOrReopen({ order }: { order: WorkOrder }): ReactNode {
+const reasonSchema = z.object({ note: noteSchema.min(1) });
+
+/** `order` is as it was when the sheet opened, so a colleague's change never turns Cancel into Reopen. */
+function ReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const change = useCancelOrReopen();
-  // Held while the sheet is open, so that a colleague's change never turns Cancel into Reopen under the thumb.
-  const [seenStatus, setSeenStatus] = useState<OrderStatus | null>(null);
-  const [note, setNote] = useState('');
-  const [hasTried, setTried] = useState(false);
-  const basedOnStatus = seenStatus ?? order.status;
-  const move = moveFrom(basedOnStatus);
-  const { status, icon, tone } = MOVES[move];
-  const fault = milestoneFault(orderMoveOf(basedOnStatus, status), note, 0);
-  // One id for one content, so that trying again after a lost reply doubles nothing.
-  const milestone = useMemo(
-    () => ({ id: newId(), workOrderId: order.id, basedOnStatus, status, note }),
-    [order.id, basedOnStatus, status, note],
+  const change = useOrderChange('addMilestone');
+  const form = useForm(
+    { note: '' },
+    { schema: reasonSchema, messages: { note: t('orders.fault.note_required') } },
   );
-
-  function close(): void {
-    setSeenStatus(null);
-    setTried(false);
-    change.reset();
-  }
-
-  function submit(): void {
-    setTried(true);
-    if (fault) return;
-    change.mutate(milestone, {
-      onSuccess: ({ arrivedAfterClosing }) => {
-        close();
-        setNote('');
-        if (arrivedAfterClosing)
-          showToast({
-            tone: 'warning',
-            message: t('orders.closedMeanwhile', { number: order.number }),
-          });
-      },
-    });
-  }
-
+  const id = useRequestId(form.values);
+  const move = moveFrom(order.status);
+  const { status, ...look } = MOVES[move];
   const label = t(`orders.${move}.action`);
+
+  function onSuccess({ arrivedAfterClosing }: Milestone): void {
+    onClose();
+    if (arrivedAfterClosing)
+      showToast({
+        tone: 'warning',
+        message: t('orders.closedMeanwhile', { number: order.number }),
+      });
+  }
+  const submit = (): void =>
+    form.submit(({ note }) =>
+      change.mutate(
+        { id, workOrderId: order.id, basedOnStatus: order.status, status, note },
+        { onSuccess },
+      ),
+    );
+
   const footer = (
     <>
       <ErrorNotice error={change.error} />
       <Button
         kind="tinted"
-        tone={tone}
-        icon={icon}
+        {...look}
         label={label}
         status={change.status}
         onPress={submit}
@@ -77,28 +69,36 @@ export function CancelOrReopen({ order }: { order: WorkOrder }): ReactNode {
     </>
   );
   return (
+    <Sheet isOpen title={label} onClose={onClose} footer={footer}>
+      <TextField
+        {...form.text('note')}
+        multiline
+        autoFocus
+        label={t('orders.field.reason')}
+        hint={order.defect ? t(`orders.${move}.hint`) : undefined}
+        maxLength={LIMITS.noteLength}
+        testID="order-reason"
+      />
+    </Sheet>
+  );
+}
+
+export function CancelOrReopen({ order }: { order: WorkOrder }): ReactNode {
+  const { t } = useTranslation();
+  const [seen, setSeen] = useState<WorkOrder | null>(null);
+  const move = moveFrom((seen ?? order).status);
+  const { icon, tone } = MOVES[move];
+  return (
     <>
       <Button
         kind="tinted"
         tone={tone}
         icon={icon}
-        label={label}
-        onPress={() => setSeenStatus(order.status)}
+        label={t(`orders.${move}.action`)}
+        onPress={() => setSeen(order)}
         testID={`order-${move}`}
       />
-      <Sheet isOpen={seenStatus !== null} title={label} onClose={close} footer={footer}>
-        <TextField
-          multiline
-          autoFocus
-          label={t('orders.field.reason')}
-          hint={order.defect ? t(`orders.${move}.hint`) : undefined}
-          error={hasTried && fault ? t(`orders.fault.${fault}`) : undefined}
-          value={note}
-          onChangeText={setNote}
-          maxLength={LIMITS.noteLength}
-          testID="order-reason"
-        />
-      </Sheet>
+      {seen && <ReasonSheet order={seen} onClose={() => setSeen(null)} />}
     </>
   );
 }

@@ -10,13 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
 import { useMay } from '@/src/hooks/use-session';
-import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
+import { useOrgDate } from '@/src/hooks/use-org-date';
 import { radii, space, themedStyles, useTheme } from '@/src/theme';
 import { AppText, Button, Card, Column, Fact, Row } from '../../ui';
 import { AssignSheet } from '../form/AssignSheet';
 import { DueLine } from '../OrderCard';
 import { ORDER_STATUS_LOOKS, OrderStatusTag, PriorityTag } from '../OrderTags';
-import { StandstillReason } from './StandstillReason';
+import { HoldOrCancelReason } from './HoldOrCancelReason';
 
 /** How many of issued, started and finished each status has reached. */
 const STAGES_REACHED: Record<OrderStatus, number> = {
@@ -65,7 +65,7 @@ export function OrderFacts({
         )}
       </Row>
       <StageBar status={status} />
-      <StandstillReason status={status} milestones={milestones} />
+      <HoldOrCancelReason status={status} milestones={milestones} />
       <Column gap={10}>
         <Fact
           label={t('orders.field.priority')}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useScan } from '@/src/hooks/use-scan';
+import { useScan } from '@/src/hooks/scans/use-scan';
 import { space } from '@/src/theme';
 import { MiniMap } from '../../map/MiniMap';
 import { PhotoStrip } from '../../photos/PhotoStrip';

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
 import { useFormat } from '@/src/hooks/use-format';
-import { useLocalPhotos } from '@/src/hooks/use-local-photos';
+import { useLocalPhotos } from '@/src/hooks/photos/use-local-photos';
 import { useAccount } from '@/src/hooks/use-session';
 import type { Timeline } from '@/src/hooks/work-orders/use-work-order';
 import { UnsentBadge } from '../../outbox/UnsentBadge';

@@ -2,7 +2,7 @@ import type { WorkOrder } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/src/context/overlays';
-import { useEditOrder } from '@/src/hooks/work-orders/use-order-changes';
+import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { AppText, ErrorNotice, Sheet } from '../../ui';
 import { AssigneePicker } from './AssigneePicker';
 
@@ -15,7 +15,7 @@ export function AssignSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const edit = useEditOrder();
+  const edit = useOrderChange('updateWorkOrder');
 
   function confirm({ number, assigneeName }: WorkOrder): void {
     onClose();

@@ -1,35 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { orderFieldsSchema, type OrderFields, type WorkOrder } from '@road-inspect/domain';
-import { useEffect, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { orderFieldsSchema, type WorkOrder } from '@road-inspect/domain';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveQuestion } from '@/src/hooks/use-leave-question';
-import { useEditOrder } from '@/src/hooks/work-orders/use-order-changes';
+import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { Button, ErrorNotice, Page } from '../../ui';
 import { OrderRoute, returnToOrder } from '../OrderRoute';
-import { OrderFormFields } from './OrderFormFields';
+import { OrderFormFields, useOrderForm } from './OrderFormFields';
 
 function EditOrderForm({ order }: { order: WorkOrder }): ReactNode {
   const { t } = useTranslation();
-  const [initial] = useState(() => orderFieldsSchema.parse(order));
-  const form = useForm<OrderFields>({
-    resolver: zodResolver(orderFieldsSchema),
-    defaultValues: initial,
-  });
-  const edit = useEditOrder();
-  useLeaveQuestion(form.formState.isDirty && !edit.isSuccess);
+  const form = useOrderForm(orderFieldsSchema.parse(order));
+  const isDirty = Object.keys(form.changes).length > 0;
+  const edit = useOrderChange('updateWorkOrder');
+  useLeaveQuestion(isDirty && !edit.isSuccess);
   useEffect(() => {
     if (edit.isSuccess) returnToOrder(order.id);
   }, [edit.isSuccess, order.id]);
 
-  const submit = form.handleSubmit((fields) => {
-    // Only what was changed here is sent, so that a colleague's edit of another field stands.
-    const changed = Object.entries(fields).filter(
-      ([name, value]) => value !== initial[name as keyof OrderFields],
-    );
-    if (changed.length > 0) edit.mutate({ id: order.id, ...Object.fromEntries(changed) });
-    else form.reset(initial);
-  });
+  // Only what was changed here is sent, so that a colleague's edit of another field stands.
+  const submit = (): void => form.submit(() => edit.mutate({ id: order.id, ...form.changes }));
+
   const footer = (
     <>
       <ErrorNotice error={edit.error} />
@@ -37,8 +27,8 @@ function EditOrderForm({ order }: { order: WorkOrder }): ReactNode {
         label={t('common.save')}
         icon="check"
         status={edit.status}
-        disabled={!form.formState.isDirty}
-        onPress={() => void submit()}
+        disabled={!isDirty}
+        onPress={submit}
         testID="order-save"
       />
     </>

@@ -2,56 +2,46 @@ import {
   isOpenOrderStatus,
   LIMITS,
   mayMoveOrder,
-  milestoneFault,
   moveNeedsNote,
-  orderMoveOf,
-  orderStatusSchema,
   statusesOpenTo,
   toTimestamp,
   type OrderStatus,
   type WorkOrder,
 } from '@road-inspect/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useStore } from 'zustand';
 import type { Draft } from '@/src/application/outbox/draft';
-import { useDraft, useSaveDraft } from '@/src/hooks/use-draft';
+import {
+  completeMilestoneSchema,
+  milestoneForm,
+  moveOf,
+  type MilestoneFields,
+} from '@/src/application/work-orders/milestone-form';
+import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
 import { useAccount, useSession } from '@/src/hooks/use-session';
 import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
-import { DraftNotice } from '../../capture/DraftNotice';
+import { DraftPage } from '../../capture/DraftPage';
 import { PhotoField } from '../../capture/PhotoField';
-import { SaveFooter } from '../../capture/SaveFooter';
-import { BlankSlate, Notice, Page, SelectField, Spinner, TextField } from '../../ui';
+import { EmptyState, Notice, Page, SelectField, Spinner, TextField } from '../../ui';
 import { OrderRoute, returnToOrder } from '../OrderRoute';
-
-/** A change of status keeps the status and version that it was chosen from. Null is a note alone. */
-const fieldsSchema = z.object({
-  change: z
-    .object({
-      basedOnStatus: orderStatusSchema,
-      basedOnVersion: z.int(),
-      status: orderStatusSchema,
-    })
-    .nullable(),
-  note: z.string(),
-});
-type Fields = z.infer<typeof fieldsSchema>;
 
 function MilestoneForm({
   order,
   draft,
 }: {
   order: WorkOrder;
-  draft: Draft<'milestone', Fields>;
+  draft: Draft<'milestone', MilestoneFields>;
 }): ReactNode {
   const { t } = useTranslation();
   const { now } = useSession();
   const { user } = useAccount();
-  const save = useSaveDraft(draft);
-  const { fields, photos, phase } = useStore(draft.store);
-  const [hasTriedSaving, setTriedSaving] = useState(false);
+  const phase = useStore(draft.store, (state) => state.phase);
+  const form = useDraftForm(draft, {
+    schema: completeMilestoneSchema,
+    messages: { note: t('orders.fault.note_required'), photos: t('orders.fault.nothing_to_add') },
+  });
   const { status: current } = useUnsentMilestones(order);
   const isOpen = isOpenOrderStatus(current);
   // Cancelling and reopening need the server's answer, so they are not offered here.
@@ -59,7 +49,7 @@ function MilestoneForm({
     ? statusesOpenTo(user, { ...order, status: current }).filter((status) => status !== 'cancelled')
     : [];
   const basis = { basedOnStatus: current, basedOnVersion: order.version };
-  const changeTo = (status: OrderStatus): Fields['change'] =>
+  const changeTo = (status: OrderStatus): MilestoneFields['change'] =>
     status === current ? null : { ...basis, status };
 
   const linkedStatus = useLocalSearchParams<{ status?: string }>().status;
@@ -69,14 +59,10 @@ function MilestoneForm({
   });
   useEffect(() => takeLinkedStatus(), [draft]);
 
-  const { change, note } = fields;
-  const move = change ? orderMoveOf(change.basedOnStatus, change.status) : 'note';
-  const fault = milestoneFault(move, note, photos.length);
-  const obstacle = hasTriedSaving && fault ? t(`orders.fault.${fault}`) : undefined;
+  const { change, note } = form.values;
+  const move = moveOf(form.values);
 
   async function submit(): Promise<void> {
-    setTriedSaving(true);
-    if (fault) return;
     const payload = {
       id: draft.id,
       workOrderId: order.id,
@@ -85,29 +71,24 @@ function MilestoneForm({
       note,
       capturedAt: toTimestamp(now()),
     };
-    if (await save.run(payload)) returnToOrder(order.id);
+    if (await form.save(payload)) returnToOrder(order.id);
   }
 
   return (
-    <Page
+    <DraftPage
       heading={{
         eyebrow: t('orders.numbered', { number: order.number }),
         title: t('orders.addMilestone'),
         subtitle: order.title,
       }}
-      footer={
-        <SaveFooter
-          draft={draft}
-          save={save}
-          label={t('common.save')}
-          onPress={() => void submit()}
-          obstacle={obstacle}
-          testID="milestone-save"
-        />
-      }
+      draft={draft}
+      form={form}
+      labels={{}}
+      saveLabel={t('common.save')}
+      onSave={submit}
       testID="milestone-form"
+      saveTestID="milestone-save"
     >
-      <DraftNotice draft={draft} />
       {isOpen ? (
         <SelectField
           label={t('orders.field.status')}
@@ -126,30 +107,22 @@ function MilestoneForm({
       <TextField
         multiline
         label={t(moveNeedsNote(move) ? 'orders.field.reason' : 'orders.field.note')}
-        value={note}
-        onChangeText={(text) => draft.edit({ note: text })}
+        {...form.text('note')}
         maxLength={LIMITS.noteLength}
-        error={fault === 'note_required' ? obstacle : undefined}
         testID="milestone-note"
       />
-    </Page>
+    </DraftPage>
   );
 }
 
 function DraftedMilestone({ order }: { order: WorkOrder }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const draft = useDraft<'milestone', Fields>({
-    kind: 'milestone',
-    href: `/work-orders/${order.id}/milestone`,
-    schema: fieldsSchema,
-    initial: { change: null, note: '' },
-    maxPhotos: LIMITS.milestonePhotos,
-  });
+  const draft = useDraft(milestoneForm(order.id));
   if (!mayMoveOrder(user, order, 'note')) {
     return (
       <Page>
-        <BlankSlate
+        <EmptyState
           icon="lock"
           title={t('orders.otherTeam', { team: order.teamName })}
           testID="state-forbidden"

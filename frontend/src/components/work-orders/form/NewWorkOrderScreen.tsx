@@ -1,26 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  isProblem,
-  orderFieldsSchema,
-  proposeOrder,
-  TERMS,
-  type Defect,
-  type OrderFields,
-} from '@road-inspect/domain';
+import { isProblem, proposeOrder, TERMS, type Defect } from '@road-inspect/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDefect } from '@/src/hooks/use-defect';
+import { useDefect } from '@/src/hooks/defects/use-defect';
 import { useFormat } from '@/src/hooks/use-format';
 import { useLeaveQuestion } from '@/src/hooks/use-leave-question';
+import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useAccount, useOnline } from '@/src/hooks/use-session';
-import { useCreateOrder } from '@/src/hooks/work-orders/use-order-changes';
-import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
+import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { newId } from '@/src/services/new-id';
-import { Button, Card, ErrorNotice, Notice, Page, QueryFallback } from '../../ui';
+import { Button, Card, ErrorNotice, Notice, Page, WaitingPage } from '../../ui';
 import { SiteHeadline } from '../SiteHeadline';
-import { OrderFormFields } from './OrderFormFields';
+import { OrderFormFields, useOrderForm } from './OrderFormFields';
 
 /** The order that a refusal points to: another person's, or this form's own when its first reply was lost. */
 function orderNamedBy(error: unknown, ownId: string): string | null {
@@ -33,12 +24,10 @@ function NewOrderForm({ defect }: { defect: Defect }): ReactNode {
   const { user } = useAccount();
   const online = useOnline();
   const [id] = useState(newId);
-  const defaultValues = proposeOrder(defect, TERMS[useFormat().language], useOrgDate());
-  const form = useForm<OrderFields>({ resolver: zodResolver(orderFieldsSchema), defaultValues });
-  const create = useCreateOrder();
+  const form = useOrderForm(proposeOrder(defect, TERMS[useFormat().language], useOrgDate()));
+  const create = useOrderChange('createWorkOrder');
 
-  const { title, description } = form.formState.dirtyFields;
-  const hasTyped = Boolean(title || description);
+  const hasTyped = 'title' in form.changes || 'description' in form.changes;
   const isValidated = defect.status === 'validated';
   // Someone else's order takes this form's place at once, unless that would lose typed text.
   const rivalId = defect.openWorkOrderId === id ? null : defect.openWorkOrderId;
@@ -52,9 +41,8 @@ function NewOrderForm({ defect }: { defect: Defect }): ReactNode {
       );
   }, [landingId, id]);
 
-  const submit = form.handleSubmit((fields) =>
-    create.mutate({ id, defectId: defect.id, ...fields }),
-  );
+  const submit = (): void =>
+    form.submit((fields) => create.mutate({ id, defectId: defect.id, ...fields }));
   const footer = (
     <>
       {online ? (
@@ -69,7 +57,7 @@ function NewOrderForm({ defect }: { defect: Defect }): ReactNode {
         icon="send"
         status={create.status}
         disabled={!isValidated}
-        onPress={() => void submit()}
+        onPress={submit}
         testID="order-save"
       />
     </>
@@ -87,11 +75,7 @@ function NewOrderForm({ defect }: { defect: Defect }): ReactNode {
 function FromDefect({ defectId }: { defectId: string }): ReactNode {
   const { defect, query } = useDefect(defectId);
   if (defect) return <NewOrderForm defect={defect} />;
-  return (
-    <Page>
-      <QueryFallback query={query} />
-    </Page>
-  );
+  return <WaitingPage query={query} />;
 }
 
 /** An order starts from a defect, so a link that names none goes to the backlog. */

@@ -1,56 +1,23 @@
 import { ORDER_STATUSES, PRIORITIES } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  DUE_CHOICES,
-  NO_ORDER_FILTERS,
-  type ListChoices,
-} from '@/src/application/work-orders/list-choices';
-import { useAssigneeChoices } from '@/src/hooks/work-orders/use-assignee-choices';
-import { Button, DateField, MultipleChoice, Row, Section, Sheet, SingleChoice } from '../../ui';
+import { DUE_CHOICES, type OrderListFilter } from '@/src/application/work-orders/order-list-filter';
+import { DateField, FilterSheet, MultipleChoice, Section, SingleChoice } from '../../ui';
+import { useAssigneeChoices } from './use-order-filters';
 
-export interface OrderFilterProps {
-  choices: ListChoices;
-  onChange: (change: Partial<ListChoices>) => void;
+interface OrderFilterSheetProps {
+  filter: OrderListFilter;
+  onChange(patch: OrderListFilter): void;
+  onClear(): void;
+  onClose(): void;
 }
 
-function AssigneeFilter({ choices, onChange }: OrderFilterProps): ReactNode {
+export function OrderFilterSheet({ filter, onChange, ...sheet }: OrderFilterSheetProps): ReactNode {
   const { t } = useTranslation();
+  const assignees = useAssigneeChoices();
+  const { dueFrom, dueTo } = filter;
   return (
-    <Section title={t('orders.field.assignee')}>
-      <SingleChoice
-        label={t('orders.field.assignee')}
-        choices={useAssigneeChoices()}
-        value={choices.assigneeId}
-        onChange={(id) => onChange({ assigneeId: id === choices.assigneeId ? null : id })}
-        testID="order-filter-assignee"
-      />
-    </Section>
-  );
-}
-
-export function OrderFilterSheet({
-  choices,
-  onChange,
-  isOpen,
-  onClose,
-}: OrderFilterProps & { isOpen: boolean; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { dueFrom, dueTo } = choices;
-  const footer = (
-    <Row>
-      <Button kind="bare" label={t('common.clear')} onPress={() => onChange(NO_ORDER_FILTERS)} />
-      <Button
-        label={t('common.done')}
-        onPress={onClose}
-        style={styles.done}
-        testID="order-filters-done"
-      />
-    </Row>
-  );
-  return (
-    <Sheet isOpen={isOpen} title={t('common.filters')} onClose={onClose} footer={footer}>
+    <FilterSheet {...sheet} testID="order-filters">
       <Section title={t('orders.field.status')}>
         <MultipleChoice
           label={t('orders.field.status')}
@@ -58,7 +25,7 @@ export function OrderFilterSheet({
             value,
             label: t(`terms.orderStatus.${value}`),
           }))}
-          values={choices.status}
+          values={filter.status}
           onChange={(status) => onChange({ status })}
           testID="order-filter-status"
         />
@@ -67,7 +34,7 @@ export function OrderFilterSheet({
         <MultipleChoice
           label={t('orders.field.priority')}
           choices={PRIORITIES.map((value) => ({ value, label: t(`terms.priority.${value}`) }))}
-          values={choices.priority}
+          values={filter.priority}
           onChange={(priority) => onChange({ priority })}
           testID="order-filter-priority"
         />
@@ -76,34 +43,42 @@ export function OrderFilterSheet({
         <SingleChoice
           label={t('orders.field.dueDate')}
           choices={DUE_CHOICES.map((value) => ({ value, label: t(`orders.group.${value}`) }))}
-          value={choices.due}
-          onChange={(due) => onChange({ due: due === choices.due ? null : due })}
+          value={filter.due}
+          onChange={(due) => onChange({ due: due === filter.due ? undefined : due })}
           testID="order-filter-due"
         />
-        {choices.due === 'dates' && (
+        {filter.due === 'dates' && (
           <>
             <DateField
               label={t('orders.due.from')}
-              value={dueFrom}
-              latest={dueTo ?? undefined}
+              value={dueFrom ?? null}
+              latest={dueTo}
               onChange={(date) => onChange({ dueFrom: date })}
-              onClear={() => onChange({ dueFrom: null })}
+              onClear={() => onChange({ dueFrom: undefined })}
               testID="order-filter-from"
             />
             <DateField
               label={t('orders.due.to')}
-              value={dueTo}
-              earliest={dueFrom ?? undefined}
+              value={dueTo ?? null}
+              earliest={dueFrom}
               onChange={(date) => onChange({ dueTo: date })}
-              onClear={() => onChange({ dueTo: null })}
+              onClear={() => onChange({ dueTo: undefined })}
               testID="order-filter-to"
             />
           </>
         )}
       </Section>
-      {choices.scope !== 'mine' && <AssigneeFilter choices={choices} onChange={onChange} />}
-    </Sheet>
+      {filter.scope !== 'mine' && (
+        <Section title={t('orders.field.assignee')}>
+          <SingleChoice
+            label={t('orders.field.assignee')}
+            choices={assignees}
+            value={filter.assigneeId}
+            onChange={(id) => onChange({ assigneeId: id === filter.assigneeId ? undefined : id })}
+            testID="order-filter-assignee"
+          />
+        </Section>
+      )}
+    </FilterSheet>
   );
 }
-
-const styles = StyleSheet.create({ done: { flex: 1 } });

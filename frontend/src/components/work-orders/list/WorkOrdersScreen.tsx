@@ -4,25 +4,25 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  countOrderFilters,
-  filterOfChoices,
   groupOfOrder,
-  NO_ORDER_FILTERS,
+  orderListFilterSchema,
+  toOrderFilter,
   type OrderGroup,
-} from '@/src/application/work-orders/list-choices';
-import { useDebounced } from '@/src/hooks/use-debounced';
-import { totalValues } from '@/src/hooks/use-defect-words';
+  type OrderListFilter,
+} from '@/src/application/work-orders/order-list-filter';
+import { totalValues } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
+import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useAccount, useMay } from '@/src/hooks/use-session';
-import { useListChoices } from '@/src/hooks/work-orders/use-list-choices';
-import { useOrderList } from '@/src/hooks/work-orders/use-order-list';
-import { useOrgDate } from '@/src/hooks/work-orders/use-org-date';
+import { useUrlFilter } from '@/src/hooks/use-url-filter';
+import { useOrderList } from '@/src/hooks/work-orders/use-work-order';
 import { space } from '@/src/theme';
 import {
-  BlankSlate,
   Button,
   Capitals,
   Column,
+  EmptyState,
+  FilterChips,
   IconButton,
   ListPage,
   Row,
@@ -30,8 +30,8 @@ import {
   Segmented,
 } from '../../ui';
 import { OrderCard } from '../OrderCard';
-import { OrderFilterChips } from './OrderFilterChips';
 import { OrderFilterSheet } from './OrderFilterSheet';
+import { useActiveOrderFilters } from './use-order-filters';
 
 type ListEntry = OrderGroup | WorkOrder;
 
@@ -62,40 +62,38 @@ export function WorkOrdersScreen(): ReactNode {
   const { user } = useAccount();
   const mayPlan = useMay('manage_work_order');
   const today = useOrgDate();
-  const { choices, choose, search, setSearch } = useListChoices();
+  const { filter: linked, setFilter, change, search } = useUrlFilter(orderListFilterSchema);
+  const filter: OrderListFilter = { scope: mayPlan ? 'team' : 'mine', ...linked };
+  const { scope, q } = filter;
   const [isFiltering, setFiltering] = useState(false);
-  const filter = filterOfChoices(choices, useDebounced(search), today);
-  const { query, orders, count } = useOrderList(filter);
-  const filterCount = countOrderFilters(choices);
+  const { query, items: orders, count } = useOrderList(toOrderFilter(filter, today));
+  const active = useActiveOrderFilters(filter);
+  const filterCount = active.filter(({ id }) => id !== 'scope').length;
   const openPlanning = { label: t('planning.open'), onPress: () => router.push('/planning') };
 
   function emptyList(): ReactElement {
-    if (filter.q !== undefined || filterCount > 0) {
-      const clear = (): void => {
-        choose(NO_ORDER_FILTERS);
-        setSearch('');
-      };
+    if (q !== undefined || filterCount > 0) {
       return (
-        <BlankSlate
+        <EmptyState
           icon="search"
           title={t('orders.empty.noMatch')}
           hint={t('orders.empty.noMatchHint')}
-          action={{ label: t('common.clearFilters'), onPress: clear }}
+          action={{ label: t('common.clearFilters'), onPress: () => setFilter({ scope }) }}
           testID="orders-no-match"
         />
       );
     }
-    if (choices.scope === 'mine')
+    if (scope === 'mine')
       return (
-        <BlankSlate
+        <EmptyState
           icon="check-circle"
           tone="live"
           title={t('orders.empty.mine')}
-          action={{ label: t('orders.empty.showTeam'), onPress: () => choose({ scope: 'team' }) }}
+          action={{ label: t('orders.empty.showTeam'), onPress: () => change({ scope: 'team' }) }}
         />
       );
     return (
-      <BlankSlate
+      <EmptyState
         icon="clipboard"
         title={t('orders.empty.team')}
         hint={t('orders.empty.teamHint')}
@@ -152,18 +150,13 @@ export function WorkOrdersScreen(): ReactNode {
               ...segment,
               label: t(`orders.scope.${segment.value}`),
             }))}
-            value={choices.scope}
-            onChange={(scope) => choose({ scope, assigneeId: null })}
+            value={scope ?? 'team'}
+            onChange={(chosen) => change({ scope: chosen, assigneeId: undefined })}
             testID="orders-scope"
           />
           <Row>
             <Column fill>
-              <SearchField
-                label={t('orders.search')}
-                value={search}
-                onChangeText={setSearch}
-                testID="orders-search"
-              />
+              <SearchField label={t('orders.search')} {...search} testID="orders-search" />
             </Column>
             <IconButton
               icon="sliders"
@@ -174,18 +167,18 @@ export function WorkOrdersScreen(): ReactNode {
               testID="orders-filters"
             />
           </Row>
-          {(filterCount > 0 || choices.scope === 'organization') && (
-            <OrderFilterChips choices={choices} onChange={choose} />
-          )}
+          <FilterChips active={active} onChange={setFilter} testID="orders-chip" />
         </Column>
       }
       overlay={
-        <OrderFilterSheet
-          isOpen={isFiltering}
-          choices={choices}
-          onChange={choose}
-          onClose={() => setFiltering(false)}
-        />
+        isFiltering && (
+          <OrderFilterSheet
+            filter={filter}
+            onChange={change}
+            onClear={() => setFilter({ scope, q })}
+            onClose={() => setFiltering(false)}
+          />
+        )
       }
     />
   );

@@ -1,0 +1,86 @@
+import type { DefectAction, DefectSource, DefectStatus, DefectType } from '@road-inspect/domain';
+import type { Flag } from '../database';
+
+export interface DefectRow {
+  id: string;
+  orgId: string;
+  type: DefectType;
+  severity: number;
+  source: DefectSource;
+  confidence: number | null;
+  status: DefectStatus;
+  rejectReason: string | null;
+  lat: number;
+  lng: number;
+  morton: number;
+  /** Status, severity, type and source as one small number; see `facetOf`. */
+  facet: number;
+  accuracyM: number | null;
+  placedByHand: Flag;
+  roadId: string | null;
+  firstSeenAt: number;
+  lastSeenAt: number;
+  sightingCount: number;
+  aiType: DefectType | null;
+  aiSeverity: number | null;
+  failedRepairOf: string | null;
+  resolvedAt: number | null;
+  decidedBy: string | null;
+  decidedAt: number | null;
+  reportedBy: string | null;
+  note: string;
+  /** JSON of `StoredPhoto[]`. */
+  photos: string;
+  scanId: string | null;
+  openWorkOrderId: string | null;
+  /** Tells a repeated create from another record with the same id. */
+  requestHash: string | null;
+  updatedAt: number;
+  version: number;
+}
+
+export interface DefectHistoryRow {
+  defectId: string;
+  /** The defect's version after the change, which orders entries of the same millisecond. */
+  version: number;
+  action: DefectAction;
+  actorId: string | null;
+  at: number;
+  reason: string | null;
+  /** Set where a reviewer corrected the AI. */
+  type: DefectType | null;
+  severity: number | null;
+  workOrderId: string | null;
+}
+
+/** One detection as it was ingested. */
+export interface SightingRow {
+  id: string;
+  defectId: string;
+  seenAt: number;
+  severity: number;
+  confidence: number;
+  /** JSON of `StoredPhoto[]`. */
+  photos: string;
+  requestHash: string | null;
+}
+
+export interface ScanRow {
+  id: string;
+  orgId: string;
+  defectId: string;
+  meshKey: string;
+  depthMm: number;
+  areaCm2: number;
+  volumeL: number;
+  scannedAt: number;
+  requestHash: string;
+}
+
+export interface DefectTables {
+  /** A defect's `scanId` names its newest scan; the earlier ones stay here. */
+  scans: ScanRow;
+  defects: DefectRow;
+  defectHistory: DefectHistoryRow;
+  sightings: SightingRow;
+}

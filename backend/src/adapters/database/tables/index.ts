@@ -1,0 +1,21 @@
+import type { AccountTables } from './accounts';
+import type { CountTables } from './counts';
+import type { DefectTables } from './defects';
+import type { FleetTables } from './fleet';
+import type { ImportTables } from './imports';
+import type { InspectionTables } from './inspections';
+import type { NetworkTables } from './network';
+import type { ReportTables } from './reports';
+import type { WorkOrderTables } from './work-orders';
+
+// prettier-ignore
+export type Tables =
+  & AccountTables
+  & ReportTables
+  & FleetTables
+  & ImportTables
+  & WorkOrderTables
+  & CountTables
+  & NetworkTables
+  & InspectionTables
+  & DefectTables;

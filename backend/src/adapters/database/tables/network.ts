@@ -1,0 +1,40 @@
+import type { InspectionResult, RoadClass } from '@road-inspect/domain';
+
+export interface RoadRow {
+  id: string;
+  orgId: string;
+  /** The id in the imported file, by which a second import finds the road again. */
+  externalId: string;
+  name: string;
+  roadClass: RoadClass;
+  lengthM: number;
+  /** JSON of a `RoadGeometry`. */
+  geometry: string;
+}
+
+export interface AssetRow {
+  id: string;
+  orgId: string;
+  externalId: string;
+  type: string;
+  name: string;
+  /** JSON of a `Geometry`. */
+  geometry: string;
+  lat: number;
+  lng: number;
+  roadId: string | null;
+  lastResult: InspectionResult | null;
+  lastInspectedAt: number | null;
+  version: number;
+}
+
+export type NetworkPart = 'roads' | 'assets';
+
+export interface NetworkTables {
+  roads: RoadRow;
+  assets: AssetRow;
+  /** Replaced with each save, so that every process knows when its index in memory is out of date. */
+  networkRevisions: { orgId: string; part: NetworkPart; revision: string };
+  /** Open defects on each road, updated by every defect write. */
+  roadTallies: { orgId: string; roadId: string } & Record<`open${1 | 2 | 3 | 4 | 5}`, number>;
+}

@@ -1,0 +1,98 @@
+import {
+  DEFAULT_PAGE_ROWS,
+  defectScopeOf,
+  distanceM,
+  idSchema,
+  mortonRangesCovering,
+  severitySchema,
+  type LatLng,
+  type Organization,
+  type Page,
+  type ParsedInputOf,
+} from '@road-inspect/domain';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { batchesOf } from '../../../adapters/database/batches';
+import type { Database } from '../../../adapters/database/database';
+import type { DefectRow } from '../../../adapters/database/tables/defects';
+import { cutPage, decodeCursor } from '../../cursor';
+import { boundsOfCircle } from './great-circle';
+import { nearestFirst } from './nearest-first';
+import { newestFirst, worstFirst } from './newest-first';
+import { chooseIndex, matches, rowsOf, type IndexChoice, type Search } from './planner';
+import { totalOf } from './total';
+
+// The only way into this folder, which plans the queries behind lists of defects.
+//
+// A list combines filters, dates, an area and one of three orders, and must answer within 50 ms at a
+// million defects. Left to itself, each engine sometimes scans the whole table: SQLite has no
+// statistics, and PostgreSQL's cannot see how the filters go together. So `planner.ts` picks the
+// index and writes SQL that suits only that one, `newest-first.ts` and `nearest-first.ts` read just
+// enough of it for a page, and `total.ts` counts from the map's rollups where it can.
+
+const timePosition = z.object({ lastSeenAt: z.int(), id: idSchema });
+const severityPosition = timePosition.extend({ severity: severitySchema });
+const distancePosition = z.object({ haversine: z.number().min(0).max(2), id: idSchema });
+
+async function findPage(
+  search: Search,
+  index: IndexChoice,
+  total: Promise<number>,
+  { cursor, limit = DEFAULT_PAGE_ROWS }: ListRequest,
+): Promise<Page<{ id: string }>> {
+  async function paged<Position extends { id: string }>(
+    position: z.ZodType<Position>,
+    find: (after: Position | undefined, count: number) => Promise<Position[]>,
+  ): Promise<Page<Position>> {
+    const rows = await find(cursor ? decodeCursor(cursor, position) : undefined, limit + 1);
+    return cutPage(rows, limit, (row) => position.parse(row));
+  }
+  const { origin, query } = search;
+  if (query.sort === 'distance' && origin)
+    return paged(distancePosition, (after, count) =>
+      nearestFirst(search, origin, after, count, index, total),
+    );
+  if (query.sort === 'severity')
+    return paged(severityPosition, (after, count) => worstFirst(search, after, count, index));
+  return paged(timePosition, (after, count) => newestFirst(search, after, count, index));
+}
+
+type ListRequest = ParsedInputOf<'listDefects'>;
+
+/** A page of ids in the order asked for, and the total, which is exact up to `LIMITS.exactTotal`. */
+export async function findDefects(
+  { read: db, engine }: Database,
+  { id: orgId, timeZone }: Pick<Organization, 'id' | 'timeZone'>,
+  query: ListRequest,
+  exceptId?: string,
+): Promise<Page<{ id: string }> & { total: number }> {
+  const limits = exceptId ? [() => sql`id <> ${exceptId}`] : [];
+  const search = { db, engine, orgId, query, limits, ...defectScopeOf(query, timeZone) };
+  const index = await chooseIndex(search);
+  // PostgreSQL counts on one connection while it finds the page on another.
+  const counting = totalOf(search, index);
+  const [total, page] = await Promise.all([counting, findPage(search, index, counting, query)]);
+  return { ...page, total };
+}
+
+/** The rows of the defects within a few metres of any of the points. */
+export async function defectsAround(
+  reader: Pick<Search, 'db' | 'engine' | 'orgId'>,
+  points: readonly LatLng[],
+  radiusM: number,
+): Promise<DefectRow[]> {
+  const search = { ...reader, query: {}, limits: [], ...defectScopeOf({}, 'UTC') };
+  const ranges = points.flatMap((point) => mortonRangesCovering(boundsOfCircle(point, radiusM)));
+  const distinct = [...new Map(ranges.map((range) => [range.join(), range])).values()];
+  const close = await rowsOf<LatLng & { id: string }>(search, matches(search, 'spot', distinct));
+  const ids = close
+    .filter((row) => points.some((point) => distanceM(point, row) <= radiusM))
+    .map(({ id }) => id);
+
+  const rows: DefectRow[] = [];
+  for (const batch of batchesOf([...new Set(ids)]))
+    rows.push(
+      ...(await reader.db.selectFrom('defects').selectAll().where('id', 'in', batch).execute()),
+    );
+  return rows;
+}

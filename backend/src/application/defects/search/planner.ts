@@ -1,0 +1,176 @@
+import {
+  mortonRangeOfTile,
+  mortonRangesOfTiles,
+  tilesAround,
+  type Bounds,
+  type DefectQuery,
+  type DefectScope,
+  type MortonRange,
+} from '@road-inspect/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Engine, Queries } from '../../../adapters/database/database';
+import { facetsMatching } from '../facets';
+import {
+  boundsOfCircle,
+  haversineFrom,
+  haversineOf,
+  nearestWithinM,
+  reachOf,
+  SLACK_M,
+} from './great-circle';
+
+/** Reading this many index entries takes a few milliseconds. */
+const FEW_ROWS = 25_000;
+/** In an area this narrow, reading every defect costs less than a seek for each facet. */
+const SMALL_AREA_DEGREES = 0.003;
+/** Past this many, a seek for each costs more than it saves once dates leave few rows. */
+const FEW_FACETS = 60;
+
+export type Sql = RawBuilder<unknown>;
+
+export interface Search extends DefectScope {
+  db: Queries;
+  engine: Engine;
+  orgId: string;
+  query: DefectQuery;
+  /** Further conditions, such as where a page starts. Each is given the expression for `lastSeenAt`. */
+  limits: ((seenAt: Sql) => Sql)[];
+}
+
+/** The index that a search reads. */
+export type IndexChoice = 'road' | 'time' | 'place' | 'spot';
+
+const INDEXES = {
+  road: 'defects_by_road',
+  time: 'defects_by_facet_and_time',
+  place: 'defects_by_facet_and_place',
+  spot: 'defects_by_place',
+  timeAfterRepair: 'defects_after_repair',
+};
+
+export async function rowsOf<Row>({ db }: Search, statement: Sql): Promise<Row[]> {
+  return (await statement.execute(db)).rows as Row[];
+}
+
+export function isDated({ seenFrom, seenTo }: Search): boolean {
+  return seenFrom !== null || seenTo !== null;
+}
+
+/** The box that holds every match, or null when they may be anywhere. */
+export function areaOf({ circle, bounds }: Search): Bounds | null {
+  const around = circle && boundsOfCircle(circle, circle.radiusM);
+  if (!around || !bounds) return around ?? bounds;
+  return [
+    Math.max(around[0], bounds[0]),
+    Math.max(around[1], bounds[1]),
+    Math.min(around[2], bounds[2]),
+    Math.min(around[3], bounds[3]),
+  ];
+}
+
+/** The `from` and `where` of an index scan, with every condition but those on facet and area. */
+export function rowsOn(
+  { engine, orgId, query, seenFrom, seenTo, limits }: Search,
+  index: IndexChoice,
+): Sql {
+  const name = INDEXES[index === 'time' && query.failedRepair ? 'timeAfterRepair' : index];
+  // PostgreSQL takes no hints, but leaves the time index alone when it cannot seek by time, or by facet.
+  const seenAt = index === 'time' || index === 'spot' ? sql`last_seen_at` : sql`(last_seen_at + 0)`;
+  const conditions = [
+    sql`org_id = ${orgId}`,
+    query.roadId !== undefined && sql`road_id = ${query.roadId}`,
+    query.failedRepair && sql`failed_repair_of is not null`,
+    seenFrom !== null && sql`${seenAt} >= ${seenFrom}`,
+    seenTo !== null && sql`${seenAt} <= ${seenTo}`,
+    ...limits.map((limit) => limit(seenAt)),
+  ];
+  return sql`defects ${sql.raw(engine === 'sqlite' ? `indexed by ${name}` : '')}
+    where ${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+function inArea(search: Search): Sql {
+  const { circle } = search;
+  const area = areaOf(search);
+  if (!area) return sql``;
+  const [west, south, east, north] = area;
+  const inBox = sql`and lat between ${south} and ${north} and lng between ${west} and ${east}`;
+  return circle
+    ? sql`${inBox} and ${haversineFrom(circle)} <= ${haversineOf(circle.radiusM)}`
+    : inBox;
+}
+
+/** The middle ones come first, since a search that stops early finds fewer rows to refuse there. */
+function rangesOf(search: Search): MortonRange[] {
+  const { circle } = search;
+  const area = areaOf(search) ?? [-180, -90, 180, 90];
+  const tiles = tilesAround(area, 1).filter(
+    (tile) => !circle || nearestWithinM(circle, reachOf(tile)) <= circle.radiusM + SLACK_M,
+  );
+  // Two areas that do not meet leave no tile, and a list of values needs at least one row.
+  if (tiles.length === 0) return [[0, 0]];
+  const middle = { lat: (area[1] + area[3]) / 2, lng: (area[0] + area[2]) / 2 };
+  const ranges = mortonRangesOfTiles(tiles);
+  const outwards = tiles
+    .map((tile) => ({
+      code: mortonRangeOfTile(tile)[0],
+      metres: nearestWithinM(middle, reachOf(tile)),
+    }))
+    .sort((a, b) => a.metres - b.metres)
+    .flatMap(({ code }) => ranges.filter(([first, past]) => first <= code && code < past));
+  return [...new Set(outwards)];
+}
+
+/** A table named `ranges`, whose `column1` and `column2` are the ends of each. */
+export function rangeTable(ranges: MortonRange[]): Sql {
+  return sql.raw(
+    `(values ${ranges.map(([first, past]) => `(${first}, ${past})`).join(', ')}) as ranges`,
+  );
+}
+
+/**
+ * Selects the `id`, `last_seen_at`, `lat` and `lng` of the matches, in no order. On PostgreSQL, a
+ * lateral subquery closed by `offset 0` makes each range or facet an index seek, as it is on SQLite.
+ */
+export function matches(search: Search, index: IndexChoice, ranges?: MortonRange[]): Sql {
+  const isPostgres = search.engine === 'postgres';
+  const wanted = facetsMatching(search.query);
+  // Only by `spot` does PostgreSQL test dates in the index, before it looks up a row's visibility.
+  if (isPostgres && index === 'place' && isDated(search) && wanted.length > FEW_FACETS)
+    return matches(search, 'spot', ranges);
+  const facets = sql.raw(wanted.join(', '));
+  const select = sql`select id, last_seen_at, lat, lng from`;
+  const rows = sql`${rowsOn(search, index)} ${inArea(search)}`;
+  if (index === 'time' && isPostgres) {
+    return sql`select found.* from unnest(array[${facets}]) as wanted,
+      lateral (${select} ${rows} and facet = wanted offset 0) as found`;
+  }
+  if (index === 'time' || index === 'road') return sql`${select} ${rows} and facet in (${facets})`;
+
+  const table = rangeTable(ranges ?? rangesOf(search));
+  const facet = sql.raw(index === 'spot' ? 'facet + 0' : 'facet');
+  const inRange = sql`${rows} and ${facet} in (${facets}) and morton >= ranges.column1 and morton < ranges.column2`;
+  return isPostgres
+    ? sql`select found.* from ${table}, lateral (${select} ${inRange} offset 0) as found`
+    : sql`${select} ${table} cross join ${inRange}`;
+}
+
+async function hasMoreThan(search: Search, index: IndexChoice, most: number): Promise<boolean> {
+  const rows = matches(search, index);
+  const beyond = await rowsOf(
+    search,
+    sql`select 1 from (${rows}) as found limit 1 offset ${sql.lit(most)}`,
+  );
+  return beyond.length > 0;
+}
+
+/** A large area together with dates leaves a real choice, which goes to the dates when they leave few. */
+export async function chooseIndex(search: Search): Promise<IndexChoice> {
+  const { query } = search;
+  if (query.roadId !== undefined) return 'road';
+  const area = areaOf(search);
+  if (query.failedRepair || !area) return 'time';
+  if (Math.max(area[2] - area[0], area[3] - area[1]) < SMALL_AREA_DEGREES) return 'spot';
+  if (!isDated(search)) return 'place';
+  const anywhere = { ...search, circle: null, bounds: null };
+  return (await hasMoreThan(anywhere, 'time', FEW_ROWS)) ? 'place' : 'time';
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { ROLES, type Role } from '@road-inspect/domain';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { createFirstSchema } from '../../src/adapters/database/migrations/1-first-schema';
+import { openSqlite } from '../../src/adapters/database/sqlite';
+import { restore } from '../../src/application/administration/backup';
+import { openServices } from '../../src/application/services';
+import { clientOf } from '../support/client';
+import { RELEASED, releasedInstall, serveReleased } from '../support/released';
+import { scratchFolder } from '../support/scratch';
+import { PASSWORD, type TestServer } from '../support/test-server';
+
+// Every migration must keep these passing. One that changes stored values on purpose says so here.
+
+async function signIn({ url, visitor }: TestServer, role: Role) {
+  const grant = await visitor.call('login', { email: `${role}@roads.test`, password: PASSWORD });
+  return clientOf(url, grant.accessToken);
+}
+
+test('every row that 1.0.0 stored is still there after the migrations', async () => {
+  const install = await releasedInstall();
+  const { database } = await openServices(install);
+  onTestFinished(() => database.close());
+  for (const [table, released] of Object.entries(install.rows)) {
+    const { rows } = await sql`select * from ${sql.raw(table)}`.execute(
+      database.read.withoutPlugins(),
+    );
+    expect(rows, table).toEqual(
+      expect.arrayContaining(released.map((row) => expect.objectContaining(row))),
+    );
+  }
+});
+
+test("1.0.0's passwords, key and files work, and each reply holds all that it did then", async () => {
+  const server = await serveReleased(await releasedInstall());
+  const clients = Object.fromEntries(
+    await Promise.all(ROLES.map(async (role) => [role, await signIn(server, role)])),
+  );
+  const urls = new Set<string>();
+  for (const { role, name, input, reply } of RELEASED.replies) {
+    const now = await clients[role].call(name, input);
+    expect(now, name).toMatchObject(reply);
+    for (const [, url] of JSON.stringify(now).matchAll(/"(\/api\/media\/[^"]+)"/g)) urls.add(url!);
+  }
+  const kinds = new Set([...urls].map((url) => /\.([a-z.]+)\?/.exec(url)![1]));
+  expect([...kinds].sort()).toEqual(['glb', 'jpg', 'pdf', 'thumb.jpg']);
+  for (const url of urls) expect((await fetch(server.url + url)).status, url).toBe(200);
+  await clientOf(server.url, RELEASED.apiKey).call('ingestPings', { items: [] });
+});
+
+test("1.0.0's backup restores, and the first migration still builds its schema", async () => {
+  const { backup, schema } = await releasedInstall();
+  expect(await restore(backup, await scratchFolder())).toBe(6);
+
+  const database = openSqlite(join(await scratchFolder(), 'new.sqlite'));
+  onTestFinished(() => database.close());
+  await database.write(({ db }) => createFirstSchema(db, 'sqlite'));
+  const { rows } = await sql`select type, name, sql from sqlite_master order by name`.execute(
+    database.read,
+  );
+  expect(rows).toEqual(
+    schema.filter(({ name }) => name !== 'migrations').sort((a, b) => (a.name! < b.name! ? -1 : 1)),
+  );
+});
+
+test('defects on a road that 1.0.0 deleted are kept, and counted as on no road', async () => {
+  const server = await serveReleased(
+    await releasedInstall("delete from roads where external_id = 'r1'"),
+  );
+  const engineer = await signIn(server, 'engineer');
+  expect((await engineer.call('listDefects')).total).toBe(9);
+  expect((await engineer.call('listBacklogRoads')).items).toMatchObject([
+    { roadId: null, defectCount: 3 },
+  ]);
+});
+
+test.each([
+  'orgId',
+  'roadId',
+  'failedRepairOf',
+  'decidedBy',
+  'reportedBy',
+  'scanId',
+  'openWorkOrderId',
+])("a defect's %s must name a row that exists", async (column) => {
+  const { services } = await serveReleased(await releasedInstall());
+  await expect(
+    services.database.write(({ db }) =>
+      db
+        .updateTable('defects')
+        .set({ [column]: randomUUID() })
+        .execute(),
+    ),
+  ).rejects.toThrow(/foreign key/i);
+});

@@ -1,0 +1,87 @@
+import {
+  boundsAround,
+  distanceM,
+  NEARBY_RADIUS_M,
+  OPEN_DEFECT_STATUSES,
+  TILE_ZOOMS,
+  tilesCovering,
+  type Defect,
+  type DefectQuery,
+  type DefectType,
+  type LatLng,
+  type Photo,
+} from '@road-inspect/domain';
+import { fromServerOrPhone } from '../live/server-or-phone';
+import { newerOf } from '../live/versions';
+import { mapTilesOf } from '../map/session-tiles';
+import type { Session } from '../session/session';
+import { defectRecords } from './defect-records';
+
+/** A whole record, or a map pin, which has no photo or date. */
+export type KnownDefect = Pick<Defect, 'id' | 'type' | 'status' | 'lat' | 'lng' | 'version'> &
+  Partial<Pick<Defect, 'photos' | 'lastSeenAt'>>;
+
+export interface LikelyDuplicate {
+  id: string;
+  type: DefectType;
+  awayM: number;
+  photo: Photo | undefined;
+  lastSeenAt: string | undefined;
+}
+
+/** Wide enough for any pin that `roughly` gives this centre. */
+const SEARCH_RADIUS_M = NEARBY_RADIUS_M + 10;
+
+/** To about 11 m, so that a wandering GPS does not ask again with every fix. */
+export function roughly({ lat, lng }: LatLng): LatLng {
+  return { lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) };
+}
+
+/** The defects around a point that the phone holds: as records from any screen, and as the map's pins. */
+async function defectsOnPhone(session: Session, centre: LatLng): Promise<KnownDefect[]> {
+  const tiles = mapTilesOf(session).defects({});
+  const around = tilesCovering(boundsAround(centre, SEARCH_RADIUS_M), TILE_ZOOMS.defects.max);
+  const pins = (await Promise.all(around.map((tile) => tiles.readStoredTile(tile)))).flatMap(
+    (tile) => tile?.pins ?? [],
+  );
+  const known = new Map<string, KnownDefect>(defectRecords(session).known());
+  for (const pin of pins) {
+    const record = known.get(pin.id);
+    known.set(pin.id, { ...record, ...newerOf<KnownDefect>(record, pin) });
+  }
+  return [...known.values()].filter((defect) => distanceM(centre, defect) <= SEARCH_RADIUS_M);
+}
+
+/** What a new report at about this point is checked against. */
+export function findDefectsAround(session: Session, centre: LatLng): Promise<KnownDefect[]> {
+  const query: DefectQuery = {
+    ...centre,
+    radiusM: SEARCH_RADIUS_M,
+    status: [...OPEN_DEFECT_STATUSES],
+    sort: 'distance',
+  };
+  return fromServerOrPhone<KnownDefect[]>(
+    session,
+    () => defectRecords(session).fetchFirstPage(query),
+    () => defectsOnPhone(session, centre),
+  );
+}
+
+/** The nearest open defect of the same type within 25 m. */
+export function likelyDuplicateOf(
+  type: DefectType,
+  point: LatLng,
+  others: readonly KnownDefect[],
+): LikelyDuplicate | undefined {
+  return others
+    .filter((other) => other.type === type && OPEN_DEFECT_STATUSES.includes(other.status))
+    .map((other) => ({
+      id: other.id,
+      type,
+      awayM: distanceM(point, other),
+      photo: other.photos?.[0],
+      lastSeenAt: other.lastSeenAt,
+    }))
+    .filter(({ awayM }) => awayM <= NEARBY_RADIUS_M)
+    .sort((a, b) => a.awayM - b.awayM)[0];
+}

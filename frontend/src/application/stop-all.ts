@@ -1,0 +1,5 @@
+export type Stop = () => void;
+
+export function stopAll(...stops: Stop[]): Stop {
+  return () => stops.forEach((stop) => stop());
+}

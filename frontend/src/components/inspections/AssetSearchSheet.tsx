@@ -1,0 +1,71 @@
+import type { Asset, LatLng } from '@road-inspect/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFoundAssets } from '@/src/hooks/assets/use-asset';
+import { useDebounced } from '@/src/hooks/use-debounced';
+import { EmptyState, Card, Notice, QueryFallback, SearchField, Sheet } from '../ui';
+import { AssetRow } from './AssetRow';
+
+interface AssetSearchSheetProps {
+  near: LatLng | null;
+  onChoose: (asset: Asset) => void;
+  onClose: () => void;
+}
+
+export function AssetSearchSheet({
+  near: nearNow,
+  onChoose,
+  onClose,
+}: AssetSearchSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  // Held still, so that the rows do not change places under the thumb.
+  const [nearAtOpening] = useState(nearNow);
+  const near = nearAtOpening ?? nearNow;
+  const query = useFoundAssets({ q: useDebounced(text.trim()), near });
+  const found = query.data;
+
+  return (
+    <Sheet
+      isOpen
+      keepsHeight
+      title={t('capture.inspection.choose')}
+      onClose={onClose}
+      footer={
+        <SearchField
+          label={t('assets.searchLabel')}
+          value={text}
+          onChangeText={setText}
+          testID="asset-search"
+        />
+      }
+      testID="asset-picker"
+    >
+      {found?.isPartial && (
+        <Notice
+          tone="warning"
+          icon="wifi-off"
+          message={t('assets.onlySaved')}
+          testID="asset-picker-partial"
+        />
+      )}
+      {!found ? (
+        <QueryFallback query={query} />
+      ) : found.items.length === 0 ? (
+        <EmptyState icon="search" title={t('assets.noMatch')} hint={t('assets.noMatchHint')} />
+      ) : (
+        <Card padding="none">
+          {found.items.map((asset) => (
+            <AssetRow
+              key={asset.id}
+              asset={asset}
+              from={near}
+              onPress={() => onChoose(asset)}
+              testID="asset-option"
+            />
+          ))}
+        </Card>
+      )}
+    </Sheet>
+  );
+}

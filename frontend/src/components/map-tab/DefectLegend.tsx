@@ -1,0 +1,146 @@
+import {
+  CONDITION_FROM,
+  INSPECTION_RESULTS,
+  ROAD_CONDITIONS,
+  SEVERITIES,
+} from '@road-inspect/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Column, Row, Section, SeverityBadge } from '@/src/components/ui';
+import { severityColour, space, themedStyles, useTheme } from '@/src/theme';
+import { mapPalette } from '../map/layers/map-palette';
+import { CONDITION_WIDENING } from '../map/layers/road-layers';
+import { LegendEntry } from '../map/LegendEntry';
+import { MapIcon } from '../map/MapIcon';
+
+export function ConditionScale({ showsScores }: { showsScores?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colours = mapPalette(useTheme()).condition;
+  return (
+    <Row gap={space.xs} style={styles.scale} testID="condition-scale">
+      {ROAD_CONDITIONS.map((condition) => (
+        <Column key={condition} fill gap={2}>
+          <View style={styles.bandLane}>
+            <View
+              style={[
+                styles.band,
+                {
+                  height: 3 + 3 * CONDITION_WIDENING[condition],
+                  backgroundColor: colours[condition],
+                },
+              ]}
+            />
+          </View>
+          <AppText variant="caption" tone="secondary" centred>
+            {t(`map.condition.${condition}`)}
+          </AppText>
+          {showsScores && (
+            <AppText variant="caption" tone="muted" centred>
+              {CONDITION_FROM[condition]}+
+            </AppText>
+          )}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function SampleCluster(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.cluster}>
+      <AppText variant="caption" allowFontScaling={false}>
+        12
+      </AppText>
+      <View style={styles.worst}>
+        <MapIcon name="severity-4" />
+      </View>
+    </View>
+  );
+}
+
+function UnsentRing(): ReactElement {
+  return <View style={useStyles().ring} />;
+}
+
+export function DefectLegend(): ReactElement {
+  const { t } = useTranslation();
+  const looks = {
+    pending: t('terms.defectStatus.pending'),
+    validated: t('terms.defectStatus.validated'),
+    ordered: t('map.legend.ordered'),
+    waiting: t('map.legend.waiting'),
+    resolved: t('terms.defectStatus.resolved'),
+    rejected: t('terms.defectStatus.rejected'),
+  };
+  return (
+    <>
+      <Section title={t('map.legend.pins')}>
+        <Row wrap>
+          {Object.entries(looks).map(([look, label]) => (
+            <LegendEntry key={look} symbol={<MapIcon name={`${look}-4`} />} label={label} />
+          ))}
+          <LegendEntry isWide symbol={<SampleCluster />} label={t('map.legend.cluster')} />
+        </Row>
+      </Section>
+      <Section title={t('common.severity')}>
+        <Row wrap>
+          {SEVERITIES.map((severity) => (
+            <LegendEntry
+              key={severity}
+              symbol={<SeverityBadge severity={severity} size={24} />}
+              label={t(`terms.severity.${severity}`)}
+            />
+          ))}
+        </Row>
+      </Section>
+      <Section title={t('map.layers.showsCondition')}>
+        <ConditionScale showsScores />
+        <AppText variant="small" tone="muted">
+          {t('map.legend.condition')}
+        </AppText>
+      </Section>
+      <Section title={t('map.assets')}>
+        <Row wrap>
+          {INSPECTION_RESULTS.map((result) => (
+            <LegendEntry
+              key={result}
+              symbol={<MapIcon name={`result-${result}`} height={20} />}
+              label={t(`terms.inspectionResult.${result}`)}
+            />
+          ))}
+          <LegendEntry symbol={<UnsentRing />} label={t('map.legend.waiting')} />
+        </Row>
+        <AppText variant="small" tone="muted">
+          {t('map.legend.assets')}
+        </AppText>
+      </Section>
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scale: { alignItems: 'flex-start' },
+  bandLane: { height: 10, justifyContent: 'center' },
+  band: { borderRadius: 4 },
+  cluster: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 16,
+    borderWidth: 2,
+    borderColor: severityColour(4),
+    backgroundColor: theme.surface,
+  },
+  ring: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: theme.tones.warning,
+  },
+  worst: { position: 'absolute', top: -9, right: -8 },
+}));

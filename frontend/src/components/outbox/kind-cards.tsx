@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PayloadOf, UploadKind } from '@/src/application/outbox/kinds';
+import type { PendingUpload } from '@/src/application/outbox/stored-work';
+import { useAsset } from '@/src/hooks/assets/use-asset';
+import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { SeverityBadge, type IconName } from '../ui';
+
+/** What tells a queued item from others of its kind. */
+export interface CardWords {
+  title?: string | undefined;
+  note?: string | undefined;
+  leading?: ReactNode;
+}
+
+interface KindCard<Kind extends UploadKind> {
+  icon: IconName;
+  useWords(payload: PayloadOf<Kind>): CardWords;
+}
+
+export const KIND_CARDS: { [Kind in UploadKind]: KindCard<Kind> } = {
+  defect: {
+    icon: 'alert-triangle',
+    useWords({ type, severity, note }) {
+      const { t } = useTranslation();
+      return {
+        title: t(`terms.defectType.${type}`),
+        note,
+        leading: <SeverityBadge severity={severity} size={40} />,
+      };
+    },
+  },
+  inspection: {
+    icon: 'clipboard',
+    useWords({ assetId = null, lat, lng, result, notes }) {
+      const { t } = useTranslation();
+      const typeName = useAssetTypeName();
+      const { data: asset } = useAsset(assetId, { lat, lng });
+      return {
+        title: assetId
+          ? asset && (asset.name || typeName(asset.type))
+          : t('capture.inspection.free'),
+        note: [t(`terms.inspectionResult.${result}`), notes].filter(Boolean).join(' · '),
+      };
+    },
+  },
+  milestone: {
+    icon: 'tool',
+    useWords({ status, note }) {
+      const { t } = useTranslation();
+      return { title: status && t(`terms.orderStatus.${status}`), note };
+    },
+  },
+};
+
+export function useCardWords<Kind extends UploadKind>({
+  kind,
+  payload,
+}: PendingUpload<Kind>): CardWords {
+  const Card: KindCard<Kind> = KIND_CARDS[kind];
+  return Card.useWords(payload);
+}

@@ -1,0 +1,52 @@
+import { OPEN_ORDER_STATUSES, type Today, type WorkOrder } from '@road-inspect/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NOBODY } from '@/src/application/work-orders/order-list-filter';
+import { Button, Row, TaskCard } from '../../ui';
+import { AssignSheet } from '../form/AssignSheet';
+import { PriorityTag } from '../OrderTags';
+import { OrderDigestRows } from './OrderDigestRows';
+import { showOrders } from './OrderTaskCards';
+
+export function UnassignedOrdersCard({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const [assigning, setAssigning] = useState<WorkOrder | null>(null);
+  const { unassigned } = today.orders;
+  const assignRow = (order: WorkOrder): ReactNode => (
+    <Row spread wrap>
+      <PriorityTag priority={order.priority} />
+      <Button
+        compact
+        kind="tinted"
+        tone="action"
+        icon="user-plus"
+        label={t('orders.assign.action')}
+        accessibilityLabel={t('orders.assign.title', { number: order.number })}
+        onPress={() => setAssigning(order)}
+        testID={`today-assign-${order.number}`}
+      />
+    </Row>
+  );
+  return (
+    <>
+      {unassigned?.count ? (
+        <TaskCard
+          icon="user-x"
+          tone="warning"
+          isPressing
+          eyebrow={t('orders.unassigned')}
+          title={t('orders.today.unassigned', { count: unassigned.count })}
+          action={{
+            label: t('orders.today.showUnassigned'),
+            onPress: () =>
+              showOrders({ scope: 'team', assigneeId: NOBODY, status: [...OPEN_ORDER_STATUSES] }),
+          }}
+          testID="today-unassigned"
+        >
+          <OrderDigestRows orders={unassigned.items} actionFor={assignRow} />
+        </TaskCard>
+      ) : null}
+      {assigning && <AssignSheet order={assigning} onClose={() => setAssigning(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { SECOND_MS, type WorkOrder } from '@road-inspect/domain';
+import { router } from 'expo-router';
+import i18next from 'i18next';
+import { refetchOnEvents } from '@/src/application/live/refetch-on-events';
+import { backlogDefectsKey, backlogRoadsKey } from '@/src/application/planning/backlog-keys';
+import type { Session } from '@/src/application/session/session';
+import { stopAll, type Stop } from '@/src/application/stop-all';
+import { keepMyOrdersOnPhone } from '@/src/application/work-orders/my-orders';
+import { orderRecords, teamKey, timelineKey } from '@/src/application/work-orders/order-records';
+import { fieldWorkOf } from './field-work';
+import { showToast } from './overlays';
+
+function tellOfClosing({ number, id, closedAt }: WorkOrder): void {
+  showToast({
+    tone: 'warning',
+    message: i18next.t(closedAt === null ? 'orders.reopenedMeanwhile' : 'orders.closedMeanwhile', {
+      number,
+    }),
+    action: { label: i18next.t('orders.view'), onPress: () => router.push(`/work-orders/${id}`) },
+  });
+}
+
+export function keepOrdersLive(session: Session): Stop {
+  return stopAll(
+    keepMyOrdersOnPhone(session),
+    orderRecords(session).onChange((orders) => {
+      for (const { id } of orders)
+        void session.queryClient.invalidateQueries({ queryKey: timelineKey(id) });
+    }),
+    refetchOnEvents(session, ['work_order'], teamKey.all, SECOND_MS),
+    refetchOnEvents(session, ['defect'], backlogRoadsKey.all, 3 * SECOND_MS),
+    refetchOnEvents(session, ['defect'], backlogDefectsKey.all, 3 * SECOND_MS),
+    fieldWorkOf(session).outbox.onSent(({ kind, record }) => {
+      if (kind === 'milestone' && record.arrivedAfterClosing) tellOfClosing(record.workOrder);
+    }),
+  );
+}

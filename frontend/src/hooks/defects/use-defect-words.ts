@@ -1,0 +1,59 @@
+import {
+  bearingDegrees,
+  compassPointOf,
+  distanceM,
+  isProblem,
+  REJECT_PRESETS,
+  type Defect,
+  type DefectPage,
+  type LatLng,
+} from '@road-inspect/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { Formats } from '@/src/i18n/formats';
+import { useErrorText } from '../use-error-text';
+
+export function roadText(
+  t: TFunction,
+  { roadId, roadName, version }: Pick<Defect, 'roadId' | 'roadName' | 'version'>,
+): string {
+  // The server finds the road, so an unsent report has none yet.
+  if (version === 0) return t('defects.roadOnceSent');
+  return roadName ?? t(roadId === null ? 'defects.offNetwork' : 'common.unnamedRoad');
+}
+
+export function reasonText(t: TFunction, reason: string): string {
+  const preset = REJECT_PRESETS.find((code) => code === reason);
+  return preset ? t(`defects.reason.${preset}`) : reason;
+}
+
+/** Such as "120 m north-east". */
+export function directionText(t: TFunction, format: Formats, from: LatLng, to: LatLng): string {
+  const point = compassPointOf(bearingDegrees(from, to));
+  return `${format.distance(distanceM(from, to))} ${t(`defects.compass.${point}`)}`;
+}
+
+/** Values for a sentence with a total in it, which past the counted limit reads "10,000+". */
+export function totalValues(
+  format: Formats,
+  { total, totalIsExact }: Pick<DefectPage, 'total' | 'totalIsExact'>,
+): { count: number; total: string } {
+  return { count: total, total: `${format.number(total)}${totalIsExact ? '' : '+'}` };
+}
+
+export function decidedText(t: TFunction, status: unknown, name: unknown): string {
+  const decision = status === 'rejected' ? 'rejected' : 'validated';
+  return t(`defects.decidedFirst.${decision}`, {
+    name: typeof name === 'string' ? name : t('defects.someone'),
+  });
+}
+
+/** Why a decision failed. The loser of a race is told who decided what. */
+export function useRefusalText(): (error: unknown) => string {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  return (error) =>
+    isProblem(error, 'already_decided') && error.details
+      ? decidedText(t, error.details.status, error.details.decidedByName)
+      : errorText(error);
+}

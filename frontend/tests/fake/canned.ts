@@ -1,0 +1,47 @@
+import { fleetCountsOf, fleetTodayOf, may, toTimestamp } from '@road-inspect/domain';
+import type { FakeHandlers } from './handlers';
+import { pageFrom } from './lookups';
+
+// The fake computes no figures. These calls answer "nothing", with whatever a test puts in `backend.canned` on top.
+
+export const digestOf = <Item>(...items: Item[]) => ({
+  items,
+  count: items.length,
+  total: items.length,
+  totalIsExact: true,
+});
+
+export const NO_FINDINGS = {
+  waiting: null,
+  severe: null,
+  failedRepairs: null,
+  done: { validated: 0, rejected: 0, reported: 0, inspected: 0 },
+};
+export const NO_ORDERS = {
+  mineDue: digestOf(),
+  mineOpenCount: 0,
+  overdue: null,
+  backlog: null,
+  teamLoad: null,
+  unassigned: null,
+};
+
+export const cannedHandlers: FakeHandlers = {
+  getToday: (backend, { role }) => ({
+    asOf: toTimestamp(backend.now()),
+    findings: may(role, 'review_defect') ? NO_FINDINGS : null,
+    fleet: may(role, 'monitor_fleet') ? fleetTodayOf([], [], backend.now()) : null,
+    orders: NO_ORDERS,
+  }),
+  getDashboard: (backend) => ({
+    asOf: toTimestamp(backend.now()),
+    openDefects: { total: 0, bySeverity: [0, 0, 0, 0, 0] },
+    workOrders: { open: 0, overdue: 0 },
+    ...fleetCountsOf([], [], backend.now()),
+  }),
+  listBacklogRoads: () => ({
+    ...pageFrom([]),
+    totals: { roadCount: 0, defectCount: 0, severeCount: 0 },
+  }),
+  listBacklogDefects: () => pageFrom([]),
+};
