@@ -12,6 +12,19 @@ export const languageSchema = z.enum(LANGUAGES);
 export const emailSchema = typedText(254).toLowerCase().min(1);
 const passwordSchema = z.string().min(1).max(LIMITS.passwordLength);
 
+const daysSchema = z.record(z.string(), z.int()).default({});
+
+/** The days that an organization allows. What has no entry has no deadline, or else the default. */
+export const intervalsSchema = z.object({
+  /** From first seen to repaired, by severity. */
+  responseDays: daysSchema,
+  /** Between inspections, by asset type. */
+  inspectionDays: daysSchema,
+  /** Between surveys, by road class. */
+  surveyDays: daysSchema,
+});
+export type Intervals = z.infer<typeof intervalsSchema>;
+
 const organizationSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -19,6 +32,7 @@ const organizationSchema = z.object({
   timeZone: z.string(),
   /** True for demo data. */
   simulated: z.boolean(),
+  intervals: intervalsSchema.prefault({}),
 });
 export type Organization = z.infer<typeof organizationSchema>;
 

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import {
   ENDPOINTS,
   hasAccessEnded,
+  intervalsSchema,
   may,
   parseOrRefuse,
   problem,
@@ -53,6 +54,7 @@ export class FakeBackend {
     accessEndsAt: null,
     timeZone: 'Europe/Athens',
     simulated: false,
+    intervals: intervalsSchema.parse({}),
   };
   readonly teamId = this.newId();
   readonly members: Member[] = [];

@@ -1,11 +1,27 @@
 import type { Engine, Queries } from './database';
 import { createFirstSchema } from './migrations/1-first-schema/index';
+import { addKeysAndMedia } from './migrations/10-keys-and-media';
 import { addDefectForeignKeys } from './migrations/2-defect-foreign-keys';
+import { addOrganizationIntervals } from './migrations/3-organization-intervals';
+import { addStreets } from './migrations/4-streets';
+import { addDefectUpdates } from './migrations/5-defect-updates';
+import { addOrderTeams } from './migrations/6-order-teams';
+import { addJobsAndAssets } from './migrations/7-jobs-and-assets';
+import { addCoverage } from './migrations/8-coverage';
+import { addImportHistory } from './migrations/9-import-history';
 
 /** Append only. A released migration never changes, so it imports nothing that may. */
 const MIGRATIONS: ((db: Queries, engine: Engine) => Promise<void>)[] = [
   createFirstSchema,
   addDefectForeignKeys,
+  addOrganizationIntervals,
+  addStreets,
+  addDefectUpdates,
+  addOrderTeams,
+  addJobsAndAssets,
+  addCoverage,
+  addImportHistory,
+  addKeysAndMedia,
 ];
 
 /** Runs in one exclusive transaction, so two processes that start together migrate once. True if any ran. */

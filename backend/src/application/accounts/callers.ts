@@ -8,6 +8,7 @@ import {
 import { batchesOf } from '../../adapters/database/batches';
 import { sha256 } from '../../adapters/hash';
 import type { Services } from '../services';
+import { intervalsOf } from './intervals';
 
 export interface Caller extends Account {
   orgId: string;
@@ -45,7 +46,7 @@ export async function standingOfSessions(
         'teams.name as teamName',
         'organizations.name as orgName',
       ])
-      .select(['accessEndsAt', 'timeZone', 'simulated'])
+      .select(['accessEndsAt', 'timeZone', 'simulated', 'intervals'])
       .where('sessions.id', 'in', ids)
       .where('expiresAt', '>', now())
       .execute();
@@ -56,6 +57,7 @@ export async function standingOfSessions(
       accessEndsAt,
       timeZone,
       simulated,
+      intervals,
       ...user
     } of rows) {
       const organization = {
@@ -64,6 +66,7 @@ export async function standingOfSessions(
         accessEndsAt: toTimestamp(accessEndsAt),
         timeZone,
         simulated: simulated === 1,
+        intervals: intervalsOf({ intervals }),
       };
       const refusal = refusalOf({ suspended, accessEndsAt }, now());
       standings.set(sessionId, {

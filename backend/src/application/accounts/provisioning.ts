@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { emailSchema, problem, type Role } from '@road-inspect/domain';
+import { emailSchema, problem, type Intervals, type Role } from '@road-inspect/domain';
 import { sha256 } from '../../adapters/hash';
 import type { Services } from '../services';
 import { hashPassword } from './passwords';
@@ -9,6 +9,7 @@ export interface NewOrganization {
   timeZone?: string;
   accessEndsAt?: number | null;
   simulated?: boolean;
+  intervals?: Partial<Intervals>;
 }
 
 export interface NewUser {
@@ -28,12 +29,25 @@ function idOrRefusal(inserted: { id: string } | undefined, message: string): str
 
 export async function addOrganization(
   { database }: Services,
-  { name, timeZone = 'UTC', accessEndsAt = null, simulated = false }: NewOrganization,
+  {
+    name,
+    timeZone = 'UTC',
+    accessEndsAt = null,
+    simulated = false,
+    intervals = {},
+  }: NewOrganization,
 ): Promise<string> {
   const inserted = await database.write(({ db }) =>
     db
       .insertInto('organizations')
-      .values({ id: randomUUID(), name, timeZone, accessEndsAt, simulated: simulated ? 1 : 0 })
+      .values({
+        id: randomUUID(),
+        name,
+        timeZone,
+        accessEndsAt,
+        simulated: simulated ? 1 : 0,
+        intervals: JSON.stringify(intervals),
+      })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst(),

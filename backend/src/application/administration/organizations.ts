@@ -59,12 +59,12 @@ export async function saveOrganization(
   services: Services,
   organization: OrganizationRow,
 ): Promise<void> {
-  const { id, name, timeZone, accessEndsAt } = organization;
+  const { id, name, timeZone, accessEndsAt, intervals } = organization;
   refuseTakenName(await listOrganizations(services), organization);
   await services.database.write(async ({ db, announce }) => {
     await db
       .updateTable('organizations')
-      .set({ name, timeZone, accessEndsAt })
+      .set({ name, timeZone, accessEndsAt, intervals })
       .where('id', '=', id)
       .execute();
     announce({ kind: 'accounts', orgId: id });

@@ -1,6 +1,13 @@
-import { addDays, dateInZone, dateSchema, startOfDateInZone } from '@road-inspect/domain';
+import {
+  addDays,
+  dateInZone,
+  dateSchema,
+  intervalsSchema,
+  startOfDateInZone,
+} from '@road-inspect/domain';
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
+import { intervalsOf } from '../../application/accounts/intervals';
 import { addOrganization } from '../../application/accounts/provisioning';
 import {
   findOrganization,
@@ -10,9 +17,15 @@ import {
 } from '../../application/administration/organizations';
 import { parsedBy, parseName, requireChange } from '../arguments';
 import { dataCommand, jsonOption, withServices, type DataOptions } from '../data-command';
+import {
+  changeIntervals,
+  describeIntervals,
+  withIntervalOptions,
+  type IntervalChanges,
+} from '../interval-options';
 import { printList, printResult } from '../output';
 
-interface Settings extends DataOptions {
+interface Settings extends DataOptions, IntervalChanges {
   name?: string;
   timeZone?: string;
   accessEnds?: string;
@@ -46,15 +59,17 @@ function show({ id, name, timeZone, accessEndsAt }: OrganizationRow): Shown {
 
 function print(options: DataOptions, verb: string, organization: OrganizationRow): void {
   const shown = show(organization);
+  const intervals = intervalsOf(organization);
+  const summary = `${verb} "${shown.name}". Time zone: ${shown.timeZone}. Access ends: ${shown.accessEnds}.`;
   printResult(
     options,
-    shown,
-    `${verb} "${shown.name}". Time zone: ${shown.timeZone}. Access ends: ${shown.accessEnds}.`,
+    { ...shown, ...intervals },
+    [summary, ...describeIntervals(intervals)].join('\n'),
   );
 }
 
 function withSettings(command: Command): Command {
-  return command
+  return withIntervalOptions(command)
     .option(
       '--time-zone <zone>',
       'where days begin and end, such as Europe/Athens; at first UTC',
@@ -84,6 +99,7 @@ export function addOrgCommands(program: Command): void {
             name,
             timeZone,
             accessEndsAt: endOfAccess(accessEnds, timeZone),
+            intervals: changeIntervals(intervalsSchema.parse({}), options),
           });
           print(options, 'Added', await findOrganization(services, id));
         },
@@ -103,13 +119,14 @@ export function addOrgCommands(program: Command): void {
     .option('--name <name>', 'a new name', parseName)
     .action((wanted: string, options: Settings) =>
       withServices(options, async (services) => {
-        const { name, timeZone, accessEnds } = options;
-        requireChange({ name, timeZone, accessEnds });
+        const { name, timeZone, accessEnds, responseDays, inspectionDays, surveyDays } = options;
+        requireChange({ name, timeZone, accessEnds, responseDays, inspectionDays, surveyDays });
         const before = await findOrganization(services, wanted);
         const after = {
           ...before,
           name: name ?? before.name,
           timeZone: timeZone ?? before.timeZone,
+          intervals: JSON.stringify(changeIntervals(intervalsOf(before), options)),
         };
         if (accessEnds ?? timeZone)
           after.accessEndsAt = endOfAccess(accessEnds ?? show(before).accessEnds, after.timeZone);

@@ -5,6 +5,8 @@ import { logError, logged } from '../log';
 import { readStored } from '../stored-json';
 import { storageOf } from './query-keys';
 
+/** Raised when a stored reply's shape changes. Older entries are dropped, and fetched again. */
+const FORMAT = 2;
 const CACHE_PREFIX = 'cache/';
 // Android's AsyncStorage holds 6 MB in all and 2 MB a value. At two bytes a character, this leaves the
 // outbox and drafts at least half.
@@ -15,7 +17,7 @@ const STORED_PAGES = 3;
 const WRITE_DELAY_MS = 500;
 
 const entrySchema = z.object({
-  format: z.literal(1),
+  format: z.literal(FORMAT),
   queryKey: z.array(z.unknown()),
   updatedAt: z.number(),
   data: z.unknown(),
@@ -132,7 +134,7 @@ export class QueryStorage {
     const key = this.prefix + queryHash;
     const withPages = (count: number): string =>
       JSON.stringify({
-        format: 1,
+        format: FORMAT,
         queryKey,
         updatedAt: state.dataUpdatedAt,
         data: firstPagesOf(state.data, count),

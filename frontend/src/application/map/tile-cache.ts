@@ -16,6 +16,8 @@ export interface TileSet<Content> {
   fetch(tile: Tile): Promise<Content>;
   /** Holds all that the tiles inside it would, so that they need not be fetched. */
   isComplete?(content: Content): boolean;
+  /** Brings a tile that an earlier release stored up to date. */
+  upgrade?(stored: Content): Content;
   /** With no connection, makes a tile that was never fetched from those of another set. */
   fallback?: { name: string; adapt(content: Content): Content | null };
 }
@@ -206,7 +208,7 @@ export class TileCache<Content> {
   ): Promise<void> {
     for (const tile of candidates) {
       const stored = await this.store.read<Content>(tileName(from.name, tile));
-      const content = stored && from.adapt(stored.content);
+      const content = stored && from.adapt(this.set.upgrade?.(stored.content) ?? stored.content);
       if (entry.held) return;
       if (!stored || content === null) continue;
       entry.held = { tile, content, savedAt: stored.savedAt };

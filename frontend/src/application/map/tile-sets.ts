@@ -7,6 +7,7 @@ import {
   type RoadTile,
 } from '@road-inspect/domain';
 import type { Api } from '@/src/api/api';
+import { upgradeAsset } from '../cache/added-fields';
 import type { TileSet } from './tile-cache';
 
 export type TileApi = Pick<Api, 'getRoadTile' | 'getAssetTile' | 'getDefectTile' | 'getMapStart'>;
@@ -23,7 +24,12 @@ export function roadTiles(api: TileApi, withCondition = false): TileSet<RoadTile
 }
 
 export function assetTiles(api: TileApi): TileSet<AssetTile> {
-  return { kind: 'assets', name: 'assets', fetch: (tile) => api.getAssetTile(tile) };
+  return {
+    kind: 'assets',
+    name: 'assets',
+    fetch: (tile) => api.getAssetTile(tile),
+    upgrade: ({ assets }) => ({ assets: assets.map(upgradeAsset) }),
+  };
 }
 
 function nameFor(filter: DefectFilter): string {

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileFolder } from '@/src/services/file-folder';
+import { upgradeDefect } from '../cache/added-fields';
 import { defectRecords } from '../defects/defect-records';
 import { newerOf } from '../live/versions';
 import { logged } from '../log';
@@ -118,7 +119,9 @@ export class SavedAreas {
     const areas = await Promise.all(
       names.map((name) => readStored(this.folder.readText(name), storedAreaSchema)),
     );
-    this.setAreas(areas.filter((area) => area !== null));
+    this.setAreas(
+      areas.flatMap((area) => (area ? { ...area, defects: area.defects.map(upgradeDefect) } : [])),
+    );
     await this.removeUnusedFiles();
   }
 

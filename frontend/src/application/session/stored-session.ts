@@ -1,4 +1,4 @@
-import { accountSchema } from '@road-inspect/domain';
+import { accountSchema, type Role } from '@road-inspect/domain';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { KeyValueStore } from '@/src/services/key-value-store';
@@ -13,12 +13,11 @@ const profileSchema = z.object({
   format: z.literal(1),
   serverAddress: z.string(),
   // A role from a newer server must not sign its holder out; it simply may do nothing.
-  account: z.custom<z.infer<typeof accountSchema>>(
-    (account) =>
-      accountSchema
-        .extend({ user: accountSchema.shape.user.extend({ role: z.string() }) })
-        .safeParse(account).success,
-  ),
+  account: accountSchema.extend({
+    user: accountSchema.shape.user.extend({
+      role: z.custom<Role>((role) => typeof role === 'string'),
+    }),
+  }),
   clockOffsetMs: z.number(),
 });
 export type Profile = Omit<z.infer<typeof profileSchema>, 'format'>;

@@ -12,6 +12,8 @@ export interface AccountTables {
     accessEndsAt: number | null;
     timeZone: string;
     simulated: Flag;
+    /** JSON of `Intervals`. */
+    intervals: string;
   };
   teams: { id: string; orgId: string; name: string };
   users: {

@@ -1,0 +1,1 @@
+export async function addKeysAndMedia(): Promise<void> {}

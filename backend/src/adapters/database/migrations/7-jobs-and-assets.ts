@@ -1,0 +1,1 @@
+export async function addJobsAndAssets(): Promise<void> {}
