@@ -36,6 +36,7 @@ export * from './rules/defect-filter';
 export * from './rules/fleet-status';
 export * from './rules/order-edits';
 export * from './rules/order-filter';
+export * from './rules/order-place';
 export * from './rules/order-schedule';
 export * from './rules/order-states';
 export * from './rules/defect-query';

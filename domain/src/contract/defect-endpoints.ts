@@ -66,6 +66,7 @@ export const defectReportSchema = z
     /** When the report was made, which may be days before it is sent. */
     capturedAt: timestampSchema.optional(),
     photoKeys: z.array(mediaKeySchema).min(1).max(LIMITS.defectPhotos),
+    assetId: idSchema.nullable().optional(),
   })
   .refine(isRealPosition, UNREAL_POSITION);
 export type DefectReport = z.infer<typeof defectReportSchema>;

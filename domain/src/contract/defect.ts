@@ -69,6 +69,8 @@ export const defectSchema = z.object({
   photoKeys: z.array(z.string()),
   photos: z.array(photoSchema),
   scanId: idSchema.nullable(),
+  /** The asset that it was reported on. */
+  assetId: idSchema.nullable(),
   openWorkOrderId: idSchema.nullable(),
   updatedAt: timestampSchema,
   version: versionSchema,

@@ -76,6 +76,10 @@ export const assetSchema = z.object({
   roadName: z.string().nullable(),
   lastResult: inspectionResultSchema.nullable(),
   lastInspectedAt: timestampSchema.nullable(),
+  /** Its id in the imported file. Null for one that was added in the field. */
+  externalId: z.string().nullable(),
+  /** A retired asset is on no map or list, and keeps its page. */
+  retiredAt: timestampSchema.nullable(),
   version: versionSchema,
 });
 export type Asset = z.infer<typeof assetSchema>;

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { defectSchema } from './defect';
-import { dateSchema, idSchema, timestampSchema, versionSchema } from './fields';
+import {
+  dateSchema,
+  idSchema,
+  latSchema,
+  lngSchema,
+  timestampSchema,
+  versionSchema,
+} from './fields';
 import { photoSchema } from './media';
+import { assetSchema } from './network';
 
 export const ORDER_STATUSES = ['open', 'in_progress', 'on_hold', 'done', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -25,6 +33,28 @@ const orderSiteSchema = defectSchema.pick({
 });
 export type OrderSite = z.infer<typeof orderSiteSchema>;
 
+const orderAssetSchema = assetSchema.pick({
+  id: true,
+  type: true,
+  name: true,
+  externalId: true,
+  lat: true,
+  lng: true,
+  roadName: true,
+});
+export type OrderAsset = z.infer<typeof orderAssetSchema>;
+
+/** The position is a point on the street, near its middle. */
+const orderStreetSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  lat: latSchema,
+  lng: lngSchema,
+});
+
+const orderJobSchema = z.object({ id: idSchema, name: z.string(), orderCount: z.int() });
+export type OrderJob = z.infer<typeof orderJobSchema>;
+
 export const workOrderSchema = z.object({
   id: idSchema,
   orgId: idSchema,
@@ -33,6 +63,14 @@ export const workOrderSchema = z.object({
   description: z.string(),
   defectId: idSchema.nullable(),
   defect: orderSiteSchema.nullable(),
+  /** The asset that it was issued for, or that its defect was reported on. */
+  assetId: idSchema.nullable(),
+  asset: orderAssetSchema.nullable(),
+  /** Only of an order for a whole street. */
+  streetId: idSchema.nullable(),
+  street: orderStreetSchema.nullable(),
+  jobId: idSchema.nullable(),
+  job: orderJobSchema.nullable(),
   priority: prioritySchema,
   dueDate: dateSchema.nullable(),
   assigneeId: idSchema.nullable(),

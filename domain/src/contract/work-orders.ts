@@ -35,6 +35,9 @@ export const orderFilterSchema = z.object({
   unassigned: z.boolean().optional(),
   /** One defect's orders, of any team, in place of the scope. */
   defectId: idSchema.optional(),
+  /** Likewise one asset's orders, or one job's. */
+  assetId: idSchema.optional(),
+  jobId: idSchema.optional(),
 });
 export type OrderFilter = z.infer<typeof orderFilterSchema>;
 
@@ -50,7 +53,10 @@ export type OrderFields = z.infer<typeof orderFieldsSchema>;
 
 export const newWorkOrderSchema = orderFieldsSchema.extend({
   id: idSchema,
-  defectId: idSchema.nullable(),
+  /** An order is for a defect, an asset or a street. */
+  defectId: idSchema.nullable().default(null),
+  assetId: idSchema.nullable().optional(),
+  streetId: idSchema.nullable().optional(),
   description: noteSchema.default(''),
   dueDate: dateSchema.nullable().default(null),
   assigneeId: idSchema.nullable().default(null),

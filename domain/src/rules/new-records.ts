@@ -23,6 +23,7 @@ export const NEW_DEFECT = {
   reportedBy: null,
   note: '',
   scanId: null,
+  assetId: null,
   openWorkOrderId: null,
 } satisfies Partial<Defect>;
 
@@ -38,6 +39,7 @@ export function reportedDefect(
   return {
     ...NEW_DEFECT,
     ...report,
+    assetId: report.assetId ?? null,
     photos,
     orgId: author.orgId,
     source: 'manual',

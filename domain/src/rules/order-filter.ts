@@ -23,8 +23,10 @@ export function orderReferenceIn(search: string = ''): OrderReference | null {
 export function ownerOfOrders(
   filter: OrderFilter,
   viewer: Viewer,
-): { column: 'defectId' | 'assigneeId' | 'teamId' | 'orgId'; value: string } {
+): { column: 'defectId' | 'assetId' | 'jobId' | 'assigneeId' | 'teamId' | 'orgId'; value: string } {
   if (filter.defectId) return { column: 'defectId', value: filter.defectId };
+  if (filter.assetId) return { column: 'assetId', value: filter.assetId };
+  if (filter.jobId) return { column: 'jobId', value: filter.jobId };
   if (filter.assigneeId) return { column: 'assigneeId', value: filter.assigneeId };
   if (filter.scope === 'organization') return { column: 'orgId', value: viewer.orgId };
   return filter.scope === 'mine'

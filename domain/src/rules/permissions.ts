@@ -6,6 +6,8 @@ const ROLES_BY_ACTION = {
   review_defect: ['inspector', 'engineer'],
   report_defect: ['inspector', 'engineer'],
   inspect_asset: ['inspector', 'engineer'],
+  edit_asset: ['inspector', 'engineer'],
+  retire_asset: ['engineer'],
   reopen_defect: ['engineer'],
   view_scan: ['engineer'],
   manage_work_order: ['engineer', 'operations'],

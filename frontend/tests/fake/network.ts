@@ -41,6 +41,8 @@ export function addAsset(
     roadName: null,
     lastResult: null,
     lastInspectedAt: null,
+    externalId: null,
+    retiredAt: null,
     version: 1,
     ...given,
   };

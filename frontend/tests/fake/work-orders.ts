@@ -10,6 +10,7 @@ import {
   toTimestamp,
   type Milestone,
   type NewWorkOrder,
+  type OrderJob,
   type Problem,
   type User,
   type WorkOrder,
@@ -18,6 +19,7 @@ import { changeDefect, defectOf } from './defect-records';
 import type { FakeBackend } from './fake-backend';
 import type { FakeHandlers } from './handlers';
 import { found, pageFrom } from './lookups';
+import { networkOf } from './network';
 
 const createTables = () => ({
   orders: new Map<string, WorkOrder>(),
@@ -89,12 +91,23 @@ function change(
   });
 }
 
-function createOrder(backend: FakeBackend, user: User, request: NewWorkOrder) {
+export function createOrder(
+  backend: FakeBackend,
+  user: User,
+  request: NewWorkOrder,
+  job: OrderJob | null = null,
+) {
   const { orgId, teamId, teamName } = user;
   const now = toTimestamp(backend.now());
   backend.once(user, request, () =>
     save(backend, user, {
       ...request,
+      assetId: request.assetId ?? null,
+      asset: request.assetId ? found(networkOf(backend).assets.get(request.assetId)) : null,
+      streetId: request.streetId ?? null,
+      street: null,
+      jobId: job?.id ?? null,
+      job,
       orgId,
       teamId,
       teamName,
@@ -126,7 +139,7 @@ export const workOrderHandlers: FakeHandlers = {
     const total = query.q ? page.items.length : orders.length;
     return { ...page, ...(!query.cursor && { total, totalIsExact: total === orders.length }) };
   },
-  createWorkOrder: createOrder,
+  createWorkOrder: (backend, user, request) => createOrder(backend, user, request),
   getWorkOrder: (backend, _user, { id }) => orderOf(backend, id),
   updateWorkOrder(backend, user, fields) {
     const before = orderOf(backend, fields.id);

@@ -11,6 +11,7 @@ export const loadAssetIndex = cachedUntilRevised(['roads', 'assets'], async (db,
       .select(['assets.id', 'assets.externalId', 'assets.name', 'assets.type', 'assets.geometry'])
       .select('roads.name as roadName')
       .where('assets.orgId', '=', orgId)
+      .where('assets.retiredAt', 'is', null)
       .where('assets.externalId', '>', after)
       .orderBy('assets.externalId')
       .limit(ROWS_PER_READ)

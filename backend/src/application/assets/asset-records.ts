@@ -1,11 +1,13 @@
 import {
+  problem,
   toTimestamp,
   type Asset,
   type Geometry,
   type InspectionResult,
 } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
-import type { Transaction } from '../../adapters/database/database';
+import type { Queries, Transaction } from '../../adapters/database/database';
+import type { AssetRow } from '../../adapters/database/tables/network';
 import { firstOrNotFound } from '../own-records';
 import type { Services } from '../services';
 
@@ -24,13 +26,15 @@ export async function loadAssets(
       .select('roads.name as roadName')
       .where('assets.id', 'in', batch)
       .execute();
-    for (const { externalId: _externalId, ...row } of rows) {
+    for (const { properties: _properties, editedAt: _editedAt, ...row } of rows) {
       if (row.orgId !== orgId) continue;
       found.set(row.id, {
         ...row,
         geometry: JSON.parse(row.geometry) as Geometry,
         roadName: row.roadName || null,
         lastInspectedAt: toTimestamp(row.lastInspectedAt),
+        externalId: row.externalId === row.id ? null : row.externalId,
+        retiredAt: toTimestamp(row.retiredAt),
       });
     }
   }
@@ -39,6 +43,13 @@ export async function loadAssets(
 
 export async function loadAsset(services: Services, orgId: string, id: string): Promise<Asset> {
   return firstOrNotFound(await loadAssets(services, orgId, [id]));
+}
+
+/** An asset's row. One of another organization is as unknown as none. */
+export async function requireAsset(db: Queries, orgId: string, id: string): Promise<AssetRow> {
+  const row = await db.selectFrom('assets').selectAll().where('id', '=', id).executeTakeFirst();
+  if (row?.orgId !== orgId) throw problem('not_found', 'The asset was not found');
+  return row;
 }
 
 /** An inspection that arrives late, from a phone that was offline, does not replace a newer result. */

@@ -1,5 +1,6 @@
 import { captureTimeOf, type Defect, type DefectReport } from '@road-inspect/domain';
 import type { Caller } from '../accounts/callers';
+import { requireAsset } from '../assets/asset-records';
 import { requireOwnPhotos, storedPhotosOf } from '../media/photos';
 import { loadRoadLocator } from '../network/road-locator';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
@@ -22,6 +23,7 @@ export async function reportDefect(
   await services.database.write(async (transaction) => {
     await transaction.lock(orgId);
     if (await isRepeatedCreate(transaction.db, 'defects', id, requestHash)) return;
+    if (report.assetId) await requireAsset(transaction.db, orgId, report.assetId);
     const now = services.now();
     const firstSeenAt = captureTimeOf(capturedAt, now);
     await insertDefects(

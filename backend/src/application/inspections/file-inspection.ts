@@ -1,8 +1,8 @@
-import { captureTimeOf, problem, type Inspection, type NewInspection } from '@road-inspect/domain';
+import { captureTimeOf, type Inspection, type NewInspection } from '@road-inspect/domain';
 import type { Queries, Transaction } from '../../adapters/database/database';
 import type { InspectionRow } from '../../adapters/database/tables/inspections';
+import { recordAssetResult, requireAsset } from '../assets/asset-records';
 import { requireOwnPhotos, storedPhotosOf } from '../media/photos';
-import { recordAssetResult } from '../assets/asset-records';
 import { loadRoadLocator } from '../network/road-locator';
 import { firstOrNotFound } from '../own-records';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
@@ -20,13 +20,7 @@ async function roadIdOf(
   request: NewInspection,
 ): Promise<string | null> {
   if (request.assetId === null) return (await loadRoadLocator(db, orgId)).roadIdAt(request);
-  const asset = await db
-    .selectFrom('assets')
-    .select(['orgId', 'roadId'])
-    .where('id', '=', request.assetId)
-    .executeTakeFirst();
-  if (asset?.orgId !== orgId) throw problem('not_found', 'The asset was not found');
-  return asset.roadId;
+  return (await requireAsset(db, orgId, request.assetId)).roadId;
 }
 
 /** False, with nothing changed, if the id is taken. */

@@ -14,6 +14,7 @@ import { lockDefect } from '../defects/defect-writes';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
 import type { Services } from '../services';
 import { loadWorkOrder, loadWorkOrders } from './order-records';
+import { subjectOfNewOrder } from './order-subjects';
 import { toOrderRow, updateOrderDefect, type OrderAuthor } from './order-writes';
 import { requireAssignable } from './team';
 
@@ -30,11 +31,12 @@ async function claimDefect(
 }
 
 /** Refuses before it writes anything, so a batch can carry on in the same transaction. */
-async function issue(
+export async function issueOrder(
   transaction: Transaction,
   author: OrderAuthor,
   order: NewWorkOrder,
   now: number,
+  jobId: string | null = null,
 ): Promise<void> {
   const { db } = transaction;
   const { orgId, teamId } = author;
@@ -47,6 +49,8 @@ async function issue(
 
   const row = toOrderRow({
     ...order,
+    ...(await subjectOfNewOrder(db, orgId, order, defect)),
+    jobId,
     orgId,
     teamId,
     number: await takeNumbers(db, 'workOrderCounters', orgId),
@@ -68,7 +72,9 @@ export async function createWorkOrder(
   author: OrderAuthor,
   order: NewWorkOrder,
 ): Promise<WorkOrder> {
-  await services.database.write((transaction) => issue(transaction, author, order, services.now()));
+  await services.database.write((transaction) =>
+    issueOrder(transaction, author, order, services.now()),
+  );
   return loadWorkOrder(services, author.orgId, order.id);
 }
 
@@ -80,7 +86,7 @@ export async function issueWorkOrders(
   const refusals = new Map<NewWorkOrder, ProblemBody>();
   await services.database.write(async (transaction) => {
     for (const order of orders) {
-      await issue(transaction, author, order, services.now()).catch((error: unknown) => {
+      await issueOrder(transaction, author, order, services.now()).catch((error: unknown) => {
         if (!isProblem(error)) throw error;
         refusals.set(order, error.toBody());
       });

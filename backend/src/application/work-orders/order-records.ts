@@ -2,6 +2,7 @@ import { toTimestamp, type OrderSite, type WorkOrder } from '@road-inspect/domai
 import { loadDefects } from '../defects/defect-records';
 import { firstOrNotFound, ownRowsInOrder } from '../own-records';
 import type { Services } from '../services';
+import { loadOrderSubjects } from './order-subjects';
 
 async function loadSites(
   services: Services,
@@ -43,9 +44,11 @@ export async function loadWorkOrders(
     orgId,
     rows.flatMap(({ defectId }) => defectId ?? []),
   );
+  const subjectsOf = await loadOrderSubjects(services, orgId, rows);
   return rows.map(
     ({ searchText: _searchText, rank: _rank, requestHash: _requestHash, ...row }) => ({
       ...row,
+      ...subjectsOf(row),
       defect: sites.get(row.defectId) ?? null,
       createdAt: toTimestamp(row.createdAt),
       updatedAt: toTimestamp(row.updatedAt),

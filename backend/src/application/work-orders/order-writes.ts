@@ -17,8 +17,19 @@ export type OrderAuthor = Pick<User, 'id' | 'orgId' | 'teamId' | 'role'>;
 
 type Derived = 'searchText' | 'rank';
 
-export function toOrderRow(order: Omit<WorkOrderRow, Derived>): WorkOrderRow {
-  return { ...order, searchText: foldForSearch(order.title), rank: rankOfOrder(order) };
+type Optional = 'assetId' | 'streetId' | 'jobId';
+
+export function toOrderRow(
+  order: Omit<WorkOrderRow, Derived | Optional> & Partial<Pick<WorkOrderRow, Optional>>,
+): WorkOrderRow {
+  return {
+    assetId: null,
+    streetId: null,
+    jobId: null,
+    ...order,
+    searchText: foldForSearch(order.title),
+    rank: rankOfOrder(order),
+  };
 }
 
 /** An order's row, which no one else can change until the transaction ends. */

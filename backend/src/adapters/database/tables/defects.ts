@@ -32,6 +32,7 @@ export interface DefectRow {
   /** JSON of `StoredPhoto[]`. */
   photos: string;
   scanId: string | null;
+  assetId: string | null;
   openWorkOrderId: string | null;
   /** Tells a repeated create from another record with the same id. */
   requestHash: string | null;

@@ -25,6 +25,11 @@ export interface AssetRow {
   roadId: string | null;
   lastResult: InspectionResult | null;
   lastInspectedAt: number | null;
+  /** JSON of the imported file's other columns, as text by name. */
+  properties: string;
+  retiredAt: number | null;
+  /** When a person last added, corrected, retired or restored it. An import must not silently undo that. */
+  editedAt: number | null;
   version: number;
 }
 

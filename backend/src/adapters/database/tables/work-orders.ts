@@ -10,6 +10,11 @@ export interface WorkOrderRow {
   searchText: string;
   description: string;
   defectId: string | null;
+  /** Its own asset, or its defect's. */
+  assetId: string | null;
+  /** Only of an order for a whole street. */
+  streetId: string | null;
+  jobId: string | null;
   priority: Priority;
   dueDate: string | null;
   assigneeId: string | null;
@@ -43,7 +48,18 @@ export interface MilestoneRow {
   requestHash: string | null;
 }
 
+export interface JobRow {
+  id: string;
+  orgId: string;
+  name: string;
+  orderCount: number;
+  createdBy: string;
+  createdAt: number;
+  requestHash: string | null;
+}
+
 export interface WorkOrderTables {
+  jobs: JobRow;
   workOrders: WorkOrderRow;
   workOrderCounters: { orgId: string; lastNumber: number };
   milestones: MilestoneRow;

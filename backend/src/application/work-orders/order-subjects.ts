@@ -1,0 +1,56 @@
+import type { NewWorkOrder, WorkOrder } from '@road-inspect/domain';
+import type { Queries } from '../../adapters/database/database';
+import type { DefectRow } from '../../adapters/database/tables/defects';
+import type { WorkOrderRow } from '../../adapters/database/tables/work-orders';
+import { loadAssets, requireAsset } from '../assets/asset-records';
+import type { Services } from '../services';
+
+type SubjectIds = Pick<WorkOrderRow, 'assetId' | 'streetId' | 'jobId'>;
+type Subjects = Pick<WorkOrder, 'asset' | 'street' | 'job'>;
+
+/** Reads the assets, streets and jobs of some orders at once, and gives each order its own. */
+export async function loadOrderSubjects(
+  services: Services,
+  orgId: string,
+  orders: readonly SubjectIds[],
+): Promise<(order: SubjectIds) => Subjects> {
+  const idsOf = (column: keyof SubjectIds) => [
+    ...new Set(orders.flatMap((order) => order[column] ?? [])),
+  ];
+  const assets = (await loadAssets(services, orgId, idsOf('assetId'))).map(
+    ({ id, type, name, externalId, lat, lng, roadName }) => ({
+      id,
+      type,
+      name,
+      externalId,
+      lat,
+      lng,
+      roadName,
+    }),
+  );
+  const jobIds = idsOf('jobId');
+  const jobs =
+    jobIds.length === 0
+      ? []
+      : await services.database.read
+          .selectFrom('jobs')
+          .select(['id', 'name', 'orderCount'])
+          .where('id', 'in', jobIds)
+          .execute();
+  return ({ assetId, jobId }) => ({
+    asset: assets.find(({ id }) => id === assetId) ?? null,
+    street: null,
+    job: jobs.find(({ id }) => id === jobId) ?? null,
+  });
+}
+
+/** The asset and street that a new order is for, or throws why it cannot be. */
+export async function subjectOfNewOrder(
+  db: Queries,
+  orgId: string,
+  { assetId = null, streetId = null }: NewWorkOrder,
+  defect: Pick<DefectRow, 'assetId'> | null,
+): Promise<Omit<SubjectIds, 'jobId'>> {
+  if (assetId !== null) await requireAsset(db, orgId, assetId);
+  return { assetId: assetId ?? defect?.assetId ?? null, streetId };
+}
