@@ -31,8 +31,15 @@ export const completeDefectSchema = z.object({
 type DefectFields = z.infer<typeof defectFieldsSchema>;
 export type DefectDraft = Draft<'defect', DefectFields>;
 
-/** Kept whole in the draft, so that the form needs no connection to show it. */
-const chosenAssetSchema = assetSchema.omit({ geometry: true });
+/** Kept in the draft, so that the form needs no connection to show it. 1.0.0's drafts hold all of these. */
+const chosenAssetSchema = assetSchema.pick({
+  id: true,
+  type: true,
+  name: true,
+  lat: true,
+  lng: true,
+  roadName: true,
+});
 export type ChosenAsset = z.infer<typeof chosenAssetSchema>;
 
 const inspectionFieldsSchema = z.object({
