@@ -2,6 +2,7 @@ export * from './contract/accounts';
 export * from './contract/dashboard';
 export * from './contract/defect';
 export * from './contract/defect-endpoints';
+export * from './contract/defect-update';
 export * from './contract/detection';
 export * from './contract/endpoint';
 export * from './contract/endpoints';

@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 import type { Queries } from '../adapters/database/database';
 import type { Tables } from '../adapters/database/tables';
 
-const COUNTERS = { workOrderCounters: 'lastNumber', rollupRevisions: 'revision' } as const;
+const COUNTERS = {
+  defectCounters: 'lastNumber',
+  workOrderCounters: 'lastNumber',
+  rollupRevisions: 'revision',
+} as const;
 
 /** Reserves an organization's next `count` numbers, and returns the first. */
 export async function takeNumbers(

@@ -35,13 +35,39 @@ export const defectFilterSchema = z.object({
 });
 export type DefectFilter = z.infer<typeof defectFilterSchema>;
 
-export type DefectTraits = Pick<Defect, keyof DefectFilter>;
+export const WITHDRAW_REASONS = ['gone', 'duplicate', 'mistake'] as const;
+export type WithdrawReason = (typeof WITHDRAW_REASONS)[number];
+
+const withdrawalSchema = z.object({
+  reason: z.enum(WITHDRAW_REASONS),
+  /** The defect that was kept. */
+  duplicateOf: idSchema.nullable(),
+  duplicateOfNumber: z.int().nullable(),
+  byName: z.string().nullable(),
+  at: timestampSchema,
+});
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+
+/** The mark as a record has it, or as a row or a recount does. */
+export interface Withdrawable {
+  withdrawn: Withdrawal | WithdrawReason | boolean | null;
+}
+
+export type DefectTraits = Pick<Defect, keyof DefectFilter> & Partial<Withdrawable>;
 
 export const defectSchema = z.object({
   id: idSchema,
   orgId: idSchema,
+  /** Short, and unique in the organization. Null only on the phone, until the server gives one. */
+  number: z.int().nullable(),
+  /** The id that it had in an imported file. */
+  reference: z.string().nullable(),
   type: defectTypeSchema,
   severity: severitySchema,
+  /** The AI's higher rating since a person set the severity, until someone accepts or dismisses it. */
+  worsenedTo: severitySchema.nullable(),
+  /** A mark beside the status, which takes the defect out of the map, the counts and the backlog. */
+  withdrawn: withdrawalSchema.nullable(),
   source: defectSourceSchema,
   confidence: z.number().nullable(),
   status: defectStatusSchema,
@@ -55,7 +81,7 @@ export const defectSchema = z.object({
   firstSeenAt: timestampSchema,
   lastSeenAt: timestampSchema,
   sightingCount: z.int(),
-  /** What the AI first reported, kept when a reviewer corrects it. */
+  /** What the AI reported, kept when a person corrects it. */
   aiType: defectTypeSchema.nullable(),
   aiSeverity: severitySchema.nullable(),
   /** The resolved defect on this spot whose repair may have failed. */

@@ -18,8 +18,16 @@ export const CELL_DEPTH = 3;
 /** No cell is smaller than a tile of this zoom. */
 export const FINEST_CELL_ZOOM = 19;
 
-export function traitsOf({ status, severity, type, source }: DefectTraits): DefectTraits {
-  return { status, severity, type, source };
+export type CountedTraits = Omit<DefectTraits, 'withdrawn'> & { withdrawn?: boolean };
+
+export function traitsOf({
+  status,
+  severity,
+  type,
+  source,
+  withdrawn,
+}: DefectTraits): CountedTraits {
+  return { status, severity, type, source, ...(withdrawn && { withdrawn: true }) };
 }
 
 /** The map shows open defects until a filter says otherwise. */

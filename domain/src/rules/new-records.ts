@@ -10,6 +10,9 @@ import { captureTimeOf } from './reported-times';
 
 /** The fields of a new defect that its report or detection does not give. */
 export const NEW_DEFECT = {
+  reference: null,
+  worsenedTo: null,
+  withdrawn: null,
   confidence: null,
   rejectReason: null,
   accuracyM: null,
@@ -42,6 +45,7 @@ export function reportedDefect(
     assetId: report.assetId ?? null,
     photos,
     orgId: author.orgId,
+    number: null,
     source: 'manual',
     status: 'validated',
     reportedBy: author.id,

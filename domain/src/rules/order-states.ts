@@ -1,5 +1,5 @@
 import type { User } from '../contract/accounts';
-import type { Defect, DefectAction } from '../contract/defect';
+import type { Defect, DefectAction, Withdrawable } from '../contract/defect';
 import { problem, type Problem } from '../contract/problem';
 import {
   OPEN_ORDER_STATUSES,
@@ -118,13 +118,13 @@ export function effectOfMilestone(
 }
 
 /** A validated defect with no open order: it awaits one, in the backlog. */
-export function awaitsWorkOrder(defect: DefectState): boolean {
-  return defect.status === 'validated' && defect.openWorkOrderId === null;
+export function awaitsWorkOrder(defect: DefectState & Withdrawable): boolean {
+  return defect.status === 'validated' && defect.openWorkOrderId === null && !defect.withdrawn;
 }
 
 /** Why a defect cannot take an open order, new or reopened. Only a reopened one revives a resolved defect. */
 export function refusalToOpenOrder(
-  defect: DefectState,
+  defect: DefectState & Withdrawable,
   opening: 'new' | 'reopened',
 ): Problem | null {
   if (defect.openWorkOrderId !== null)

@@ -1,4 +1,4 @@
-import { awaitsWorkOrder, OPEN_DEFECT_STATUSES, SEVERITIES } from '@road-inspect/domain';
+import { awaitsWorkOrder, isOpenDefect, SEVERITIES } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
@@ -14,6 +14,7 @@ export const COUNTED_COLUMNS = [
   'morton',
   'facet',
   'status',
+  'withdrawn',
   'severity',
   'roadId',
   'openWorkOrderId',
@@ -34,7 +35,7 @@ const ROAD_TALLIES: RoadTally[] = [
   {
     table: 'roadTallies',
     prefix: 'open',
-    roadOf: ({ status, roadId }) => (OPEN_DEFECT_STATUSES.includes(status) ? roadId : null),
+    roadOf: (defect) => (isOpenDefect(defect) ? defect.roadId : null),
   },
   {
     table: 'backlogTallies',

@@ -14,7 +14,10 @@ export async function loadDefects(
     .selectFrom('defects')
     .leftJoin('roads', 'roads.id', 'defects.roadId')
     .leftJoin('users', 'users.id', 'defects.decidedBy')
+    .leftJoin('users as withdrawers', 'withdrawers.id', 'defects.withdrawnBy')
+    .leftJoin('defects as kept', 'kept.id', 'defects.duplicateOf')
     .selectAll('defects')
+    .select(['withdrawers.displayName as withdrawnByName', 'kept.number as duplicateOfNumber'])
     .select(['roads.name as roadName', 'users.displayName as decidedByName'])
     .where('defects.id', 'in', ids)
     .execute();
@@ -25,12 +28,27 @@ export async function loadDefects(
       facet: _facet,
       requestHash: _requestHash,
       resolvedAt: _resolvedAt,
+      ratedAt: _ratedAt,
+      reportedAt: _reportedAt,
+      withdrawnBy: _withdrawnBy,
+      withdrawn: reason,
+      withdrawnByName: byName,
+      withdrawnAt,
+      duplicateOf,
+      duplicateOfNumber,
       ...shown
     } = row;
     return {
       ...shown,
       ...presentPhotos(services, row.photos),
       roadName: row.roadName || null,
+      withdrawn: reason && {
+        reason,
+        duplicateOf,
+        duplicateOfNumber,
+        byName,
+        at: toTimestamp(withdrawnAt ?? row.updatedAt),
+      },
       placedByHand: row.placedByHand === 1,
       firstSeenAt: toTimestamp(row.firstSeenAt),
       lastSeenAt: toTimestamp(row.lastSeenAt),

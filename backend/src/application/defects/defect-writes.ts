@@ -3,6 +3,7 @@ import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
 import type { DefectRow } from '../../adapters/database/tables/defects';
+import { takeNumbers } from '../counters';
 import { announceDefects } from './announce-defects';
 import { updateCounts, type CountedDefect } from './counts';
 import { facetOf } from './facets';
@@ -11,22 +12,28 @@ import { facetOf } from './facets';
 
 type Essentials = 'id' | 'type' | 'severity' | 'source' | 'status' | 'lat' | 'lng' | 'firstSeenAt';
 export type NewDefect = Pick<DefectRow, Essentials> &
-  Partial<Omit<DefectRow, 'orgId' | 'morton' | 'facet' | 'version'>>;
+  Partial<Omit<DefectRow, 'orgId' | 'number' | 'morton' | 'facet' | 'version'>>;
 export type DefectPatch = Partial<
   Omit<DefectRow, 'id' | 'orgId' | 'lat' | 'lng' | 'morton' | 'facet' | 'version' | 'updatedAt'>
 >;
 
-function toRow(orgId: string, defect: NewDefect, now: number): DefectRow {
+function toRow(orgId: string, defect: NewDefect, number: number, now: number): DefectRow {
   return {
     ...NEW_DEFECT,
     placedByHand: 0,
     lastSeenAt: defect.firstSeenAt,
     resolvedAt: null,
+    ratedAt: null,
+    reportedAt: null,
+    withdrawnBy: null,
+    withdrawnAt: null,
+    duplicateOf: null,
     photos: '[]',
     requestHash: null,
     updatedAt: now,
     ...defect,
     orgId,
+    number,
     morton: mortonOf(defect),
     facet: facetOf(defect),
     version: 1,
@@ -39,10 +46,10 @@ export async function insertDefects(
   defects: readonly NewDefect[],
   now: number,
 ): Promise<void> {
-  const rows = defects.map((defect) => toRow(orgId, defect, now));
-  await insertMany(transaction.db, 'defects', rows);
-  // No one sees the rows yet, so other writers need wait only for the counts.
   await transaction.lock(orgId);
+  const first = await takeNumbers(transaction.db, 'defectCounters', orgId, defects.length);
+  const rows = defects.map((defect, index) => toRow(orgId, defect, first + index, now));
+  await insertMany(transaction.db, 'defects', rows);
   await updateCounts(transaction.db, orgId, [], rows);
   await announceDefects(transaction, orgId, rows);
 }

@@ -3,12 +3,13 @@ import {
   DEFECT_STATUSES,
   DEFECT_TYPES,
   matchesDefectFilter,
+  OPEN_DEFECT_STATUSES,
   SEVERITIES,
-  type DefectFilter,
   type DefectSource,
   type DefectStatus,
   type DefectTraits,
   type DefectType,
+  type TraitFilter,
 } from '@road-inspect/domain';
 
 // These codes are stored. Give a new value the next free code, and never change or reuse one.
@@ -29,28 +30,38 @@ const TYPE_CODES: Record<DefectType, number> = {
 };
 
 /**
- * The filterable traits as one number, so that one index serves every combination of filters.
- * From the lowest bit: 2 bits of source, 5 of type, 3 of severity and 4 of status. Bits 14 to 30 are free.
+ * The filterable traits as one number, so that one index serves every combination of filters. From the
+ * lowest bit: 2 bits of source, 5 of type, 3 of severity, 4 of status and 1 for withdrawn. Bits 15 to 30 are free.
  */
-export function facetOf({ status, severity, type, source }: DefectTraits): number {
+export function facetOf({ status, severity, type, source, withdrawn }: DefectTraits): number {
   return (
-    (STATUS_CODES[status] << 10) | (severity << 7) | (TYPE_CODES[type] << 2) | SOURCE_CODES[source]
+    (withdrawn ? 1 << 14 : 0) |
+    (STATUS_CODES[status] << 10) |
+    (severity << 7) |
+    (TYPE_CODES[type] << 2) |
+    SOURCE_CODES[source]
   );
 }
 
-const EVERY_COMBINATION: DefectTraits[] = DEFECT_STATUSES.flatMap((status) =>
+/** Only an open defect can be withdrawn, and its status then stays as it is. */
+const STATES = [
+  ...DEFECT_STATUSES.map((status) => ({ status })),
+  ...OPEN_DEFECT_STATUSES.map((status) => ({ status, withdrawn: true })),
+];
+
+const EVERY_COMBINATION: DefectTraits[] = STATES.flatMap((state) =>
   SEVERITIES.flatMap((severity) =>
     DEFECT_TYPES.flatMap((type) =>
-      DEFECT_SOURCES.map((source) => ({ status, severity, type, source })),
+      DEFECT_SOURCES.map((source) => ({ ...state, severity, type, source })),
     ),
   ),
 );
 
-export function traitsByFacet(filter: DefectFilter): Map<number, DefectTraits> {
+export function traitsByFacet(filter: TraitFilter): Map<number, DefectTraits> {
   const matching = EVERY_COMBINATION.filter((traits) => matchesDefectFilter(traits, filter));
   return new Map(matching.map((traits) => [facetOf(traits), traits]));
 }
 
-export function facetsMatching(filter: DefectFilter): number[] {
+export function facetsMatching(filter: TraitFilter): number[] {
   return [...traitsByFacet(filter).keys()];
 }

@@ -2,7 +2,13 @@ import type { Asset, Defect } from '@road-inspect/domain';
 
 // Saved areas outlive an upgrade. These fill in the fields that records have gained since 1.0.0.
 
-const ADDED_TO_DEFECTS = { assetId: null } satisfies Partial<Defect>;
+const ADDED_TO_DEFECTS = {
+  number: null,
+  reference: null,
+  worsenedTo: null,
+  withdrawn: null,
+  assetId: null,
+} satisfies Partial<Defect>;
 
 const ADDED_TO_ASSETS = { externalId: null, retiredAt: null } satisfies Partial<Asset>;
 

@@ -8,7 +8,7 @@ export type BacklogCounts = Record<(typeof BACKLOG_COUNTS)[number], number>;
 export const NO_ROAD = '00000000-0000-0000-0000-000000000000';
 
 /** `awaitsWorkOrder` in SQL. It binds no values, or a partial index would not be chosen. */
-export const AWAITS_WORK_ORDER = sql<SqlBool>`status = 'validated' and open_work_order_id is null`;
+export const AWAITS_WORK_ORDER = sql<SqlBool>`status = 'validated' and open_work_order_id is null and withdrawn is null`;
 
 export interface CountTables {
   /** Defects counted for each square of the map at several levels, updated by every write. */

@@ -1,11 +1,28 @@
-import type { DefectAction, DefectSource, DefectStatus, DefectType } from '@road-inspect/domain';
+import type {
+  DefectAction,
+  DefectSource,
+  DefectStatus,
+  DefectType,
+  WithdrawReason,
+} from '@road-inspect/domain';
 import type { Flag } from '../database';
 
 export interface DefectRow {
   id: string;
   orgId: string;
+  number: number;
+  reference: string | null;
   type: DefectType;
   severity: number;
+  worsenedTo: number | null;
+  /** When a person last set the severity by an update. Before that, the decision or the report did. */
+  ratedAt: number | null;
+  /** When it was reported or imported, kept once sightings may move `firstSeenAt`. */
+  reportedAt: number | null;
+  withdrawn: WithdrawReason | null;
+  withdrawnBy: string | null;
+  withdrawnAt: number | null;
+  duplicateOf: string | null;
   source: DefectSource;
   confidence: number | null;
   status: DefectStatus;
@@ -82,6 +99,7 @@ export interface DefectTables {
   /** A defect's `scanId` names its newest scan; the earlier ones stay here. */
   scans: ScanRow;
   defects: DefectRow;
+  defectCounters: { orgId: string; lastNumber: number };
   defectHistory: DefectHistoryRow;
   sightings: SightingRow;
 }
