@@ -17,6 +17,8 @@ async function apiBehind(status: number, contentType: string, body: string) {
     onRefusal: vi.fn(),
     onReply: vi.fn(),
     onNoReply: vi.fn(),
+    onCall: vi.fn(),
+    onServerError: (error: Error) => error,
   };
   return {
     api: connectHttpApi(`http://127.0.0.1:${(impostor.address() as AddressInfo).port}`, link),

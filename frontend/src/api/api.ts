@@ -54,6 +54,9 @@ export interface ApiLink {
   /** Gives a token newer than the one that was rejected. */
   renewToken(rejected: string): Promise<string>;
   onRefusal(refusal: Problem): void;
+  onCall(reply: Promise<unknown>): void;
+  /** Gives the error that the call rejects with. */
+  onServerError(error: Problem): Error;
   onReply(serverTime: number | null): void;
   onNoReply(): void;
 }

@@ -65,7 +65,7 @@ function createClient(serverAddress: string, link: ApiLink): AxiosInstance {
       if (serverTime === null && status === 413)
         throw new Problem(status, { code: 'too_large', message: response.statusText });
       if (serverTime === null) throw unreachable();
-      link.onReply(serverTime);
+      if (status < 500) link.onReply(serverTime);
       if (status < 400) return response;
 
       if (status === 401 && config.usedToken !== undefined && !config.isRetry) {
@@ -76,6 +76,7 @@ function createClient(serverAddress: string, link: ApiLink): AxiosInstance {
         status,
         problemBodySchema.catch({ code: 'internal', message: '' }).parse(data),
       );
+      if (status >= 500) throw link.onServerError(refusal);
       link.onRefusal(refusal);
       throw refusal;
     },
@@ -93,7 +94,7 @@ export const connectHttpApi: ConnectApi = (serverAddress, link) => {
     (endpoint: Endpoint) =>
     async (input?: object, { signal }: CallOptions = {}): Promise<unknown> => {
       const { path, body } = toHttpCall(endpoint, input);
-      const { data } = await client.request<unknown>({
+      const reply = client.request<unknown>({
         method: endpoint.method,
         url: path,
         data: body,
@@ -101,7 +102,8 @@ export const connectHttpApi: ConnectApi = (serverAddress, link) => {
         isPublic: endpoint.access === 'public',
         ...(endpoint === ENDPOINTS.health && { timeout: HEALTH_TIMEOUT_MS }),
       });
-      return data;
+      link.onCall(reply);
+      return (await reply).data;
     };
   const calls = Object.entries<Endpoint>(ENDPOINTS).map(([name, endpoint]) => [
     name,

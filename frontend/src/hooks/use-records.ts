@@ -13,7 +13,7 @@ import type { Pages } from '@/src/application/cache/query-keys';
 import type { RecordsOf } from '@/src/application/live/live-records';
 import { rowsOfPages, type CountedPage } from '@/src/application/live/patch-list';
 import { newerOf, type Versioned } from '@/src/application/live/versions';
-import { Unreachable } from '@/src/application/unreachable';
+import { useNoAnswer } from './use-no-answer';
 import { useOnline, useSession } from './use-session';
 import { useStable } from './use-stable';
 
@@ -51,7 +51,7 @@ export interface RecordList<Item> {
   /** Undefined until there is something to show. */
   items: Item[] | undefined;
   count: { total: number; totalIsExact: boolean } | undefined;
-  /** The server never answered this filter and is out of reach, so the phone's own copies did. */
+  /** The server has not answered this filter, so the phone's own copies did. */
   isPartial: boolean;
 }
 
@@ -76,14 +76,17 @@ export function useRecordList<Item extends Versioned, Filter, Detail extends Ite
     subscribed: useIsFocused(),
   });
   const pages = query.data?.pages;
-  const isOffline = !useOnline() || query.error instanceof Unreachable;
+  const isOnline = useOnline();
+  const hasNoAnswer = useNoAnswer(query);
 
   const list = useMemo(() => {
-    const stored = isOffline ? records.select(filter, pages, saved) : pages && rowsOfPages(pages);
+    const stored = hasNoAnswer ? records.select(filter, pages, saved) : pages && rowsOfPages(pages);
     const { matches } = records.rulesOf(filter);
     const own =
       unsent?.filter((item) => matches(item) && !stored?.some(({ id }) => id === item.id)) ?? [];
-    if (!stored) return { items: undefined, count: undefined };
+    // With nothing on the phone, an empty list would hide that the server is slow or has failed.
+    const isUnknown = !pages && isOnline && stored?.length === 0 && own.length === 0;
+    if (!stored || isUnknown) return { items: undefined, count: undefined };
     const { total = stored.length, totalIsExact = true } = pages?.[0] ?? {};
     return {
       items: [...own, ...stored],
@@ -92,6 +95,6 @@ export function useRecordList<Item extends Versioned, Filter, Detail extends Ite
         totalIsExact,
       },
     };
-  }, [records, filter, pages, isOffline, saved, unsent]);
-  return { ...list, query, isPartial: isOffline && !pages };
+  }, [records, filter, pages, hasNoAnswer, isOnline, saved, unsent]);
+  return { ...list, query, isPartial: hasNoAnswer && !pages };
 }

@@ -1,12 +1,12 @@
-import { SECOND_MS, type Language } from '@road-inspect/domain';
+import { dateFormatInZone, SECOND_MS, type Language } from '@road-inspect/domain';
 import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
 import 'dayjs/locale/el';
 import 'dayjs/locale/es';
 import 'dayjs/locale/it';
 import 'dayjs/locale/uk';
-import relativeTime from 'dayjs/plugin/relativeTime';
-import { getLocales } from 'expo-localization';
-import i18next from 'i18next';
 
 dayjs.extend(relativeTime);
 
@@ -33,15 +33,18 @@ export interface Formats {
   capitals(text: string): string;
 }
 
-function createFormats(language: Language): Formats {
+function createFormats(language: Language, timeZone: string): Formats {
   // The device's own region settles such things as day before month, where it speaks the language.
   const locale =
     getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
   const t = i18next.getFixedT(language);
   const dayParts = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const clockParts = { hour: 'numeric', minute: '2-digit' } as const;
-  const dates = (options: Intl.DateTimeFormatOptions): ((instant: Instant) => string) => {
-    const formatter = new Intl.DateTimeFormat(locale, options);
+  const dates = (
+    parts: Intl.DateTimeFormatOptions,
+    zone = timeZone,
+  ): ((instant: Instant) => string) => {
+    const formatter = dateFormatInZone(locale, zone, parts);
     return (instant) => formatter.format(new Date(instant));
   };
   const numbers: Intl.NumberFormat[] = [];
@@ -57,7 +60,7 @@ function createFormats(language: Language): Formats {
     time: dates(clockParts),
     dateTime: dates({ ...dayParts, ...clockParts }),
     weekdayAndDate: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
-    calendarDate: dates({ ...dayParts, timeZone: 'UTC' }),
+    calendarDate: dates(dayParts, 'UTC'),
     ago: (instant, now) =>
       now - dayjs(instant).valueOf() < JUST_NOW_MS
         ? t('common.justNow')
@@ -84,8 +87,9 @@ function createFormats(language: Language): Formats {
   };
 }
 
-const formats: Partial<Record<Language, Formats>> = {};
+const formats: Record<string, Formats> = {};
 
-export function formatsFor(language: Language): Formats {
-  return (formats[language] ??= createFormats(language));
+/** Times are shown in the organization's zone, in which they are filtered and fall due. */
+export function formatsFor(language: Language, timeZone = 'UTC'): Formats {
+  return (formats[`${language} ${timeZone}`] ??= createFormats(language, timeZone));
 }

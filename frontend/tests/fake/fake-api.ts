@@ -1,8 +1,16 @@
-import { ENDPOINTS, isProblem, type EndpointName, type User } from '@road-inspect/domain';
+import { ENDPOINTS, isProblem, problem, type EndpointName, type User } from '@road-inspect/domain';
 import type { Api, ApiCalls, ApiLink, SocketListener } from '@/src/api/api';
 import { Unreachable } from '@/src/application/unreachable';
-import type { FakeBackend, FakeSocket } from './fake-backend';
+import type { FakeBackend, FakeSocket, Outage } from './fake-backend';
 import type { CallName } from './script';
+
+async function failDuring(outage: Outage, name: CallName): Promise<never> {
+  if (outage === 'failing') throw problem('internal');
+  // As long as the HTTP client waits.
+  if (outage === 'hanging')
+    await new Promise((resolve) => setTimeout(resolve, name === 'health' ? 8000 : 20_000));
+  throw new Unreachable();
+}
 
 /** The `Api` of one phone, served by the fake. */
 export function fakeApi(backend: FakeBackend, link: ApiLink): Api {
@@ -16,15 +24,19 @@ export function fakeApi(backend: FakeBackend, link: ApiLink): Api {
     const token =
       name !== 'uploadPhoto' && ENDPOINTS[name].access === 'public' ? null : link.accessToken();
     try {
-      if (!backend.isReachable) throw new Unreachable();
-      const reply = await backend.script.run(name, input, () =>
-        serve(token === null ? backend.users.inspector : backend.userOfAccessToken(token)),
-      );
+      const replying = backend.outage
+        ? failDuring(backend.outage, name)
+        : backend.script.run(name, input, () =>
+            serve(token === null ? backend.users.inspector : backend.userOfAccessToken(token)),
+          );
+      if (name !== 'uploadPhoto') link.onCall(replying);
+      const reply = await replying;
       link.onReply(backend.now());
       return reply;
     } catch (error) {
       if (error instanceof Unreachable) link.onNoReply();
       if (!isProblem(error)) throw error;
+      if (error.status >= 500) throw link.onServerError(error);
       link.onReply(backend.now());
       if (error.status === 401 && token !== null && !isRetry) {
         await link.renewToken(token);
@@ -39,8 +51,8 @@ export function fakeApi(backend: FakeBackend, link: ApiLink): Api {
     let socket: FakeSocket | undefined;
     let isClosed = false;
     void Promise.resolve().then(() => {
-      if (isClosed) return;
-      if (!backend.isReachable) return listener.onClose();
+      if (isClosed || backend.outage === 'hanging') return;
+      if (backend.outage) return listener.onClose();
       try {
         socket = { ...listener, user: backend.userOfAccessToken(accessToken), received: [] };
       } catch (error) {

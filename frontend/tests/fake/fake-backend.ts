@@ -27,6 +27,10 @@ import { Script } from './script';
 export const FAKE_PASSWORD = 'test-roads-2027';
 export const FAKE_ADDRESS = 'https://roads.test';
 
+/** For `test.each`: no connection, calls that never end, and a 500 for every call. */
+export const OUTAGES = ['cut', 'hanging', 'failing'] as const;
+export type Outage = (typeof OUTAGES)[number];
+
 export interface Member {
   user: User;
   password: string;
@@ -76,7 +80,7 @@ export class FakeBackend {
   demoLogins: DemoLogin[] = [];
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs = 0;
-  isReachable = true;
+  outage: Outage | null = null;
 
   readonly connectApi: ConnectApi = (_serverAddress, link) => fakeApi(this, link);
 
@@ -177,13 +181,19 @@ export class FakeBackend {
     }
   }
 
-  goOffline() {
-    this.isReachable = false;
-    this.dropSockets();
+  get isReachable() {
+    return this.outage === null;
+  }
+
+  /** A server that hangs leaves its sockets open and silent. */
+  goOffline(outage: Outage = 'cut') {
+    this.outage = outage;
+    if (outage === 'hanging') this.sockets.clear();
+    else this.dropSockets();
   }
 
   goOnline() {
-    this.isReachable = true;
+    this.outage = null;
   }
 
   /** The next call of each phone gets a 401, which a refresh mends. */

@@ -1,9 +1,10 @@
 import { boundsAround, MINUTE_MS, offsetByMetres, tileAt, toPosition } from '@road-inspect/domain';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { assetLookup } from '@/src/application/assets/find-assets';
 import { defectRecords } from '@/src/application/defects/defect-records';
+import { defectsAround, likelyDuplicateOf } from '@/src/application/defects/find-open-defects';
+import { fromServerOrPhone } from '@/src/application/live/server-or-phone';
 import { mapTilesOf } from '@/src/application/map/session-tiles';
-import { findAssets } from '@/src/application/assets/find-assets';
-import { findDefectsAround, likelyDuplicateOf } from '@/src/application/defects/find-open-defects';
 import { savedAreasOf } from '@/src/application/saved-areas/saved-areas';
 import { Unreachable } from '@/src/application/unreachable';
 import { changeDefect, FAKE_CENTRE, seedDefect } from '../fake/defect-records';
@@ -68,11 +69,14 @@ test('E4: after a restart with no signal, a saved area gives the map, the asset 
   expect((await tiles.defects({}).readStoredTile(tileAt(pothole, 18)))?.pins).toContainEqual(
     expect.objectContaining({ id: pothole.id }),
   );
-  expect((await findAssets(session, { q: 'stop', near: FAKE_CENTRE })).items).toHaveLength(1);
+  expect(
+    (await fromServerOrPhone(session, assetLookup(session, { q: 'stop', near: FAKE_CENTRE })))
+      .items,
+  ).toHaveLength(1);
   const duplicate = likelyDuplicateOf(
     'pothole',
     FAKE_CENTRE,
-    await findDefectsAround(session, FAKE_CENTRE),
+    await fromServerOrPhone(session, defectsAround(session, FAKE_CENTRE)),
   );
   expect(await session.thumbnails.uriOf(duplicate!.photo!)).toMatch(/^file:.*saved-thumbnails/);
 });

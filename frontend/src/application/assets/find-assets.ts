@@ -5,7 +5,7 @@ import {
   type Asset,
   type LatLng,
 } from '@road-inspect/domain';
-import { fromServerOrPhone } from '../live/server-or-phone';
+import type { Lookup } from '../live/server-or-phone';
 import { mapTilesOf } from '../map/session-tiles';
 import type { Session } from '../session/session';
 import { assetRecords } from './asset-records';
@@ -35,18 +35,17 @@ export async function assetsInTiles(session: Session, near: LatLng | null): Prom
 }
 
 /** The asset picker's list, nearest first. */
-export function findAssets(session: Session, { q, near }: AssetSearch): Promise<FoundAssets> {
+export function assetLookup(session: Session, { q, near }: AssetSearch): Lookup<FoundAssets> {
   const records = assetRecords(session);
   const query = { q: q || undefined, ...near, limit: MAX_ASSETS };
-  return fromServerOrPhone<FoundAssets>(
-    session,
-    async () => ({
+  return {
+    fromServer: async () => ({
       items: (await records.fetchFirstPage(query)).sort(records.rulesOf(query).compare),
       isPartial: false,
     }),
-    async () => ({
+    fromPhone: async () => ({
       items: records.select(query, [], await assetsInTiles(session, near)).slice(0, MAX_ASSETS),
       isPartial: true,
     }),
-  );
+  };
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, isProblem, SECOND_MS } from '@road-inspect/domain';
 import { QueryClient } from '@tanstack/react-query';
 import type { Connection } from '../live/connection';
-import { Unreachable } from '../unreachable';
+import { isNoAnswer } from '../unreachable';
 
 const LOST_CALL_RETRY_MS = 5 * SECOND_MS;
 
@@ -15,9 +15,9 @@ export function createQueryClient(connection: Connection): QueryClient {
         // What was seen this morning must still be there when the signal goes this afternoon.
         gcTime: DAY_MS,
         refetchOnWindowFocus: false,
-        // A gap in the signal can lose a call and still be too short to count as going offline.
+        // A gap in the signal, or a restart, can lose a call and still be too short to count as going offline.
         refetchInterval: ({ state }) =>
-          state.error instanceof Unreachable && connection.online && LOST_CALL_RETRY_MS,
+          isNoAnswer(state.error) && connection.online && LOST_CALL_RETRY_MS,
         retry: (failures, error) =>
           failures < 1 && connection.online && !(isProblem(error) && error.status < 500),
       },

@@ -11,7 +11,7 @@ import {
   type LatLng,
   type Photo,
 } from '@road-inspect/domain';
-import { fromServerOrPhone } from '../live/server-or-phone';
+import type { Lookup } from '../live/server-or-phone';
 import { newerOf } from '../live/versions';
 import { mapTilesOf } from '../map/session-tiles';
 import type { Session } from '../session/session';
@@ -53,18 +53,17 @@ async function defectsOnPhone(session: Session, centre: LatLng): Promise<KnownDe
 }
 
 /** What a new report at about this point is checked against. */
-export function findDefectsAround(session: Session, centre: LatLng): Promise<KnownDefect[]> {
+export function defectsAround(session: Session, centre: LatLng): Lookup<KnownDefect[]> {
   const query: DefectQuery = {
     ...centre,
     radiusM: SEARCH_RADIUS_M,
     status: [...OPEN_DEFECT_STATUSES],
     sort: 'distance',
   };
-  return fromServerOrPhone<KnownDefect[]>(
-    session,
-    () => defectRecords(session).fetchFirstPage(query),
-    () => defectsOnPhone(session, centre),
-  );
+  return {
+    fromServer: () => defectRecords(session).fetchFirstPage(query),
+    fromPhone: () => defectsOnPhone(session, centre),
+  };
 }
 
 /** The nearest open defect of the same type within 25 m. */

@@ -1,5 +1,9 @@
+import { SECOND_MS, type Problem } from '@road-inspect/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Unreachable } from '../unreachable';
+import { isNoAnswer, Unreachable } from '../unreachable';
+
+/** After this long, a call makes the phone ask whether the server is there at all. */
+const SLOW_CALL_MS = 4 * SECOND_MS;
 
 export interface ConnectionState {
   /** Decided by the server's real replies, never by the phone's connectivity flag. */
@@ -27,6 +31,19 @@ export class Connection {
     if (!this.online) this.store.setState({ online: true });
   }
 
+  /** A server that hangs is found out well before the call's own timeout. */
+  watch(call: Promise<unknown>): void {
+    const timer = setTimeout(() => void this.check(), SLOW_CALL_MS);
+    const stop = (): void => clearTimeout(timer);
+    call.then(stop, stop);
+  }
+
+  /** What a 5xx reply means to its caller. A server that fails its health check too counts as none. */
+  noteServerError(error: Problem): Error {
+    void this.check();
+    return this.online ? error : new Unreachable();
+  }
+
   /** Asks the server whether it is there. One lost call alone does not make the phone offline. */
   check(): Promise<boolean> {
     this.checking ??= this.probe().finally(() => (this.checking = null));
@@ -42,10 +59,7 @@ export class Connection {
 
   private async probe(): Promise<boolean> {
     const repliesBefore = this.replies;
-    const isSilent = await this.callHealth().then(
-      () => false,
-      (error: unknown) => error instanceof Unreachable,
-    );
+    const isSilent = await this.callHealth().then(() => false, isNoAnswer);
     if (isSilent && this.replies === repliesBefore && this.online)
       this.store.setState({ online: false });
     return this.online;

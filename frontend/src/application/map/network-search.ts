@@ -8,8 +8,8 @@ import {
   type Road,
   type RoadTile,
 } from '@road-inspect/domain';
-import { findAssets } from '../assets/find-assets';
-import { fromServerOrPhone } from '../live/server-or-phone';
+import { assetLookup } from '../assets/find-assets';
+import type { Lookup } from '../live/server-or-phone';
 import type { Session } from '../session/session';
 import { mapTilesOf } from './session-tiles';
 
@@ -46,34 +46,30 @@ function roadsInTiles(tiles: RoadTile[], q: string, near: LatLng | null): FoundR
 }
 
 /** Our own roads and assets by name, nearest first. With no text, the nearest named roads. */
-export async function searchNetwork(
+export function networkLookup(
   session: Session,
   q: string,
   near: LatLng | null,
-): Promise<NetworkMatches> {
+): Lookup<NetworkMatches> {
   const { roads, condition } = mapTilesOf(session);
-  const [found, assets] = await Promise.all([
-    fromServerOrPhone<{ items: FoundRoad[]; isPartial: boolean }>(
-      session,
-      async () => {
-        const { items } = await session.api.listRoads({
-          q,
-          ...near,
-          onePerName: true,
-          limit: MAX_RESULTS + 1,
-        });
-        return { items: items.filter(({ name }) => name !== ''), isPartial: false };
-      },
-      async () => ({
-        items: roadsInTiles([...roads.inMemory(), ...condition.inMemory()], q, near),
-        isPartial: true,
-      }),
-    ),
-    q ? findAssets(session, { q, near }) : { items: [] },
-  ]);
+  const assets = assetLookup(session, { q, near });
+  const firstOf = <Item>(items: Item[] = []): Item[] => items.slice(0, MAX_RESULTS);
   return {
-    roads: found.items.slice(0, MAX_RESULTS),
-    assets: assets.items.slice(0, MAX_RESULTS),
-    isPartial: found.isPartial,
+    async fromServer() {
+      const [foundRoads, foundAssets] = await Promise.all([
+        session.api.listRoads({ q, ...near, onePerName: true, limit: MAX_RESULTS + 1 }),
+        q ? assets.fromServer() : null,
+      ]);
+      return {
+        roads: firstOf(foundRoads.items.filter(({ name }) => name !== '')),
+        assets: firstOf(foundAssets?.items),
+        isPartial: false,
+      };
+    },
+    fromPhone: async () => ({
+      roads: firstOf(roadsInTiles([...roads.inMemory(), ...condition.inMemory()], q, near)),
+      assets: q ? firstOf((await assets.fromPhone()).items) : [],
+      isPartial: true,
+    }),
   };
 }

@@ -52,6 +52,8 @@ export class SessionManager {
       accessToken: refuse,
       renewToken: refuse,
       onRefusal: ignore,
+      onCall: ignore,
+      onServerError: (error) => error,
       onNoReply: ignore,
       onReply,
     });

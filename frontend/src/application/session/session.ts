@@ -68,6 +68,8 @@ export class Session {
       renewToken: (rejected) => this.tokens.renew(rejected),
       onRefusal: (refusal) =>
         isProblem(refusal, 'account_suspended', 'access_ended') && onRefused(refusal),
+      onCall: (reply) => this.connection.watch(reply),
+      onServerError: (error) => this.connection.noteServerError(error),
       onReply: (serverTime) => this.noteReply(serverTime),
       onNoReply: () => void this.connection.check(),
     };

@@ -1,29 +1,24 @@
 import type { Asset, LatLng } from '@road-inspect/domain';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { assetRecords } from '@/src/application/assets/asset-records';
 import {
+  assetLookup,
   assetsInTiles,
-  findAssets,
   type AssetSearch,
   type FoundAssets,
 } from '@/src/application/assets/find-assets';
 import { defineKey } from '@/src/application/cache/query-keys';
 import { useRecord } from '../use-records';
-import { useOnline, useSession } from '../use-session';
+import { useServerOrPhone } from '../use-server-or-phone';
+import { useSession } from '../use-session';
 
-const foundKey = defineKey<FoundAssets, [AssetSearch, online: boolean]>('assets-found');
+const foundKey = defineKey<FoundAssets, [AssetSearch]>('assets-found');
 const inTilesKey = defineKey<Asset | null, [id: string | null, near: LatLng | null]>(
   'asset-in-tiles',
 );
 
 export function useFoundAssets(search: AssetSearch): UseQueryResult<FoundAssets> {
-  const session = useSession();
-  return useQuery({
-    queryKey: foundKey(search, useOnline()),
-    queryFn: () => findAssets(session, search),
-    placeholderData: keepPreviousData,
-    staleTime: 0,
-  });
+  return useServerOrPhone(foundKey(search), assetLookup(useSession(), search));
 }
 
 export type AssetQuery = Pick<UseQueryResult<Asset>, 'data' | 'error' | 'refetch'>;

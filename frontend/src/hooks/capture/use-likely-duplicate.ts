@@ -1,19 +1,17 @@
 import type { DefectType, LatLng } from '@road-inspect/domain';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { defineKey } from '@/src/application/cache/query-keys';
 import {
-  findDefectsAround,
+  defectsAround,
   likelyDuplicateOf,
   roughly,
   type KnownDefect,
   type LikelyDuplicate,
 } from '@/src/application/defects/find-open-defects';
 import { useUnsentDefects } from '../defects/use-defect';
-import { useOnline, useSession } from '../use-session';
+import { useServerOrPhone } from '../use-server-or-phone';
+import { useSession } from '../use-session';
 
-const candidatesKey = defineKey<KnownDefect[], [LatLng | null, online: boolean]>(
-  'duplicate-candidates',
-);
+const candidatesKey = defineKey<KnownDefect[], [LatLng | null]>('duplicate-candidates');
 
 /** Asks as soon as there is a pin, so that the answer is ready when a type is chosen. */
 export function useLikelyDuplicate(
@@ -24,12 +22,10 @@ export function useLikelyDuplicate(
   const session = useSession();
   const unsent = useUnsentDefects();
   const centre = point && roughly(point);
-  const { data: known = [] } = useQuery({
-    queryKey: candidatesKey(centre, useOnline()),
-    queryFn: centre ? () => findDefectsAround(session, centre) : skipToken,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  const { data: known = [] } = useServerOrPhone(
+    candidatesKey(centre),
+    centre && defectsAround(session, centre),
+  );
   if (!type || !point) return undefined;
   return likelyDuplicateOf(
     type,

@@ -1,13 +1,12 @@
 import type { LatLng } from '@road-inspect/domain';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { defineKey } from '@/src/application/cache/query-keys';
-import { searchNetwork, type NetworkMatches } from '@/src/application/map/network-search';
+import { networkLookup, type NetworkMatches } from '@/src/application/map/network-search';
 import { useDebounced } from '../use-debounced';
-import { useOnline, useSession } from '../use-session';
+import { useServerOrPhone } from '../use-server-or-phone';
+import { useSession } from '../use-session';
 
-const searchKey = defineKey<NetworkMatches, [string, LatLng | null, online: boolean]>(
-  'network-search',
-);
+const searchKey = defineKey<NetworkMatches, [string, LatLng | null]>('network-search');
 
 export function useNetworkSearch(
   text: string,
@@ -16,10 +15,5 @@ export function useNetworkSearch(
   const session = useSession();
   const q = useDebounced(text.trim());
   const near = centre && { lat: centre.lat, lng: centre.lng };
-  return useQuery({
-    queryKey: searchKey(q, near, useOnline()),
-    queryFn: () => searchNetwork(session, q, near),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  return useServerOrPhone(searchKey(q, near), networkLookup(session, q, near));
 }
