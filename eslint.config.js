@@ -28,6 +28,16 @@ const notFrontend = ['(^|/)frontend(/|$)', 'The backend never imports the app.']
 const notRoutes = ['^@/app/', 'Routes import screens, not the reverse.'];
 const notDemo = ['(^|/)demo/', 'The demo stays out of the code that a real server runs.'];
 
+/** Node and browsers have these, so every test would pass, and a phone would throw. */
+const NOT_IN_HERMES = [
+  ...['toSorted', 'toSpliced'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  { object: 'Array', property: 'fromAsync' },
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((missing) => ({ ...missing, message: "Hermes, the phone's JavaScript engine, lacks it." }));
+
 /** A folder under `components/` may import only those before it, so that there are no cycles. */
 // prettier-ignore
 const COMPONENT_FOLDERS = [
@@ -87,6 +97,16 @@ export default defineConfig(
             'CatchClause[param=null], CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]',
           message: 'Do not drop an error: use logged() or logError().',
         },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Pressable|Touchable.+)$/]:not(FunctionDeclaration[id.name="Touchable"] *)',
+          message: 'Use Touchable, which guards against a double tap.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name="Modal"]:not(FunctionDeclaration[id.name="WindowModal"] *)',
+          message: 'Use Sheet or WindowModal, which turn with the phone.',
+        },
       ],
     },
   },
@@ -134,6 +154,11 @@ export default defineConfig(
         'crypto',
       ],
     },
+  },
+  {
+    files: ['frontend/{app,src}/**', 'domain/src/**'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   layer(['domain/src/**'], notBackend, notFrontend, [
     `^node:|${REACT_AND_NATIVE}`,

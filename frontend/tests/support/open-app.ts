@@ -2,6 +2,7 @@ import type { Role } from '@road-inspect/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { ownerOf, StoredSession } from '@/src/application/session/stored-session';
+import { tapGuard } from '@/src/components/ui/tap-guard';
 import { runningApp } from '@/src/context/app-core';
 import { overlays } from '@/src/context/overlays';
 import { FAKE_ADDRESS, FAKE_PASSWORD } from '../fake/fake-backend';
@@ -40,6 +41,7 @@ export async function openApp({ as, url = '/' }: { as?: Role; url?: string } = {
   overlays.setState(overlays.getInitialState());
   delete runningApp.core;
   tapCount = 0;
+  tapGuard.stop();
   return showScreens(url);
 }
 
@@ -66,6 +68,12 @@ export function killApp() {
 export async function tap(testID: string) {
   tapCount += 1;
   fireEvent.press(await screen.findByTestId(testID));
+  await wait();
+}
+
+/** Presses a point of the screen, as a thumb does. The guard against a double tap sees only these. */
+export async function tapAt(testID: string, pageX = 200, pageY = 780) {
+  fireEvent.press(await screen.findByTestId(testID), { nativeEvent: { pageX, pageY } });
   await wait();
 }
 

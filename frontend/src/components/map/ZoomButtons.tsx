@@ -13,6 +13,7 @@ export function ZoomButtons({ map }: { map: RefObject<MapHandle | null> }): Reac
     <>
       <IconButton
         kind="floating"
+        repeatable
         icon="zoom-in"
         label={t('map.zoomIn')}
         onPress={() => zoomBy(1)}
@@ -20,6 +21,7 @@ export function ZoomButtons({ map }: { map: RefObject<MapHandle | null> }): Reac
       />
       <IconButton
         kind="floating"
+        repeatable
         icon="zoom-out"
         label={t('map.zoomOut')}
         onPress={() => zoomBy(-1)}

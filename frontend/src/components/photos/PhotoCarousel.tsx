@@ -1,9 +1,9 @@
 import type { Photo } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '@/src/theme';
-import { Row } from '../ui';
+import { Row, Touchable } from '../ui';
 import { BoxedPhoto } from './BoxedPhoto';
 import { PhotoLabel } from './PhotoLabel';
 import { PhotoViewer } from './PhotoViewer';
@@ -32,9 +32,9 @@ export function PhotoCarousel({ photos }: { photos: readonly Photo[] }): ReactNo
         }
       >
         {photos.map((photo, index) => (
-          <Pressable
+          <Touchable
             key={photo.key}
-            role="button"
+            still
             aria-label={t('defects.photo.open', { position: index + 1, count })}
             onPress={() => setOpened(index)}
             style={frame}
@@ -42,7 +42,7 @@ export function PhotoCarousel({ photos }: { photos: readonly Photo[] }): ReactNo
           >
             {/* Only the neighbours of the shown photo are fetched. */}
             {Math.abs(index - shown) <= 1 && <BoxedPhoto photo={photo} fit="fill" />}
-          </Pressable>
+          </Touchable>
         ))}
       </ScrollView>
       <Row style={styles.position}>

@@ -2,12 +2,11 @@ import type { Photo } from '@road-inspect/domain';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, ThemeContext, THEMES } from '@/src/theme';
-import { IconButton, Row } from '../ui';
+import { IconButton, Row, useWindowInsets, WindowModal } from '../ui';
 import { BoxedPhoto } from './BoxedPhoto';
 import { PhotoLabel } from './PhotoLabel';
 import { useZoom } from './use-zoom';
@@ -23,7 +22,7 @@ interface StageProps {
 function Stage({ photo, index, count, onStep, onClose }: StageProps): ReactNode {
   const { t } = useTranslation();
   const frame = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useWindowInsets();
   const zoom = useZoom(frame, onStep);
   const [hidesBox, setHidesBox] = useState(false);
   const { box } = photo;
@@ -40,7 +39,10 @@ function Stage({ photo, index, count, onStep, onClose }: StageProps): ReactNode 
           </Animated.View>
         </View>
       </GestureDetector>
-      <Row spread style={[styles.bar, { top: top + space.sm }]}>
+      <Row
+        spread
+        style={[styles.bar, { top: top + space.sm, marginLeft: left, marginRight: right }]}
+      >
         <IconButton
           kind="floating"
           icon="x"
@@ -54,6 +56,7 @@ function Stage({ photo, index, count, onStep, onClose }: StageProps): ReactNode 
         {count > 1 && (
           <IconButton
             kind="floating"
+            repeatable
             icon="chevron-left"
             label={t('defects.photo.previous')}
             disabled={index === 0}
@@ -80,6 +83,7 @@ function Stage({ photo, index, count, onStep, onClose }: StageProps): ReactNode 
         {count > 1 && (
           <IconButton
             kind="floating"
+            repeatable
             icon="chevron-right"
             label={t('defects.photo.next')}
             disabled={index === count - 1}
@@ -110,12 +114,7 @@ export function PhotoViewer({ photos, firstIndex, onClose }: PhotoViewerProps): 
   const photo = photos[Math.min(index, count - 1)];
   if (!photo) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('common.photos', { count })}
-      onRequestClose={onClose}
-    >
+    <WindowModal aria-label={t('common.photos', { count })} onRequestClose={onClose}>
       <StatusBar style="light" />
       {/* A modal is a window of its own on Android, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.ground}>
@@ -130,7 +129,7 @@ export function PhotoViewer({ photos, firstIndex, onClose }: PhotoViewerProps): 
           />
         </ThemeContext>
       </GestureHandlerRootView>
-    </Modal>
+    </WindowModal>
   );
 }
 

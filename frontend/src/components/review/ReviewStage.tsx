@@ -2,7 +2,7 @@ import type { Defect } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { directionText, roadText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
@@ -39,8 +39,8 @@ export function ReviewStage({
 
   return (
     <>
-      <Pressable
-        role="button"
+      <Touchable
+        still
         aria-label={t('defects.photo.open', { position: 1, count: photos.length })}
         disabled={photos.length === 0}
         onPress={() => setViewedId(id)}
@@ -74,7 +74,7 @@ export function ReviewStage({
             <PhotoLabel icon="repeat" label={t('defects.failedRepair.title')} />
           )}
         </Row>
-      </Pressable>
+      </Touchable>
       <Touchable
         onPress={() => router.push(`/defects/${id}`)}
         accessibilityHint={t('review.openDetail')}

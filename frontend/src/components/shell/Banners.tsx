@@ -6,7 +6,7 @@ import { useAccessReminder } from '@/src/hooks/accounts/use-access-reminder';
 import { useFormat } from '@/src/hooks/use-format';
 import { useOnline } from '@/src/hooks/use-session';
 import { space, toneFill, useTheme, type Tone } from '@/src/theme';
-import { AppText, Icon, IconButton, Row, type IconName } from '../ui';
+import { AppText, Icon, IconButton, Row, WindowInsetsContext, type IconName } from '../ui';
 
 export interface Banner {
   testID: string;
@@ -91,7 +91,9 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
       {banners.map((banner, index) => (
         <BannerStrip key={banner.testID} banner={banner} topInset={index === 0 ? insets.top : 0} />
       ))}
-      <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
+      <WindowInsetsContext value={insets}>
+        <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
+      </WindowInsetsContext>
     </View>
   );
 }

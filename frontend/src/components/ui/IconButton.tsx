@@ -15,6 +15,7 @@ interface IconButtonProps {
   isActive?: boolean;
   count?: number;
   disabled?: boolean;
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }

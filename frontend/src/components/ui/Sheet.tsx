@@ -2,19 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, space, themedStyles } from '@/src/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Touchable } from './Touchable';
+import { useWindowInsets, WindowModal } from './WindowModal';
 
 interface SheetProps {
   isOpen: boolean;
@@ -43,25 +42,25 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useWindowInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
   const isDialog = useWindowDimensions().width >= sizes.wideScreen;
   const isTall = isDialog && keepsHeight;
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={animation}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <WindowModal transparent animationType={animation} aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isDialog && styles.centred, { paddingTop: top + space.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable
+          still
+          role="none"
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           testID={testID}
           style={[
@@ -86,7 +85,7 @@ export function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -32,3 +32,4 @@ export * from './Thumbnail';
 export * from './TimelineStep';
 export * from './Touchable';
 export * from './WaitingPage';
+export * from './WindowModal';

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { defectsOf, seedDefect } from '../fake/defect-records';
+import { openApp, tapAt, wait } from '../support/open-app';
+import { phone } from '../support/test-phone';
+
+const validated = () =>
+  [...defectsOf(phone.backend).values()].filter(({ status }) => status === 'validated').length;
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a burst of taps counts once, while a brisk run of reviews and a tap elsewhere are not held up', async () => {
+  for (let count = 0; count < 6; count++) seedDefect(phone.backend, {});
+  await openApp({ as: 'inspector', url: '/review' });
+  for (const gap of [80, 300, 300, 450]) {
+    await tapAt('defect-validate', 290 + gap / 20, 740);
+    await wait(gap);
+  }
+  expect(validated()).toBe(1);
+
+  for (let count = 0; count < 3; count++) {
+    await wait(450);
+    await tapAt('defect-validate', 290, 740);
+  }
+  expect(validated()).toBe(4);
+
+  await tapAt('defect-reject', 100, 740);
+  await wait(200);
+  await tapAt('sheet-close', 100, 740);
+  expect(screen.getByTestId('reject-confirm')).toBeOnTheScreen();
+});
