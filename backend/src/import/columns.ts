@@ -1,21 +1,30 @@
 import { foldForSearch } from '@road-inspect/domain';
-import { batchesOf } from '../adapters/database/batches';
 import { AXIS_NAMES, COLUMN_NAMES, ROAD_NAME_COLUMNS, type Field } from './column-names';
 import { quoted, refusal } from './faults';
-import { cellReader, type SourceRow, type SourceTable } from './formats/source-table';
+import {
+  cellReader,
+  sampleColumns,
+  type SourceRow,
+  type SourceTable,
+} from './formats/source-table';
 import type { ReadOptions } from './options';
 
 /** A shapefile cuts its column names to this length. */
 const CUT_NAME_LENGTH = 10;
-const SAMPLE_ROWS = 200;
 
 export interface Column {
   name: string;
+  index: number;
   read(row: SourceRow): string;
 }
 
 export function wordsOf(text: string): string[] {
   return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** With the words of "dateCreated" apart. */
+export function spacedName({ name }: Column): string {
+  return name.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
 }
 
 /** A column name without case, accents, separators or a unit in brackets. */
@@ -45,8 +54,11 @@ export function countKnownColumns(cells: string[], mapped: string[]): number {
 /** Finds the column for each field, and remembers the choices so that they can be shown. */
 export class ColumnFinder {
   readonly used = new Map<Field, string>();
+  /** The fields whose column was told by its values, and not by its name. */
+  readonly inferred = new Set<Field>();
+  readonly columns: Column[];
   private readonly sought = new Set<Field>();
-  private readonly columns: Column[];
+  private samples: string[][] | undefined;
 
   constructor(
     private readonly table: SourceTable,
@@ -55,6 +67,7 @@ export class ColumnFinder {
     const cellOf = cellReader();
     this.columns = table.columns.map((name, index) => ({
       name,
+      index,
       read: (row) => cellOf(row, index),
     }));
   }
@@ -77,26 +90,27 @@ export class ColumnFinder {
   /** The columns with one of these names among their words, as in "GPS latitude". */
   mentioning(names: readonly string[]): Column[] {
     const wanted = names.map(bareName);
-    return this.columns.filter(({ name }) =>
-      wordsOf(name.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).some((word) => wanted.includes(word)),
+    return this.columns.filter((column) =>
+      wordsOf(spacedName(column)).some((word) => wanted.includes(word)),
     );
   }
 
   /** Filled cells from all over a column. */
   sample(column: Column): string[] {
-    const { rows } = this.table;
-    return batchesOf(rows, Math.ceil(rows.length / SAMPLE_ROWS)).flatMap((stretch) => {
-      const filled = stretch.find((row) => column.read(row) !== '');
-      return filled ? [column.read(filled)] : [];
-    });
+    return (this.samples ??= sampleColumns(this.table))[column.index] ?? [];
+  }
+
+  /** From 0 to 1, among the filled cells. */
+  shareOf(column: Column, test: (value: string) => unknown): number {
+    const values = this.sample(column);
+    return values.filter((value) => test(value)).length / (values.length || 1);
   }
 
   /** Of several columns, the first in which most values are understood. */
-  mostUnderstood(columns: Column[], understands: (value: string) => boolean): Column | undefined {
+  mostUnderstood(columns: Column[], understands: (value: string) => unknown): Column | undefined {
     let best: { column?: Column; share: number } = { share: 0 };
     for (const column of columns) {
-      const values = this.sample(column);
-      const share = values.filter(understands).length / values.length;
+      const share = this.shareOf(column, understands);
       if (share > best.share) best = { column, share };
     }
     return best.column;
@@ -113,6 +127,22 @@ export class ColumnFinder {
       given === undefined ? pick(this.named(COLUMN_NAMES[field])) : this.mapped(field, given);
     if (column) this.used.set(field, column.name);
     return column;
+  }
+
+  /** For a field that no name gave: `pick`'s choice among the filled columns that no field uses. */
+  infer(field: Field, pick: (unused: Column[]) => Column | undefined): Column | undefined {
+    const column = this.isMapped(field) ? undefined : pick(this.unused());
+    if (!column) return undefined;
+    this.used.set(field, column.name);
+    this.inferred.add(field);
+    return column;
+  }
+
+  unused(): Column[] {
+    const taken = new Set(this.used.values());
+    return this.columns.filter(
+      (column) => column.name && !taken.has(column.name) && this.sample(column).length > 0,
+    );
   }
 
   list(): string {

@@ -1,15 +1,19 @@
 import { DAY_MS, DEFECT_TYPES, LIMITS, type DefectType } from '@road-inspect/domain';
 import type { Column } from './columns';
 import { readEntries, withinLimit, type Entry } from './entries';
-import { quoted, refusal, RowFault } from './faults';
+import { quoted, refusal, RowFault, someOf } from './faults';
+import { isBlank } from './formats/source-table';
+import { findDefectColumns } from './inference/defect-columns';
+import { markReader, stateReader } from './inference/status-columns';
 import { placeRows, type PlacedRow } from './positions';
 import type { Reading } from './reading';
-import { DateReader, findDateOrder } from './values/dates';
-import { defectTypeOf, reportStateOf, severityOf } from './values/defect-words';
+import { DateReader, EARLIEST_DATE, findDateOrder } from './values/dates';
+import { defectTypeOf, severityOf } from './values/defect-words';
 
 const USUAL_SEVERITY = 3;
-const EARLIEST_DATE = Date.UTC(1950, 0);
-const NO_VALUE = /^(|-+|n\/?a|null|none|nan|#n\/a)$/i;
+/** Beside words that are known to mean closed, this share of rows may have an unknown status and be taken as open. */
+const MOST_UNKNOWN_STATES = 0.05;
+const STATUS_REMEDY = 'Give --status WORD=open or --status WORD=closed for each.';
 
 export interface DefectContent {
   type: DefectType;
@@ -22,41 +26,7 @@ export interface DefectContent {
 
 function valueIn(column: Column | undefined, row: PlacedRow): string {
   const cell = column?.read(row) ?? '';
-  return NO_VALUE.test(cell) ? '' : cell;
-}
-
-function someOf(values: Set<string>): string {
-  return [...values].slice(0, 5).map(quoted).join(', ') + (values.size > 5 ? ' and others' : '');
-}
-
-function findColumns({
-  finder,
-  options,
-}: Reading): Record<
-  'type' | 'severity' | 'status' | 'reported' | 'closed' | 'note' | 'address',
-  Column | undefined
-> {
-  const understood = (meaningOf: (text: string) => unknown) => (named: Column[]) =>
-    finder.mostUnderstood(named, (text) => meaningOf(text) !== undefined);
-  return {
-    type: finder.find('type', (named) =>
-      options.type ? undefined : (understood(defectTypeOf)(named) ?? named[0]),
-    ),
-    severity: finder.find('severity'),
-    // "State" is as often a part of the address.
-    status: finder.find(
-      'status',
-      (named) =>
-        understood(reportStateOf)(named) ?? named.find(({ name }) => !/^state$/i.test(name)),
-    ),
-    reported: finder.find('reported'),
-    // "Closed" may hold yes and no, which are no dates.
-    closed: finder.find('closed', (named) =>
-      finder.mostUnderstood(named, (text) => /\d.*\d/.test(text)),
-    ),
-    note: finder.find('note'),
-    address: finder.find('address'),
-  };
+  return isBlank(cell) ? '' : cell;
 }
 
 export function readDefectRows(
@@ -69,11 +39,13 @@ export function readDefectRows(
   if (!usualType) throw refusal(`--type must be one of ${DEFECT_TYPES.join(', ')}.`);
   const usualSeverity = options.severity ?? USUAL_SEVERITY;
   const rows = placeRows(reading, false);
-  const columns = findColumns(reading);
+  const stateOf = stateReader(reading);
+  const columns = findDefectColumns(reading, stateOf);
+  const markIn = markReader(reading);
   const dateColumns = [columns.reported, columns.closed].filter((column) => column !== undefined);
   const dates = new DateReader(options.dateOrder ?? findDateOrder(rows, dateColumns), timeZone);
   const unknown = { types: new Set<string>(), states: new Set<string>() };
-  const lacking = { severity: 0, date: 0 };
+  const lacking = { severity: 0, date: 0, state: 0 };
 
   function readDate(column: Column | undefined, row: PlacedRow): number | null {
     const cell = valueIn(column, row);
@@ -88,7 +60,9 @@ export function readDefectRows(
 
   function read(row: PlacedRow): DefectContent {
     const statusText = valueIn(columns.status, row);
-    const state = reportStateOf(statusText);
+    const state = columns.status && stateOf(statusText, columns.status);
+    const mark = markIn(row);
+    if (mark) throw new RowFault(`is marked in the column ${quoted(mark.name)}`);
     if (state === 'duplicate')
       throw new RowFault(`is marked as a duplicate (${quoted(statusText)})`);
     if (state === 'dismissed') throw new RowFault(`was dismissed (${quoted(statusText)})`);
@@ -101,7 +75,7 @@ export function readDefectRows(
     const typeText = valueIn(columns.type, row);
     const type = typeText === '' ? usualType : defectTypeOf(typeText);
     const noteLines = [
-      type ? '' : typeText,
+      type || columns.type === columns.note ? '' : typeText,
       valueIn(columns.note, row),
       valueIn(columns.address, row),
     ];
@@ -112,7 +86,10 @@ export function readDefectRows(
     );
 
     if (!type) unknown.types.add(typeText);
-    if (!state && statusText !== '' && closedAt === null) unknown.states.add(statusText);
+    if (!state && statusText !== '' && closedAt === null) {
+      unknown.states.add(statusText);
+      lacking.state++;
+    }
     if (severityText === '') lacking.severity++;
     if (reportedAt === null) lacking.date++;
     return {
@@ -131,6 +108,13 @@ export function readDefectRows(
     mayShareId: false,
   });
 
+  const knowsClosed = entries.some(({ content }) => content.isClosed);
+  const isDoubtful =
+    !knowsClosed || (!columns.closed && lacking.state > entries.length * MOST_UNKNOWN_STATES);
+  if (columns.status && lacking.state > 0 && isDoubtful)
+    throw refusal(
+      `The column ${quoted(columns.status.name)} has statuses that could mean open or closed: ${someOf(unknown.states)}. ${STATUS_REMEDY} To read no status, give --map status= with no column.`,
+    );
   if (!columns.type)
     notices.push(
       `Each defect has the type "${usualType}". Set another with --type or --map type=COLUMN.`,
@@ -140,7 +124,7 @@ export function readDefectRows(
       `These types came in as "other", with their text in the note: ${someOf(unknown.types)}.`,
     );
   if (unknown.states.size > 0)
-    notices.push(`These statuses were taken as open: ${someOf(unknown.states)}.`);
+    notices.push(`These statuses were taken as open: ${someOf(unknown.states)}. ${STATUS_REMEDY}`);
   if (lacking.severity > 0)
     notices.push(
       `No severity in ${lacking.severity} of the rows: they get severity ${usualSeverity}. Set another with --severity or --map severity=COLUMN.`,

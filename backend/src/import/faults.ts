@@ -16,6 +16,8 @@ export class RowFault {
   constructor(readonly reason: string) {}
 }
 
+export const CUT_SHORT = 'is cut short, as if the file were incomplete';
+
 export interface SkippedRow {
   row: number;
   reason: string;
@@ -24,6 +26,11 @@ export interface SkippedRow {
 /** A value from the file, short and on one line, for a message. */
 export function quoted(text: string): string {
   return JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
+}
+
+export function someOf(values: Iterable<string>): string {
+  const all = [...values];
+  return all.slice(0, 8).map(quoted).join(', ') + (all.length > 8 ? ' and others' : '');
 }
 
 export function messageOf(error: unknown): string {

@@ -5,12 +5,18 @@ import { wordsOf, type Column, type ColumnFinder } from './columns';
 import { quoted, refusal, RowFault } from './faults';
 import type { SourceRow, SourceTable } from './formats/source-table';
 import { geometryOf, NO_POSITION } from './geometry';
+import { soleReading } from './inference/questions';
 import { parseCoordinate, parsePair } from './values/coordinates';
 
 /** Reads a row's geometry in the file's own coordinates, or throws a `RowFault`. */
 export type GeometrySource = (row: SourceRow) => Geometry;
 
 const LNG_FIRST = /^(lon\w*|lng|x|easting) (lat\w*|y|northing)$|^(lonlat|lnglat|longlat|xy)$/;
+
+/** WKT, or two numbers with the decimals of a position: fewer would be a size or a price. */
+const POSITION_IN_TEXT =
+  /\bPOINT ?Z? ?\([^()]{3,90}\)|(?<![\d.])-?\d{1,3}\.\d{3,20}(?:°? ?[NS])?[ ,;]{1,3}-?\d{1,3}\.\d{3,20}(?:°? ?[EW]\b)?/i;
+const LEAST_SHARE = 0.25;
 
 function pointAt(coordinates: Position): Geometry {
   return { type: 'Point', coordinates };
@@ -26,45 +32,52 @@ function parseGeometryCell(cell: string): unknown {
   }
 }
 
-function readCell(cell: string, lngFirst: boolean): Geometry | undefined {
+function parseWholeCell(cell: string, lngFirst: boolean): unknown {
   const pair = parsePair(cell, lngFirst);
   if (pair) return pointAt(pair);
-  const geometry = /[({]|empty$/i.test(cell) ? parseGeometryCell(cell) : undefined;
-  return geometry === undefined ? undefined : geometryOf(geometry);
+  return /[({]|empty$/i.test(cell) ? parseGeometryCell(cell) : undefined;
 }
 
-function holdsPosition(cell: string): boolean {
+/** Also finds a position that follows an address, or is part of a link to a map. */
+function parseCell(cell: string, lngFirst = false): unknown {
   return (
-    parsePair(cell, false) !== undefined ||
-    (/[({]/.test(cell) && parseGeometryCell(cell) !== undefined)
+    parseWholeCell(cell, lngFirst) ??
+    parseWholeCell(POSITION_IN_TEXT.exec(cell)?.[0] ?? '', lngFirst)
   );
 }
 
-function fromOneCell(finder: ColumnFinder): GeometrySource | undefined {
-  const column = finder.find('position', (named) =>
-    finder.mostUnderstood(
-      [
-        ...named,
-        ...finder.mentioning([
-          ...COLUMN_NAMES.position,
-          ...COLUMN_NAMES.lat,
-          'lonlat',
-          'lnglat',
-          'xy',
-        ]),
-      ],
-      holdsPosition,
-    ),
-  );
+function fromColumn(column: Column | undefined): GeometrySource | undefined {
   if (!column) return undefined;
   const lngFirst = LNG_FIRST.test(wordsOf(column.name).slice(-2).join(' '));
   return (row) => {
     const cell = column.read(row);
     if (cell === '') throw NO_POSITION;
-    const geometry = readCell(cell, lngFirst);
+    const geometry = parseCell(cell, lngFirst);
     if (!geometry) throw new RowFault(`has ${quoted(cell)} for a position`);
-    return geometry;
+    return geometryOf(geometry);
   };
+}
+
+function namedPositionColumn(finder: ColumnFinder): Column | undefined {
+  const words = [...COLUMN_NAMES.position, ...COLUMN_NAMES.lat, 'lonlat', 'lnglat', 'xy'];
+  return finder.find('position', (named) =>
+    finder.mostUnderstood([...named, ...finder.mentioning(words)], (cell) => parseCell(cell)),
+  );
+}
+
+function inferPositionColumn(table: SourceTable, finder: ColumnFinder): Column | undefined {
+  // "12 / 14" is a pair of numbers too.
+  const isPlainPosition = (cell: string): boolean =>
+    (POSITION_IN_TEXT.test(cell) || /^(\{|(SRID=\d+;)?[A-Z ]+\()/i.test(cell)) && !!parseCell(cell);
+  return finder.infer('position', (unused) =>
+    soleReading(
+      { table },
+      'position',
+      unused.filter((column) => finder.shareOf(column, isPlainPosition) >= LEAST_SHARE),
+      'the position',
+      (cell) => JSON.stringify(parseCell(cell)),
+    ),
+  );
 }
 
 function fromTwoColumns(
@@ -100,7 +113,7 @@ export function findGeometrySource(
   const isMapped = finder.isMapped('position') || finder.isMapped('lat') || finder.isMapped('lng');
   if (table.hasGeometry && !isMapped) return ({ geometry }) => geometryOf(geometry);
 
-  const oneCell = (): GeometrySource | undefined => fromOneCell(finder);
+  const oneCell = (): GeometrySource | undefined => fromColumn(namedPositionColumn(finder));
   const degrees = (): GeometrySource | undefined =>
     fromTwoColumns(finder, (axis) => [
       ...finder.named(COLUMN_NAMES[axis]),
@@ -109,12 +122,13 @@ export function findGeometrySource(
   const axes = (): GeometrySource | undefined =>
     fromTwoColumns(finder, (axis) => finder.named(AXIS_NAMES[axis]));
 
-  const source =
+  const named =
     needsLines || finder.isMapped('position')
       ? oneCell()
       : isProjected
         ? (axes() ?? degrees() ?? oneCell())
         : (degrees() ?? oneCell() ?? axes());
+  const source = named ?? fromColumn(inferPositionColumn(table, finder));
   if (source) return source;
   throw refusal(
     needsLines

@@ -60,6 +60,10 @@ async function readFile<Content>(
     if (!finder.wasSought(field))
       throw refusal(`--map ${field} has no use in this import of ${request.kind}.`);
   }
+  if (finder.inferred.size > 0) {
+    const choices = [...finder.inferred].map((field) => `${field}=${finder.used.get(field)}`);
+    notices.unshift(`Told by their values: ${choices.join(', ')}. Change one with --map.`);
+  }
   request.onRead?.(finder.used, notices);
   return { entries, skipped };
 }

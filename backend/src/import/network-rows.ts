@@ -4,6 +4,7 @@ import { ROAD_NAME_COLUMNS } from './column-names';
 import { wordsOf } from './columns';
 import { readEntries, withinLimit, type Entry } from './entries';
 import { RowFault } from './faults';
+import { inferAssetType, inferName, inferRoadClass } from './inference/network-columns';
 import { geometryOfRow, placeRows } from './positions';
 import type { Reading } from './reading';
 import { knownAssetTypeOf, roadClassOf } from './values/network-words';
@@ -14,11 +15,15 @@ export type AssetContent = Omit<NewAsset, 'externalId'>;
 export function readRoadRows(reading: Reading): Entry<RoadContent>[] {
   const { finder, notices } = reading;
   const rows = placeRows(reading, true);
-  const name = finder.find('name', () => finder.named(ROAD_NAME_COLUMNS)[0]);
+  finder.find('id');
   const ref = finder.find('ref');
-  const roadClass = finder.find('class', (named) =>
-    finder.mostUnderstood(named, (text) => roadClassOf(text) !== undefined),
+  let name = finder.find('name', () =>
+    finder.mostUnderstood(finder.named(ROAD_NAME_COLUMNS), Boolean),
   );
+  const roadClass =
+    finder.find('class', (named) => finder.mostUnderstood(named, roadClassOf)) ??
+    inferRoadClass(reading);
+  name ??= inferName(reading, 'road');
   if (!name) notices.push('No column gives the names. If one does, give --map name=COLUMN.');
   if (!roadClass) notices.push('No column gives the class, so each is a local road.');
 
@@ -51,9 +56,13 @@ export function readAssetRows(reading: Reading): Entry<AssetContent>[] {
   const { finder, options, notices } = reading;
   const rows = placeRows(reading, false);
   const givenType = options.type ?? typeOfInventory(reading);
-  const type = finder.find('type', ([first]) => (givenType ? undefined : first));
-  const name = finder.find('name');
+  finder.find('id');
   const ref = finder.find('ref');
+  let name = finder.find('name', (named) => finder.mostUnderstood(named, Boolean));
+  const type =
+    finder.find('type', ([first]) => (givenType ? undefined : first)) ??
+    (givenType ? undefined : inferAssetType(reading));
+  name ??= inferName(reading, 'asset');
   const usualType = givenType ?? 'asset';
   if (!type)
     notices.push(

@@ -1,7 +1,7 @@
 import type { Bounds } from '@road-inspect/domain';
 import { ColumnFinder } from './columns';
 import type { Projection } from './crs';
-import type { SkippedRow } from './faults';
+import { quoted, type SkippedRow } from './faults';
 import { readSourceTable } from './formats/read-file';
 import type { SourceTable } from './formats/source-table';
 import type { ReadOptions } from './options';
@@ -34,5 +34,6 @@ export async function startReading(
   const table = await readSourceTable(file, options);
   const finder = new ColumnFinder(table, options.map ?? {});
   const project = await loadProjection((options.crs ?? table.crs)?.trim());
-  return { table, finder, options, project, area, skipped: [], notices: [] };
+  const notices = table.layer ? [`Read ${quoted(table.layer)}. Choose another with --layer.`] : [];
+  return { table, finder, options, project, area, skipped: [], notices };
 }

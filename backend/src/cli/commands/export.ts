@@ -13,11 +13,11 @@ interface ExportOptions extends OrgOptions {
 
 const KINDS: (keyof typeof DATASETS)[] = ['defects', 'work-orders', 'inspections'];
 
-/** An export that fails leaves an earlier file of the same name as it was. */
+/** An export that fails leaves an earlier file of the same name as it was. Only its owner may read it. */
 async function writeWholeFile(text: AsyncIterable<string>, file: string): Promise<void> {
   const unfinished = `${file}.${process.pid}.part`;
   try {
-    await pipeline(text, createWriteStream(unfinished));
+    await pipeline(text, createWriteStream(unfinished, { mode: 0o600 }));
     await rename(unfinished, file);
   } finally {
     await rm(unfinished, { force: true });

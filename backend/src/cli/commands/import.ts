@@ -2,7 +2,7 @@ import { Argument, InvalidArgumentError, Option, type Command } from 'commander'
 import type { ImportKind } from '../../adapters/database/tables/imports';
 import { COLUMN_NAMES, type Field } from '../../import/column-names';
 import type { ImportRequest, ImportResult } from '../../import/import-file';
-import type { ReadOptions } from '../../import/options';
+import { READ_FORMATS, REPORT_STATES, type ReadOptions } from '../../import/options';
 import { wholeNumber } from '../arguments';
 import { jsonOption, orgCommand, withOrganization, type OrgOptions } from '../data-command';
 import { counted, oneLine, printResult } from '../output';
@@ -28,6 +28,14 @@ function parseMapping(text: string, earlier: ReadOptions['map']): ReadOptions['m
   if (!field)
     throw new InvalidArgumentError(`Give FIELD=COLUMN, with one of ${FIELDS.join(', ')}.`);
   return { ...earlier, [field]: column };
+}
+
+function parseStatus(text: string, earlier: ReadOptions['status']): ReadOptions['status'] {
+  const [, word = '', name] = /^(.+)=(\w+)$/s.exec(text) ?? [];
+  const state = REPORT_STATES.find((known) => known === name);
+  if (!state)
+    throw new InvalidArgumentError(`Give WORD=STATE, with one of ${REPORT_STATES.join(', ')}.`);
+  return { ...earlier, [word]: state };
 }
 
 /** A line for each tenth of a long import, which suits a terminal and a log alike. */
@@ -73,12 +81,18 @@ function printOutcome(kind: ImportKind, options: ImportOptions, result: ImportRe
 export function addImportCommand(program: Command): void {
   orgCommand(program, 'import', 'import roads, assets or past defects')
     .addArgument(new Argument('<kind>', 'what the file holds').choices(KINDS))
-    .argument('<file>', 'GeoJSON, CSV or a zipped shapefile')
+    .argument('<file>', READ_FORMATS)
     .option('--dry-run', 'say what would happen, and write nothing')
     .option(
       '--map <field=column>',
       `take a field from this column, or from none if it is left empty; repeatable. Fields: ${FIELDS.join(', ')}`,
       parseMapping,
+    )
+    .option('--layer <name>', 'the sheet, layer or KML folder to read, in a file of several')
+    .option(
+      '--status <word=state>',
+      `what one of the file's statuses means; repeatable. States: ${REPORT_STATES.join(', ')}`,
+      parseStatus,
     )
     .option('--crs <crs>', 'the coordinate system, such as EPSG:2100, or a PROJ definition')
     .option('--swap', 'exchange latitude and longitude')

@@ -2,36 +2,25 @@ import { Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
 import { Parser } from 'csv-parse';
 import { parse, type Options } from 'csv-parse/sync';
-import { countKnownColumns } from '../columns';
-import { messageOf, refusal } from '../faults';
-import { packCells, type SourceRow, type SourceTable } from './source-table';
+import { CUT_SHORT, messageOf, refusal } from '../faults';
+import { findHeader, Grid, isFilled, ROWS_SEARCHED_FOR_HEADER, type Header } from './grid';
+import type { SourceRow, SourceTable } from './source-table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const ROWS_SEARCHED_FOR_HEADER = 30;
 const BYTES_PER_PIECE = 64 * 1024;
-const TOTAL = /^\s*(grand total|total[es]?|sum|σύνολο|всього|разом):?\s*$/i;
 const LENIENT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
 };
 
-function isFilled(cell: string): boolean {
-  return cell.trim() !== '';
-}
-
-/** The header is the early row, under any delimiter, that names most known columns; or else the widest. */
-function findHeader(text: string, mapped: string[]): { delimiter: string; index: number } {
-  let best = { delimiter: ',', index: 0, score: -1 };
-  for (const delimiter of DELIMITERS) {
+/** The delimiter is the one under which the best header is found. */
+function findLayout(text: string, mapped: string[]): Header & { delimiter: string } {
+  return DELIMITERS.map((delimiter) => {
     const options = { delimiter, to: ROWS_SEARCHED_FOR_HEADER, skip_records_with_error: true };
-    parse(text.slice(0, 1_000_000), { ...LENIENT, ...options }).forEach((cells, index) => {
-      const width = cells.filter(isFilled).length;
-      const score = width < 2 && index > 0 ? 0 : countKnownColumns(cells, mapped) * 1000 + width;
-      if (score > best.score) best = { delimiter, index, score };
-    });
-  }
-  return best;
+    const earlyRows = parse(text.slice(0, 1_000_000), { ...LENIENT, ...options });
+    return { ...findHeader(earlyRows, mapped), delimiter };
+  }).reduce((best, layout) => (layout.score > best.score ? layout : best));
 }
 
 function* piecesOf(bytes: Buffer): Generator<Buffer> {
@@ -56,29 +45,21 @@ async function forEachRecord(
 
 /** `mapped` holds the column names that the user gave, which help to find the header. */
 export async function readCsv(text: string, mapped: string[]): Promise<SourceTable> {
-  const { delimiter, index: headerIndex } = findHeader(text, mapped);
-  let columns: string[] = [];
-  const rows: SourceRow[] = [];
-  let records = 0;
-  let firstShortRow: number | undefined;
-  let lastLabel = '';
+  const { delimiter, index } = findLayout(text, mapped);
+  const grid = new Grid(index);
+  let firstShortRow: SourceRow | undefined;
 
   await forEachRecord(text, delimiter, (cells) => {
-    const index = records++;
-    if (index === headerIndex) columns = cells.map((name) => name.trim());
-    if (index <= headerIndex || !cells.some(isFilled)) return;
-    const row: SourceRow = { row: index + 1, cells: packCells(cells) };
-    if (cells.length > columns.length && cells.slice(columns.length).some(isFilled))
-      row.fault = `has ${cells.length} cells under ${columns.length} columns; a value with "${delimiter}" in it needs quotes`;
-    if (cells.length < columns.length) firstShortRow ??= row.row;
-    lastLabel = cells[0] ?? '';
-    rows.push(row);
+    const row = grid.add(cells);
+    const width = grid.columns.length;
+    if (row && cells.length > width && cells.slice(width).some(isFilled))
+      row.fault = `has ${cells.length} cells under ${width} columns; a value with "${delimiter}" in it needs quotes`;
+    if (cells.length < width) firstShortRow ??= row;
   });
 
-  const last = rows.at(-1);
+  const table = grid.finish();
   const endsMidLine = !/[\r\n]$/.test(text.slice(-1));
-  if (last && endsMidLine && firstShortRow === records)
-    last.fault = 'is cut short, as if the file were incomplete';
-  if (last && TOTAL.test(lastLabel)) last.fault = 'is a line of totals';
-  return { columns, rows, hasGeometry: false };
+  if (firstShortRow && endsMidLine && firstShortRow === table.rows.at(-1))
+    firstShortRow.fault ??= CUT_SHORT;
+  return table;
 }

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { LIMITS } from '@road-inspect/domain';
 import { refusal, sizeRefusal } from '../faults';
-import type { ReadOptions } from '../options';
+import { READ_FORMATS, type ReadOptions } from '../options';
 import { readCsv } from './csv';
 import { readGeoJson } from './geojson';
 import type { SourceTable } from './source-table';
@@ -13,15 +13,20 @@ export async function readSourceTable(file: string, options: ReadOptions): Promi
   if (found.size > LIMITS.importBytes) throw sizeRefusal();
   if (/\.(shp|dbf|shx)$/i.test(file))
     throw refusal('Zip the .shp together with its .dbf, .prj and .cpg, and import the zip.');
-  if (/\.(xlsx?|ods|gpkg|km[lz]|gpx|xml)$/i.test(file))
-    throw refusal(
-      'Import reads GeoJSON, CSV and zipped shapefiles. Save the file as one of those.',
-    );
+  if (/\.(xls|xlsb|ods|numbers)$/i.test(file))
+    throw refusal('Save the spreadsheet as .xlsx or CSV, and import that.');
+  if (/\.(gpx|xml|gml|gdb|dxf|dwg)$/i.test(file))
+    throw refusal(`Import reads ${READ_FORMATS}. Save the file as one of those.`);
 
-  const bytes = await readFile(file);
   // Loaded on use, so that other files' imports start sooner.
+  if (/\.gpkg$/i.test(file))
+    return (await import('./geopackage')).readGeoPackage(file, options.layer);
+  const bytes = await readFile(file);
   if (/\.zip$/i.test(file))
-    return (await import('./shapefile')).readZippedShapefile(bytes, options.encoding);
+    return (await import('./shapefile')).readZippedShapefile(bytes, options);
+  if (/\.xls[xm]$/i.test(file)) return (await import('./workbook')).readWorkbook(bytes, options);
+  if (/\.kml$/i.test(file)) return (await import('./kml')).readKml(bytes, options);
+  if (/\.kmz$/i.test(file)) return (await import('./kml')).readKmz(bytes, options);
   const text = decodeText(bytes, options.encoding);
   // UTF-16 with no BOM passes for UTF-8 with a NUL in every other byte.
   if (text.slice(0, 2).includes('\0')) throw encodingRefusal(options.encoding ?? 'UTF-8');

@@ -1,49 +1,30 @@
-import { LIMITS } from '@road-inspect/domain';
+import { basename } from 'node:path';
 import dayjs from 'dayjs';
-import { unzipSync } from 'fflate';
 import { parseDbf, parseShp } from 'shpjs';
-import { messageOf, refusal, sizeRefusal } from '../faults';
+import { refusal } from '../faults';
+import type { ReadOptions } from '../options';
+import { chooseLayer, listZip, unlessDamaged, unzip } from './archive';
 import { tableOfFeatures, type SourceTable } from './source-table';
 import { decoderFor, decodeText, encodingRefusal } from './text';
 
-const PART = /\.(shp|dbf|prj|cpg)$/i;
+const FORMAT = 'zipped shapefile';
 
-function unlessDamaged<Result>(read: () => Result): Result {
-  try {
-    return read();
-  } catch (error) {
-    throw refusal(`The zipped shapefile is damaged (${messageOf(error)}).`);
-  }
-}
-
-/** The parts of the archive's one shapefile, by extension. */
-function unpack(zip: Uint8Array): Map<string, Buffer> {
-  let unpackedBytes = 0;
-  const entries = unlessDamaged(() =>
-    unzipSync(zip, {
-      filter({ name, originalSize }) {
-        if (!PART.test(name) || name.includes('__MACOSX')) return false;
-        unpackedBytes += originalSize;
-        return unpackedBytes <= LIMITS.importBytes;
-      },
-    }),
+/** The parts of one of the archive's shapefiles, by extension. */
+function unpack(zip: Uint8Array, wanted: string | undefined): Map<string, Buffer> {
+  const stemOf = (path: string): string => path.slice(0, -4).toLowerCase();
+  const paths = listZip(FORMAT, zip, /\.(shp|dbf|prj|cpg)$/i);
+  const layers = paths
+    .filter((path) => /\.shp$/i.test(path))
+    .map((path) => ({ name: basename(path).slice(0, -4), stem: stemOf(path) }));
+  if (layers.length === 0)
+    throw refusal('The zip holds no shapefile. Unzip other formats, and import the file inside.');
+  const { stem } = chooseLayer(layers, wanted);
+  const parts = unzip(
+    FORMAT,
+    zip,
+    paths.filter((path) => stemOf(path) === stem),
   );
-  if (unpackedBytes > LIMITS.importBytes) throw sizeRefusal();
-
-  const layers = Object.keys(entries).filter((name) => /\.shp$/i.test(name));
-  const [layer] = layers;
-  if (!layer)
-    throw refusal(
-      'The zip holds no shapefile. Save a spreadsheet as CSV, and unzip other formats.',
-    );
-  if (layers.length > 1)
-    throw refusal(`The zip holds several shapefiles (${layers.join(', ')}). Zip one at a time.`);
-  const stem = (name: string): string => name.slice(0, -4).toLowerCase();
-  return new Map(
-    Object.entries(entries)
-      .filter(([name]) => stem(name) === stem(layer))
-      .map(([name, bytes]) => [name.slice(-3).toLowerCase(), Buffer.from(bytes)]),
-  );
+  return new Map(parts.map(([path, bytes]) => [path.slice(-3).toLowerCase(), Buffer.from(bytes)]));
 }
 
 /** A .cpg names a code page as Windows and ArcGIS do: 1253, ANSI 1253, 88597. */
@@ -57,7 +38,7 @@ function encodingOfCodePage(codePage: string): string {
 
 function readAttributes(dbf: Buffer, encoding: string): Record<string, unknown>[] {
   const label = Buffer.from(decoderFor(encoding).encoding);
-  return unlessDamaged(() => parseDbf(dbf, label)).map((parsed) => {
+  return unlessDamaged(FORMAT, () => parseDbf(dbf, label)).map((parsed) => {
     const record: Record<string, unknown> = parsed ?? {};
     for (const [name, value] of Object.entries(record)) {
       if (typeof value === 'string' && value.includes('\uFFFD')) throw encodingRefusal(encoding);
@@ -69,11 +50,14 @@ function readAttributes(dbf: Buffer, encoding: string): Record<string, unknown>[
   });
 }
 
-export function readZippedShapefile(zip: Uint8Array, encoding: string | undefined): SourceTable {
-  const parts = unpack(zip);
+export function readZippedShapefile(
+  zip: Uint8Array,
+  { encoding, layer }: ReadOptions,
+): SourceTable {
+  const parts = unpack(zip, layer);
   const [shp, dbf, prj, cpg] = ['shp', 'dbf', 'prj', 'cpg'].map((name) => parts.get(name));
   if (!shp || !dbf) throw refusal('The zip lacks the .dbf file that belongs with its .shp.');
-  const geometries = unlessDamaged(() => parseShp(shp));
+  const geometries = unlessDamaged(FORMAT, () => parseShp(shp));
   const attributes = readAttributes(dbf, encoding ?? encodingOfCodePage(cpg?.toString() ?? ''));
   if (geometries.length !== attributes.length) {
     throw refusal(

@@ -25,6 +25,7 @@ const YEAR_FIRST = /^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d{2})(\d{2}))$/;
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})(?!\d)/;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const LONGEST_DATE = 60;
+export const EARLIEST_DATE = Date.UTC(1950, 0);
 
 const MONTH_NAMES: string[][] = Array.from({ length: 12 }, (_month, index) =>
   LANGUAGES.flatMap((language) =>

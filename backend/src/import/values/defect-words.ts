@@ -1,4 +1,5 @@
 import { DEFECT_TYPES, SEVERITIES, type DefectType } from '@road-inspect/domain';
+import type { ReportState } from '../options';
 import { parseNumber } from './coordinates';
 import { termsFor, vocabulary } from './vocabulary';
 
@@ -48,14 +49,18 @@ export function severityOf(text: string): number | undefined {
   return number === undefined ? namedSeverity(text) : SEVERITIES.find((level) => level === number);
 }
 
-export type ReportState = 'open' | 'closed' | 'duplicate' | 'dismissed';
+// prettier-ignore
+export const flagOf = vocabulary([
+  [true, ['true', 't', 'yes', 'y', 'x', '1', 'sí', 'verdadero', 'vero', 'так', 'істина', 'ναι', 'αληθές']],
+  [false, ['false', 'f', 'no', 'n', '0', 'falso', 'ні', 'хибність', 'όχι', 'ψευδές']],
+], { whole: true });
 
 /** In order of precedence: "Open - Dup" is a duplicate, and "not fixed" is open. */
 // prettier-ignore
 export const reportStateOf = vocabulary<ReportState>([
-  ['open', ['not closed', 'not fixed', 'not repaired', 'not resolved', 'not complete*', 'not done', 'not yet', 'to be', 'partially', 'no resuelt*', 'no reparad*', 'non risolt*', 'non riparat*', 'не', 'δεν', 'μη']],
+  ['open', ['not closed', 'not fixed', 'not repaired', 'not resolved', 'not complete*', 'not done', 'not finished', 'not filled', 'not patched', 'not yet', 'awaiting', 'no atendid*', 'to be', 'partially', 'no resuelt*', 'no reparad*', 'non risolt*', 'non riparat*', 'не', 'δεν', 'μη']],
   ['duplicate', ['dup', 'dupe', 'duplica*', 'дубл*', 'διπλότυπ*', 'διπλοεγγραφ*']],
   ['dismissed', ['reject*', 'cancel*', 'invalid', 'void', 'withdrawn', 'rechazad*', 'anulad*', 'annullat*', 'respint*', 'rifiutat*', 'відхилен*', 'скасован*', 'απορρίφθηκε', 'απορριφθ*', 'ακυρ*', ...termsFor((terms) => terms.defectStatus.rejected)]],
-  ['closed', ['closed', 'complete', 'completed', 'resolved', 'fixed', 'repaired', 'patched', 'done', 'cerrad*', 'resuelt*', 'reparad*', 'finalizad*', 'completad*', 'chius*', 'risolt*', 'riparat*', 'completat*', 'закрит*', 'виконан*', 'усунен*', 'усунут*', 'вирішен*', 'κλειστ*', 'έκλεισε', 'ολοκληρώθηκε', 'ολοκληρωμέν*', 'επιλύθηκε', 'αποκαταστάθηκε', ...termsFor((terms) => terms.defectStatus.resolved)]],
-  ['open', ['open*', 'reopened', 'new', 'in progress', 'assigned', 'reported', 'unresolved', 'abiert*', 'en curso', 'apert*', 'in corso', 'in lavorazione', 'відкрит*', 'нова', 'новий', 'ανοικτ*', 'ανοιχτ*', 'εκκρεμ*', 'σε εξέλιξη', ...termsFor((terms) => terms.defectStatus.pending), ...termsFor((terms) => terms.defectStatus.validated)]],
+  ['closed', ['closed', 'complete', 'completed', 'resolved', 'fixed', 'repaired', 'patched', 'done', 'finished', 'filled', 'atendid*', 'solucionad*', 'terminad*', 'conclu*', 'cerrad*', 'resuelt*', 'reparad*', 'finalizad*', 'completad*', 'chius*', 'risolt*', 'riparat*', 'completat*', 'закрит*', 'виконан*', 'усунен*', 'усунут*', 'вирішен*', 'κλειστ*', 'έκλεισε', 'ολοκληρώθηκε', 'ολοκληρωμέν*', 'επιλύθηκε', 'αποκαταστάθηκε', ...termsFor((terms) => terms.defectStatus.resolved)]],
+  ['open', ['open*', 'reopened', 'new', 'in progress', 'assigned', 'reported', 'unresolved', 'active', 'outstanding', 'received', 'submitted', 'logged', 'acknowledged', 'accepted', 'scheduled', 'planned', 'dispatched', 'started', 'ongoing', 'on hold', 'overdue', 'review', 'investigat*', 'inspect*', 'incomplete', 'en proceso', 'nuev*', 'nuov*', 'в роботі', 'abiert*', 'en curso', 'apert*', 'in corso', 'in lavorazione', 'відкрит*', 'нова', 'новий', 'ανοικτ*', 'ανοιχτ*', 'εκκρεμ*', 'σε εξέλιξη', ...termsFor((terms) => terms.defectStatus.pending), ...termsFor((terms) => terms.defectStatus.validated)]],
 ]);
