@@ -4,7 +4,9 @@ import {
   anchorOf,
   boundsInView,
   cameraFitting,
-  conditionOf,
+  conditionOfWear,
+  lastSurveyOfRoads,
+  wearOf,
   cutRoadTile,
   decodeTilePath,
   extentWithoutStrays,
@@ -86,10 +88,20 @@ it('a road tile keeps only the runs of a long road that touch it', () => {
 });
 
 it('condition weighs severity and length, and does not condemn a slip road for one crack', () => {
+  const conditionOf = (open: number[], lengthM: number) =>
+    conditionOfWear(wearOf(open), lengthM, true);
   expect(conditionOf([9, 0, 0, 0, 0], 1000)).toBe('good');
   expect(conditionOf([0, 0, 0, 0, 9], 1000)).toBe('poor');
   expect(conditionOf([0, 0, 0, 0, 9], 500)).toBe('bad');
-  expect(conditionOf([0, 1, 0, 0, 0], 15)).toBe('good');
+  expect(conditionOf([1, 0, 0, 0, 0], 15)).toBe('good');
+});
+
+it('a street is good only with a survey of 80% of its length, and poor with or without', () => {
+  expect([9, 45].map((wear) => conditionOfWear(wear, 1000, false))).toEqual(['unknown', 'poor']);
+  const surveys = (...times: (number | null)[]) =>
+    lastSurveyOfRoads(times.map((lastSurveyedAt) => ({ lengthM: 100, lastSurveyedAt })));
+  expect(surveys(5, null, 9, 7, 8)).toBe(5);
+  expect(surveys(5, null, 9, null, 8)).toBeNull();
 });
 
 it("a bent line's pin goes on the line", () => {

@@ -2,9 +2,11 @@ import { abandonedImportUndoing } from '../import/journal';
 import { pingPruning } from './fleet/prune-pings';
 import type { BackgroundJob } from './repeating-job';
 import { workThroughReports } from './reports/report-queue';
+import { trendAdvancing } from './streets/recount';
 
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   pingPruning,
+  trendAdvancing,
   abandonedImportUndoing,
   workThroughReports,
 ];

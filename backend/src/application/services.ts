@@ -10,6 +10,7 @@ import { UrlSigner } from '../adapters/media/signed-urls';
 import { AccessTokens } from './accounts/access-tokens';
 import { DEFAULT_PING_RETENTION_DAYS } from './fleet/prune-pings';
 import { settingOrInitial } from './settings';
+import { groupNewRoads } from './streets/regroup';
 
 export const SQLITE_FILE_NAME = 'road-inspect.sqlite';
 
@@ -50,6 +51,7 @@ export async function openServices({
     : openSqlite(join(dataFolder, SQLITE_FILE_NAME));
   try {
     await database.migrate();
+    await groupNewRoads(database, now());
     // Kept in the database, so that every instance and every restored backup signs alike.
     const secret = await settingOrInitial(database, 'secret', randomBytes(32).toString('hex'));
     const keyFor = (purpose: string): Uint8Array =>

@@ -9,6 +9,7 @@ import { scanHandlers } from './scans';
 import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { reportHandlers } from './reports';
+import { streetHandlers } from './streets';
 import { todayHandlers } from './today';
 import { workOrderHandlers } from './work-orders';
 
@@ -16,6 +17,7 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...accountHandlers,
   ...inspectionHandlers,
   ...networkHandlers,
+  ...streetHandlers,
   ...mapHandlers,
   ...fleetHandlers,
   ...scanHandlers,

@@ -169,20 +169,24 @@ describe('road and asset tiles', () => {
     const server = await startTestServer();
     const org = await server.organization();
     const [roadId] = await networkOf(server, org).saveRoads({
-      geometry: line([-200, 0], [200, 0]),
+      geometry: line([-140, 0], [140, 0]),
     });
     const condition = async () =>
       (await org.engineer.call('getRoadTile', { ...tileAt(TOWN_CENTRE, 14), condition: true }))
         .roads[0]!.condition;
 
     await org.seedDefects({ roadId, severity: 1 }, { roadId, severity: 5, status: 'rejected' });
+    expect(await condition()).toBe('unknown');
+    await server.services.database.write(({ db }) =>
+      db.updateTable('roads').set({ lastSurveyedAt: server.services.now() }).execute(),
+    );
     expect(await condition()).toBe('good');
-    const worst = await org.seedDefects(...[5, 5, 5].map((severity) => ({ roadId, severity })));
+    const worst = await org.seedDefects(...[5, 5].map((severity) => ({ roadId, severity })));
     expect(await condition()).toBe('poor');
     await change(server, org.id, worst[0]!, { status: 'resolved' });
     expect(await condition()).toBe('fair');
     expect((await org.engineer.call('getRoad', { id: roadId! })).openBySeverity).toEqual([
-      1, 0, 0, 0, 2,
+      1, 0, 0, 0, 1,
     ]);
   });
 

@@ -95,3 +95,13 @@ test.each([
     ),
   ).rejects.toThrow(/foreign key/i);
 });
+
+test("1.0.0's roads are grouped into streets, which count its defects", async () => {
+  const engineer = await signIn(await serveReleased(await releasedInstall()), 'engineer');
+  const { items: roads } = await engineer.call('listRoads');
+  const { items: streets } = await engineer.call('listStreets');
+  expect(roads.some(({ openBySeverity }) => openBySeverity.some(Boolean))).toBe(true);
+  expect(streets).toMatchObject(
+    roads.map(({ streetId, name, openBySeverity }) => ({ id: streetId, name, openBySeverity })),
+  );
+});

@@ -59,6 +59,7 @@ export async function furnishedOrganization(server: TestServer) {
   const org = await server.organization();
   const network = networkOf(server, org);
   const [roadId] = await network.saveRoads({ name: MARK });
+  const { streetId } = await org.inspector.call('getRoad', { id: roadId! });
   const [assetId] = await network.saveAssets({ name: MARK });
   const [pending, validated, ordered] = await org.seedDefects(
     { note: MARK, roadId },
@@ -75,6 +76,7 @@ export async function furnishedOrganization(server: TestServer) {
   const meshKey = (await upload.json()).key;
   const recordIds = {
     roads: roadId,
+    streets: streetId,
     assets: assetId,
     defects: pending,
     vehicles: vehicleId,
@@ -85,6 +87,7 @@ export async function furnishedOrganization(server: TestServer) {
 
   const references = {
     roadId,
+    streetId,
     assetId,
     vehicleId,
     deviceId,

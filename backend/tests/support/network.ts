@@ -6,6 +6,7 @@ import {
   type NewAsset,
   type NewRoad,
 } from '../../src/application/network/save-network';
+import { regroupStreets } from '../../src/application/streets/regroup';
 import { TOWN_CENTRE, type TestOrganization, type TestServer } from './test-server';
 
 export const at = (eastM: number, northM: number) => offsetByMetres(TOWN_CENTRE, eastM, northM);
@@ -22,7 +23,7 @@ export const line = (...points: [number, number][]) => ({
 });
 
 /** Saves roads and assets at the town centre, unless told otherwise, and returns their ids. */
-export function networkOf({ services: { database } }: TestServer, org: TestOrganization) {
+export function networkOf({ services: { database, now } }: TestServer, org: TestOrganization) {
   async function idsOf(table: 'roads' | 'assets', saved: { externalId: string }[]) {
     const rows = await database.read
       .selectFrom(table)
@@ -41,6 +42,7 @@ export function networkOf({ services: { database } }: TestServer, org: TestOrgan
         ...road,
       }));
       await database.write((transaction) => saveRoads(transaction, org.id, roads));
+      await database.write((transaction) => regroupStreets(transaction, org.id, now()));
       return idsOf('roads', roads);
     },
     async saveAssets(...given: Partial<NewAsset>[]) {

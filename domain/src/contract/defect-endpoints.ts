@@ -40,6 +40,7 @@ export const defectQuerySchema = defectFilterSchema.extend({
   /** West, south, east, north. */
   bounds: z.array(z.number().min(-360).max(360)).length(4).optional(),
   roadId: idSchema.optional(),
+  streetId: idSchema.optional(),
   /** True keeps only defects seen again after a repair. */
   failedRepair: z.boolean().optional(),
   sort: z.enum(DEFECT_SORTS).optional(),

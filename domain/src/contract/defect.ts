@@ -78,6 +78,9 @@ export const defectSchema = z.object({
   placedByHand: z.boolean(),
   roadId: idSchema.nullable(),
   roadName: z.string().nullable(),
+  streetId: idSchema.nullable(),
+  /** The nearest cross street. */
+  nearName: z.string().nullable(),
   firstSeenAt: timestampSchema,
   lastSeenAt: timestampSchema,
   sightingCount: z.int(),

@@ -4,6 +4,7 @@ import { defectEndpoints } from './defect-endpoints';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
 import { fleetEndpoints } from './fleet';
 import { scanEndpoints } from './scans';
+import { streetEndpoints } from './streets';
 import { mapEndpoints } from './map';
 import { networkEndpoints } from './network';
 import { inspectionEndpoints } from './inspections';
@@ -17,6 +18,7 @@ export const ENDPOINTS = {
   ...accountEndpoints,
   ...inspectionEndpoints,
   ...networkEndpoints,
+  ...streetEndpoints,
   ...mapEndpoints,
   ...fleetEndpoints,
   ...scanEndpoints,

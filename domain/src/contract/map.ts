@@ -15,7 +15,9 @@ export type TileKind = keyof typeof TILE_ZOOMS;
 /** A tile with more defects holds cells instead, except at the deepest zoom. */
 export const MAX_TILE_PINS = 256;
 
-export const ROAD_CONDITIONS = ['good', 'fair', 'poor', 'bad'] as const;
+/** `unknown` would be good, but has had no survey within a year to show it. */
+export const ROAD_CONDITIONS = ['good', 'fair', 'poor', 'bad', 'unknown'] as const;
+export const roadConditionSchema = z.enum(ROAD_CONDITIONS);
 export type RoadCondition = (typeof ROAD_CONDITIONS)[number];
 
 const defectPinSchema = defectSchema
@@ -72,9 +74,10 @@ const roadTileSchema = z.object({
     z.object({
       /** Null in an overview, where roads that look alike are merged. */
       id: idSchema.nullable(),
+      streetId: idSchema.optional(),
       name: z.string(),
       roadClass: roadClassSchema,
-      condition: z.enum(ROAD_CONDITIONS).optional(),
+      condition: roadConditionSchema.optional(),
       /** For each line, its number of points, then their longitudes and latitudes as steps from the last. */
       path: z.array(z.number()),
     }),

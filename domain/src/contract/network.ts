@@ -49,16 +49,19 @@ export const KNOWN_ASSET_TYPES = [
 ] as const;
 export type KnownAssetType = (typeof KNOWN_ASSET_TYPES)[number];
 
-const roadSchema = z.object({
+export const roadSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   /** Empty when the road has none. */
   name: z.string(),
+  /** Null only while an import is under way, and for a retired road. */
+  streetId: idSchema.nullable(),
   roadClass: roadClassSchema,
   lengthM: z.number(),
   geometry: roadGeometrySchema,
   /** Pending and validated defects, counted for each severity from 1 to 5. */
   openBySeverity: z.array(z.int()).length(5),
+  lastSurveyedAt: timestampSchema.nullable(),
 });
 export type Road = z.infer<typeof roadSchema>;
 
@@ -74,6 +77,9 @@ export const assetSchema = z.object({
   lng: lngSchema,
   roadId: idSchema.nullable(),
   roadName: z.string().nullable(),
+  streetId: idSchema.nullable(),
+  /** The nearest cross street. */
+  nearName: z.string().nullable(),
   lastResult: inspectionResultSchema.nullable(),
   lastInspectedAt: timestampSchema.nullable(),
   /** Its id in the imported file. Null for one that was added in the field. */
@@ -85,7 +91,7 @@ export const assetSchema = z.object({
 export type Asset = z.infer<typeof assetSchema>;
 
 /** With `lat` and `lng` the nearest come first; otherwise the order is by name. */
-const networkQuerySchema = pageQuerySchema.extend({
+export const networkQuerySchema = pageQuerySchema.extend({
   q: searchSchema.optional(),
   lat: latSchema.optional(),
   lng: lngSchema.optional(),

@@ -28,6 +28,8 @@ const orderSiteSchema = defectSchema.pick({
   lat: true,
   lng: true,
   roadName: true,
+  streetId: true,
+  nearName: true,
   photos: true,
   scanId: true,
 });
@@ -41,6 +43,8 @@ const orderAssetSchema = assetSchema.pick({
   lat: true,
   lng: true,
   roadName: true,
+  streetId: true,
+  nearName: true,
 });
 export type OrderAsset = z.infer<typeof orderAssetSchema>;
 

@@ -1,31 +1,43 @@
 import type { RoadCondition } from '../contract/map';
+import { DAY_MS } from '../time';
 
-/** A shorter road counts as this long, or one crack would rate every slip road bad. */
-const SHORTEST_RATED_M = 250;
+/** A street is rated in sections of about this length. A shorter one counts as this long. */
+export const SECTION_M = 200;
+/** How long a survey stands as evidence that a road is good. */
+export const SURVEY_VALID_MS = 365 * DAY_MS;
+const SURVEYED_SHARE = 0.8;
 
 /** The score from which a road is in each condition. */
-export const CONDITION_FROM: Record<RoadCondition, number> = {
-  good: 0,
-  fair: 10,
-  poor: 30,
-  bad: 75,
-};
+export const CONDITION_FROM = { good: 0, fair: 10, poor: 30, bad: 75 } as const;
 
-/** What an open defect of each severity, from 1 to 5, adds to its road's wear. */
-export const WEAR_BY_SEVERITY = [1, 2, 3, 4, 5] as const;
-
-/** The score is the wear of each kilometre. */
-export function conditionOfWear(wear: number, lengthM: number): RoadCondition {
-  const score = (wear * 1000) / Math.max(lengthM, SHORTEST_RATED_M);
-  if (score >= CONDITION_FROM.bad) return 'bad';
-  if (score >= CONDITION_FROM.poor) return 'poor';
-  return score >= CONDITION_FROM.fair ? 'fair' : 'good';
+/** Each open defect weighs as much as its severity. */
+export function wearOf(openBySeverity: readonly number[]): number {
+  return openBySeverity.reduce((sum, count, index) => sum + count * (index + 1), 0);
 }
 
-export function conditionOf(openBySeverity: readonly number[], lengthM: number): RoadCondition {
-  const wear = WEAR_BY_SEVERITY.reduce(
-    (sum, each, index) => sum + each * (openBySeverity[index] ?? 0),
-    0,
-  );
-  return conditionOfWear(wear, lengthM);
+/** The score is the wear of each kilometre. */
+export function conditionOfWear(wear: number, lengthM: number, isSurveyed: boolean): RoadCondition {
+  // To the metre, so that rounding never rates two cuts of one street differently.
+  const score = (wear * 1000) / Math.max(Math.round(lengthM), SECTION_M);
+  if (score >= CONDITION_FROM.bad) return 'bad';
+  if (score >= CONDITION_FROM.poor) return 'poor';
+  if (score >= CONDITION_FROM.fair) return 'fair';
+  return isSurveyed ? 'good' : 'unknown';
+}
+
+export function isSurveyValid(lastSurveyedAt: number | null, now: number): boolean {
+  return lastSurveyedAt !== null && lastSurveyedAt >= now - SURVEY_VALID_MS;
+}
+
+/** The latest time since which 80% of the roads' length has been surveyed. */
+export function lastSurveyOfRoads(
+  roads: readonly { lengthM: number; lastSurveyedAt: number | null }[],
+): number | null {
+  let neededM = SURVEYED_SHARE * roads.reduce((sum, road) => sum + road.lengthM, 0);
+  const newestFirst = [...roads].sort((a, b) => (b.lastSurveyedAt ?? 0) - (a.lastSurveyedAt ?? 0));
+  for (const { lengthM, lastSurveyedAt } of newestFirst) {
+    neededM -= lengthM;
+    if (neededM < 0.01) return lastSurveyedAt;
+  }
+  return null;
 }

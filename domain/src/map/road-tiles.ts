@@ -12,6 +12,8 @@ export interface TileableRoad {
   lengthM: number;
   /** Longitudes and latitudes in turn, which takes a fifth of the memory of pairs. */
   lines: number[][];
+  streetId: string | null;
+  condition?: RoadCondition;
 }
 
 const NAMED_FROM_ZOOM: Record<RoadClass, number> = {
@@ -89,28 +91,25 @@ function appendLine(path: number[], line: number[], cut: Cut): void {
   }
 }
 
-export function cutRoadTile<Road extends TileableRoad>(
-  roads: readonly Road[],
-  tile: Tile,
-  conditionOf?: (road: Road) => RoadCondition,
-): RoadTile {
+/** A road whose condition varies along it is given, and drawn, as several pieces with one id. */
+export function cutRoadTile(roads: readonly TileableRoad[], tile: Tile): RoadTile {
   const isDetailed = tile.z === TILE_ZOOMS.roads.max;
   // Units of 11 cm in the tile that deeper views enlarge, and otherwise of a quarter of a point on screen.
   const scale = isDetailed ? 1e6 : (4 * TILE_POINTS * 2 ** tile.z) / 360;
   const cut = { bounds: tileBounds(tile), scale, step: isDetailed ? 1 : 6 };
   const drawn = new Map<string | number, RoadTile['roads'][number]>();
   for (const road of roads) {
-    const { roadClass } = road;
+    const { roadClass, condition } = road;
     const name = tile.z >= NAMED_FROM_ZOOM[roadClass] ? road.name : '';
-    const condition = conditionOf?.(road);
     // In an overview a road is too thin to tap, so roads that look alike travel as one.
     const id = isDetailed ? road.id : null;
     const look =
       ROAD_CLASSES.indexOf(roadClass) * 8 + (condition ? ROAD_CONDITIONS.indexOf(condition) : 0);
     // Most have no name at this zoom, and a number is far quicker to look up than a new text.
-    const key = id ?? (name ? `${look} ${name}` : look);
+    const key = id || name ? `${look} ${id ?? name}` : look;
+    const streetId = (isDetailed && road.streetId) || undefined;
     let alike = drawn.get(key);
-    if (!alike) drawn.set(key, (alike = { id, name, roadClass, condition, path: [] }));
+    if (!alike) drawn.set(key, (alike = { id, streetId, name, roadClass, condition, path: [] }));
     for (const line of road.lines) appendLine(alike.path, line, cut);
   }
   return { scale, roads: [...drawn.values()].filter(({ path }) => path.length > 0) };

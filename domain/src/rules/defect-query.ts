@@ -68,6 +68,7 @@ export function defectMatcher(query: DefectQuery, timeZone: string): (defect: De
     return (
       matchesDefectFilter(defect, query) &&
       (query.roadId === undefined || defect.roadId === query.roadId) &&
+      (query.streetId === undefined || defect.streetId === query.streetId) &&
       (!query.failedRepair || defect.failedRepairOf !== null) &&
       seenAt >= (seenFrom ?? seenAt) &&
       seenAt <= (seenTo ?? seenAt) &&

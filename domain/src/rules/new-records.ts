@@ -3,6 +3,7 @@ import type { Defect } from '../contract/defect';
 import type { DefectReport } from '../contract/defect-endpoints';
 import type { Inspection, NewInspection } from '../contract/inspections';
 import type { Photo } from '../contract/media';
+import { NO_PLACE } from '../text/place';
 import { toTimestamp } from '../time';
 import { captureTimeOf } from './reported-times';
 
@@ -49,7 +50,7 @@ export function reportedDefect(
     source: 'manual',
     status: 'validated',
     reportedBy: author.id,
-    roadName: null,
+    ...NO_PLACE,
     decidedByName: null,
     firstSeenAt: seenAt,
     lastSeenAt: seenAt,

@@ -9,6 +9,7 @@ import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { reportHandlers } from './reports';
 import { scanHandlers } from './scans';
+import { streetHandlers } from './streets';
 import { workOrderHandlers } from './work-orders';
 
 /** They run after the fake has enforced the endpoint's access rule and schemas. */
@@ -25,6 +26,7 @@ export const FAKE_HANDLERS: FakeHandlers = {
   ...accountHandlers,
   ...defectHandlers,
   ...networkHandlers,
+  ...streetHandlers,
   ...mapHandlers,
   ...inspectionHandlers,
   ...fleetHandlers,

@@ -3,7 +3,6 @@ import {
   boundsOf,
   cameraFitting,
   CellGrid,
-  conditionOf,
   cutRoadTile,
   extentWithoutStrays,
   matchesDefectFilter,
@@ -23,6 +22,7 @@ import {
 } from '@road-inspect/domain';
 import { defectsOf, recountsOf } from './defect-records';
 import type { FakeHandlers } from './handlers';
+import { conditionOfRoads } from './streets';
 import { networkOf, roadsOf } from './network';
 
 const isSame = (a: Tile, b: Tile) => a.x === b.x && a.y === b.y;
@@ -67,12 +67,9 @@ export const mapHandlers: FakeHandlers = {
     const roads = roadsOf(backend).map((road) => ({
       ...road,
       lines: partsOf(road.geometry).map((line) => line.flat()),
+      condition: condition ? conditionOfRoads([road], backend.now()) : undefined,
     }));
-    return cutRoadTile(
-      roadsWorthDrawing(roads, tile),
-      tile,
-      condition ? (road) => conditionOf(road.openBySeverity, road.lengthM) : undefined,
-    );
+    return cutRoadTile(roadsWorthDrawing(roads, tile), tile);
   },
   getAssetTile: (backend, _user, tile) => ({
     assets: [...networkOf(backend).assets.values()].filter(({ geometry }) =>

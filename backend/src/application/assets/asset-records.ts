@@ -10,6 +10,7 @@ import type { Queries, Transaction } from '../../adapters/database/database';
 import type { AssetRow } from '../../adapters/database/tables/network';
 import { firstOrNotFound } from '../own-records';
 import type { Services } from '../services';
+import { loadStreetIndex } from '../streets/street-index';
 
 /** Assets as the API shows them, in the order of `ids`. Unknown ids are left out. */
 export async function loadAssets(
@@ -17,13 +18,12 @@ export async function loadAssets(
   orgId: string,
   ids: readonly string[],
 ): Promise<Asset[]> {
+  const streets = await loadStreetIndex(database.read, orgId);
   const found = new Map<string, Asset>();
   for (const batch of batchesOf(ids)) {
     const rows = await database.read
       .selectFrom('assets')
-      .leftJoin('roads', 'roads.id', 'assets.roadId')
       .selectAll('assets')
-      .select('roads.name as roadName')
       .where('assets.id', 'in', batch)
       .execute();
     for (const { properties: _properties, editedAt: _editedAt, ...row } of rows) {
@@ -31,7 +31,7 @@ export async function loadAssets(
       found.set(row.id, {
         ...row,
         geometry: JSON.parse(row.geometry) as Geometry,
-        roadName: row.roadName || null,
+        ...streets.placeOf(row),
         lastInspectedAt: toTimestamp(row.lastInspectedAt),
         externalId: row.externalId === row.id ? null : row.externalId,
         retiredAt: toTimestamp(row.retiredAt),

@@ -7,6 +7,7 @@ import type { Tables } from '../../adapters/database/tables';
 import { NO_ROAD } from '../../adapters/database/tables/counts';
 import type { DefectRow } from '../../adapters/database/tables/defects';
 import { updateRollups } from '../map/rollup-writes';
+import { updateStreetTallies } from '../streets/street-tallies';
 
 export const COUNTED_COLUMNS = [
   'lat',
@@ -18,6 +19,8 @@ export const COUNTED_COLUMNS = [
   'severity',
   'roadId',
   'openWorkOrderId',
+  'firstSeenAt',
+  'resolvedAt',
 ] as const;
 export type CountedDefect = Pick<DefectRow, (typeof COUNTED_COLUMNS)[number]>;
 /** A defect that joins the counts, or leaves them. */
@@ -94,4 +97,5 @@ export async function updateCounts(
   ];
   await updateRollups(db, orgId, changes);
   for (const tally of ROAD_TALLIES) await updateRoadTally(db, orgId, tally, changes);
+  await updateStreetTallies(db, orgId, changes);
 }

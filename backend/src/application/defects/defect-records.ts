@@ -2,6 +2,7 @@ import { toTimestamp, type Defect } from '@road-inspect/domain';
 import { presentPhotos } from '../media/photos';
 import { firstOrNotFound, ownRowsInOrder } from '../own-records';
 import type { Services } from '../services';
+import { loadStreetIndex } from '../streets/street-index';
 
 /** Defects as the API shows them, in the order of `ids`. Unknown ids are left out. */
 export async function loadDefects(
@@ -10,15 +11,15 @@ export async function loadDefects(
   ids: readonly string[],
 ): Promise<Defect[]> {
   if (ids.length === 0) return [];
+  const streets = await loadStreetIndex(services.database.read, orgId);
   const rows = await services.database.read
     .selectFrom('defects')
-    .leftJoin('roads', 'roads.id', 'defects.roadId')
     .leftJoin('users', 'users.id', 'defects.decidedBy')
     .leftJoin('users as withdrawers', 'withdrawers.id', 'defects.withdrawnBy')
     .leftJoin('defects as kept', 'kept.id', 'defects.duplicateOf')
     .selectAll('defects')
     .select(['withdrawers.displayName as withdrawnByName', 'kept.number as duplicateOfNumber'])
-    .select(['roads.name as roadName', 'users.displayName as decidedByName'])
+    .select('users.displayName as decidedByName')
     .where('defects.id', 'in', ids)
     .execute();
 
@@ -41,7 +42,7 @@ export async function loadDefects(
     return {
       ...shown,
       ...presentPhotos(services, row.photos),
-      roadName: row.roadName || null,
+      ...streets.placeOf(row),
       withdrawn: reason && {
         reason,
         duplicateOf,

@@ -2,63 +2,87 @@ import {
   conditionOfWear,
   cutRoadTile,
   roadsWorthDrawing,
+  SURVEY_VALID_MS,
   tileBounds,
-  WEAR_BY_SEVERITY,
   type AssetTile,
+  type RoadCondition,
   type RoadTile,
   type Tile,
+  type TileableRoad,
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
-import type { Queries } from '../../adapters/database/database';
+import { isOneOf } from '../../adapters/database/one-of';
+import { readAmounts } from '../../adapters/database/read-amounts';
 import { loadAssetIndex } from '../assets/asset-index';
 import { loadAssets } from '../assets/asset-records';
-import { loadRoadIndex } from '../network/road-index';
+import { loadRoadIndex, type IndexedRoad } from '../network/road-index';
 import type { Services } from '../services';
+import { loadStreetIndex } from '../streets/street-index';
 
-const WEAR = sql.join(
-  WEAR_BY_SEVERITY.map((each, index) => sql`${sql.lit(each)} * ${sql.ref(`open${index + 1}`)}`),
-  sql` + `,
-);
+type RatedRoad = TileableRoad & { condition: RoadCondition };
 
-/** Null stands for every road: an overview reads those sooner than it could name thousands. */
-async function wearOf(
-  db: Queries,
+/** Cuts roads where their street's sections meet, and rates each piece by its whole section. */
+async function rateRoads(
+  { database: { read: db }, now }: Services,
   orgId: string,
-  roadIds: string[] | null,
-): Promise<Map<string, number>> {
-  const wear = new Map<string, number>();
-  if (roadIds?.length === 0) return wear;
-  // Two texts for all of them, since the cost of a row lies in handing it to JavaScript.
-  const { ids, amounts } = await db
-    .selectFrom('roadTallies')
-    .select([
-      sql<string | null>`string_agg(cast(road_id as text), ',')`.as('ids'),
-      sql<string | null>`string_agg(cast(${WEAR} as text), ',')`.as('amounts'),
-    ])
+  roads: IndexedRoad[],
+  isMostOfNetwork: boolean,
+): Promise<RatedRoad[]> {
+  const streets = await loadStreetIndex(db, orgId);
+  // An overview reads every row sooner than it could name thousands.
+  const sections = db
+    .selectFrom('sectionTallies')
     .where('orgId', '=', orgId)
-    .$if(roadIds !== null, (query) => query.where('roadId', 'in', roadIds))
-    .executeTakeFirstOrThrow();
-  const numbers = JSON.parse(`[${amounts ?? ''}]`) as number[];
-  ids?.split(',').forEach((id, index) => wear.set(id, numbers[index] ?? 0));
-  return wear;
+    .$if(!isMostOfNetwork, (query) =>
+      query.where(
+        isOneOf(db, 'streetId', [...new Set(roads.flatMap(({ streetId }) => streetId ?? []))]),
+      ),
+    );
+  const surveys = db
+    .selectFrom('roads')
+    .where('lastSurveyedAt', '>=', now() - SURVEY_VALID_MS)
+    .where(
+      isMostOfNetwork
+        ? sql<boolean>`org_id = ${orgId}`
+        : isOneOf(
+            db,
+            'id',
+            roads.map(({ id }) => id),
+          ),
+    );
+  const [wear, surveyed] = await Promise.all([
+    readAmounts(sections, sql`street_id || ' ' || section`, sql`wear`),
+    readAmounts(surveys, sql`id`, sql`1`),
+  ]);
+  return roads.flatMap((road): RatedRoad[] => {
+    const { id, name, roadClass, streetId } = road;
+    const street = streets.get(streetId);
+    if (!street) return [{ ...road, condition: 'unknown' }];
+    const { lengthsM, piecesOf } = streets.sectionsOf(street);
+    return (piecesOf.get(id) ?? []).map(({ section, line, lengthM }) => ({
+      ...{ id, name, roadClass, streetId, lengthM },
+      lines: [line],
+      condition: conditionOfWear(
+        wear.get(`${streetId} ${section}`) ?? 0,
+        lengthsM[section] ?? 0,
+        surveyed.has(id),
+      ),
+    }));
+  });
 }
 
 export async function readRoadTile(
-  db: Queries,
+  services: Services,
   orgId: string,
   tile: Tile,
   withCondition: boolean,
 ): Promise<RoadTile> {
-  const index = await loadRoadIndex(db, orgId);
+  const index = await loadRoadIndex(services.database.read, orgId);
   const roads = roadsWorthDrawing(index.within(tileBounds(tile)), tile);
   const isUnclassified = index.items.every(({ roadClass }) => roadClass === 'local');
-  if (!withCondition) return { ...cutRoadTile(roads, tile), isUnclassified };
   const isMostOfNetwork = roads.length > index.items.length / 3;
-  const wear = await wearOf(db, orgId, isMostOfNetwork ? null : roads.map(({ id }) => id));
-  const rated = cutRoadTile(roads, tile, ({ id, lengthM }) =>
-    conditionOfWear(wear.get(id) ?? 0, lengthM),
-  );
-  return { ...rated, isUnclassified };
+  const drawn = withCondition ? await rateRoads(services, orgId, roads, isMostOfNetwork) : roads;
+  return { ...cutRoadTile(drawn, tile), isUnclassified };
 }
 
 export async function readAssetTile(

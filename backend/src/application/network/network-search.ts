@@ -30,22 +30,28 @@ function firstOfEachName<Item extends Place>(
   }
 }
 
-function findPage<Item extends Place>(
+/** A page of ids from a list held in memory. `first` gives at least `count` of it, if it has so many. */
+export function pageByOffset(
+  first: (count: number) => readonly { id: string }[],
+  { cursor, limit = DEFAULT_PAGE_ROWS }: Pick<NetworkQuery, 'cursor' | 'limit'>,
+): Page<string> {
+  const skipped = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
+  const wanted = skipped + limit + 1;
+  const ids = first(wanted)
+    .slice(skipped, wanted)
+    .map(({ id }) => id);
+  return cutPage(ids, limit, () => skipped + limit);
+}
+
+export function findPage<Item extends Place>(
   index: PlaceIndex<Item>,
-  { q = '', lat, lng, cursor, limit = DEFAULT_PAGE_ROWS, onePerName }: RoadQuery,
+  { q = '', lat, lng, onePerName, ...paging }: RoadQuery,
 ): Page<string> {
   if ((lat === undefined) !== (lng === undefined))
     throw problem('invalid_input', 'lat, lng: give both or neither');
   const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
-  const skipped = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
   const find = (count: number): Item[] => index.find(q, near, count);
-  const wanted = skipped + limit + 1;
-  const found = onePerName ? firstOfEachName(find, wanted) : find(wanted);
-  return cutPage(
-    found.slice(skipped, wanted).map(({ id }) => id),
-    limit,
-    () => skipped + limit,
-  );
+  return pageByOffset(onePerName ? (count) => firstOfEachName(find, count) : find, paging);
 }
 
 export async function listRoads(

@@ -3,6 +3,7 @@ import type { Transaction } from '../../adapters/database/database';
 import { COUNTED_COLUMNS } from '../defects/counts';
 import { moveDefectsToRoads } from '../defects/defect-writes';
 import type { Services } from '../services';
+import { regroupStreets } from '../streets/regroup';
 import { inExternalIdOrder, markRevised, ROWS_PER_READ } from './revisions';
 import { loadRoadLocator } from './road-locator';
 
@@ -60,8 +61,11 @@ async function relinkAssets({ database }: Services, orgId: string): Promise<void
   }
 }
 
-/** After roads have changed, gives each asset and defect its nearest road, in short batches. It announces nothing. */
+/** After roads have changed, regroups the streets and gives each asset and defect its nearest road. It announces nothing. */
 export async function relinkToRoads(services: Services, orgId: string): Promise<void> {
+  await services.database.write((transaction) =>
+    regroupStreets(transaction, orgId, services.now()),
+  );
   await relinkAssets(services, orgId);
   let next: number | undefined = 0;
   while (next !== undefined) {

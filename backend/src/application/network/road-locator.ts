@@ -3,6 +3,7 @@ import {
   METRES_PER_DEGREE,
   RADIANS,
   ROAD_REACH_M,
+  type Bounds,
   type LatLng,
 } from '@road-inspect/domain';
 import Flatbush from 'flatbush';
@@ -12,6 +13,8 @@ import { loadRoadIndex, type IndexedRoad } from './road-index';
 export interface RoadLocator {
   /** The nearest road within 30 m, if any. */
   roadIdAt(point: LatLng): string | null;
+  /** Each straight piece of road that may reach into the bounds, as its four coordinates. */
+  segmentsWithin(bounds: Bounds): { road: IndexedRoad; line: number[] }[];
 }
 
 /** From a point to the stretch whose four coordinates start at `at`. */
@@ -32,18 +35,18 @@ function locatorOver(roads: readonly IndexedRoad[]): RoadLocator {
   const count = roads
     .flatMap(({ lines }) => lines)
     .reduce((sum, line) => sum + line.length / 2 - 1, 0);
-  if (count === 0) return { roadIdAt: () => null };
+  if (count === 0) return { roadIdAt: () => null, segmentsWithin: () => [] };
   const tree = new Flatbush(count);
   const ends = new Float64Array(count * 4);
-  const roadIds: string[] = [];
-  for (const { id, lines } of roads) {
-    for (const line of lines) {
+  const owners: IndexedRoad[] = [];
+  for (const road of roads) {
+    for (const line of road.lines) {
       for (let at = 0; at + 3 < line.length; at += 2) {
         const stretch = line.slice(at, at + 4);
         const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = stretch;
-        ends.set(stretch, roadIds.length * 4);
+        ends.set(stretch, owners.length * 4);
         tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
-        roadIds.push(id);
+        owners.push(road);
       }
     }
   }
@@ -57,10 +60,15 @@ function locatorOver(roads: readonly IndexedRoad[]): RoadLocator {
         const metres = distanceToStretchM(point, ends, index * 4);
         if (metres > nearestM) continue;
         nearestM = metres;
-        nearestId = roadIds[index];
+        nearestId = owners[index]?.id;
       }
       return nearestId ?? null;
     },
+    segmentsWithin: (bounds) =>
+      tree.search(...bounds).flatMap((index) => {
+        const road = owners[index];
+        return road ? { road, line: [...ends.subarray(index * 4, index * 4 + 4)] } : [];
+      }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { SEVERITIES, type Road, type RoadGeometry } from '@road-inspect/domain';
+import { SEVERITIES, toTimestamp, type Road, type RoadGeometry } from '@road-inspect/domain';
 import { firstOrNotFound, ownRowsInOrder } from '../own-records';
 import type { Services } from '../services';
 
@@ -24,6 +24,8 @@ export async function loadRoads(
     id: row.id,
     orgId,
     name: row.name,
+    streetId: row.streetId,
+    lastSurveyedAt: toTimestamp(row.lastSurveyedAt),
     roadClass: row.roadClass,
     lengthM: row.lengthM,
     geometry: JSON.parse(row.geometry) as RoadGeometry,

@@ -34,7 +34,7 @@ export interface SaveCounts {
   updated: number;
 }
 
-type NewRow = Omit<RoadRow | AssetRow, 'id' | 'orgId'>;
+type NewRow = Omit<RoadRow | AssetRow, 'id' | 'orgId' | 'retiredAt'>;
 
 /** Inserts rows, or updates those with the same external id in which a `compared` column differs. */
 async function upsert(

@@ -11,10 +11,12 @@ async function loadSites(
 ): Promise<Map<string | null, OrderSite>> {
   const defects = await loadDefects(services, orgId, defectIds);
   return new Map(
-    defects.map(({ id, type, severity, lat, lng, roadName, photos, scanId }) => [
-      id,
-      { id, type, severity, lat, lng, roadName, photos, scanId },
-    ]),
+    defects.map(
+      ({ id, type, severity, lat, lng, roadName, streetId, nearName, photos, scanId }) => [
+        id,
+        { id, type, severity, lat, lng, roadName, streetId, nearName, photos, scanId },
+      ],
+    ),
   );
 }
 

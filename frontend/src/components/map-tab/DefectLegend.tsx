@@ -38,7 +38,7 @@ export function ConditionScale({ showsScores }: { showsScores?: boolean }): Reac
           </AppText>
           {showsScores && (
             <AppText variant="caption" tone="muted" centred>
-              {CONDITION_FROM[condition]}+
+              {condition !== 'unknown' && `${CONDITION_FROM[condition]}+`}
             </AppText>
           )}
         </Column>

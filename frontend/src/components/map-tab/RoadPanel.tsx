@@ -1,7 +1,8 @@
 import {
-  conditionOf,
+  conditionOfWear,
   OPEN_DEFECT_STATUSES,
   SEVERITIES,
+  wearOf,
   type Road,
   type RoadCondition,
 } from '@road-inspect/domain';
@@ -21,13 +22,14 @@ const CONDITION_TONES: Record<RoadCondition, Tone> = {
   fair: 'text',
   poor: 'warning',
   bad: 'danger',
+  unknown: 'text',
 };
 
 function RoadFigures({ road: { id, lengthM, openBySeverity } }: { road: Road }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const open = openBySeverity.reduce((sum, count) => sum + count, 0);
-  const condition = conditionOf(openBySeverity, lengthM);
+  const condition = conditionOfWear(wearOf(openBySeverity), lengthM, false);
   return (
     <>
       <FigureStrip

@@ -6,6 +6,7 @@ import type { ImportTables } from './imports';
 import type { InspectionTables } from './inspections';
 import type { NetworkTables } from './network';
 import type { ReportTables } from './reports';
+import type { StreetTables } from './streets';
 import type { WorkOrderTables } from './work-orders';
 
 // prettier-ignore
@@ -17,5 +18,6 @@ export type Tables =
   & WorkOrderTables
   & CountTables
   & NetworkTables
+  & StreetTables
   & InspectionTables
   & DefectTables;

@@ -10,6 +10,12 @@ export interface RoadRow {
   lengthM: number;
   /** JSON of a `RoadGeometry`. */
   geometry: string;
+  /** Written only by `regroupStreets`. Null until then, and once the road is retired. */
+  streetId: string | null;
+  /** A route number, which names the street of a road that has no name. */
+  ref: string | null;
+  retiredAt: number | null;
+  lastSurveyedAt: number | null;
 }
 
 export interface AssetRow {

@@ -79,6 +79,8 @@ export function rowsOn(
   const conditions = [
     sql`org_id = ${orgId}`,
     query.roadId !== undefined && sql`road_id = ${query.roadId}`,
+    query.streetId !== undefined &&
+      sql`road_id in (select id from roads where street_id = ${query.streetId})`,
     query.failedRepair && sql`failed_repair_of is not null`,
     seenFrom !== null && sql`${seenAt} >= ${seenFrom}`,
     seenTo !== null && sql`${seenAt} <= ${seenTo}`,
@@ -166,7 +168,7 @@ async function hasMoreThan(search: Search, index: IndexChoice, most: number): Pr
 /** A large area together with dates leaves a real choice, which goes to the dates when they leave few. */
 export async function chooseIndex(search: Search): Promise<IndexChoice> {
   const { query } = search;
-  if (query.roadId !== undefined) return 'road';
+  if ((query.roadId ?? query.streetId) !== undefined) return 'road';
   const area = areaOf(search);
   if (query.failedRepair || !area) return 'time';
   if (Math.max(area[2] - area[0], area[3] - area[1]) < SMALL_AREA_DEGREES) return 'spot';

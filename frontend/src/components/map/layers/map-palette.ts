@@ -26,7 +26,13 @@ const DARK: MapPalette = {
   label: '#C7D0DC',
   labelHalo: '#09111E',
   asset: '#8FB0E6',
-  condition: { good: '#3FA873', fair: '#F6DC6B', poor: '#F79A4B', bad: '#F2626B' },
+  condition: {
+    good: '#3FA873',
+    fair: '#F6DC6B',
+    poor: '#F79A4B',
+    bad: '#F2626B',
+    unknown: '#5B6678',
+  },
 };
 
 const DAYLIGHT: MapPalette = {
@@ -37,7 +43,13 @@ const DAYLIGHT: MapPalette = {
   label: '#1F2A3C',
   labelHalo: '#FFFFFF',
   asset: '#12408A',
-  condition: { good: '#2A9560', fair: '#C99A00', poor: '#E06A0B', bad: '#B5121F' },
+  condition: {
+    good: '#2A9560',
+    fair: '#C99A00',
+    poor: '#E06A0B',
+    bad: '#B5121F',
+    unknown: '#9AA3B0',
+  },
 };
 
 export function mapPalette({ isDark }: Theme): MapPalette {
