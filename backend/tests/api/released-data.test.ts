@@ -24,6 +24,8 @@ test('every row that 1.0.0 stored is still there after the migrations', async ()
   const { database } = await openServices(install);
   onTestFinished(() => database.close());
   for (const [table, released] of Object.entries(install.rows)) {
+    // Grouping the roads into streets replaces this cache token on purpose.
+    if (table === 'network_revisions') continue;
     const { rows } = await sql`select * from ${sql.raw(table)}`.execute(
       database.read.withoutPlugins(),
     );
@@ -98,10 +100,9 @@ test.each([
 
 test("1.0.0's roads are grouped into streets, which count its defects", async () => {
   const engineer = await signIn(await serveReleased(await releasedInstall()), 'engineer');
-  const { items: roads } = await engineer.call('listRoads');
-  const { items: streets } = await engineer.call('listStreets');
-  expect(roads.some(({ openBySeverity }) => openBySeverity.some(Boolean))).toBe(true);
-  expect(streets).toMatchObject(
-    roads.map(({ streetId, name, openBySeverity }) => ({ id: streetId, name, openBySeverity })),
-  );
+  expect((await engineer.call('listStreets')).items).toMatchObject([
+    { name: '', nearName: 'Οδός Εγνατία' },
+    { name: 'Ermou', openBySeverity: [0, 0, 1, 0, 0] },
+    { name: 'Οδός Εγνατία', openBySeverity: [0, 1, 2, 1, 0], lengthM: expect.closeTo(400) },
+  ]);
 });

@@ -3,6 +3,7 @@ import type { LatLng } from '../geo/distance';
 
 export interface OrderPlace extends LatLng {
   roadName: string | null;
+  nearName?: string | null;
 }
 
 /** Where an order is to be worked: at its defect, else its asset, else its street. */
