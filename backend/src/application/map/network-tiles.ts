@@ -55,19 +55,21 @@ async function rateRoads(
     readAmounts(surveys, sql`id`, sql`1`),
   ]);
   return roads.flatMap((road): RatedRoad[] => {
-    const { id, name, roadClass, streetId } = road;
+    const { id, name, roadClass, streetId, lengthM } = road;
     const street = streets.get(streetId);
     if (!street) return [{ ...road, condition: 'unknown' }];
     const { lengthsM, piecesOf } = streets.sectionsOf(street);
-    return (piecesOf.get(id) ?? []).map(({ section, line, lengthM }) => ({
-      ...{ id, name, roadClass, streetId, lengthM },
-      lines: [line],
-      condition: conditionOfWear(
-        wear.get(`${streetId} ${section}`) ?? 0,
-        lengthsM[section] ?? 0,
-        surveyed.has(id),
-      ),
-    }));
+    const runs: RatedRoad[] = [];
+    for (const { section, line, continues } of piecesOf.get(id) ?? []) {
+      const amount = wear.get(`${streetId} ${section}`) ?? 0;
+      const condition = conditionOfWear(amount, lengthsM[section] ?? 0, surveyed.has(id));
+      const last = runs.at(-1);
+      // Joined again where the rating goes on, since a name needs a long line to be drawn along.
+      if (continues && last?.condition === condition)
+        last.lines = [[...last.lines.flat(), ...line.slice(2)]];
+      else runs.push({ id, name, roadClass, streetId, lengthM, condition, lines: [line] });
+    }
+    return runs;
   });
 }
 

@@ -89,6 +89,8 @@ export interface SectionPiece {
   lengthM: number;
   /** Longitudes and latitudes in turn. */
   line: number[];
+  /** It starts where the piece before it ends. */
+  continues: boolean;
 }
 
 /** Returns a function that cuts a road's lines where they pass from one section to the next. */
@@ -126,7 +128,14 @@ export function sectionCutter(
         )) {
           let piece = pieces.at(-1);
           if (piece?.section !== section)
-            pieces.push((piece = { section, lengthM: 0, line: plane.position(from) }));
+            pieces.push(
+              (piece = {
+                section,
+                lengthM: 0,
+                line: plane.position(from),
+                continues: pieces.length > 0,
+              }),
+            );
           piece.line.push(...plane.position(to));
           piece.lengthM += apart(from, to);
         }

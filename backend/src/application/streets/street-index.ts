@@ -29,7 +29,12 @@ export interface StreetSections {
 function cutIntoSections({ roads, middles, bounds, lengthM }: IndexedStreet): StreetSections {
   if (middles.length === 1) {
     const whole = (road: IndexedRoad): SectionPiece[] =>
-      road.lines.map((line) => ({ section: 0, line, lengthM: road.lengthM / road.lines.length }));
+      road.lines.map((line) => ({
+        section: 0,
+        continues: false,
+        line,
+        lengthM: road.lengthM / road.lines.length,
+      }));
     return { lengthsM: [lengthM], piecesOf: new Map(roads.map((road) => [road.id, whole(road)])) };
   }
   const cut = sectionCutter(middles, bounds);

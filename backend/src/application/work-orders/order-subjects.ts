@@ -18,7 +18,7 @@ export async function loadOrderSubjects(
     ...new Set(orders.flatMap((order) => order[column] ?? [])),
   ];
   const assets = (await loadAssets(services, orgId, idsOf('assetId'))).map(
-    ({ id, type, name, externalId, lat, lng, roadName }) => ({
+    ({ id, type, name, externalId, lat, lng, roadName, streetId, nearName }) => ({
       id,
       type,
       name,
@@ -26,6 +26,8 @@ export async function loadOrderSubjects(
       lat,
       lng,
       roadName,
+      streetId,
+      nearName,
     }),
   );
   const jobIds = idsOf('jobId');
