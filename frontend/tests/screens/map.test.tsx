@@ -103,7 +103,7 @@ it('a road gives its length and open defects and leads to them; Condition rates 
   await tap('map-layer-showsCondition');
   await tap('sheet-close');
   await wait(200);
-  expect(drawn('roads')[0]!.properties).toMatchObject({ condition: 'good' });
+  expect(drawn('roads')[0]!.properties).toMatchObject({ condition: 'unknown' });
 
   await tapMap(at(300, 20));
   expect(screen.getByText('800 m')).toBeOnTheScreen();

@@ -18,6 +18,7 @@ export const CONDITION_WIDENING: Record<RoadCondition, number> = {
   fair: 0.5,
   poor: 1,
   bad: 1.7,
+  unknown: 0,
 };
 
 function byClass<Value extends string | number>([
@@ -46,6 +47,8 @@ function byCondition<Value extends string | number>(
     values.poor,
     'bad',
     values.bad,
+    'unknown',
+    values.unknown,
     otherwise,
   ];
 }
