@@ -1,23 +1,30 @@
 import type { planningEndpoints, workOrderEndpoints } from '@road-inspect/domain';
 import { listBacklogDefects, listBacklogRoads } from '../application/planning/backlog';
-import { editWorkOrder } from '../application/work-orders/editing';
+import { editWorkOrder, reassignWorkOrders } from '../application/work-orders/editing';
 import { createWorkOrder, issueWorkOrders } from '../application/work-orders/issuing';
 import { addMilestone, listMilestones } from '../application/work-orders/milestones';
 import { todayFor } from '../application/work-orders/order-counts';
 import { loadWorkOrder } from '../application/work-orders/order-records';
 import { listWorkOrders } from '../application/work-orders/order-search';
-import { listTeam } from '../application/work-orders/team';
+import { listTeams } from '../application/work-orders/team-load';
 import type { Handlers } from './handler';
 
 export const workOrderHandlers: Handlers<typeof workOrderEndpoints & typeof planningEndpoints> = {
   async listTeam(services, { orgId, user, organization }, { teamId = user.teamId }) {
-    const items = await listTeam(services, { orgId, teamId }, todayFor(services, organization));
-    return { items, nextCursor: null };
+    const teams = await listTeams(services, orgId, todayFor(services, organization));
+    return { items: teams.find(({ id }) => id === teamId)?.members ?? [], nextCursor: null };
   },
+  listTeams: async (services, { orgId, organization }) => ({
+    items: await listTeams(services, orgId, todayFor(services, organization)),
+    nextCursor: null,
+  }),
   listWorkOrders: (services, { user }, query) => listWorkOrders(services, user, query),
   createWorkOrder: (services, { user }, order) => createWorkOrder(services, user, order),
   getWorkOrder: (services, { orgId }, { id }) => loadWorkOrder(services, orgId, id),
   updateWorkOrder: (services, { user }, edit) => editWorkOrder(services, user, edit),
+  reassignWorkOrders: async (services, { user }, handover) => ({
+    count: await reassignWorkOrders(services, user, handover),
+  }),
   listMilestones: (services, { orgId }, query) => listMilestones(services, orgId, query),
   addMilestone: (services, { user }, milestone) => addMilestone(services, user, milestone),
   listBacklogRoads: (services, { orgId }, query) => listBacklogRoads(services, orgId, query),

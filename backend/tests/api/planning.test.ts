@@ -153,7 +153,7 @@ test('Today gives each role its own view of the orders', async () => {
     status: 'done',
   });
   await depot.issue(
-    { priority: 'urgent', dueDate: inDays(-9) },
+    { title: 'south', priority: 'urgent', dueDate: inDays(-9) },
     (await depot.otherTeam()).engineer,
   );
   await depot.validatedDefect({ severity: 5 });
@@ -181,8 +181,12 @@ test('Today gives each role its own view of the orders', async () => {
     ],
   });
   expect((await depot.operations.call('getToday')).orders).toMatchObject({
-    unassigned: digest('late and loose', 'urgent and loose'),
-    overdue: digest('late and loose', 'late'),
+    unassigned: { ...digest('south', 'urgent and loose', 'late and loose'), count: 4 },
+    overdue: digest('south', 'late and loose', 'late'),
+    teams: [
+      { openOrders: 6, unassignedOrders: 3 },
+      { name: 'South', openOrders: 1 },
+    ],
     teamLoad: [{ openOrders: 0 }, { openOrders: 3 }, { openOrders: 0 }],
     backlog: null,
   });

@@ -95,6 +95,8 @@ export async function furnishedOrganization(server: TestServer) {
     workOrderId: recordIds['work-orders'],
     teamId: org.teamId,
     assigneeId: org.inspector.id,
+    fromTeamId: org.teamId,
+    fromAssigneeId: org.engineer.id,
     createdBy: org.inspector.id,
   };
   const usual: Record<string, unknown> = {

@@ -25,6 +25,8 @@ const vehicleSchema = z.object({
   name: z.string(),
   plate: z.string(),
   deviceId: idSchema.nullable(),
+  teamId: idSchema.nullable(),
+  teamName: z.string().nullable(),
   lastPing: positionSchema.nullable(),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;

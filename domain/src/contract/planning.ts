@@ -5,7 +5,7 @@ import type { EndpointTable } from './endpoint';
 import { idSchema, pageOf, pageQuerySchema, searchSchema } from './fields';
 import { problemBodySchema } from './problem';
 import { workOrderSchema } from './work-order';
-import { newWorkOrderSchema, teamMemberSchema } from './work-orders';
+import { newWorkOrderSchema } from './work-orders';
 
 /** A road's validated defects that have no open order. Those on no road form one more group. */
 const backlogRoadSchema = z.object({
@@ -23,7 +23,7 @@ export type BacklogRoad = z.infer<typeof backlogRoadSchema>;
 const backlogDefectSchema = defectSchema.extend({ volumeL: z.number().nullable() });
 export type BacklogDefect = z.infer<typeof backlogDefectSchema>;
 
-const backlogTotalsSchema = z.object({
+export const backlogTotalsSchema = z.object({
   roadCount: z.int(),
   defectCount: z.int(),
   /** Of severity 4 and 5. */
@@ -38,22 +38,6 @@ const issueResultSchema = z.object({
   problem: problemBodySchema.nullable(),
 });
 export type IssueResult = z.infer<typeof issueResultSchema>;
-
-/** How many there are, and the first few. */
-const orderDigestSchema = z.object({ count: z.int(), items: z.array(workOrderSchema) });
-export type OrderDigest = z.infer<typeof orderDigestSchema>;
-
-export const ordersTodaySchema = z.object({
-  /** The caller's open orders that are overdue or due within a week. */
-  mineDue: orderDigestSchema,
-  mineOpenCount: z.int(),
-  overdue: orderDigestSchema.nullable(),
-  backlog: backlogTotalsSchema.nullable(),
-  teamLoad: z.array(teamMemberSchema).nullable(),
-  /** The team's urgent or overdue orders that have no assignee. */
-  unassigned: orderDigestSchema.nullable(),
-});
-export type OrdersToday = z.infer<typeof ordersTodaySchema>;
 
 export const planningEndpoints = {
   listBacklogRoads: {

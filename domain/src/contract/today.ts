@@ -3,7 +3,7 @@ import { findingsTodaySchema } from './defect-endpoints';
 import type { EndpointTable } from './endpoint';
 import { latSchema, lngSchema, timestampSchema } from './fields';
 import { fleetTodaySchema } from './fleet';
-import { ordersTodaySchema } from './planning';
+import { ordersTodaySchema } from './orders-today';
 
 /** A section is null for a role that has no use for it. */
 const todaySchema = z.object({

@@ -79,6 +79,8 @@ export const workOrderSchema = z.object({
   dueDate: dateSchema.nullable(),
   assigneeId: idSchema.nullable(),
   assigneeName: z.string().nullable(),
+  /** Open, and assigned to someone who is suspended or no longer in its team. */
+  isStranded: z.boolean(),
   teamId: idSchema,
   teamName: z.string(),
   status: orderStatusSchema,
@@ -87,20 +89,26 @@ export const workOrderSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   closedAt: timestampSchema.nullable(),
+  /** The date of `closedAt` in the organization's time zone. */
+  closedOn: dateSchema.nullable(),
   /** Grows by one with each milestone, and only then. */
   version: versionSchema,
 });
 export type WorkOrder = z.infer<typeof workOrderSchema>;
 
-const EDITED_FIELDS = ['title', 'description', 'priority', 'dueDate', 'assignee'] as const;
+const EDITED_FIELDS = ['title', 'description', 'priority', 'dueDate', 'team', 'assignee'] as const;
 
-/** One field of an edit. An assignee is given by name, as it was at the time. */
+/** One field of an edit. A team or an assignee is given by name, as it was at the time. */
 const orderEditSchema = z.object({
   field: z.enum(EDITED_FIELDS),
   from: z.string().nullable(),
   to: z.string().nullable(),
 });
 export type OrderEdit = z.infer<typeof orderEditSchema>;
+
+/** What can happen to an order while a milestone is on its way, and then stands. */
+const OVERTAKING_CHANGES = ['closing', 'reopening', 'hold', 'handover'] as const;
+export type OvertakingChange = (typeof OVERTAKING_CHANGES)[number];
 
 export const milestoneSchema = z.object({
   id: idSchema,
@@ -109,7 +117,13 @@ export const milestoneSchema = z.object({
   orderVersion: versionSchema,
   previousStatus: orderStatusSchema,
   status: orderStatusSchema,
-  /** True when someone closed the order while this milestone was on its way, even if it was then reopened. */
+  /** A change that its author had not seen, because of which this milestone moved nothing. */
+  overtakenBy: z.enum(OVERTAKING_CHANGES).nullable(),
+  /** The status that the author of an overtaken milestone meant to set. Null for a note alone. */
+  intendedStatus: orderStatusSchema.nullable(),
+  /** The team that the order left, if this edit handed it to another. */
+  previousTeamId: idSchema.nullable(),
+  /** True when overtaken by a closing or a reopening. */
   arrivedAfterClosing: z.boolean(),
   note: z.string(),
   photoKeys: z.array(z.string()),

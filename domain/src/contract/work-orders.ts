@@ -29,9 +29,13 @@ export const orderFilterSchema = z.object({
   priority: z.array(prioritySchema).optional(),
   dueFrom: dateSchema.optional(),
   dueTo: dateSchema.optional(),
+  /** Leaves out the orders that were closed by their due date. */
+  notClosedOnTime: z.boolean().optional(),
   /** One person's orders, in place of the scope. */
   assigneeId: idSchema.optional(),
-  /** Only the scope's orders that nobody is assigned to. */
+  /** One team's orders, in place of the scope. */
+  teamId: idSchema.optional(),
+  /** Only the orders that need an assignee: those with none, and the stranded ones. */
   unassigned: z.boolean().optional(),
   /** One defect's orders, of any team, in place of the scope. */
   defectId: idSchema.optional(),
@@ -48,6 +52,8 @@ export const orderFieldsSchema = z.object({
   priority: prioritySchema,
   dueDate: dateSchema.nullable(),
   assigneeId: idSchema.nullable(),
+  /** For a new order, the caller's when absent. Handing an order over drops an assignee from outside the new team. */
+  teamId: idSchema.optional(),
 });
 export type OrderFields = z.infer<typeof orderFieldsSchema>;
 
@@ -69,7 +75,7 @@ export const newMilestoneSchema = z.object({
   status: orderStatusSchema.optional(),
   /** The status that the author saw. The order's present one, when absent. */
   basedOnStatus: orderStatusSchema.optional(),
-  /** The version that the author saw. An order that was closed after it keeps its status, even if reopened since. */
+  /** The version that the author saw. An order closed, reopened, held or handed over since then keeps its status. */
   basedOnVersion: versionSchema.optional(),
   note: noteSchema.default(''),
   photoKeys: z.array(mediaKeySchema).max(LIMITS.milestonePhotos).default([]),
@@ -85,6 +91,25 @@ export const teamMemberSchema = z.object({
   overdueOrders: z.int(),
 });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
+
+export const teamSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Those who can take an order. */
+  members: z.array(teamMemberSchema),
+  /** Those who are suspended or have left, and still hold open orders of this team. */
+  formerMembers: z.array(teamMemberSchema.extend({ isSuspended: z.boolean() })),
+  openOrders: z.int(),
+  overdueOrders: z.int(),
+  /** Open orders with no assignee, or a former member. */
+  unassignedOrders: z.int(),
+});
+export type Team = z.infer<typeof teamSchema>;
+export type FormerMember = Team['formerMembers'][number];
+
+/** Who is to do an order. */
+const assignmentSchema = z.object({ teamId: idSchema, assigneeId: idSchema.nullable() });
+export type Assignment = z.infer<typeof assignmentSchema>;
 
 const orderPageSchema = pageOf(workOrderSchema).extend({
   /** On the first page only. Counted up to 10,000, or one page of a search; past that, `totalIsExact` is false. */
@@ -103,6 +128,13 @@ export const workOrderEndpoints = {
     query: z.object({ teamId: idSchema.optional() }),
     response: pageOf(teamMemberSchema),
   },
+  listTeams: {
+    method: 'GET',
+    path: '/teams',
+    summary: "The organization's teams by name, each with its members and open load",
+    access: 'view',
+    response: pageOf(teamSchema),
+  },
   listWorkOrders: {
     method: 'GET',
     path: '/work-orders',
@@ -114,7 +146,7 @@ export const workOrderEndpoints = {
   createWorkOrder: {
     method: 'POST',
     path: '/work-orders',
-    summary: "Issue an order to the caller's team, for a validated defect with no open order",
+    summary: 'Issue an order to any team. Its defect must be validated, with no open order',
     access: 'manage_work_order',
     body: newWorkOrderSchema,
     response: workOrderSchema,
@@ -140,6 +172,14 @@ export const workOrderEndpoints = {
         'Give a field to change. The status changes through a milestone',
       ),
     response: workOrderSchema,
+  },
+  reassignWorkOrders: {
+    method: 'POST',
+    path: '/work-orders/reassign',
+    summary: 'Give all the open orders that one person holds in one team to someone else',
+    access: 'manage_work_order',
+    body: assignmentSchema.extend({ fromTeamId: idSchema, fromAssigneeId: idSchema }),
+    response: z.object({ count: z.int() }),
   },
   listMilestones: {
     method: 'GET',

@@ -4,7 +4,8 @@ import type { WorkOrder } from '../contract/work-order';
 import type { OrderFilter } from '../contract/work-orders';
 import { foldForSearch } from '../text/fold';
 import { admits } from './defect-filter';
-import { compareOrders } from './order-schedule';
+import { needsAssignee } from './order-assignment';
+import { compareOrders, daysClosedLate } from './order-schedule';
 
 type Viewer = Pick<User, 'id' | 'teamId' | 'orgId'>;
 
@@ -28,6 +29,7 @@ export function ownerOfOrders(
   if (filter.assetId) return { column: 'assetId', value: filter.assetId };
   if (filter.jobId) return { column: 'jobId', value: filter.jobId };
   if (filter.assigneeId) return { column: 'assigneeId', value: filter.assigneeId };
+  if (filter.teamId) return { column: 'teamId', value: filter.teamId };
   if (filter.scope === 'organization') return { column: 'orgId', value: viewer.orgId };
   return filter.scope === 'mine'
     ? { column: 'assigneeId', value: viewer.id }
@@ -47,7 +49,9 @@ export function orderMatcher(filter: OrderFilter, viewer: Viewer): (order: WorkO
   return (order) =>
     isNamedBy(reference, order) ||
     (order[owner.column] === owner.value &&
-      (!filter.unassigned || order.assigneeId === null) &&
+      (!filter.unassigned || needsAssignee(order)) &&
+      (!filter.teamId || order.teamId === filter.teamId) &&
+      (!filter.notClosedOnTime || order.closedAt === null || daysClosedLate(order) > 0) &&
       admits(filter.status, order.status) &&
       admits(filter.priority, order.priority) &&
       (dueFrom === undefined || (order.dueDate !== null && order.dueDate >= dueFrom)) &&

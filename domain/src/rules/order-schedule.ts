@@ -24,6 +24,15 @@ export function isOverdue(order: Pick<WorkOrder, 'status' | 'dueDate'>, today: s
   return (daysUntilDue(order, today) ?? 0) < 0;
 }
 
+/** By how many days a closed order missed its due date. 0 for any other. */
+export function daysClosedLate({
+  dueDate,
+  closedOn,
+}: Pick<WorkOrder, 'dueDate' | 'closedOn'>): number {
+  if (!dueDate || !closedOn) return 0;
+  return Math.max(0, (Date.parse(closedOn) - Date.parse(dueDate)) / DAY_MS);
+}
+
 // An order's rank is its place in every list: open ones by due date and then priority, undated ones
 // after those, and last the closed ones, latest first. One stored number makes that an index range.
 const UNDATED_RANK = 1e8;

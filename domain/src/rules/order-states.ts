@@ -4,12 +4,10 @@ import { problem, type Problem } from '../contract/problem';
 import {
   OPEN_ORDER_STATUSES,
   ORDER_STATUSES,
-  type Milestone,
   type OrderStatus,
   type WorkOrder,
 } from '../contract/work-order';
 import { may } from './permissions';
-import { captureTimeOf } from './reported-times';
 
 type Worker = Pick<User, 'role' | 'teamId'>;
 type OrderState = Pick<WorkOrder, 'status' | 'teamId'>;
@@ -60,63 +58,6 @@ export function milestoneFault(
   return move === 'note' && photoCount === 0 ? 'nothing_to_add' : null;
 }
 
-const FAULT_MESSAGES: Record<MilestoneFault, string> = {
-  note_required: 'note: holding, cancelling and reopening need a note',
-  nothing_to_add: 'A milestone needs a new status, a note or a photo',
-};
-
-interface MilestoneIntent {
-  status?: OrderStatus | undefined;
-  basedOnStatus?: OrderStatus | undefined;
-  basedOnVersion?: number | undefined;
-  note: string;
-  photoKeys: readonly string[];
-  capturedAt?: string | undefined;
-}
-
-export interface MilestoneEffect {
-  status: OrderStatus;
-  arrivedAfterClosing: boolean;
-  /** The milestone's time, and the order's closing time after it, in epoch milliseconds. */
-  createdAt: number;
-  closedAt: number | null;
-}
-
-/**
- * What a milestone does to its order, or throws why it is refused. It is judged by what its author
- * saw, since it may have waited in a phone's outbox while the order moved on.
- */
-export function effectOfMilestone(
-  user: Worker,
-  order: OrderState & { createdAt: number; closedAt: number | null },
-  timeline: readonly Pick<Milestone, 'previousStatus' | 'status' | 'orderVersion'>[],
-  intent: MilestoneIntent,
-  now: number,
-): MilestoneEffect {
-  const seen = intent.basedOnStatus ?? order.status;
-  const wanted = intent.status ?? seen;
-  const move = orderMoveOf(seen, wanted);
-  if (move === null) throw problem('not_allowed_now', 'Reopen this work order first');
-  if (!mayMoveOrder(user, order, move)) throw problem('forbidden');
-  const fault = milestoneFault(move, intent.note, intent.photoKeys.length);
-  if (fault) throw problem('invalid_input', FAULT_MESSAGES[fault]);
-
-  const isOpen = isOpenOrderStatus(order.status);
-  // Whoever reopened it asked for more work than the author knew of, though the status may look the same.
-  const missedReopening = timeline.some(
-    (step) =>
-      step.orderVersion > (intent.basedOnVersion ?? Infinity) &&
-      orderMoveOf(step.previousStatus, step.status) === 'reopen',
-  );
-  const arrivedAfterClosing =
-    (!isOpen && seen !== order.status) || (isOpenOrderStatus(seen) && missedReopening);
-  const changesNothing = move === 'note' || arrivedAfterClosing || (move === 'reopen' && isOpen);
-  const status = changesNothing ? order.status : wanted;
-  const createdAt = Math.max(order.createdAt, captureTimeOf(intent.capturedAt, now));
-  const closedAt = isOpenOrderStatus(status) ? null : (order.closedAt ?? createdAt);
-  return { status, arrivedAfterClosing, createdAt, closedAt };
-}
-
 /** A validated defect with no open order: it awaits one, in the backlog. */
 export function awaitsWorkOrder(defect: DefectState & Withdrawable): boolean {
   return defect.status === 'validated' && defect.openWorkOrderId === null && !defect.withdrawn;
@@ -133,18 +74,21 @@ export function refusalToOpenOrder(
   return isFit ? null : problem('defect_not_validated');
 }
 
-/** What an order that has just opened or closed makes of its defect, and the entry for its history. */
-export function defectUnderOrder({
-  id,
-  status,
-  version,
-}: Pick<WorkOrder, 'id' | 'status' | 'version'>): { patch: DefectState; action: DefectAction } {
+/**
+ * What an order that has just opened or closed makes of its defect, and the entry for its history.
+ * `isRepaired` says whether any of the defect's orders is done, this one included.
+ */
+export function defectUnderOrder(
+  { id, status, version }: Pick<WorkOrder, 'id' | 'status' | 'version'>,
+  isRepaired: boolean,
+): { patch: Pick<Defect, 'status' | 'openWorkOrderId'>; action: DefectAction } {
   if (isOpenOrderStatus(status))
     return {
       patch: { status: 'validated', openWorkOrderId: id },
       action: version === 1 ? 'ordered' : 'order_reopened',
     };
-  return status === 'done'
-    ? { patch: { status: 'resolved', openWorkOrderId: null }, action: 'resolved' }
-    : { patch: { status: 'validated', openWorkOrderId: null }, action: 'order_cancelled' };
+  return {
+    patch: { status: isRepaired ? 'resolved' : 'validated', openWorkOrderId: null },
+    action: status === 'done' ? 'resolved' : 'order_cancelled',
+  };
 }

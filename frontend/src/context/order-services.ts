@@ -1,6 +1,4 @@
-import { SECOND_MS, type WorkOrder } from '@road-inspect/domain';
-import { router } from 'expo-router';
-import i18next from 'i18next';
+import { SECOND_MS } from '@road-inspect/domain';
 import { refetchOnEvents } from '@/src/application/live/refetch-on-events';
 import { backlogDefectsKey, backlogRoadsKey } from '@/src/application/planning/backlog-keys';
 import type { Session } from '@/src/application/session/session';
@@ -8,17 +6,7 @@ import { stopAll, type Stop } from '@/src/application/stop-all';
 import { keepMyOrdersOnPhone } from '@/src/application/work-orders/my-orders';
 import { orderRecords, teamKey, timelineKey } from '@/src/application/work-orders/order-records';
 import { fieldWorkOf } from './field-work';
-import { showToast } from './overlays';
-
-function tellOfClosing({ number, id, closedAt }: WorkOrder): void {
-  showToast({
-    tone: 'warning',
-    message: i18next.t(closedAt === null ? 'orders.reopenedMeanwhile' : 'orders.closedMeanwhile', {
-      number,
-    }),
-    action: { label: i18next.t('orders.view'), onPress: () => router.push(`/work-orders/${id}`) },
-  });
-}
+import { tellIfOvertaken } from './order-news';
 
 export function keepOrdersLive(session: Session): Stop {
   return stopAll(
@@ -31,7 +19,7 @@ export function keepOrdersLive(session: Session): Stop {
     refetchOnEvents(session, ['defect'], backlogRoadsKey.all, 3 * SECOND_MS),
     refetchOnEvents(session, ['defect'], backlogDefectsKey.all, 3 * SECOND_MS),
     fieldWorkOf(session).outbox.onSent(({ kind, record }) => {
-      if (kind === 'milestone' && record.arrivedAfterClosing) tellOfClosing(record.workOrder);
+      if (kind === 'milestone') tellIfOvertaken(session, record);
     }),
   );
 }

@@ -23,7 +23,9 @@ export const NO_ORDERS = {
   overdue: null,
   backlog: null,
   teamLoad: null,
+  teams: null,
   unassigned: null,
+  urgent: null,
 };
 
 export const cannedHandlers: FakeHandlers = {

@@ -34,6 +34,8 @@ export function addFakeVehicle(
     name,
     plate: '',
     deviceId: null,
+    teamId: null,
+    teamName: null,
     lastPing: null,
     ...details,
   };

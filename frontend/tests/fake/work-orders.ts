@@ -3,15 +3,19 @@ import {
   defectUnderOrder,
   editsBetween,
   effectOfMilestone,
+  isAfterClosing,
   isOpenOrderStatus,
+  OPEN_ORDER_STATUSES,
   problem,
   refusalToOpenOrder,
   selectOrders,
   toTimestamp,
   type Milestone,
   type NewWorkOrder,
+  type OrderFields,
   type OrderJob,
   type Problem,
+  type Team,
   type User,
   type WorkOrder,
 } from '@road-inspect/domain';
@@ -47,6 +51,25 @@ function assigneeNameOf(
   return member.user.displayName;
 }
 
+/** The teams that anyone belongs to. Loads are not counted here. */
+function teamsOf({ members }: FakeBackend): Team[] {
+  const names = new Map(members.map(({ user }) => [user.teamId, user.teamName]));
+  const load = { openOrders: 0, overdueOrders: 0 };
+  return [...names].map(([id, name]) => ({
+    id,
+    name,
+    ...load,
+    unassignedOrders: 0,
+    formerMembers: [],
+    members: members
+      .filter(({ user, suspended }) => user.teamId === id && !suspended)
+      .map(({ user }) => ({ ...user, ...load })),
+  }));
+}
+
+const teamOf = (backend: FakeBackend, teamId: string) =>
+  found(teamsOf(backend).find(({ id }) => id === teamId));
+
 function save(backend: FakeBackend, user: User, order: WorkOrder, before?: WorkOrder) {
   const isOpen = isOpenOrderStatus(order.status);
   if (
@@ -56,7 +79,12 @@ function save(backend: FakeBackend, user: User, order: WorkOrder, before?: WorkO
     const refusal =
       isOpen && refusalToOpenOrder(defectOf(backend, order.defectId), before ? 'reopened' : 'new');
     if (refusal) throw refusal;
-    const { patch, action } = defectUnderOrder(order);
+    const { patch, action } = defectUnderOrder(
+      order,
+      [order, ...ordersOf(backend).filter(({ id }) => id !== order.id)].some(
+        ({ defectId, status }) => defectId === order.defectId && status === 'done',
+      ),
+    );
     changeDefect(backend, order.defectId, patch, { action, by: user, workOrderId: order.id });
   }
   tablesOf(backend).orders.set(order.id, order);
@@ -80,6 +108,9 @@ function change(
     previousStatus: before.status,
     status: after.status,
     arrivedAfterClosing: false,
+    overtakenBy: null,
+    intendedStatus: null,
+    previousTeamId: before.teamId === after.teamId ? null : before.teamId,
     note: '',
     photoKeys: [],
     photos: [],
@@ -97,7 +128,8 @@ export function createOrder(
   request: NewWorkOrder,
   job: OrderJob | null = null,
 ) {
-  const { orgId, teamId, teamName } = user;
+  const { orgId } = user;
+  const { teamId = user.teamId } = request;
   const now = toTimestamp(backend.now());
   backend.once(user, request, () =>
     save(backend, user, {
@@ -110,7 +142,8 @@ export function createOrder(
       job,
       orgId,
       teamId,
-      teamName,
+      teamName: teamOf(backend, teamId).name,
+      isStranded: false,
       number: ordersOf(backend).length + 1,
       defect: request.defectId === null ? null : defectOf(backend, request.defectId),
       assigneeName: assigneeNameOf(backend, { ...request, teamId }),
@@ -120,19 +153,34 @@ export function createOrder(
       createdAt: now,
       updatedAt: now,
       closedAt: null,
+      closedOn: null,
       version: 1,
     }),
   );
   return orderOf(backend, request.id);
 }
 
+function editOrder(backend: FakeBackend, user: User, id: string, fields: Partial<OrderFields>) {
+  const before = orderOf(backend, id);
+  const { teamId = before.teamId } = fields;
+  const edited = {
+    ...before,
+    ...(teamId !== before.teamId && { assigneeId: null }),
+    ...fields,
+    teamId,
+    teamName: teamOf(backend, teamId).name,
+  };
+  if (edited.assigneeId !== before.assigneeId)
+    edited.assigneeName = assigneeNameOf(backend, edited);
+  const edits = editsBetween(before, edited);
+  if (edits.length > 0) change(backend, user, before, edited, { edits });
+  return orderOf(backend, id);
+}
+
 export const workOrderHandlers: FakeHandlers = {
-  listTeam: ({ members }, caller, { teamId = caller.teamId }) =>
-    pageFrom(
-      members
-        .filter(({ user, suspended }) => user.teamId === teamId && !suspended)
-        .map(({ user }) => ({ ...user, openOrders: 0, overdueOrders: 0 })),
-    ),
+  listTeam: (backend, caller, { teamId = caller.teamId }) =>
+    pageFrom(teamsOf(backend).find(({ id }) => id === teamId)?.members ?? []),
+  listTeams: (backend) => pageFrom(teamsOf(backend)),
   listWorkOrders(backend, user, query) {
     const orders = selectOrders(ordersOf(backend), query, user);
     const page = pageFrom(orders, query);
@@ -141,14 +189,15 @@ export const workOrderHandlers: FakeHandlers = {
   },
   createWorkOrder: (backend, user, request) => createOrder(backend, user, request),
   getWorkOrder: (backend, _user, { id }) => orderOf(backend, id),
-  updateWorkOrder(backend, user, fields) {
-    const before = orderOf(backend, fields.id);
-    const edited = { ...before, ...fields };
-    if (edited.assigneeId !== before.assigneeId)
-      edited.assigneeName = assigneeNameOf(backend, edited);
-    const edits = editsBetween(before, edited);
-    if (edits.length > 0) change(backend, user, before, edited, { edits });
-    return orderOf(backend, fields.id);
+  updateWorkOrder: (backend, user, { id, ...fields }) => editOrder(backend, user, id, fields),
+  reassignWorkOrders(backend, user, { fromTeamId, fromAssigneeId, ...to }) {
+    const orders = selectOrders(
+      ordersOf(backend),
+      { teamId: fromTeamId, assigneeId: fromAssigneeId, status: [...OPEN_ORDER_STATUSES] },
+      user,
+    );
+    for (const { id } of orders) editOrder(backend, user, id, to);
+    return { count: orders.length };
   },
   issueWorkOrders: (backend, user, { items }) => ({
     results: items.map((item) => {
@@ -182,6 +231,7 @@ export const workOrderHandlers: FakeHandlers = {
       );
       const milestone = {
         ...effect,
+        arrivedAfterClosing: isAfterClosing(effect.overtakenBy),
         id,
         note,
         ...backend.presentPhotos(photoKeys),
@@ -191,7 +241,11 @@ export const workOrderHandlers: FakeHandlers = {
         backend,
         user,
         order,
-        { status: effect.status, closedAt: toTimestamp(closedAt) },
+        {
+          status: effect.status,
+          closedAt: toTimestamp(closedAt),
+          closedOn: closedAt === null ? null : dateInZone(closedAt, backend.organization.timeZone),
+        },
         milestone,
       );
     });

@@ -128,13 +128,13 @@ describe('working an order', () => {
 
     colleagueAdds(order, { status: 'cancelled', note: 'To be resurfaced' });
     phone.backend.goOnline();
-    for (let second = 0; second < 60 && !screen.queryByTestId('toast'); second++) await wait(1000);
+    for (let second = 0; second < 60 && !screen.queryByTestId('news'); second++) await wait(1000);
 
-    expect(shown('toast')).toHaveTextContent(/Order #1 had already been closed/);
+    expect(shown('news')).toHaveTextContent(/Order #1 had been cancelled. Your “On hold”/);
     expect(shown('order-status')).toHaveTextContent(/Cancelled/);
     expect(shown('order-standstill')).toHaveTextContent(/^To be resurfacedTest operations/);
     expect(screen.getAllByTestId('timeline-entry')[0]).toHaveTextContent(
-      /arrived after the order was closed.*Raining/,
+      /“On hold”, not applied.*arrived after the order was closed.*Raining/,
     );
   });
 
@@ -149,9 +149,9 @@ describe('working an order', () => {
     colleagueAdds(order, { status: 'done' });
     colleagueAdds(order, { status: 'open', note: 'The patch has sunk' });
     phone.backend.goOnline();
-    for (let second = 0; second < 60 && !screen.queryByTestId('toast'); second++) await wait(1000);
+    for (let second = 0; second < 60 && !screen.queryByTestId('news'); second++) await wait(1000);
 
-    expect(shown('toast')).toHaveTextContent(/Order #1 was closed and reopened meanwhile/);
+    expect(shown('news')).toHaveTextContent(/Order #1 had been closed and reopened/);
     expect(shown('order-status')).toHaveTextContent(/Open/);
     expect(defectOf(phone.backend, order.defectId!).status).toBe('validated');
   });

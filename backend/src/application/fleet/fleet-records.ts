@@ -27,12 +27,14 @@ export async function loadVehicles({ database }: Services, orgId: string): Promi
   const rows = await database.read
     .selectFrom('vehicles')
     .leftJoin('positions', 'positions.vehicleId', 'vehicles.id')
-    .select(['id', 'name', 'plate', 'deviceId', ...POSITION_COLUMNS])
-    .where('orgId', '=', orgId)
-    .orderBy('name')
+    .leftJoin('teams', 'teams.id', 'vehicles.teamId')
+    .select(['vehicles.id', 'vehicles.name', 'plate', 'deviceId', ...POSITION_COLUMNS])
+    .select(['teamId', 'teams.name as teamName'])
+    .where('vehicles.orgId', '=', orgId)
+    .orderBy('vehicles.name')
     .execute();
   return rows
-    .map(({ id, name, plate, deviceId, lat, lng, speedKmh, heading, recordedAt }) => {
+    .map(({ lat, lng, speedKmh, heading, recordedAt, ...vehicle }) => {
       const hasPinged =
         lat !== null &&
         lng !== null &&
@@ -42,7 +44,7 @@ export async function loadVehicles({ database }: Services, orgId: string): Promi
       const lastPing = hasPinged
         ? toVehiclePosition({ lat, lng, speedKmh, heading, recordedAt })
         : null;
-      return { id, orgId, name, plate, deviceId, lastPing };
+      return { ...vehicle, orgId, lastPing };
     })
     .sort(byName);
 }

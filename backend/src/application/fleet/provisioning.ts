@@ -10,11 +10,13 @@ import { z } from 'zod';
 import type { Queries } from '../../adapters/database/database';
 import type { DeviceRow, VehicleRow } from '../../adapters/database/tables/fleet';
 import type { Services } from '../services';
+import { findTeam } from '../work-orders/team';
 
 const vehicleDetailsSchema = z.object({
   name: titleSchema,
   plate: typedText(20).default(''),
   deviceId: z.string().nullable().default(null),
+  teamId: z.string().nullable().default(null),
 });
 export type VehicleDetails = z.input<typeof vehicleDetailsSchema>;
 
@@ -77,6 +79,7 @@ async function saveVehicle(db: Queries, orgId: string, id: string, given: object
   const details = parseOrRefuse(vehicleDetailsSchema, given);
   const row = { ...details, plateKey: plateKeyOf(details.plate) };
   if (row.deviceId !== null) await findDevice(db, orgId, row.deviceId);
+  if (row.teamId !== null) await findTeam(db, orgId, row.teamId);
   for (const [column, what] of [
     ['name', 'name'],
     ['plateKey', 'plate'],

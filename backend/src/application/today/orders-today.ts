@@ -14,7 +14,8 @@ import type { Services } from '../services';
 import { totalBacklog } from '../planning/backlog';
 import { todayFor } from '../work-orders/order-counts';
 import { loadWorkOrders } from '../work-orders/order-records';
-import { listTeam } from '../work-orders/team';
+import { needingAssignee, teamIdsOf } from '../work-orders/team';
+import { listTeams } from '../work-orders/team-load';
 
 const ORDERS_ON_A_CARD = 3;
 
@@ -27,19 +28,20 @@ async function countOf(orders: Orders): Promise<number> {
   return count;
 }
 
-async function digestOf(services: Services, orgId: string, orders: Orders): Promise<OrderDigest> {
-  const [count, first] = await Promise.all([
-    countOf(orders),
-    orders.select('id').orderBy('rank').orderBy('number').limit(ORDERS_ON_A_CARD).execute(),
-  ]);
-  return {
-    count,
-    items: await loadWorkOrders(
-      services,
-      orgId,
-      first.map(({ id }) => id),
-    ),
-  };
+async function digestOf(services: Services, orgId: string, parts: Orders[]): Promise<OrderDigest> {
+  let count = 0;
+  const ids: string[] = [];
+  for (const orders of parts) {
+    count += await countOf(orders);
+    const first = await orders
+      .select('id')
+      .orderBy('rank')
+      .orderBy('number')
+      .limit(ORDERS_ON_A_CARD - ids.length)
+      .execute();
+    ids.push(...first.map(({ id }) => id));
+  }
+  return { count, items: await loadWorkOrders(services, orgId, ids) };
 }
 
 export async function ordersToday(
@@ -47,32 +49,43 @@ export async function ordersToday(
   { user, organization }: Account,
 ): Promise<OrdersToday> {
   const today = todayFor(services, organization);
-  const firstOnTime = firstRankDueOn(today);
+  const isManager = may(user.role, 'manage_work_order');
+  const isDispatcher = user.role === 'operations';
+  const digest = (...parts: Orders[]): Promise<OrderDigest> =>
+    digestOf(services, user.orgId, parts);
   const rankedBelow = (rank: number): Orders =>
     services.database.read.selectFrom('workOrders').where('rank', '<', rank);
-  const digest = (orders: Orders): Promise<OrderDigest> => digestOf(services, user.orgId, orders);
-  const isManager = may(user.role, 'manage_work_order');
+  const mine = (rank: number): Orders => rankedBelow(rank).where('assigneeId', '=', user.id);
+  const watched = (rank: number): Orders =>
+    rankedBelow(rank).where(
+      'teamId',
+      'in',
+      isDispatcher ? teamIdsOf(services, user.orgId) : [user.teamId],
+    );
+  const urgentOrders = watched(FIRST_CLOSED_RANK).where('priority', '=', 'urgent');
+  const otherOrders = watched(FIRST_CLOSED_RANK).where('priority', '!=', 'urgent');
 
-  const [mineDue, mineOpenCount, overdue, backlog, teamLoad, unassigned] = await Promise.all([
-    digest(
-      rankedBelow(firstRankDueOn(addDays(today, DUE_SOON_DAYS + 1))).where(
-        'assigneeId',
-        '=',
-        user.id,
-      ),
-    ),
-    countOf(rankedBelow(FIRST_CLOSED_RANK).where('assigneeId', '=', user.id)),
-    isManager ? digest(rankedBelow(firstOnTime).where('teamId', '=', user.teamId)) : null,
+  const [mineDue, mineOpenCount, overdue, backlog, teams, unassigned, urgent] = await Promise.all([
+    digest(mine(firstRankDueOn(addDays(today, DUE_SOON_DAYS + 1)))),
+    countOf(mine(FIRST_CLOSED_RANK)),
+    isManager ? digest(watched(firstRankDueOn(today))) : null,
     user.role === 'engineer' ? totalBacklog(services, user.orgId) : null,
-    isManager ? listTeam(services, user, today) : null,
-    user.role === 'operations'
-      ? digest(
-          rankedBelow(FIRST_CLOSED_RANK)
-            .where('teamId', '=', user.teamId)
-            .where('assigneeId', 'is', null)
-            .where((eb) => eb('priority', '=', 'urgent').or('rank', '<', firstOnTime)),
-        )
+    isManager ? listTeams(services, user.orgId, today) : [],
+    isDispatcher
+      ? digest(urgentOrders.where(needingAssignee), otherOrders.where(needingAssignee))
       : null,
+    isDispatcher ? digest(urgentOrders.where((eb) => eb.not(needingAssignee(eb)))) : null,
   ]);
-  return { mineDue, mineOpenCount, overdue, backlog, teamLoad, unassigned };
+  const ownTeam = teams.find(({ id }) => id === user.teamId);
+  const otherTeams = isDispatcher ? teams.filter((team) => team !== ownTeam) : [];
+  return {
+    mineDue,
+    mineOpenCount,
+    overdue,
+    backlog,
+    teamLoad: ownTeam?.members ?? null,
+    teams: ownTeam ? [ownTeam, ...otherTeams] : null,
+    unassigned,
+    urgent,
+  };
 }

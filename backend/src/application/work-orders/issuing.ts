@@ -16,7 +16,7 @@ import type { Services } from '../services';
 import { loadWorkOrder, loadWorkOrders } from './order-records';
 import { subjectOfNewOrder } from './order-subjects';
 import { toOrderRow, updateOrderDefect, type OrderAuthor } from './order-writes';
-import { requireAssignable } from './team';
+import { requireAssignment } from './team';
 
 async function claimDefect(
   transaction: Transaction,
@@ -39,13 +39,14 @@ export async function issueOrder(
   jobId: string | null = null,
 ): Promise<void> {
   const { db } = transaction;
-  const { orgId, teamId } = author;
+  const { orgId } = author;
+  const { teamId = author.teamId, assigneeId } = order;
   await transaction.lock(orgId);
   const requestHash = requestHashOf(author.id, order);
   if (await isRepeatedCreate(db, 'workOrders', order.id, requestHash)) return;
   const defect =
     order.defectId === null ? null : await claimDefect(transaction, orgId, order.defectId);
-  if (order.assigneeId !== null) await requireAssignable(db, teamId, order.assigneeId);
+  await requireAssignment(db, orgId, { teamId, assigneeId });
 
   const row = toOrderRow({
     ...order,
@@ -59,6 +60,7 @@ export async function issueOrder(
     createdAt: now,
     updatedAt: now,
     closedAt: null,
+    closedOn: null,
     requestHash,
     version: 1,
   });

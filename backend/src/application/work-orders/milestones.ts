@@ -1,6 +1,8 @@
 import {
+  dateInZone,
   DEFAULT_PAGE_ROWS,
   effectOfMilestone,
+  isAfterClosing,
   isOpenOrderStatus,
   problem,
   refusalToOpenOrder,
@@ -62,8 +64,22 @@ export async function listMilestones(
   return cutPage(milestones, limit, ({ orderVersion }) => orderVersion);
 }
 
-/** Returns the milestone's place in the timeline. */
-async function record(
+async function dateOfClosing(
+  { db }: Transaction,
+  orgId: string,
+  closedAt: number | null,
+): Promise<string | null> {
+  if (closedAt === null) return null;
+  const { timeZone } = await db
+    .selectFrom('organizations')
+    .select('timeZone')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return dateInZone(closedAt, timeZone);
+}
+
+/** Returns the milestone's place in the timeline. It refuses before it writes anything. */
+export async function recordMilestone(
   transaction: Transaction,
   author: OrderAuthor,
   request: MilestoneRequest,
@@ -73,19 +89,13 @@ async function record(
   const requestHash = requestHashOf(author.id, request);
   const timeline = await transaction.db
     .selectFrom('milestones')
-    .select(['id', 'orderVersion', 'previousStatus', 'status'])
+    .select(['id', 'orderVersion', 'previousStatus', 'status', 'authorId', 'previousTeamId'])
     .where('workOrderId', '=', order.id)
     .execute();
   if (await isRepeatedCreate(transaction.db, 'milestones', request.id, requestHash))
     return firstOrNotFound(timeline.filter(({ id }) => id === request.id)).orderVersion;
 
-  const { status, closedAt, arrivedAfterClosing, createdAt } = effectOfMilestone(
-    author,
-    order,
-    timeline,
-    request,
-    now,
-  );
+  const { status, closedAt, ...effect } = effectOfMilestone(author, order, timeline, request, now);
   const opensOrCloses = isOpenOrderStatus(status) !== isOpenOrderStatus(order.status);
   const defect =
     opensOrCloses && order.defectId !== null
@@ -97,14 +107,14 @@ async function record(
   const after = await saveOrderChange(
     transaction,
     order,
-    { status, closedAt },
+    { status, closedAt, closedOn: await dateOfClosing(transaction, order.orgId, closedAt) },
     {
       id: request.id,
       authorId: author.id,
       note: request.note,
       photos: storedPhotosOf(request.photoKeys),
-      arrivedAfterClosing: arrivedAfterClosing ? 1 : 0,
-      createdAt,
+      ...effect,
+      arrivedAfterClosing: isAfterClosing(effect.overtakenBy) ? 1 : 0,
       requestHash,
     },
     now,
@@ -121,7 +131,7 @@ export async function addMilestone(
   const { workOrderId } = request;
   await requireOwnPhotos(services, author.orgId, request.photoKeys);
   const version = await services.database.write((transaction) =>
-    record(transaction, author, request, services.now()),
+    recordMilestone(transaction, author, request, services.now()),
   );
   const [milestone] = await loadMilestones(services, {
     workOrderId,

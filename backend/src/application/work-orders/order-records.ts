@@ -1,4 +1,4 @@
-import { toTimestamp, type OrderSite, type WorkOrder } from '@road-inspect/domain';
+import { isStrandedWith, toTimestamp, type OrderSite, type WorkOrder } from '@road-inspect/domain';
 import { loadDefects } from '../defects/defect-records';
 import { firstOrNotFound, ownRowsInOrder } from '../own-records';
 import type { Services } from '../services';
@@ -37,6 +37,8 @@ export async function loadWorkOrders(
       'teams.name as teamName',
       'author.displayName as createdByName',
       'assignee.displayName as assigneeName',
+      'assignee.teamId as assigneeTeamId',
+      'assignee.suspended as assigneeSuspended',
     ])
     .where('workOrders.id', 'in', ids)
     .execute();
@@ -48,9 +50,19 @@ export async function loadWorkOrders(
   );
   const subjectsOf = await loadOrderSubjects(services, orgId, rows);
   return rows.map(
-    ({ searchText: _searchText, rank: _rank, requestHash: _requestHash, ...row }) => ({
+    ({
+      searchText: _searchText,
+      rank: _rank,
+      requestHash: _requestHash,
+      assigneeTeamId,
+      assigneeSuspended,
+      ...row
+    }) => ({
       ...row,
       ...subjectsOf(row),
+      isStranded:
+        assigneeTeamId !== null &&
+        isStrandedWith(row, { teamId: assigneeTeamId, isSuspended: assigneeSuspended === 1 }),
       defect: sites.get(row.defectId) ?? null,
       createdAt: toTimestamp(row.createdAt),
       updatedAt: toTimestamp(row.updatedAt),

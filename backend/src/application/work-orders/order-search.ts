@@ -17,7 +17,7 @@ import type { Tables } from '../../adapters/database/tables/index';
 import { cappedTotal, cutPage, decodeCursor } from '../cursor';
 import type { Services } from '../services';
 import { loadWorkOrder, loadWorkOrders } from './order-records';
-import { teamIdsOf } from './team';
+import { needingAssignee, teamIdsOf } from './team';
 
 const positionSchema = z.tuple([z.int(), z.int32()]);
 
@@ -78,7 +78,12 @@ export async function listWorkOrders(
   if (status.length > 0 && status.every(isOpenOrderStatus))
     query = query.where('rank', '<', FIRST_CLOSED_RANK);
   if (priority.length > 0) query = query.where('priority', 'in', [...new Set(priority)]);
-  if (filter.unassigned) query = query.where('assigneeId', 'is', null);
+  if (filter.unassigned) query = query.where(needingAssignee);
+  if (filter.teamId) query = query.where('teamId', '=', filter.teamId);
+  if (filter.notClosedOnTime)
+    query = query.where((eb) =>
+      eb('rank', '<', FIRST_CLOSED_RANK).or('closedOn', '>', eb.ref('dueDate')),
+    );
   if (dueFrom) query = query.where('dueDate', '>=', dueFrom);
   if (dueTo) query = query.where('dueDate', '<=', dueTo);
   if (fragment) {

@@ -63,6 +63,8 @@ export async function saveOrderChange(
     .insertInto('milestones')
     .values({
       arrivedAfterClosing: 0,
+      overtakenBy: null,
+      intendedStatus: null,
       note: '',
       photos: '[]',
       edits: '[]',
@@ -73,6 +75,7 @@ export async function saveOrderChange(
       orderVersion: after.version,
       previousStatus: before.status,
       status: after.status,
+      previousTeamId: before.teamId === after.teamId ? null : before.teamId,
     })
     .execute();
   announce({ kind: 'work_order', orgId: after.orgId, ids: [id] });
@@ -86,8 +89,14 @@ export async function updateOrderDefect(
   order: WorkOrderRow,
   author: OrderAuthor,
 ): Promise<void> {
-  const { patch, action } = defectUnderOrder(order);
-  const resolvedAt = patch.status === 'resolved' ? order.closedAt : null;
+  const { repairedAt } = await transaction.db
+    .selectFrom('workOrders')
+    .select(({ fn }) => fn.max<number | null>('closedAt').as('repairedAt'))
+    .where('defectId', '=', defect.id)
+    .where('status', '=', 'done')
+    .executeTakeFirstOrThrow();
+  const { patch, action } = defectUnderOrder(order, repairedAt !== null);
+  const resolvedAt = patch.status === 'resolved' ? repairedAt : null;
   const entry = { action, actorId: author.id, workOrderId: order.id };
   await changeDefect(transaction, defect, { ...patch, resolvedAt }, entry, order.updatedAt);
 }

@@ -1,5 +1,5 @@
-import { FIRST_CLOSED_RANK, firstRankDueOn, problem, type TeamMember } from '@road-inspect/domain';
-import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
+import { canTakeOrders, FIRST_CLOSED_RANK, problem, type Assignment } from '@road-inspect/domain';
+import type { Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Queries } from '../../adapters/database/database';
 import type { Tables } from '../../adapters/database/tables/index';
 import type { Services } from '../services';
@@ -12,44 +12,50 @@ export function teamIdsOf(
   return database.read.selectFrom('teams').select('id').where('teams.orgId', '=', orgId);
 }
 
-/** An order goes only to an active member of its own team. */
-export async function requireAssignable(
-  db: Queries,
-  teamId: string,
-  userId: string,
-): Promise<void> {
-  const user = await db
-    .selectFrom('users')
-    .select(['teamId', 'suspended'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (user?.teamId !== teamId || user.suspended === 1) throw problem('not_in_team');
+export function findTeam(db: Queries, orgId: string, id: string): Promise<{ name: string }> {
+  return db
+    .selectFrom('teams')
+    .select('name')
+    .where('id', '=', id)
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow(() => problem('not_found', 'No such team'));
 }
 
-export async function listTeam(
-  { database }: Services,
-  { orgId, teamId }: { orgId: string; teamId: string },
-  today: string,
-): Promise<TeamMember[]> {
-  const ordersRankedBelow = (eb: ExpressionBuilder<Tables, 'users'>, rank: number) =>
-    eb
-      .selectFrom('workOrders')
-      .select((inner) => inner.fn.countAll<number>().as('count'))
-      .whereRef('workOrders.assigneeId', '=', 'users.id')
-      .where('rank', '<', rank)
-      .$asScalar();
-  const members = await database.read
+export async function findAssignee(
+  db: Queries,
+  id: string | null,
+): Promise<
+  { displayName: string; orgId: string; teamId: string; isSuspended: boolean } | undefined
+> {
+  if (id === null) return undefined;
+  const user = await db
     .selectFrom('users')
-    .select((eb) => [
-      'id',
-      'displayName',
-      'role',
-      ordersRankedBelow(eb, FIRST_CLOSED_RANK).as('openOrders'),
-      ordersRankedBelow(eb, firstRankDueOn(today)).as('overdueOrders'),
-    ])
-    .where('orgId', '=', orgId)
-    .where('teamId', '=', teamId)
-    .where('suspended', '=', 0)
-    .execute();
-  return members.sort((first, second) => first.displayName.localeCompare(second.displayName));
+    .select(['displayName', 'orgId', 'teamId', 'suspended'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return user && { ...user, isSuspended: user.suspended === 1 };
+}
+
+/** The team must be the organization's, and the assignee one of its active members. */
+export async function requireAssignment(
+  db: Queries,
+  orgId: string,
+  { teamId, assigneeId }: Assignment,
+): Promise<void> {
+  await findTeam(db, orgId, teamId);
+  if (assigneeId !== null && !canTakeOrders(await findAssignee(db, assigneeId), teamId))
+    throw problem('not_in_team');
+}
+
+/** `needsAssignee` in SQL. */
+export function needingAssignee(eb: ExpressionBuilder<Tables, 'workOrders'>): Expression<SqlBool> {
+  const ableAssignee = eb
+    .selectFrom('users')
+    .select('users.id')
+    .whereRef('users.id', '=', 'workOrders.assigneeId')
+    .whereRef('users.teamId', '=', 'workOrders.teamId')
+    .where('users.suspended', '=', 0);
+  return eb('assigneeId', 'is', null).or(
+    eb('rank', '<', FIRST_CLOSED_RANK).and(eb.not(eb.exists(ableAssignee))),
+  );
 }

@@ -1,9 +1,11 @@
 import {
+  isOpenOrderStatus,
   LIMITS,
   milestoneFault,
   orderMoveOf,
   orderStatusSchema,
   type OrderMove,
+  type OrderStatus,
 } from '@road-inspect/domain';
 import { z } from 'zod';
 import type { DraftForm } from '../outbox/draft';
@@ -23,6 +25,23 @@ export type MilestoneFields = z.infer<typeof fieldsSchema>;
 
 export function moveOf({ change }: MilestoneFields): OrderMove | null {
   return change ? orderMoveOf(change.basedOnStatus, change.status) : 'note';
+}
+
+type Change = MilestoneFields['change'];
+type Basis = Omit<NonNullable<Change>, 'status'>;
+
+export function changeFrom(basis: Basis, status: OrderStatus): Change {
+  return status === basis.basedOnStatus ? null : { ...basis, status };
+}
+
+/**
+ * A draft's change, once its author has the order in front of them again. Lifting a hold must be
+ * chosen afresh; on a closed order the change stays, so that the timeline shows what was meant.
+ */
+export function resumedChange(drafted: Change, basis: Basis): Change {
+  if (!drafted || !isOpenOrderStatus(basis.basedOnStatus)) return drafted;
+  if (basis.basedOnStatus !== 'on_hold') return changeFrom(basis, drafted.status);
+  return drafted.basedOnStatus === 'on_hold' ? drafted : null;
 }
 
 /** Its messages are `MilestoneFault`s. */

@@ -18,7 +18,7 @@ export const NOBODY = 'nobody';
 
 /** What the user has chosen above the list of orders. */
 export const orderListFilterSchema = orderFilterSchema
-  .omit({ unassigned: true, defectId: true })
+  .omit({ unassigned: true, notClosedOnTime: true, defectId: true })
   .extend({
     due: z.enum(DUE_CHOICES).optional(),
     assigneeId: idSchema.or(z.literal(NOBODY)).optional(),
@@ -31,7 +31,7 @@ export function toOrderFilter(
   today: string,
 ): OrderFilter {
   const dueRanges = {
-    overdue: { dueTo: addDays(today, -1) },
+    overdue: { dueTo: addDays(today, -1), notClosedOnTime: true },
     today: { dueFrom: today, dueTo: today },
     week: { dueFrom: today, dueTo: addDays(today, DUE_SOON_DAYS) },
     dates: { dueFrom, dueTo },

@@ -1,8 +1,9 @@
 import {
   LIMITS,
+  moveNeedsNote,
+  orderMoveOf,
   type Milestone,
   type OrderStatus,
-  type Photo,
   type WorkOrder,
 } from '@road-inspect/domain';
 import type { Api } from '@/src/api/api';
@@ -40,28 +41,13 @@ export async function fetchTimeline(
   return timeline;
 }
 
-/** The milestone that put an order on hold or cancelled it. */
-export function holdOrCancelMilestone(
+/** The milestone that held, cancelled or reopened an order, while that is its latest move. */
+export function standingReason(
   status: OrderStatus,
   timeline: readonly Milestone[],
 ): Milestone | undefined {
-  if (status !== 'on_hold' && status !== 'cancelled') return undefined;
   const lastMove = timeline.findLast((step) => step.status !== step.previousStatus);
-  return lastMove?.status === status ? lastMove : undefined;
-}
-
-type Step = Pick<Milestone, 'status' | 'photos'>;
-
-/** The defect as found, and the photos taken since the order was last finished. */
-export function beforeAndAfter(
-  order: Pick<WorkOrder, 'defect'>,
-  timeline: readonly Step[],
-): { before: Photo[]; after: Photo[] } {
-  const finishedAt = timeline.findLastIndex(({ status }) => status !== 'done') + 1;
-  const photosOf = (steps: readonly Step[]): Photo[] => steps.flatMap(({ photos }) => photos);
-  const found = order.defect?.photos ?? [];
-  return {
-    before: found.length > 0 ? found : photosOf(timeline.slice(0, finishedAt)),
-    after: photosOf(timeline.slice(finishedAt)),
-  };
+  return lastMove?.status === status && moveNeedsNote(orderMoveOf(lastMove.previousStatus, status))
+    ? lastMove
+    : undefined;
 }

@@ -2,11 +2,14 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { newsOf } from '@/src/application/news/news';
 import { useAccessReminder } from '@/src/hooks/accounts/use-access-reminder';
 import { useFormat } from '@/src/hooks/use-format';
-import { useOnline } from '@/src/hooks/use-session';
+import { useOnline, useSession } from '@/src/hooks/use-session';
 import { space, toneFill, useTheme, type Tone } from '@/src/theme';
 import { AppText, Icon, IconButton, Row, WindowInsetsContext, type IconName } from '../ui';
+import { NewsStrip } from './NewsStrip';
 
 export interface Banner {
   testID: string;
@@ -81,7 +84,9 @@ function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number })
 export function Banners({ children }: { children: ReactNode }): ReactNode {
   const banners = [useAccessBanner(), useOfflineBanner()].filter((banner) => banner !== null);
   const insets = useSafeAreaInsets();
-  const hasBanner = banners.length > 0;
+  const { unread } = useStore(newsOf(useSession()).store);
+  const [news] = unread;
+  const hasBanner = banners.length > 0 || news !== undefined;
   const insetsBelow = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),
     [hasBanner, insets],
@@ -91,6 +96,14 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
       {banners.map((banner, index) => (
         <BannerStrip key={banner.testID} banner={banner} topInset={index === 0 ? insets.top : 0} />
       ))}
+      {news && (
+        <NewsStrip
+          key={news.id}
+          item={news}
+          unreadCount={unread.length}
+          topInset={banners.length === 0 ? insets.top : 0}
+        />
+      )}
       <WindowInsetsContext value={insets}>
         <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
       </WindowInsetsContext>

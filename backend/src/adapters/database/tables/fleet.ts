@@ -19,6 +19,7 @@ export interface VehicleRow {
   /** The plate as a tracker may give it: no case, spaces or dashes. Null without a plate. */
   plateKey: string | null;
   deviceId: string | null;
+  teamId: string | null;
 }
 
 export interface PositionRow extends AcceptedPing {

@@ -1,4 +1,4 @@
-import type { OrderStatus, Priority } from '@road-inspect/domain';
+import type { OrderStatus, OvertakingChange, Priority } from '@road-inspect/domain';
 import type { Flag } from '../database';
 
 export interface WorkOrderRow {
@@ -27,6 +27,8 @@ export interface WorkOrderRow {
   updatedAt: number;
   /** Null while the order is open, in progress or on hold. */
   closedAt: number | null;
+  /** The date of `closedAt` in the organization's time zone, which SQL cannot work out. */
+  closedOn: string | null;
   requestHash: string | null;
   version: number;
 }
@@ -38,6 +40,9 @@ export interface MilestoneRow {
   previousStatus: OrderStatus;
   status: OrderStatus;
   arrivedAfterClosing: Flag;
+  overtakenBy: OvertakingChange | null;
+  intendedStatus: OrderStatus | null;
+  previousTeamId: string | null;
   note: string;
   /** JSON of `StoredPhoto[]`. */
   photos: string;

@@ -1,9 +1,9 @@
-import type { Milestone, Photo, WorkOrder } from '@road-inspect/domain';
+import { toTimestamp, type Milestone, type Photo, type WorkOrder } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
-import { beforeAndAfter } from '@/src/application/work-orders/timeline';
+import { beforeAndAfter } from '@/src/application/work-orders/before-and-after';
 import { useLocalPhotos } from '@/src/hooks/photos/use-local-photos';
 import { radii } from '@/src/theme';
 import { PhotoViewer } from '../../photos/PhotoViewer';
@@ -19,14 +19,17 @@ interface BeforeAndAfterProps {
 export function BeforeAndAfter({ order, milestones, unsent }: BeforeAndAfterProps): ReactNode {
   const { t } = useTranslation();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  const finishing = unsent.filter(
-    ({ payload }) => (payload.status ?? payload.basedOnStatus) === 'done',
-  );
-  const unsentPhotos = useLocalPhotos(finishing.flatMap(({ localPhotoPaths }) => localPhotoPaths));
-  const { before, after } = beforeAndAfter(order, [
-    ...milestones,
-    { status: 'done', photos: unsentPhotos },
-  ]);
+  const localPhotos = useLocalPhotos(unsent.flatMap(({ localPhotoPaths }) => localPhotoPaths));
+  const unsentSteps = unsent.map(({ payload, localPhotoPaths, savedAt }) => {
+    const { basedOnStatus = 'open', status = basedOnStatus } = payload;
+    return {
+      previousStatus: basedOnStatus,
+      status,
+      photos: localPhotos.filter(({ key }) => localPhotoPaths.includes(key)),
+      createdAt: payload.capturedAt ?? toTimestamp(savedAt),
+    };
+  });
+  const { before, after } = beforeAndAfter(order, [...milestones, ...unsentSteps]);
   if (before.length + after.length === 0) return null;
 
   const side = (name: 'before' | 'after', photo: Photo | undefined, index: number): ReactNode => (

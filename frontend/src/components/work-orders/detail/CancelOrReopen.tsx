@@ -2,15 +2,16 @@ import {
   isOpenOrderStatus,
   LIMITS,
   noteSchema,
-  type Milestone,
   type OrderStatus,
+  type OutputOf,
   type WorkOrder,
 } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { showToast } from '@/src/context/overlays';
+import { tellIfOvertaken } from '@/src/context/order-news';
 import { useForm } from '@/src/hooks/use-form';
+import { useSession } from '@/src/hooks/use-session';
 import { useRequestId } from '@/src/hooks/use-stable';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { Button, ErrorNotice, Sheet, TextField } from '../../ui';
@@ -29,6 +30,7 @@ const reasonSchema = z.object({ note: noteSchema.min(1) });
 /** `order` is as it was when the sheet opened, so a colleague's change never turns Cancel into Reopen. */
 function ReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const session = useSession();
   const change = useOrderChange('addMilestone');
   const form = useForm(
     { note: '' },
@@ -39,18 +41,21 @@ function ReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }):
   const { status, ...look } = MOVES[move];
   const label = t(`orders.${move}.action`);
 
-  function onSuccess({ arrivedAfterClosing }: Milestone): void {
+  function onSuccess(milestone: OutputOf<'addMilestone'>): void {
     onClose();
-    if (arrivedAfterClosing)
-      showToast({
-        tone: 'warning',
-        message: t('orders.closedMeanwhile', { number: order.number }),
-      });
+    tellIfOvertaken(session, milestone);
   }
   const submit = (): void =>
     form.submit(({ note }) =>
       change.mutate(
-        { id, workOrderId: order.id, basedOnStatus: order.status, status, note },
+        {
+          id,
+          workOrderId: order.id,
+          basedOnStatus: order.status,
+          basedOnVersion: order.version,
+          status,
+          note,
+        },
         { onSuccess },
       ),
     );

@@ -16,7 +16,7 @@ import { AppText, Button, Card, Column, Fact, Row } from '../../ui';
 import { AssignSheet } from '../form/AssignSheet';
 import { DueLine } from '../OrderCard';
 import { ORDER_STATUS_LOOKS, OrderStatusTag, PriorityTag } from '../OrderTags';
-import { HoldOrCancelReason } from './HoldOrCancelReason';
+import { StandingReason } from '../StandingReason';
 
 /** How many of issued, started and finished each status has reached. */
 const STAGES_REACHED: Record<OrderStatus, number> = {
@@ -65,7 +65,7 @@ export function OrderFacts({
         )}
       </Row>
       <StageBar status={status} />
-      <HoldOrCancelReason status={status} milestones={milestones} />
+      <StandingReason status={status} milestones={milestones} />
       <Column gap={10}>
         <Fact
           label={t('orders.field.priority')}

@@ -11,12 +11,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
-import { useFormat } from '@/src/hooks/use-format';
 import { useLocalPhotos } from '@/src/hooks/photos/use-local-photos';
+import { useFormat } from '@/src/hooks/use-format';
 import { useAccount } from '@/src/hooks/use-session';
 import type { Timeline } from '@/src/hooks/work-orders/use-work-order';
 import { UnsentBadge } from '../../outbox/UnsentBadge';
-import { AppText, Notice, QueryFallback, Row, Section } from '../../ui';
+import { AppText, QueryFallback, Row, Section } from '../../ui';
 import { ORDER_STATUS_LOOKS } from '../OrderTags';
 import { TimelineEntry, type EntryHeadline } from './TimelineEntry';
 
@@ -48,18 +48,29 @@ function EditLine({ edit: { field, from, to } }: { edit: OrderEdit }): ReactNode
 
 function SentEntry({ milestone }: { milestone: Milestone }): ReactNode {
   const { t } = useTranslation();
-  const { edits, authorName, createdAt, note, photos } = milestone;
-  const headline: EntryHeadline =
-    edits.length > 0
-      ? { title: t('orders.timeline.edited'), icon: 'edit-2', tone: 'secondary' }
-      : headlineOf(t, milestone.previousStatus, milestone.status);
+  const { edits, authorName, createdAt, note, photos, overtakenBy, intendedStatus } = milestone;
+  function headline(): EntryHeadline {
+    if (edits.length > 0)
+      return { title: t('orders.timeline.edited'), icon: 'edit-2', tone: 'secondary' };
+    if (!intendedStatus) return headlineOf(t, milestone.previousStatus, milestone.status);
+    const status = t(`terms.orderStatus.${intendedStatus}`);
+    return { title: t('orders.timeline.notApplied', { status }), icon: 'clock', tone: 'warning' };
+  }
   return (
-    <TimelineEntry {...headline} authorName={authorName} at={createdAt} note={note} photos={photos}>
+    <TimelineEntry
+      {...headline()}
+      authorName={authorName}
+      at={createdAt}
+      note={note}
+      photos={photos}
+    >
       {edits.map((edit) => (
         <EditLine key={edit.field} edit={edit} />
       ))}
-      {milestone.arrivedAfterClosing && (
-        <Notice tone="warning" message={t('orders.timeline.late')} testID="timeline-late" />
+      {overtakenBy && (
+        <AppText variant="small" tone="warning" testID="timeline-late">
+          {t(`orders.timeline.after.${overtakenBy}`)}
+        </AppText>
       )}
     </TimelineEntry>
   );

@@ -5,7 +5,6 @@ import {
   moveNeedsNote,
   statusesOpenTo,
   toTimestamp,
-  type OrderStatus,
   type WorkOrder,
 } from '@road-inspect/domain';
 import { useLocalSearchParams } from 'expo-router';
@@ -14,18 +13,24 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Draft } from '@/src/application/outbox/draft';
 import {
+  changeFrom,
   completeMilestoneSchema,
   milestoneForm,
   moveOf,
+  resumedChange,
   type MilestoneFields,
 } from '@/src/application/work-orders/milestone-form';
+import { standingReason } from '@/src/application/work-orders/timeline';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
 import { useAccount, useSession } from '@/src/hooks/use-session';
 import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
+import { useTimeline } from '@/src/hooks/work-orders/use-work-order';
 import { DraftPage } from '../../capture/DraftPage';
 import { PhotoField } from '../../capture/PhotoField';
-import { EmptyState, Notice, Page, SelectField, Spinner, TextField } from '../../ui';
+import { Card, EmptyState, Notice, Page, Row, SelectField, Spinner, TextField } from '../../ui';
 import { OrderRoute, returnToOrder } from '../OrderRoute';
+import { OrderStatusTag } from '../OrderTags';
+import { StandingReason } from '../StandingReason';
 
 function MilestoneForm({
   order,
@@ -49,15 +54,15 @@ function MilestoneForm({
     ? statusesOpenTo(user, { ...order, status: current }).filter((status) => status !== 'cancelled')
     : [];
   const basis = { basedOnStatus: current, basedOnVersion: order.version };
-  const changeTo = (status: OrderStatus): MilestoneFields['change'] =>
-    status === current ? null : { ...basis, status };
+  const { milestones } = useTimeline(order);
 
   const linkedStatus = useLocalSearchParams<{ status?: string }>().status;
-  const takeLinkedStatus = useEffectEvent(() => {
+  const chooseOnOpening = useEffectEvent(() => {
     const status = offered.find((choice) => choice === linkedStatus);
-    if (status) draft.autofill({ change: changeTo(status) });
+    const drafted = draft.store.getState().fields.change;
+    draft.autofill({ change: status ? changeFrom(basis, status) : resumedChange(drafted, basis) });
   });
-  useEffect(() => takeLinkedStatus(), [draft]);
+  useEffect(() => chooseOnOpening(), [draft]);
 
   const { change, note } = form.values;
   const move = moveOf(form.values);
@@ -89,13 +94,21 @@ function MilestoneForm({
       testID="milestone-form"
       saveTestID="milestone-save"
     >
+      {standingReason(current, milestones) && (
+        <Card edge="warning">
+          <Row>
+            <OrderStatusTag status={current} />
+          </Row>
+          <StandingReason status={current} milestones={milestones} />
+        </Card>
+      )}
       {isOpen ? (
         <SelectField
           label={t('orders.field.status')}
           hint={move === 'finish' && order.defect ? t('orders.milestone.finishHint') : undefined}
           choices={offered.map((value) => ({ value, label: t(`terms.orderStatus.${value}`) }))}
           value={change?.status ?? current}
-          onChange={(status) => draft.edit({ change: changeTo(status) })}
+          onChange={(status) => draft.edit({ change: changeFrom(basis, status) })}
           testID="milestone-status"
         />
       ) : (

@@ -1,11 +1,11 @@
 import type { Milestone, OrderStatus } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
-import { holdOrCancelMilestone } from '@/src/application/work-orders/timeline';
+import { standingReason } from '@/src/application/work-orders/timeline';
 import { useFormat } from '@/src/hooks/use-format';
-import { AppText, Column } from '../../ui';
+import { AppText, Column } from '../ui';
 
-/** Why an order is on hold or cancelled, so that nobody has to look for it in the timeline. */
-export function HoldOrCancelReason({
+/** Why an order is on hold, cancelled or reopened, so that nobody has to look for it in the timeline. */
+export function StandingReason({
   status,
   milestones,
 }: {
@@ -13,7 +13,7 @@ export function HoldOrCancelReason({
   milestones: readonly Milestone[];
 }): ReactNode {
   const format = useFormat();
-  const reason = holdOrCancelMilestone(status, milestones);
+  const reason = standingReason(status, milestones);
   if (!reason) return null;
   return (
     <Column gap={2} testID="order-standstill">
