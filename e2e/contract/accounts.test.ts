@@ -44,6 +44,16 @@ describeContract('accounts', (open) => {
     expect(phone.session).not.toBeNull();
   });
 
+  test('a password change can be sent again after a lost reply', async () => {
+    const { api } = await (await open()).signIn('inspector');
+    const change = { current: FAKE_PASSWORD, new: 'another-one-7' };
+    await api.changePassword(change);
+    await expect(api.changePassword(change)).resolves.toEqual({ ok: true });
+    await expect(api.changePassword({ ...change, new: 'a-third-one-8' })).rejects.toMatchObject({
+      code: 'wrong_current_password',
+    });
+  });
+
   test('a revoked session ends on the phone at its next call', async () => {
     const phone = (await open()).newPhone();
     const { api, tokens } = await phone.signIn('inspector');

@@ -63,6 +63,10 @@ describeContract('the fleet', (open) => {
       deviceId,
       lastPing: { speedKmh: 36, heading: 90 },
     });
+    for (const role of ['inspector', 'engineer'] as const)
+      expect((await (await world.signIn(role)).api.listVehicles()).items).toMatchObject([
+        { name: 'Van', plate: '' },
+      ]);
     expect(device).toMatchObject({
       health: 'fault',
       batteryPct: 40,

@@ -1,4 +1,9 @@
-import { nearestVehicles, worstDevicesFirst, type fleetEndpoints } from '@road-inspect/domain';
+import {
+  nearestVehicles,
+  vehicleAsSeenBy,
+  worstDevicesFirst,
+  type fleetEndpoints,
+} from '@road-inspect/domain';
 import { loadDevices, loadVehicles } from '../application/fleet/fleet-records';
 import { ingestHeartbeats } from '../application/fleet/ingest-heartbeats';
 import { ingestPings } from '../application/fleet/ingest-pings';
@@ -6,8 +11,10 @@ import { loadTrail } from '../application/fleet/trail';
 import type { Handlers } from './handler';
 
 export const fleetHandlers: Handlers<typeof fleetEndpoints> = {
-  listVehicles: async (services, { orgId }) => ({
-    items: await loadVehicles(services, orgId),
+  listVehicles: async (services, { orgId, user }) => ({
+    items: (await loadVehicles(services, orgId)).map((vehicle) =>
+      vehicleAsSeenBy(user.role, vehicle),
+    ),
     nextCursor: null,
   }),
   listNearestVehicles: async (services, { orgId }, place) => ({

@@ -23,6 +23,7 @@ const vehicleSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   name: z.string(),
+  /** Empty for a role without Vehicle Detail. */
   plate: z.string(),
   deviceId: idSchema.nullable(),
   teamId: idSchema.nullable(),

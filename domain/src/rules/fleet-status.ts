@@ -10,6 +10,7 @@ import type {
 } from '../contract/fleet';
 import { distanceM, type LatLng } from '../geo/distance';
 import { HOUR_MS, MINUTE_MS } from '../time';
+import { may, type Role } from './permissions';
 
 const VEHICLE_OFFLINE_MS = 2 * MINUTE_MS;
 export const IDLE_SPEED_KMH = 3;
@@ -108,4 +109,9 @@ export function fleetTodayOf(
     faultyDevices: worstDevicesFirst(faulty, now).slice(0, TODAY_ROWS),
     faultyCount: faulty.length,
   };
+}
+
+/** A role without Vehicle Detail is never given a plate. */
+export function vehicleAsSeenBy(role: Role, vehicle: Vehicle): Vehicle {
+  return may(role, 'monitor_fleet') ? vehicle : { ...vehicle, plate: '' };
 }

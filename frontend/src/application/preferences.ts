@@ -11,6 +11,8 @@ export const preferencesSchema = z.object({
   language: languageSchema.nullable().default(null),
   /** The language was chosen here and the account has not heard of it yet. */
   isLanguageUnsent: z.boolean().default(false),
+  /** By user: choices that had not reached their account at sign-out. */
+  unsentLanguages: z.record(z.string(), languageSchema).default({}),
   serverAddress: z.string().nullable().default(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -6,7 +6,7 @@ import { prepareFirstView } from '@/src/application/map/first-view';
 import { persistedStore } from '@/src/application/persisted-store';
 import { PositionTracker } from '@/src/application/position-tracker';
 import { preferencesSchema, type PreferenceStore } from '@/src/application/preferences';
-import { syncLanguage } from '@/src/application/session/language-sync';
+import { releaseLanguage, syncLanguage } from '@/src/application/session/language-sync';
 import { SessionManager } from '@/src/application/session/session-manager';
 import { applyLanguage } from '@/src/i18n/i18n';
 import { cacheFiles } from '@/src/services/cache-files';
@@ -38,8 +38,10 @@ function startAppCore(): AppCore {
   prepareOfflineStart();
   applyLanguage(null);
   preferences.subscribe(({ language }) => applyLanguage(language));
-  sessions.store.subscribe(({ session }, before) => {
-    if (session && session !== before.session) syncLanguage(session, preferences);
+  sessions.store.subscribe(({ session, refusal }, before) => {
+    if (session === before.session) return;
+    if (before.session) releaseLanguage(before.session, preferences, refusal !== null);
+    if (session) syncLanguage(session, preferences);
   });
   void openLog(deviceStorage);
   void Promise.resolve(preferences.restore()).then(() => sessions.restore());

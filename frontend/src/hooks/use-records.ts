@@ -13,6 +13,7 @@ import type { Pages } from '@/src/application/cache/query-keys';
 import type { RecordsOf } from '@/src/application/live/live-records';
 import { rowsOfPages, type CountedPage } from '@/src/application/live/patch-list';
 import { newerOf, type Versioned } from '@/src/application/live/versions';
+import { isNoAnswer } from '@/src/application/unreachable';
 import { useNoAnswer } from './use-no-answer';
 import { useOnline, useSession } from './use-session';
 import { useStable } from './use-stable';
@@ -51,7 +52,7 @@ export interface RecordList<Item> {
   /** Undefined until there is something to show. */
   items: Item[] | undefined;
   count: { total: number; totalIsExact: boolean } | undefined;
-  /** The server has not answered this filter, so the phone's own copies did. */
+  /** The server gives no answer and the phone lacks part of its list, so these are the phone's own copies. */
   isPartial: boolean;
 }
 
@@ -78,6 +79,10 @@ export function useRecordList<Item extends Versioned, Filter, Detail extends Ite
   const pages = query.data?.pages;
   const isOnline = useOnline();
   const hasNoAnswer = useNoAnswer(query);
+  // Rows that the server gave are not called in doubt while it is only slow.
+  const isPartial = pages
+    ? query.hasNextPage && (!isOnline || isNoAnswer(query.error))
+    : hasNoAnswer;
 
   const list = useMemo(() => {
     const stored = hasNoAnswer ? records.select(filter, pages, saved) : pages && rowsOfPages(pages);
@@ -87,7 +92,8 @@ export function useRecordList<Item extends Versioned, Filter, Detail extends Ite
     // With nothing on the phone, an empty list would hide that the server is slow or has failed.
     const isUnknown = !pages && isOnline && stored?.length === 0 && own.length === 0;
     if (!stored || isUnknown) return { items: undefined, count: undefined };
-    const { total = stored.length, totalIsExact = true } = pages?.[0] ?? {};
+    const { total = stored.length, totalIsExact = true } =
+      (isPartial ? undefined : pages?.[0]) ?? {};
     return {
       items: [...own, ...stored],
       count: {
@@ -95,6 +101,6 @@ export function useRecordList<Item extends Versioned, Filter, Detail extends Ite
         totalIsExact,
       },
     };
-  }, [records, filter, pages, hasNoAnswer, isOnline, saved, unsent]);
-  return { ...list, query, isPartial: hasNoAnswer && !pages };
+  }, [records, filter, pages, hasNoAnswer, isPartial, isOnline, saved, unsent]);
+  return { ...list, query, isPartial };
 }

@@ -31,7 +31,8 @@ export const accountHandlers: FakeHandlers = {
   },
   changePassword(backend, user, change) {
     const member = backend.members.find((candidate) => candidate.user === user)!;
-    if (member.password !== change.current) throw problem('wrong_current_password');
+    if (![change.current, change.new].includes(member.password))
+      throw problem('wrong_current_password');
     member.password = change.new;
     return { ok: true };
   },

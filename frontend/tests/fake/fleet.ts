@@ -4,6 +4,7 @@ import {
   offsetByMetres,
   toTimestamp,
   toVehiclePosition,
+  vehicleAsSeenBy,
   worstDevicesFirst,
   type Device,
   type RawPing,
@@ -93,7 +94,10 @@ export function sendHeartbeat(backend: FakeBackend, device: Device, vitals: Part
 }
 
 export const fleetHandlers: FakeHandlers = {
-  listVehicles: (backend) => ({ items: fleetOf(backend).vehicles, nextCursor: null }),
+  listVehicles: (backend, { role }) => ({
+    items: fleetOf(backend).vehicles.map((vehicle) => vehicleAsSeenBy(role, vehicle)),
+    nextCursor: null,
+  }),
   listNearestVehicles: (backend, _user, place) =>
     pageFrom(nearestVehicles(fleetOf(backend).vehicles, place, backend.now())),
   getTrail(backend, _user, { id }) {

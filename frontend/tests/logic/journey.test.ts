@@ -1,6 +1,6 @@
 import { buildTrail, distanceM, offsetByMetres } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
-import { drawStages, momentAt, stagesOf } from '@/src/application/fleet/journey';
+import { drawStages, gapsOf, momentAt, stagesOf } from '@/src/application/fleet/journey';
 import { TimeAxis } from '@/src/application/fleet/time-axis';
 import { DEPOT } from '../fake/fleet';
 
@@ -71,4 +71,24 @@ test('the scrubber gives five minutes of driving as much room as forty of waitin
   for (const minute of [0, 1.5, 7, 30, 44])
     expect(axis.timeAt(axis.shareAt(at(minute)))).toBeCloseTo(at(minute), 0);
   expect([axis.timeAt(-1), axis.timeAt(1), axis.shareAt(null)]).toEqual([at(0), null, 1]);
+});
+
+test('a tracker that reports every six minutes has gaps that cover its whole way, and a parked one none', () => {
+  const gapsAt = (stepM: number) =>
+    gapsOf(
+      buildTrail(
+        [0, 1, 2, 3].map((index) => ({
+          ...offsetByMetres(DEPOT, index * stepM, 0),
+          speedKmh: 30,
+          heading: 90,
+          recordedAt: at(6 * index),
+        })),
+      ),
+    );
+  expect(gapsAt(3000)).toEqual({
+    count: 3,
+    durationMs: 18 * 60_000,
+    distanceM: expect.closeTo(9000, -2),
+  });
+  expect(gapsAt(10).distanceM).toBe(0);
 });

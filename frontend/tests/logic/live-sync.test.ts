@@ -2,7 +2,7 @@ import { SOCKET_HEARTBEAT_MS } from '@road-inspect/domain';
 import { QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { Unreachable } from '@/src/application/unreachable';
-import { FakeBackend } from '../fake/fake-backend';
+import { FakeBackend, OUTAGES } from '../fake/fake-backend';
 import { memoryPhone } from '../support/memory-device';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -107,3 +107,24 @@ test('a suspension announced on the socket ends the session', async () => {
   });
   expect(backend.sockets.size).toBe(0);
 });
+
+test.each(OUTAGES)(
+  'a server that is %s counts as offline within 12 s of a call, until it answers again',
+  async (outage) => {
+    const backend = new FakeBackend();
+    const { api, connection } = await memoryPhone(backend.connectApi).signIn('inspector');
+    await vi.advanceTimersByTimeAsync(0);
+    backend.goOffline(outage);
+    api.getAccount().catch(() => undefined);
+    await vi.advanceTimersByTimeAsync(12_000);
+    expect(connection.online).toBe(false);
+
+    // So queued work uses none of its attempts.
+    const later = api.getAccount().catch((error: unknown) => error);
+    await vi.advanceTimersByTimeAsync(20_000);
+    expect([await later, connection.online]).toEqual([expect.any(Unreachable), false]);
+    backend.goOnline();
+    await vi.advanceTimersByTimeAsync(40_000);
+    expect(connection.store.getState()).toEqual({ online: true, live: 'live' });
+  },
+);

@@ -1,6 +1,7 @@
-import { TODAY_QUERIES } from '@road-inspect/domain';
+import { problem, TODAY_QUERIES } from '@road-inspect/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { ReviewQueue } from '@/src/application/review/review-queue';
+import { sendReviewStep } from '@/src/application/review/send-review-step';
 import { Unreachable } from '@/src/application/unreachable';
 import { defectOf, defectsOf, seedDefect } from '../fake/defect-records';
 import { FakeBackend } from '../fake/fake-backend';
@@ -117,4 +118,43 @@ test('with the socket down, the loser of a race is told, and the queue goes on',
   await settled();
   expect(state()).toMatchObject({ validated: 0, news: { error: { code: 'already_decided' } } });
   expect(current()).not.toBe(id);
+});
+
+test('a finding that was decided and undone elsewhere comes back, and never in place of the photo for a colleague', async () => {
+  const { backend, session, queue, state, settled, current } = await startReview(4);
+  const [first, second] = state().upcoming.map(({ id }) => id) as [string, string];
+  queue.decide(first, VALIDATE);
+  await settled();
+  await sendReviewStep(session, first, { action: 'undone' });
+  expect([current(), state().validated, state().undoable]).toEqual([first, 0, null]);
+
+  await sendReviewStep(session, first, VALIDATE);
+  expect(current()).toBe(second);
+  await sendReviewStep(session, first, { action: 'undone' });
+  expect(current()).toBe(first);
+
+  backend.callAs(backend.users.engineer, 'validateDefect', { id: first });
+  await expect.poll(current, { interval: 1 }).toBe(second);
+  backend.callAs(backend.users.engineer, 'undoDecision', { id: first });
+  await expect.poll(() => state().upcoming.length, { interval: 1 }).toBe(4);
+  expect(
+    state()
+      .upcoming.slice(0, 2)
+      .map(({ id }) => id),
+  ).toEqual([second, first]);
+});
+
+test("Undo outlasts a 503 and a colleague's decision", async () => {
+  const { backend, queue, state, settled, current } = await startReview(4);
+  const id = current();
+  queue.decide(id, VALIDATE);
+  await settled();
+  backend.script.failNext('undoDecision', problem('busy'));
+  await queue.undo();
+  expect(state()).toMatchObject({ news: { kind: 'failed' }, undoable: { defect: { id } } });
+
+  backend.callAs(backend.users.engineer, 'validateDefect', { id: current() });
+  await expect.poll(() => state().news?.kind, { interval: 1 }).toBe('passedOver');
+  await queue.undo();
+  expect([current(), defectOf(backend, id).status, state().validated]).toEqual([id, 'pending', 0]);
 });

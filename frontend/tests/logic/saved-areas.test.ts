@@ -133,3 +133,14 @@ test('removing an area frees its files, but not those that an overlapping area n
   await savedAreas.remove(first!.id);
   expect(files()).toEqual([]);
 });
+
+test('a saved area holds the condition of its roads', async () => {
+  const { savedAreas, reopenOffline, backend } = await townAndPhone();
+  await savedAreas.save(AREA);
+  const tile = tileAt(FAKE_CENTRE, 14);
+  const rated = backend.callAs(backend.users.inspector, 'getRoadTile', {
+    ...tile,
+    condition: true,
+  });
+  expect(await mapTilesOf(await reopenOffline()).condition.readStoredTile(tile)).toEqual(rated);
+});

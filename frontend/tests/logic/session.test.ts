@@ -2,7 +2,7 @@ import { DAY_MS, problem } from '@road-inspect/domain';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { preferencesSchema } from '@/src/application/preferences';
-import { syncLanguage } from '@/src/application/session/language-sync';
+import { releaseLanguage, syncLanguage } from '@/src/application/session/language-sync';
 import { parseServerAddress } from '@/src/application/session/server-address';
 import { Unreachable } from '@/src/application/unreachable';
 import { FakeBackend } from '../fake/fake-backend';
@@ -139,4 +139,26 @@ test.each([
   ['', { fault: 'invalid' }],
 ])('the server address %j', (typed, result) => {
   expect(parseServerAddress(typed, () => false)).toEqual(result);
+});
+
+test("the next user of a shared phone gets neither the last one's language nor their unsent choice", async () => {
+  const { backend, phone, session } = await signedIn();
+  const preferences = createStore(() => preferencesSchema.parse({}));
+  syncLanguage(session, preferences);
+  backend.goOffline();
+  preferences.setState({ language: 'el', isLanguageUnsent: true });
+  await settle();
+
+  async function handTo(role: 'engineer' | 'inspector') {
+    const leaving = phone.session!;
+    await phone.sessions.signOut();
+    releaseLanguage(leaving, preferences, true);
+    backend.goOnline();
+    syncLanguage(await phone.signIn(role), preferences);
+    await settle();
+    return [preferences.getState().language, backend.users[role].language];
+  }
+  expect(await handTo('engineer')).toEqual([null, null]);
+  expect(await handTo('inspector')).toEqual(['el', 'el']);
+  expect(await handTo('engineer')).toEqual([null, null]);
 });

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, problem, toTimestamp } from '@road-inspect/domain';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { seedDefect } from '../fake/defect-records';
 import { FAKE_PASSWORD } from '../fake/fake-backend';
 import { killApp, openApp, tap, type, wait } from '../support/open-app';
 import { phone } from '../support/test-phone';
@@ -42,19 +43,24 @@ test.each([DAY_MS, -DAY_MS, 10 * MINUTE_MS])(
   'C5: with the server %i ms ahead of the phone, the reminder starts 14 days before the end',
   async (offsetMs) => {
     phone.backend.clockOffsetMs = offsetMs;
-    endAccessIn(14 * DAY_MS + 2 * MINUTE_MS);
+    // Two minutes before midnight in Athens, on the server's clock.
+    jest.useFakeTimers({ now: Date.parse('2027-01-01T21:58:00Z') - offsetMs });
+    phone.backend.organization.accessEndsAt = '2027-01-16T22:00:00.000Z';
     await openApp({ as: 'inspector', url: '/profile' });
     await wait(MINUTE_MS);
     expect(screen.queryByTestId('banner-access')).toBeNull();
     await wait(2 * MINUTE_MS);
     expect(screen.getByText("Your organization's access ends in 14 days")).toBeOnTheScreen();
+    expect(screen.getByTestId('banner-access')).toHaveTextContent(/16 Jan 2027/);
+    expect(screen.getByTestId('profile')).toHaveTextContent(/Last day of access16 Jan 2027/);
   },
 );
 
 test('when access ends mid-session, the user is signed out and told why', async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-16T21:00:00Z') });
   endAccessIn(HOUR_MS);
   const app = await openApp({ as: 'engineer', url: '/more' });
-  expect(screen.getByText("Your organization's access ends in 1 day")).toBeOnTheScreen();
+  expect(screen.getByText("Your organization's access ends today")).toBeOnTheScreen();
   phone.backend.clockOffsetMs = 2 * HOUR_MS;
   await tap('more-dashboard');
   await wait();
@@ -122,4 +128,24 @@ test('a fault is logged, and the log is shared from More', async () => {
   await openApp({ as: 'inspector', url: '/more' });
   await tap('more-share-log');
   expect(share.mock.calls[0]![0].message).toContain('fetch the account: 500 internal');
+});
+
+test('a password change whose replies are lost says so, and sending it again succeeds', async () => {
+  const { script, members } = phone.backend;
+  await openApp({ as: 'inspector', url: '/change-password' });
+  script.loseNextReply('changePassword');
+  script.loseNextReply('changePassword');
+  await submitPasswords(FAKE_PASSWORD, 'new-roads-2028');
+  await wait(2000);
+  expect(screen.getByTestId('password-unconfirmed')).toHaveTextContent(/may have changed/);
+  await tap('password-submit');
+  expect(screen.getByTestId('password-changed')).toBeOnTheScreen();
+  expect(members[0]!.password).toBe('new-roads-2028');
+});
+
+test("times are shown in the organization's zone, not the phone's", async () => {
+  phone.backend.organization.timeZone = 'Pacific/Auckland';
+  const { id } = seedDefect(phone.backend, { firstSeenAt: '2026-08-27T13:30:00.000Z' });
+  await openApp({ as: 'inspector', url: `/defects/${id}` });
+  expect(screen.getByTestId('defect-facts')).toHaveTextContent(/First seen28 Aug 2026, 0?1:30/);
 });

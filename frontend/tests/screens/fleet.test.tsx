@@ -7,6 +7,9 @@ import {
   type DeviceHealth,
 } from '@road-inspect/domain';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { screenOffset } from '@/src/application/map/hit-test';
+import { fitPlaces } from '@/src/components/fleet/fit-places';
 import { seedDefect } from '../fake/defect-records';
 import { addFakeDevice, addFakeVehicle, DEPOT, sendHeartbeat, sendPing } from '../fake/fleet';
 import { drawn, layOutMaps, panMap, tapMap } from '../support/map-driver';
@@ -144,7 +147,7 @@ test('Vehicle Detail gives the day in figures, and the scrubber goes back throug
     /NKA-1234Survey 1.*Moving42 km\/hHeading east.*Dashcam/,
   );
   expect(screen.getByTestId('trail-totals')).toHaveTextContent(
-    /2.5 km.*5 min.*Stops1Gaps in the signal1/,
+    /At least 6.km.*5 min.*Stops1Gaps in the signal1No signal for 30 min.*3.5.km of straight lines/,
   );
   expect(drawn('trail').map(({ properties }) => properties?.kind)).toEqual([
     'drive',
@@ -237,7 +240,7 @@ test('devices come worst first with their badges, and a heartbeat moves one up a
   expect(rowIds('device')).toEqual([late.id]);
 });
 
-test('Live View plays, gives up after a 10-second stall, tries again, and stops when hidden', async () => {
+test('Live View plays, gives up after a 10-second stall, tries again by itself, and stops when hidden', async () => {
   const camera = addCamera('Dashcam');
   addFakeVehicle(phone.backend, 'Survey 1', { deviceId: camera.id });
   await openApp({ as: 'operations', url: `/devices/${camera.id}` });
@@ -259,6 +262,18 @@ test('Live View plays, gives up after a 10-second stall, tries again, and stops 
 
   fireEvent.press(within(screen.getByTestId('stream-unavailable')).getByText('Try again'));
   await wait();
+  expect(TestPlayer.open.size).toBe(1);
+
+  act(() => [...TestPlayer.open][0]!.emit('statusChange', { status: 'error' }));
+  await wait(5 * SECOND_MS);
+  expect(TestPlayer.open.size).toBe(1);
+
+  act(() => phone.backend.goOffline('hanging'));
+  await wait(10 * SECOND_MS);
+  for (let step = 0; step < 4; step++) await wait(5 * SECOND_MS);
+  expect(screen.getByTestId('stream-unavailable')).toHaveTextContent(/This phone is offline/);
+  phone.backend.goOnline();
+  for (let step = 0; step < 12 && TestPlayer.open.size === 0; step++) await wait(5 * SECOND_MS);
   expect(TestPlayer.open.size).toBe(1);
   await tap('device-vehicle');
   expect(TestPlayer.open.size).toBe(0);
@@ -286,4 +301,39 @@ test('with no connection the fleet says so', async () => {
   expect(screen.getByTestId('fleet-offline')).toHaveTextContent(/The fleet needs a connection/);
   await tap('map-search');
   expect(await screen.findByTestId('state-offline')).toBeOnTheScreen();
+});
+
+test('a vehicle opened again while the server is slow shows its true age', async () => {
+  const { backend, moving } = addFleet();
+  await openApp({ as: 'operations', url: '/more' });
+  const open = () => act(() => router.push(`/vehicles/${moving.id}`));
+  open();
+  await wait(300);
+  await tap('page-back');
+  backend.clockOffsetMs = 10 * MINUTE_MS;
+  act(() => backend.send({ type: 'ready', serverTime: backend.now() }));
+  await wait();
+  const release = backend.script.holdNextReply('listVehicles');
+  sendPing(backend, moving, { eastM: 300 });
+  await wait();
+  open();
+  await wait(1200);
+  expect(screen.getByTestId('vehicle-age')).toHaveTextContent(/10 minutes ago/);
+  expect(screen.getByTestId('fleet-paused')).toBeOnTheScreen();
+  release();
+  await wait(300);
+  expect(screen.getByTestId('vehicle-age')).toHaveTextContent(/Just now/);
+  expect(screen.queryByTestId('fleet-paused')).toBeNull();
+});
+
+test('"Fit the fleet" leaves every pin clear of the counts and the tab bar', async () => {
+  const places = [DEPOT, offsetByMetres(DEPOT, 200, 9000)];
+  const moveTo = jest.fn();
+  const view = () => ({ camera: { ...DEPOT, zoom: 15 }, size: { width: 390, height: 844 } });
+  fitPlaces({ moveTo, view, fit: jest.fn() }, places, { top: 300, bottom: 100 });
+  const [camera] = moveTo.mock.lastCall;
+  const [south, north] = places.map((place) => 422 + screenOffset(place, camera, camera.zoom).y);
+  expect(north).toBeGreaterThan(300 + 20);
+  expect(south).toBeLessThan(844 - 100 - 20);
+  expect(south! - north!).toBeGreaterThan(300);
 });

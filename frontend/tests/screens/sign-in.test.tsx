@@ -65,6 +65,10 @@ test("the device's language applies until one is chosen, which then goes to the 
   await tap('language-el');
   expect(screen.getByText('Γλώσσα')).toBeOnTheScreen();
   expect(phone.backend.users.inspector.language).toBe('el');
+
+  await tap('more-sign-out');
+  await tap('confirm-yes');
+  expect(screen.getByTestId('sign-in-language')).toHaveTextContent(/Italiano/);
 });
 
 test('signing out asks first, then revokes the session', async () => {

@@ -29,8 +29,11 @@ export async function changePassword(
     .select('passwordHash')
     .where('id', '=', user.id)
     .executeTakeFirstOrThrow();
-  if (!(await passwordMatches(stored.passwordHash, change.current)))
-    throw problem('wrong_current_password');
+  // After a lost reply the phone sends the same change again, and the new password is by then the current one.
+  const isKnown =
+    (await passwordMatches(stored.passwordHash, change.current)) ||
+    (await passwordMatches(stored.passwordHash, change.new));
+  if (!isKnown) throw problem('wrong_current_password');
   await forgetAttempts(services, attempt);
 
   const passwordHash = await hashPassword(change.new);

@@ -8,6 +8,7 @@ import {
 import { defineKey } from '../cache/query-keys';
 import { defineRecords } from '../live/live-records';
 import { todayKey } from '../today/today';
+import { mySitesKey } from '../work-orders/my-sites';
 
 export const defectKey = defineKey<DefectDetail, [id: string]>('defect', 'recent');
 
@@ -34,6 +35,7 @@ export const defectRecords = defineRecords<Defect, DefectQuery, DefectDetail>({
   },
   otherCopies(client) {
     const { waiting, severe, failedRepairs } = client.getQueryData(todayKey())?.findings ?? {};
-    return [waiting, severe, failedRepairs].flatMap((card) => card?.items ?? []);
+    const ofMyOrders = client.getQueryData(mySitesKey())?.map(({ defect }) => defect) ?? [];
+    return [waiting, severe, failedRepairs].flatMap((card) => card?.items ?? []).concat(ofMyOrders);
   },
 });

@@ -1,6 +1,8 @@
 import {
   bearingDegrees,
+  distanceM,
   toPosition,
+  TRAIL_GAP_MS,
   type LatLng,
   type Trail,
   type TrailPoint,
@@ -46,6 +48,24 @@ export function stagesOf({ items, stops }: Trail): Stage[] {
     stage.points.push(point);
   });
   return stages;
+}
+
+/** Two fixes of a parked vehicle can differ by this much. */
+const GPS_WANDER_M = 50;
+
+/** How long a trail's gaps last, and the least that the vehicle must have driven in them. */
+export function gapsOf({ items }: Trail): { count: number; durationMs: number; distanceM: number } {
+  const gaps = { count: 0, durationMs: 0, distanceM: 0 };
+  items.forEach((point, index) => {
+    const before = items[index - 1];
+    if (!before || before.leg === point.leg) return;
+    const [silenceMs, movedM] = [timeOf(point) - timeOf(before), distanceM(before, point)];
+    gaps.count += 1;
+    gaps.durationMs += silenceMs;
+    // A gap with no silence is a jump of the GPS, which nobody drove.
+    if (silenceMs > TRAIL_GAP_MS && movedM > GPS_WANDER_M) gaps.distanceM += movedM;
+  });
+  return gaps;
 }
 
 /** Where the vehicle was. In a gap that is unknown, so it stays where it was last heard. */

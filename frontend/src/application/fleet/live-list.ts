@@ -12,8 +12,10 @@ const POLL_SECONDS = 15;
 export interface LiveListState<Item> {
   /** Undefined until the first reply. An item keeps its identity until it changes. */
   byId: ReadonlyMap<string, Item> | undefined;
-  /** The server's time that ages count to. It is frozen while events may be missed. */
+  /** The server's time that statuses are told by. It is frozen while events may be missed. */
   now: number;
+  /** What is shown is from an earlier visit, and the server is slow to replace it. */
+  isBehind: boolean;
   error: unknown;
 }
 
@@ -51,6 +53,7 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
     this.store = createStore<LiveListState<Item>>(() => ({
       byId: undefined,
       now: this.now,
+      isBehind: false,
       error: null,
     }));
     this.observer = new QueryObserver(session.queryClient, {
@@ -92,7 +95,10 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
   private start(): () => void {
     this.options.onWatchChange?.();
     let seconds = 0;
+    const itemsAtStart = this.items;
     const ticker = setInterval(() => {
+      if (this.items === itemsAtStart && !this.store.getState().isBehind)
+        this.store.setState({ isBehind: true });
       if (this.isCurrent) this.publish();
       // Behind a proxy that blocks sockets, this is all that keeps the list fresh.
       else if (++seconds % POLL_SECONDS === 0) void this.refetch();
@@ -120,6 +126,7 @@ export class LiveList<Item extends { id: string }, Update = unknown> {
     this.items = new Map(fetched.map((item) => [item.id, item]));
     this.isCurrent = this.session.connection.store.getState().live === 'live';
     this.now = this.session.now();
+    if (this.store.getState().isBehind) this.store.setState({ isBehind: false });
     this.receive(this.replay.end(this));
   }
 

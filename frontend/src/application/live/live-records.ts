@@ -1,4 +1,10 @@
-import { SECOND_MS, type Account, type LiveKind, type Page } from '@road-inspect/domain';
+import {
+  SECOND_MS,
+  toTimestamp,
+  type Account,
+  type LiveKind,
+  type Page,
+} from '@road-inspect/domain';
 import type {
   InfiniteQueryObserverOptions,
   Query,
@@ -128,12 +134,21 @@ export class LiveRecords<Item extends Versioned, Filter, Detail extends Item = I
     return this.kind.rules(filter, this.session.account.getState());
   }
 
-  /** A list as the phone can tell it with no connection: its loaded pages, then the other matches that it holds. */
-  select(filter: Filter, pages: CountedPage<Item>[] = [], saved?: readonly Item[]): Item[] {
+  /**
+   * A list as the phone can tell it alone: its loaded pages, with what has changed since they were
+   * fetched, and then the other matches that it holds.
+   */
+  select(filter: Filter, loaded: CountedPage<Item>[] = [], saved?: readonly Item[]): Item[] {
     const rules = this.rulesOf(filter);
-    const beyond = [...this.known(saved).values()].filter(
-      (item) => rules.matches(item) && pageFor(pages, item, rules) < 0,
-    );
+    const known = [...this.known(saved).values()];
+    const { queryClient, now } = this.session;
+    // The cache stamps its data by the phone's clock.
+    const ageMs =
+      Date.now() - (queryClient.getQueryState(this.kind.listKey(filter))?.dataUpdatedAt ?? 0);
+    const fetchedAt = toTimestamp(now() - ageMs);
+    const changed = known.filter(({ updatedAt = '' }) => updatedAt > fetchedAt);
+    const { pages } = patchList(loaded, loaded.length > 0 ? changed : [], rules);
+    const beyond = known.filter((item) => rules.matches(item) && pageFor(pages, item, rules) < 0);
     return rowsOfPages([...pages, { items: beyond.sort(rules.compare), nextCursor: null }]);
   }
 

@@ -2,6 +2,7 @@
 export interface Versioned {
   id: string;
   version?: number;
+  updatedAt?: string;
 }
 
 /** Zero for no record. */

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import {
   asMapFilter,
   boundsOf,
@@ -20,9 +19,11 @@ import {
   type Tile,
   type ViewSize,
 } from '@road-inspect/domain';
+import { LRUCache } from 'lru-cache';
 import { newerOf } from '../live/versions';
+import { catchUpPins } from './catch-up-pins';
 import { cellPatch, pinPatch, refetchCells } from './defect-patches';
-import { TileCache, type TilePatch } from './tile-cache';
+import { TileCache, type TilePatch, type TileSet } from './tile-cache';
 import { assetTiles, defectTiles, roadTiles, type TileApi } from './tile-sets';
 import type { TileStore } from './tile-store';
 
@@ -47,6 +48,7 @@ export class MapTiles {
     private readonly api: TileApi,
     private readonly store: TileStore,
     private readonly now: () => number,
+    private readonly knownDefects: () => Iterable<Defect> = () => [],
   ) {
     this.roads = new TileCache(roadTiles(api), store, now);
     this.condition = new TileCache(roadTiles(api, true), store, now);
@@ -54,7 +56,10 @@ export class MapTiles {
   }
 
   defects(filter: DefectFilter): TileCache<DefectTile> {
-    const set = defectTiles(this.api, filter);
+    const set: TileSet<DefectTile> = {
+      ...defectTiles(this.api, filter),
+      catchUp: (held) => catchUpPins(held, this.knownDefects(), asMapFilter(filter)),
+    };
     const held = this.byFilter.get(set.name) ?? {
       filter: asMapFilter(filter),
       cache: new TileCache(set, this.store, this.now),
@@ -111,6 +116,10 @@ export class MapTiles {
         ),
       ),
     );
+  }
+
+  catchUp(): void {
+    for (const { cache } of this.byFilter.values()) cache.catchUp();
   }
 
   /** Events may have been missed. What is on screen stays until its replacement arrives. */

@@ -21,6 +21,7 @@ export const mapTilesOf = perSession((session) => {
     session.api,
     tileStoreIn(recent, savedTilesFolder(session)),
     session.now,
+    () => defectRecords(session).known().values(),
   );
   const firstCheckAt = Date.now() + FIRST_CHECK_AFTER_MS;
   let check: ReturnType<typeof setTimeout> | undefined;
@@ -29,6 +30,7 @@ export const mapTilesOf = perSession((session) => {
     defectRecords(session).onChange((defects) =>
       tiles.defectsChanged(defects, session.connection.store.getState().live === 'live'),
     ),
+    defectRecords(session).saved.subscribe(() => tiles.catchUp()),
     session.live.on('recount', (recounts) => tiles.defectsRecounted(recounts)),
     assetRecords(session).onChange((assets) => tiles.assetsChanged(assets)),
     session.live.on('stale', () => {

@@ -1,7 +1,8 @@
-import { LRUCache } from 'lru-cache';
 import { TILE_ZOOMS, type Tile, type TileKind } from '@road-inspect/domain';
 import debounce from 'lodash.debounce';
+import { LRUCache } from 'lru-cache';
 import { Replay } from '../live/replay';
+import { PHONE_COPY_AFTER_MS } from '../live/server-or-phone';
 import { logError } from '../log';
 import { tileName, type StoredTile, type TileStore } from './tile-store';
 
@@ -18,6 +19,8 @@ export interface TileSet<Content> {
   isComplete?(content: Content): boolean;
   /** Brings a tile that an earlier release stored up to date. */
   upgrade?(stored: Content): Content;
+  /** Applies what the phone has heard since the tile was stored. */
+  catchUp?(held: HeldTile<Content>): Content;
   /** With no connection, makes a tile that was never fetched from those of another set. */
   fallback?: { name: string; adapt(content: Content): Content | null };
 }
@@ -112,6 +115,13 @@ export class TileCache<Content> {
     if (hasChanged) this.announce();
   }
 
+  /** For when the phone's own records have arrived after some tiles were read from the store. */
+  catchUp(): void {
+    for (const entry of this.entries.values())
+      if (entry.held && entry.state !== 'fresh') entry.held = this.caughtUp(entry.held);
+    this.announce();
+  }
+
   markAllStale(): void {
     for (const entry of this.entries.values()) {
       if (entry.state === 'loading') this.replay.add([() => null], entry);
@@ -164,16 +174,19 @@ export class TileCache<Content> {
     entry.state = 'loading';
     this.replay.begin(entry);
     const restoring = entry.held ? undefined : this.restore(entry, [entry.tile]);
+    const patience = setTimeout(
+      () => void this.restoreAnything(entry, restoring),
+      PHONE_COPY_AFTER_MS,
+    );
     try {
       const content = await this.set.fetch(entry.tile);
       if (this.entries.peek(keyOf(entry.tile)) === entry) this.accept(entry, content);
     } catch (error) {
       logError('fetch a tile', error);
-      await restoring;
-      if (!entry.held) await this.restore(entry, this.ancestors(entry.tile).slice(1));
-      if (!entry.held) await this.restoreFallback(entry);
+      await this.restoreAnything(entry, restoring);
       entry.state = 'failed';
     }
+    clearTimeout(patience);
     this.replay.end(entry);
     this.announce();
   }
@@ -211,13 +224,21 @@ export class TileCache<Content> {
       const content = stored && from.adapt(this.set.upgrade?.(stored.content) ?? stored.content);
       if (entry.held) return;
       if (!stored || content === null) continue;
-      entry.held = { tile, content, savedAt: stored.savedAt };
+      entry.held = this.caughtUp({ tile, content, savedAt: stored.savedAt });
       return this.announce();
     }
   }
 
-  private async restoreFallback(entry: Entry<Content>): Promise<void> {
-    if (this.set.fallback) await this.restore(entry, this.ancestors(entry.tile), this.set.fallback);
+  /** While the server gives no answer: a larger tile around this one, or one made from another set. */
+  private async restoreAnything(entry: Entry<Content>, restoring?: Promise<void>): Promise<void> {
+    await restoring;
+    const { fallback } = this.set;
+    if (!entry.held) await this.restore(entry, this.ancestors(entry.tile).slice(1));
+    if (!entry.held && fallback) await this.restore(entry, this.ancestors(entry.tile), fallback);
+  }
+
+  private caughtUp(held: HeldTile<Content>): HeldTile<Content> {
+    return { ...held, content: this.set.catchUp?.(held) ?? held.content };
   }
 
   private write({ held }: Entry<Content>): void {

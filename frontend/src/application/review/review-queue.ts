@@ -7,9 +7,11 @@ import {
 } from '@road-inspect/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { defectRecords } from '../defects/defect-records';
+import { PHONE_COPY_AFTER_MS } from '../live/server-or-phone';
 import { newerOf } from '../live/versions';
 import type { Session } from '../session/session';
 import { stopAll } from '../stop-all';
+import { isNoAnswer } from '../unreachable';
 import { sendReviewStep } from './send-review-step';
 
 const PAGE_ROWS = 30;
@@ -44,6 +46,8 @@ export interface ReviewState {
   hasMore: boolean;
   loadError: unknown;
   news: ReviewNews | null;
+  /** The user's last decision, whatever has been in the news since. */
+  undoable: Decision | null;
 }
 
 /** Pending findings one after another. A decision is sent at once, and the next shows without waiting for it. */
@@ -59,8 +63,12 @@ export class ReviewQueue {
     hasMore: true,
     loadError: null,
     news: null,
+    undoable: null,
   }));
-  private readonly decided = new Set<string>();
+  private readonly decided = new Map<string, Decision>();
+  /** Findings that left by a decision made elsewhere, and whether it was this user's. */
+  private readonly passedOver = new Map<string, { isOwn: boolean }>();
+  private readonly confirmed = new Set<string>();
   /** The last request about each finding, which a later one must wait for. */
   private readonly requests = new Map<string, Promise<unknown>>();
   private cursor: string | undefined;
@@ -106,29 +114,35 @@ export class ReviewQueue {
       upcoming,
       sending: sending + 1,
       news: { kind: 'decided', decision },
+      undoable: decision,
     }));
-    this.inOrder(id, () => sendReviewStep(this.session, id, verdict))
+    this.inOrder(id, () =>
+      sendReviewStep(this.session, id, verdict).then(() => this.confirmed.add(id)),
+    )
       .catch((error: unknown) => this.revert(decision, error))
       .finally(() => this.store.setState(({ sending }) => ({ sending: sending - 1 })));
     this.refill();
     return true;
   }
 
+  /** The finding comes back when its record does. */
   async undo(): Promise<void> {
-    const { news } = this.store.getState();
-    if (news?.kind !== 'decided') return;
-    const { decision } = news;
+    const decision = this.store.getState().undoable;
+    if (!decision) return;
     const { id } = decision.defect;
-    this.store.setState({ news: null });
+    this.store.setState({ news: null, undoable: null });
     try {
-      const defect = await this.inOrder(id, async () =>
-        this.decided.has(id) ? sendReviewStep(this.session, id, { action: 'undone' }) : null,
+      await this.inOrder(
+        id,
+        async () => this.decided.has(id) && sendReviewStep(this.session, id, { action: 'undone' }),
       );
-      if (!defect) return;
-      this.count(decision, -1);
-      this.store.setState(({ upcoming }) => ({ upcoming: [defect, ...upcoming] }));
     } catch (error) {
-      this.store.setState({ news: { kind: 'failed', error } });
+      // The reply can be lost while the event gets through.
+      if (!this.decided.has(id)) return;
+      this.store.setState(({ undoable }) => ({
+        news: { kind: 'failed', error },
+        undoable: undoable ?? (isNoAnswer(error) ? decision : null),
+      }));
       this.onFailure(error);
     }
   }
@@ -159,10 +173,16 @@ export class ReviewQueue {
     return result;
   }
 
-  private count({ defect, verdict: { action } }: Decision, step: 1 | -1): void {
-    if (step === 1) this.decided.add(defect.id);
-    else this.decided.delete(defect.id);
-    this.store.setState((state) => ({ ...state, [action]: state[action] + step }));
+  private count(decision: Decision, step: 1 | -1): void {
+    const { id } = decision.defect;
+    const { action } = decision.verdict;
+    if (step === 1) this.decided.set(id, decision);
+    else this.decided.delete(id);
+    this.store.setState((state) => ({
+      ...state,
+      [action]: state[action] + step,
+      undoable: state.undoable === decision ? null : state.undoable,
+    }));
   }
 
   /** Requeues a finding whose decision was lost, unless the server refused it for good. */
@@ -178,9 +198,16 @@ export class ReviewQueue {
   }
 
   private follow(records: Defect[]): void {
+    for (const record of records.filter(awaitsReview)) this.takeBack(record);
     const changed = new Map(records.map((record) => [record.id, record]));
     const { upcoming, skipped } = this.store.getState();
     if (![...upcoming, ...skipped].some(({ id }) => changed.has(id))) return;
+    const { id: userId } = this.session.account.getState().user;
+    for (const { id } of [...upcoming, ...skipped]) {
+      const record = changed.get(id);
+      if (record && !awaitsReview(record))
+        this.passedOver.set(id, { isOwn: record.decidedBy === userId });
+    }
     const stillPending = (rows: Defect[]): Defect[] =>
       rows.map((row) => changed.get(row.id) ?? row).filter(awaitsReview);
     this.store.setState({ upcoming: stillPending(upcoming), skipped: stillPending(skipped) });
@@ -193,6 +220,35 @@ export class ReviewQueue {
     this.refill();
   }
 
+  /** Requeues a finding whose decision was taken back, on any screen. A colleague's does not swap the photo. */
+  private takeBack(defect: Defect): void {
+    const decision = this.decided.get(defect.id);
+    // A decision that is still on its way has not been taken back.
+    const isUndone = decision && this.confirmed.delete(defect.id);
+    const passed = this.passedOver.get(defect.id);
+    if (!isUndone && !passed) return;
+    this.passedOver.delete(defect.id);
+    if (isUndone) this.count(decision, -1);
+    this.store.setState(({ upcoming, news }) => {
+      const others = upcoming.filter(({ id }) => id !== defect.id);
+      others.splice(passed?.isOwn === false ? 1 : 0, 0, defect);
+      return {
+        upcoming: others,
+        news: passed?.isOwn === false && news?.kind !== 'passedOver' ? news : null,
+      };
+    });
+  }
+
+  /** With no answer from the server, the findings that the phone holds can at least be looked through. */
+  private showPhoneCopies(): void {
+    const { upcoming, skipped } = this.store.getState();
+    const taken = new Set([...upcoming, ...skipped].map(({ id }) => id));
+    const held = defectRecords(this.session)
+      .select(this.query)
+      .filter(({ id }) => !taken.has(id) && !this.decided.has(id));
+    if (held.length > 0) this.store.setState({ upcoming: [...upcoming, ...held] });
+  }
+
   private refill(): void {
     const { upcoming, hasMore } = this.store.getState();
     if (hasMore && !this.loading && upcoming.length < REFILL_BELOW) void this.loadPage();
@@ -202,6 +258,10 @@ export class ReviewQueue {
     const request = (this.loading = new AbortController());
     const { cursor } = this;
     const cache = defectRecords(this.session);
+    const fallBack = (): void => {
+      if (!cursor && !request.signal.aborted) this.showPhoneCopies();
+    };
+    const patience = setTimeout(fallBack, PHONE_COPY_AFTER_MS);
     this.store.setState({ loadError: null });
     try {
       const page = await this.session.api.listDefects(
@@ -228,7 +288,10 @@ export class ReviewQueue {
     } catch (loadError) {
       if (request.signal.aborted) return;
       this.loading = null;
+      if (isNoAnswer(loadError)) fallBack();
       this.store.setState({ loadError });
+    } finally {
+      clearTimeout(patience);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Bounds, type Defect } from '@road-inspect/domain';
+import { MINUTE_MS, SECOND_MS, type Bounds, type Defect } from '@road-inspect/domain';
 import debounce from 'lodash.debounce';
 import pLimit from 'p-limit';
 import { z } from 'zod';
@@ -48,8 +48,9 @@ export class SavedAreas {
   private readonly unwritten = new Set<string>();
   private readonly writeChangesSoon = debounce(
     () => void this.inOrder(() => this.writeChanges()),
-    MINUTE_MS / 6,
-    { maxWait: MINUTE_MS },
+    10 * SECOND_MS,
+    // The first change is written at once, since the app may be closed right after a decision.
+    { leading: true, maxWait: MINUTE_MS },
   );
   private downloading = new AbortController();
   private readonly limit = pLimit(1);

@@ -13,11 +13,33 @@ export function syncLanguage(session: Session, preferences: PreferenceStore): vo
         // Tried again when the account is next fetched, as it is on each reconnect.
         logged('save the language'),
       );
-    } else if (accountLanguage && (isLanguageUnsent || language !== accountLanguage)) {
+    } else if (isLanguageUnsent || language !== accountLanguage) {
       preferences.setState({ language: accountLanguage, isLanguageUnsent: false });
     }
   }
+  const { isLanguageUnsent, unsentLanguages } = preferences.getState();
+  const { [session.owner]: ownUnsent, ...others } = unsentLanguages;
+  // A choice just made on the sign-in screen is the newer one.
+  if (ownUnsent)
+    preferences.setState({
+      unsentLanguages: others,
+      ...(!isLanguageUnsent && { language: ownUnsent, isLanguageUnsent: true }),
+    });
   session.onEnd(preferences.subscribe(reconcile));
   session.onEnd(session.account.subscribe(reconcile));
   reconcile();
+}
+
+/** The next person on a shared phone starts from the device's language. `keepsShown` leaves a refusal readable. */
+export function releaseLanguage(
+  { owner }: Session,
+  preferences: PreferenceStore,
+  keepsShown: boolean,
+): void {
+  preferences.setState(({ language, isLanguageUnsent, unsentLanguages }) => ({
+    language: keepsShown ? language : null,
+    isLanguageUnsent: false,
+    unsentLanguages:
+      language && isLanguageUnsent ? { ...unsentLanguages, [owner]: language } : unsentLanguages,
+  }));
 }

@@ -4,6 +4,7 @@ import { rowsOfPages } from '../live/patch-list';
 import { logged } from '../log';
 import type { Session } from '../session/session';
 import { stopAll } from '../stop-all';
+import { mySitesKey, storeSites } from './my-sites';
 import { MY_OPEN_ORDERS, myTimelinesKey, orderRecords } from './order-records';
 import { fetchTimeline, isWholeTimeline } from './timeline';
 
@@ -40,9 +41,10 @@ async function storeDetails(
     records.flatMap((record) => record?.photos ?? []),
     signal,
   );
+  await storeSites(session, orders, signal);
 }
 
-/** Keeps the user's open orders on the phone, with their timelines and thumbnails, opened or not. */
+/** Keeps the user's open orders on the phone, with their timelines, thumbnails and defects, opened or not. */
 export function keepMyOrdersOnPhone(session: Session): () => void {
   const { queryClient } = session;
   const orders = new InfiniteQueryObserver(queryClient, {
@@ -50,16 +52,15 @@ export function keepMyOrdersOnPhone(session: Session): () => void {
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
-  // Observed only so that the cache never drops it as unused.
-  const timelines = new QueryObserver(queryClient, {
-    queryKey: myTimelinesKey(),
-    queryFn: skipToken,
-  });
+  // Observed only so that the cache never drops them as unused.
+  const kept = [myTimelinesKey(), mySitesKey()].map(
+    (queryKey) => new QueryObserver(queryClient, { queryKey, queryFn: skipToken }),
+  );
 
   let storing = new AbortController();
   return stopAll(
     () => storing.abort(),
-    timelines.subscribe(() => undefined),
+    ...kept.map((observer) => observer.subscribe(() => undefined)),
     orders.subscribe(({ data, isSuccess, isFetching }) => {
       if (!isSuccess || isFetching) return;
       storing.abort();

@@ -8,10 +8,21 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { isNoAnswer } from '@/src/application/unreachable';
 import { useApiMutation } from '@/src/hooks/use-api-mutation';
 import { useForm } from '@/src/hooks/use-form';
+import { useSession } from '@/src/hooks/use-session';
 import { space } from '@/src/theme';
-import { Button, Column, EmptyState, ErrorNotice, goBack, Page, PasswordField } from '../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorNotice,
+  goBack,
+  Notice,
+  Page,
+  PasswordField,
+} from '../ui';
 
 const ENTRIES = ['current', 'new', 'confirm'] as const;
 const RULES = { length: MIN_PASSWORD_LENGTH };
@@ -37,6 +48,7 @@ function PasswordChanged(): ReactNode {
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
+  const { connection } = useSession();
   const form = useForm(
     { current: '', new: '', confirm: '' },
     {
@@ -50,6 +62,8 @@ export function ChangePasswordScreen(): ReactNode {
   );
   const change = useApiMutation('changePassword', {
     onError: (error) => isProblem(error, 'wrong_current_password') && form.focus('current'),
+    // The server takes the same change twice, so one lost reply need not trouble the user.
+    retry: (failures, error) => failures < 1 && isNoAnswer(error) && connection.online,
     // The passwords leave memory with the screen.
     gcTime: 0,
   });
@@ -64,9 +78,18 @@ export function ChangePasswordScreen(): ReactNode {
   if (change.isSuccess) return <PasswordChanged />;
   const footer = (
     <>
-      <ErrorNotice
-        error={isProblem(change.error, 'wrong_current_password') ? null : change.error}
-      />
+      {isNoAnswer(change.error) ? (
+        <Notice
+          tone="warning"
+          icon="wifi-off"
+          message={t('account.password.unconfirmed')}
+          testID="password-unconfirmed"
+        />
+      ) : (
+        <ErrorNotice
+          error={isProblem(change.error, 'wrong_current_password') ? null : change.error}
+        />
+      )}
       <Button
         label={t('account.password.submit')}
         status={change.isPending ? 'pending' : 'idle'}

@@ -1,3 +1,4 @@
+import { lastDayOfAccess } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,9 @@ export function ProfileScreen(): ReactNode {
         {organization.accessEndsAt !== null && (
           <Fact
             label={t('account.profile.accessEnds')}
-            value={format.dateTime(organization.accessEndsAt)}
+            value={format.calendarDate(
+              lastDayOfAccess(organization.accessEndsAt, organization.timeZone),
+            )}
           />
         )}
       </Card>

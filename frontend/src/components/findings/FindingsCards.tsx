@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { totalValues } from '@/src/hooks/defects/use-defect-words';
+import { useDoneToday } from '@/src/hooks/today/use-done-today';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { DefectLink } from '../defects/DefectCard';
@@ -120,7 +121,7 @@ export function FailedRepairsCard({ today }: { today: Today }): ReactNode {
 export function DoneTodayCard({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const done = today.findings?.done;
+  const done = useDoneToday(today);
   if (!done) return null;
   const count = DONE_KINDS.reduce((sum, kind) => sum + done[kind], 0);
   return (

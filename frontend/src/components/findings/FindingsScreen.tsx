@@ -16,10 +16,11 @@ import { useAccount } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { sizes } from '@/src/theme';
 import { DefectCard } from '../defects/DefectCard';
-import { EmptyState, FilterChips, IconButton, ListPage, Notice, Segmented } from '../ui';
+import { EmptyState, FilterChips, IconButton, ListPage, Segmented } from '../ui';
 import { activeFilters } from './active-filters';
 import { FindingsFilterSheet } from './FindingsFilterSheet';
 import { FindingsOverlay } from './FindingsOverlay';
+import { PartialListNotice } from './PartialListNotice';
 import { PositionNotice } from './PositionNotice';
 import { useListHold } from './use-list-hold';
 
@@ -61,14 +62,7 @@ export function FindingsScreen(): ReactNode {
       />
       <FilterChips active={active} onChange={changeFilter} testID="findings-chip" />
       {needsPosition(filter) && <PositionNotice />}
-      {isPartial && (
-        <Notice
-          tone="warning"
-          icon="wifi-off"
-          message={t('findings.partial')}
-          testID="findings-partial"
-        />
-      )}
+      {isPartial && <PartialListNotice filter={filter} onChange={changeFilter} />}
     </>
   );
 

@@ -1,5 +1,5 @@
 import type { Vehicle, VehicleStatus } from '@road-inspect/domain';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePicked, type Watched } from '@/src/hooks/fleet/use-live-list';
@@ -10,11 +10,14 @@ import { Button, Column, IconButton, Notice, Row } from '../ui';
 import { LivePause } from './LivePause';
 import { StatusFilter } from './StatusFilter';
 
+const USUAL_HEIGHT = 64;
+
 interface FleetHeaderProps {
   vehicles: Watched<Vehicle>;
   status: VehicleStatus | undefined;
   onStatusChange(status: VehicleStatus | undefined): void;
-  onShowAll(): void;
+  /** Is given the height that the header covers. */
+  onShowAll(height: number): void;
 }
 
 /** Over the map: the counts that filter it, or why there are none. */
@@ -28,6 +31,7 @@ export function FleetHeader({
   const errorText = useErrorText();
   const styles = useStyles();
   const online = useOnline();
+  const height = useRef(USUAL_HEIGHT);
   const { size, error } = usePicked(vehicles, ({ byId, error }) => ({ size: byId?.size, error }));
 
   function notice(): ReactNode {
@@ -57,7 +61,10 @@ export function FleetHeader({
   }
 
   return (
-    <>
+    <Column
+      pointerEvents="box-none"
+      onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
+    >
       {size ? (
         <Row>
           <Column fill>
@@ -67,13 +74,13 @@ export function FleetHeader({
             kind="floating"
             icon="maximize"
             label={t('fleet.showAll')}
-            onPress={onShowAll}
+            onPress={() => onShowAll(height.current)}
             testID="fleet-show-all"
           />
         </Row>
       ) : null}
       <View style={styles.ground}>{notice()}</View>
-    </>
+    </Column>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePicked, type Watched } from '@/src/hooks/fleet/use-live-list';
-import { useFormat } from '@/src/hooks/use-format';
 import { useLiveState } from '@/src/hooks/use-session';
 import { Notice } from '../ui';
+import { useFleetWords } from './use-fleet-words';
 
 /** Says that a list is not updating, and since when. Nothing while it is live. */
 export function LivePause<Item extends { id: string }>({
@@ -12,17 +12,17 @@ export function LivePause<Item extends { id: string }>({
   list: Watched<Item>;
 }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const words = useFleetWords();
   const isLinkDown = useLiveState() === 'paused';
-  const pausedAt = usePicked(list, ({ byId, now, error }) =>
-    byId && (isLinkDown || error) ? now : null,
+  const pausedAt = usePicked(list, ({ byId, now, error, isBehind }) =>
+    byId && (isLinkDown || error || isBehind) ? now : null,
   );
   if (pausedAt === null) return null;
   return (
     <Notice
       tone="warning"
       icon="pause-circle"
-      message={t('fleet.paused', { time: format.time(pausedAt) })}
+      message={t('fleet.paused', { time: words.clock(pausedAt) })}
       testID="fleet-paused"
     />
   );

@@ -1,6 +1,7 @@
-import { vehicleStatusOf, type VehiclePosition } from '@road-inspect/domain';
+import { SECOND_MS, vehicleStatusOf, type VehiclePosition } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '@/src/hooks/use-now';
 import { AppText, FigureStrip } from '../ui';
 import { useFleetWords } from './use-fleet-words';
 
@@ -16,6 +17,8 @@ export function VehicleFigures({
 }): ReactNode {
   const { t } = useTranslation();
   const words = useFleetWords();
+  // `now` stands still while updates are paused, and an age must not.
+  const trueNow = useNow(SECOND_MS);
   if (!lastPing) return <AppText tone="secondary">{t('fleet.neverReportedHint')}</AppText>;
   const status = vehicleStatusOf(lastPing, now);
   const speedLabel =
@@ -30,7 +33,7 @@ export function VehicleFigures({
           : []),
         {
           label: t('fleet.lastUpdate'),
-          value: words.age(lastPing.recordedAt, now),
+          value: words.age(lastPing.recordedAt, trueNow),
           testID: 'vehicle-age',
         },
       ]}

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { gapsOf } from '@/src/application/fleet/journey';
 import {
   useDevices,
   useLiveItem,
@@ -14,13 +15,13 @@ import {
 import { useTrail } from '@/src/hooks/fleet/use-trail';
 import { useFormat } from '@/src/hooks/use-format';
 import { space } from '@/src/theme';
-import { LiveDeviceCard } from './devices/DeviceCard';
 import { SimulatedTag } from '../accounts/SimulatedTag';
 import {
-  EmptyState,
+  AppText,
   Button,
   Card,
   Column,
+  EmptyState,
   Fact,
   Notice,
   Page,
@@ -29,6 +30,7 @@ import {
   Row,
   Section,
 } from '../ui';
+import { LiveDeviceCard } from './devices/DeviceCard';
 import { LivePause } from './LivePause';
 import { TrailCard } from './TrailCard';
 import { useFleetWords } from './use-fleet-words';
@@ -42,7 +44,10 @@ function LiveHeading({ vehicles, id }: { vehicles: Watched<Vehicle>; id: string 
   const { item: vehicle, now } = useLiveItem(vehicles, id);
   if (!vehicle) return null;
   const status = (
-    <VehicleStatusTag status={vehicleStatusOf(vehicle.lastPing, now)} testID="vehicle-status" />
+    // In a box of its own, so that a long name wraps and the tag does not.
+    <Row>
+      <VehicleStatusTag status={vehicleStatusOf(vehicle.lastPing, now)} testID="vehicle-status" />
+    </Row>
   );
   return (
     <Column gap={space.md}>
@@ -61,12 +66,13 @@ function TrailTotals({ trail }: { trail: Trail }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useFleetWords();
-  const gaps = new Set(trail.items.map(({ leg }) => leg)).size - 1;
+  const gaps = gapsOf(trail);
+  const distance = format.distance(trail.distanceM + gaps.distanceM);
   return (
     <Card testID="trail-totals">
       <Fact
         label={t('fleet.trail.distance')}
-        value={format.distance(trail.distanceM)}
+        value={gaps.distanceM > 0 ? t('fleet.trail.atLeast', { distance }) : distance}
         testID="trail-distance"
       />
       <Fact label={t('fleet.trail.drivingTime')} value={words.length(trail.drivingMs)} />
@@ -76,7 +82,15 @@ function TrailTotals({ trail }: { trail: Trail }): ReactNode {
         value={format.number(trail.stops.length)}
         testID="trail-stops"
       />
-      <Fact label={t('fleet.trail.gaps')} value={format.number(gaps)} testID="trail-gaps" />
+      <Fact label={t('fleet.trail.gaps')} value={format.number(gaps.count)} testID="trail-gaps" />
+      {gaps.distanceM > 0 && (
+        <AppText variant="small" tone="warning" testID="trail-gap-note">
+          {t('fleet.trail.gapNote', {
+            length: words.length(gaps.durationMs),
+            distance: format.distance(gaps.distanceM),
+          })}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -87,6 +87,7 @@ export function VehiclesScreen(): ReactNode {
   const params = useLocalSearchParams<{ opens?: string }>();
   const { filter, setFilter, change, search } = useUrlFilter(filterSchema);
   const { status, q = '' } = filter;
+  const mayMonitor = useMay('monitor_fleet');
   const matches = useMemo(() => matcherFor(q), [q]);
   const vehicles = useVehicles();
   const ids = usePicked(
@@ -115,7 +116,11 @@ export function VehiclesScreen(): ReactNode {
       renderItem={(id) => <LiveVehicleRow vehicles={vehicles} id={id} onOpen={onOpen} />}
       controls={
         <>
-          <SearchField label={t('fleet.search')} {...search} testID="vehicles-search" />
+          <SearchField
+            label={t(mayMonitor ? 'fleet.search' : 'fleet.searchByName')}
+            {...search}
+            testID="vehicles-search"
+          />
           <StatusFilter
             vehicles={vehicles}
             value={status}

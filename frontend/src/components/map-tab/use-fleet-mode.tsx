@@ -2,6 +2,7 @@ import { vehicleStatusOf, type VehiclePosition, type VehicleStatus } from '@road
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapSource } from '@/src/application/map/map-source';
 import { cameraAbovePanel, isBehindPanel } from '@/src/application/map/selection';
 import { usePicked, useVehicles } from '@/src/hooks/fleet/use-live-list';
@@ -16,11 +17,14 @@ import { FleetLegend } from '../fleet/FleetLegend';
 import { useTrailSources } from '../fleet/use-trail-sources';
 import { VehiclePanel } from '../fleet/VehiclePanel';
 import type { MapHandle } from '../map/MapCanvas';
+import { useTabBarRoom } from '../shell/FloatingTabBar';
 import type { MapModeParts } from './map-mode';
 
 const FOLLOW_ZOOM = 15;
 const CROWDED_FLEET = 150;
-const HEADROOM = 0.25;
+/** The Defects / Fleet switch above the counts, and the round buttons above the tab bar. */
+const SWITCH_HEIGHT = 72;
+const BUTTONS_HEIGHT = 120;
 
 export interface FleetModeOptions {
   isActive: boolean;
@@ -32,6 +36,8 @@ export interface FleetModeOptions {
 export function useFleetMode({ isActive, map, vehicleId }: FleetModeOptions): MapModeParts {
   const theme = useTheme();
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const tabBarRoom = useTabBarRoom();
   const vehicles = useVehicles(isActive);
   const [status, setStatus] = useState<VehicleStatus>();
   const [selection, setSelection] = useState<{ id: string; isFollowing: boolean } | null>(null);
@@ -79,14 +85,14 @@ export function useFleetMode({ isActive, map, vehicleId }: FleetModeOptions): Ma
       held && held.isFollowing !== isFollowing ? { ...held, isFollowing } : held,
     );
 
-  function showAll(): void {
+  function showAll(headerHeight: number): void {
     const { byId, now } = vehicles.store.getState();
     const positions = [...(byId?.values() ?? [])].flatMap(({ lastPing }) => lastPing ?? []);
     setSelection(null);
     fitPlaces(
       map.current,
       positions.filter((position) => !status || vehicleStatusOf(position, now) === status),
-      HEADROOM,
+      { top: insets.top + SWITCH_HEIGHT + headerHeight, bottom: tabBarRoom + BUTTONS_HEIGHT },
     );
   }
 

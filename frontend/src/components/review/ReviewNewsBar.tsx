@@ -2,7 +2,7 @@ import { SECOND_MS, UNDO_WINDOW_MS } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Decision, ReviewNews, ReviewQueue } from '@/src/application/review/review-queue';
+import type { Decision, ReviewQueue, ReviewState } from '@/src/application/review/review-queue';
 import { decidedText, useRefusalText } from '@/src/hooks/defects/use-defect-words';
 import { useNow } from '@/src/hooks/use-now';
 import { useOnline } from '@/src/hooks/use-session';
@@ -37,15 +37,29 @@ function Line({
   );
 }
 
+function UndoButton({ decision, onUndo }: { decision: Decision; onUndo: () => void }): ReactNode {
+  const { t } = useTranslation();
+  if (useNow(SECOND_MS) - decision.at >= UNDO_WINDOW_MS) return null;
+  return (
+    <Button
+      compact
+      kind="tinted"
+      icon="corner-up-left"
+      label={t('defects.undo')}
+      onPress={onUndo}
+      testID="review-undo"
+    />
+  );
+}
+
 function LastDecision({
-  decision: { defect, verdict, at },
-  onUndo,
+  decision: { defect, verdict },
+  children,
 }: {
   decision: Decision;
-  onUndo: () => void;
+  children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const canUndo = useNow(SECOND_MS) - at < UNDO_WINDOW_MS;
   const isValidated = verdict.action === 'validated';
   const type = t(`terms.defectType.${(isValidated && verdict.type) || defect.type}`);
   return (
@@ -54,16 +68,7 @@ function LastDecision({
       tone={isValidated ? 'live' : 'muted'}
       message={t(`review.last.${verdict.action}`, { type })}
     >
-      {canUndo && (
-        <Button
-          compact
-          kind="tinted"
-          icon="corner-up-left"
-          label={t('defects.undo')}
-          onPress={onUndo}
-          testID="review-undo"
-        />
-      )}
+      {children}
     </Line>
   );
 }
@@ -71,16 +76,19 @@ function LastDecision({
 /** What last happened. It keeps its height when there is nothing to say, so the photo never jumps. */
 export function ReviewNewsBar({
   queue,
-  news,
+  state: { news, undoable },
   currentId,
 }: {
   queue: ReviewQueue;
-  news: ReviewNews | null;
+  state: ReviewState;
   currentId: string | undefined;
 }): ReactNode {
   const { t } = useTranslation();
   const refusalText = useRefusalText();
   const online = useOnline();
+  const undo = undoable && online && (
+    <UndoButton decision={undoable} onUndo={() => void queue.undo()} />
+  );
   if (news?.kind === 'failed') {
     const { decision } = news;
     return (
@@ -89,7 +97,7 @@ export function ReviewNewsBar({
         tone="danger"
         message={t('review.notSaved', { reason: refusalText(news.error) })}
       >
-        {decision && decision.defect.id === currentId && online && (
+        {decision && decision.defect.id === currentId && online ? (
           <Button
             compact
             kind="tinted"
@@ -98,23 +106,30 @@ export function ReviewNewsBar({
             onPress={() => queue.decide(decision.defect.id, decision.verdict)}
             testID="review-retry"
           />
+        ) : (
+          undo
         )}
       </Line>
     );
   }
   if (!online)
     return <Line icon="wifi-off" tone="warning" message={t('defects.needsConnection')} />;
-  if (news?.kind === 'decided')
-    return <LastDecision decision={news.decision} onUndo={() => void queue.undo()} />;
+  if (news?.kind === 'decided') return <LastDecision decision={news.decision}>{undo}</LastDecision>;
   if (news)
     return (
       <Line
         icon="users"
         tone="info"
         message={decidedText(t, news.defect.status, news.defect.decidedByName)}
-      />
+      >
+        {undo}
+      </Line>
     );
-  return currentId ? <Line icon="info" tone="muted" message={t('review.hint')} /> : null;
+  return currentId ? (
+    <Line icon="info" tone="muted" message={t('review.hint')}>
+      {undo}
+    </Line>
+  ) : null;
 }
 
 const styles = StyleSheet.create({ line: { minHeight: sizes.target } });

@@ -72,7 +72,7 @@ export function ReviewScreen(): ReactNode {
 
   const footer = (defect || isFinished || state.news) && (
     <>
-      <ReviewNewsBar queue={queue} news={state.news} currentId={defect?.id} />
+      <ReviewNewsBar queue={queue} state={state} currentId={defect?.id} />
       {defect && (
         <DecisionButtons
           key={defect.id}

@@ -41,8 +41,11 @@ function useAccessBanner(): Banner | null {
     testID: 'banner-access',
     icon: 'clock',
     tone: 'warning',
-    title: t('account.access.endsIn', { count: reminder.daysLeft }),
-    hint: t('account.access.hint', { date: format.date(reminder.endsAt) }),
+    title:
+      reminder.daysLeft === 0
+        ? t('account.access.endsToday')
+        : t('account.access.endsIn', { count: reminder.daysLeft }),
+    hint: t('account.access.hint', { date: format.calendarDate(reminder.lastDay) }),
     onDismiss: reminder.dismiss,
   };
 }

@@ -1,19 +1,18 @@
-import { accessReminderDays } from '@road-inspect/domain';
+import { accessReminderOf } from '@road-inspect/domain';
 import { useState } from 'react';
 import { useNow } from '../use-now';
 import { useAccount } from '../use-session';
 
 export interface AccessReminder {
   daysLeft: number;
-  endsAt: string;
+  lastDay: string;
   dismiss(): void;
 }
 
 /** Null until the end of access is near. A dismissal is not stored, so every launch reminds again. */
 export function useAccessReminder(): AccessReminder | null {
-  const endsAt = useAccount().organization.accessEndsAt;
-  const daysLeft = accessReminderDays(endsAt, useNow());
+  const reminder = accessReminderOf(useAccount().organization, useNow());
   const [dismissedAt, setDismissedAt] = useState<number | null>(null);
-  if (endsAt === null || daysLeft === null || daysLeft === dismissedAt) return null;
-  return { daysLeft, endsAt, dismiss: () => setDismissedAt(daysLeft) };
+  if (!reminder || reminder.daysLeft === dismissedAt) return null;
+  return { ...reminder, dismiss: () => setDismissedAt(reminder.daysLeft) };
 }

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLiveItem, type Watched } from '@/src/hooks/fleet/use-live-list';
 import { useFormat } from '@/src/hooks/use-format';
+import { useNow } from '@/src/hooks/use-now';
 import { space } from '@/src/theme';
+import { AppText, Card, Column, Icon, IconDisc, ProgressBar, Row, Tag } from '../../ui';
 import { useFleetWords } from '../use-fleet-words';
 import { openDevice } from '../vehicle-links';
-import { AppText, Card, Column, Icon, IconDisc, ProgressBar, Row, Tag } from '../../ui';
 import { BADGE_LOOKS, HEALTH_TONES } from './device-looks';
 
 const LOW_BATTERY_PCT = 20;
@@ -69,6 +70,7 @@ export function DeviceGauges({
 export function DeviceTags({ device, now }: { device: Device; now: number }): ReactNode {
   const { t } = useTranslation();
   const words = useFleetWords();
+  const trueNow = useNow();
   const { id, lastHeartbeatAt, health } = device;
   const isOffline = isDeviceOffline(device, now);
   const badge = heartbeatBadgeOf(device, now);
@@ -76,7 +78,7 @@ export function DeviceTags({ device, now }: { device: Device; now: number }): Re
     <Row wrap gap={6}>
       <Tag
         {...BADGE_LOOKS[badge]}
-        label={lastHeartbeatAt ? words.age(lastHeartbeatAt, now) : t('fleet.neverReported')}
+        label={lastHeartbeatAt ? words.age(lastHeartbeatAt, trueNow) : t('fleet.neverReported')}
         testID={`device-${badge}-${id}`}
       />
       {isOffline && lastHeartbeatAt && <Tag label={t('terms.vehicleStatus.offline')} />}

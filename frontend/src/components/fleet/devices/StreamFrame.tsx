@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsVisible, useStallWatch } from '@/src/hooks/fleet/use-stream-state';
-import { useApi } from '@/src/hooks/use-session';
+import { useIsVisible, useStallWatch, useStreamRestarts } from '@/src/hooks/fleet/use-stream-state';
+import { useApi, useOnline } from '@/src/hooks/use-session';
 import { radii, space, themedStyles } from '@/src/theme';
-import { EmptyState, Card, Spinner, Tag } from '../../ui';
+import { Card, EmptyState, Spinner, Tag } from '../../ui';
 
 type PlayerModule = typeof import('./StreamPlayer');
 
@@ -59,10 +59,10 @@ export function StreamFrame({
   const styles = useStyles();
   const url = useApi().mediaUrl(streamUrl);
   const isVisible = useIsVisible();
-  const [hasFailed, setFailed] = useState(false);
-  const fail = useCallback(() => setFailed(true), []);
+  const isOnline = useOnline();
+  const { hasFailed, fail, restart } = useStreamRestarts();
   const retry = (): void => {
-    setFailed(false);
+    restart();
     onRetry();
   };
   if (!isOffline && !hasFailed)
@@ -74,10 +74,12 @@ export function StreamFrame({
   return (
     <Card padding="none">
       <EmptyState
-        icon="video-off"
+        icon={isOnline ? 'video-off' : 'wifi-off'}
         tone="warning"
         title={t('devices.stream.unavailable')}
-        hint={t(isOffline ? 'devices.stream.offlineHint' : 'devices.stream.stalledHint')}
+        hint={t(
+          `devices.stream.${!isOnline ? 'phoneOfflineHint' : isOffline ? 'offlineHint' : 'stalledHint'}`,
+        )}
         action={{ label: t('common.retry'), onPress: retry }}
         testID="stream-unavailable"
       />
