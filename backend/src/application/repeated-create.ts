@@ -10,7 +10,8 @@ export function requestHashOf(authorId: string, parsedInput: object): string {
 /** True when a create was sent before. The same id with other content, or from another author, is a 409. */
 export async function isRepeatedCreate(
   db: Queries,
-  table: 'defects' | 'inspections' | 'milestones' | 'reports' | 'scans' | 'workOrders',
+  table:
+    'defectHistory' | 'defects' | 'inspections' | 'milestones' | 'reports' | 'scans' | 'workOrders',
   id: string,
   requestHash: string,
 ): Promise<boolean> {

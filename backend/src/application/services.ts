@@ -8,6 +8,7 @@ import { openSqlite } from '../adapters/database/sqlite';
 import { MediaStore } from '../adapters/media/media-store';
 import { UrlSigner } from '../adapters/media/signed-urls';
 import { AccessTokens } from './accounts/access-tokens';
+import { rateUnderratedDefects } from './defects/revise-defect';
 import { DEFAULT_PING_RETENTION_DAYS } from './fleet/prune-pings';
 import { settingOrInitial } from './settings';
 import { groupNewRoads } from './streets/regroup';
@@ -52,6 +53,7 @@ export async function openServices({
   try {
     await database.migrate();
     await groupNewRoads(database, now());
+    await rateUnderratedDefects(database, now());
     // Kept in the database, so that every instance and every restored backup signs alike.
     const secret = await settingOrInitial(database, 'secret', randomBytes(32).toString('hex'));
     const keyFor = (purpose: string): Uint8Array =>

@@ -1,4 +1,5 @@
 import type { defectEndpoints } from '@road-inspect/domain';
+import { addDefectUpdate } from '../application/defects/add-update';
 import { loadDefectDetail } from '../application/defects/defect-detail';
 import { ingestDetections } from '../application/defects/ingest-detections';
 import { listDefects, listNearbyDefects } from '../application/defects/list-defects';
@@ -11,6 +12,7 @@ export const defectHandlers: Handlers<typeof defectEndpoints> = {
   createDefect: reportDefect,
   getDefect: (services, { orgId }, { id }) => loadDefectDetail(services, orgId, id),
   listNearbyDefects,
+  addDefectUpdate,
   validateDefect: (services, caller, { id, ...correction }) =>
     reviewDefect(services, caller, id, { action: 'validated', ...correction }),
   rejectDefect: (services, caller, { id, reason }) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, toTimestamp } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
-import { changeDefect } from '../../src/application/defects/defect-history';
+import { changeDefect } from '../../src/application/defects/revise-defect';
 import { lockDefect } from '../../src/application/defects/defect-writes';
 import { saveRoads } from '../../src/application/network/save-network';
 import { testJpeg } from '../support/photos';

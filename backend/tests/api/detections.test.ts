@@ -152,7 +152,11 @@ test("a much seen defect keeps its first photo and its latest, and another organ
   const keys = await Promise.all(
     Array.from({ length: 12 }, async (_, seed) => org.ingest.upload(await testJpeg(seed))),
   );
-  const [first] = await send(...keys.map((photoKey) => detection({ photoKey })));
+  const [first] = await send(
+    ...keys.map((photoKey, index) =>
+      detection({ photoKey, seenAt: toTimestamp(daysAgo(12 - index)) }),
+    ),
+  );
   expect((await defect(first?.id)).photoKeys).toEqual([keys[0], ...keys.slice(3)]);
   expect(await send(detection({ id: foreign }))).toMatchObject([{ outcome: 'refused' }]);
   expect((await other.engineer.call('getDefect', { id: foreign! })).version).toBe(1);

@@ -111,6 +111,7 @@ export async function furnishedOrganization(server: TestServer) {
       language: 'en',
     },
     ...{
+      kind: 'confirm',
       type: 'crack',
       severity: 2,
       confidence: 0.5,

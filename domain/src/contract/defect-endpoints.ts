@@ -7,6 +7,7 @@ import {
   defectTypeSchema,
   severitySchema,
 } from './defect';
+import { defectUpdateSchema } from './defect-update';
 import { detectionSchema, isRealPosition, UNREAL_POSITION } from './detection';
 import type { EndpointTable } from './endpoint';
 import {
@@ -161,6 +162,15 @@ export const defectEndpoints = {
     summary: "Take back the caller's own decision, within 30 seconds",
     access: 'review_defect',
     params: byIdSchema,
+    response: defectSchema,
+  },
+  addDefectUpdate: {
+    method: 'POST',
+    path: '/defects/:defectId/updates',
+    summary: 'Confirm, correct, withdraw or restore a defect. Only engineers restore',
+    access: 'update_defect',
+    params: z.object({ defectId: idSchema }),
+    body: defectUpdateSchema,
     response: defectSchema,
   },
   ingestDetections: {

@@ -117,16 +117,43 @@ const DEFECT_ACTIONS = [
   'order_cancelled',
   'resolved',
   'order_reopened',
+  'confirmed',
+  'corrected',
+  'withdrawn',
+  'restored',
+  'merged',
+  'unmerged',
+  'seen_since',
 ] as const;
 export type DefectAction = (typeof DEFECT_ACTIONS)[number];
 
-const defectHistoryEntrySchema = z.object({
+const positionSchema = z.object({ lat: latSchema, lng: lngSchema });
+
+/** What an update adds to its entry. Other entries have none of it. */
+const historyDetailsSchema = z.object({
+  note: z.string().optional(),
+  /** Where the pin was moved to. */
+  position: positionSchema.optional(),
+  /** The old value of each thing that was corrected. */
+  before: z
+    .object({ type: defectTypeSchema, severity: severitySchema, position: positionSchema })
+    .partial()
+    .optional(),
+  /** The defect that was kept, merged into this one, or found on this spot since. */
+  other: z.object({ id: idSchema, number: z.int() }).optional(),
+  /** Something newer had already happened, so the update changed nothing. */
+  superseded: z.boolean().optional(),
+});
+export type HistoryDetails = z.infer<typeof historyDetailsSchema>;
+
+const defectHistoryEntrySchema = historyDetailsSchema.extend({
+  photos: z.array(photoSchema).optional(),
   action: z.enum(DEFECT_ACTIONS),
   /** Null for the AI and for an import. */
   actorName: z.string().nullable(),
   at: timestampSchema,
   reason: z.string().nullable(),
-  /** Set where a reviewer corrected the AI. */
+  /** Set where a person corrected it. */
   type: defectTypeSchema.nullable(),
   severity: severitySchema.nullable(),
   workOrderId: idSchema.nullable(),
@@ -137,12 +164,21 @@ const sightingSchema = z.object({
   id: idSchema,
   seenAt: timestampSchema,
   severity: severitySchema,
-  confidence: z.number(),
+  /** Null where a person saw it. */
+  confidence: z.number().nullable(),
+  byName: z.string().nullable().optional(),
   photos: z.array(photoSchema),
 });
 export type Sighting = z.infer<typeof sightingSchema>;
 
+const datedPhotoSchema = z.object({ photo: photoSchema, seenAt: timestampSchema });
+export type DatedPhoto = z.infer<typeof datedPhotoSchema>;
+
 export const defectDetailSchema = defectSchema.extend({
+  /** With `worsenedTo`: as it looked when a person rated it, and at its worst since. */
+  worsening: z
+    .object({ before: datedPhotoSchema.nullable(), after: datedPhotoSchema.nullable() })
+    .optional(),
   /** Oldest first. */
   history: z.array(defectHistoryEntrySchema),
   /** The latest twenty, newest first. `sightingCount` counts them all. */

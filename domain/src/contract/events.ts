@@ -27,7 +27,8 @@ export interface Recount extends Pick<Defect, 'lat' | 'lng'> {
   /** Rises with each of the organization's recounts, which arrive in order. */
   revision: number;
   before: DefectTraits | null;
-  after: DefectTraits;
+  /** Null where its pin has moved away. Another recount adds it at the new place. */
+  after: DefectTraits | null;
 }
 
 export type LiveEvent =

@@ -1,4 +1,4 @@
-import type { Defect, DefectHistoryEntry } from '../contract/defect';
+import type { Defect, DefectHistoryEntry, Withdrawable } from '../contract/defect';
 import type { Correction } from '../contract/defect-endpoints';
 import { problem } from '../contract/problem';
 import { SECOND_MS } from '../time';
@@ -10,9 +10,10 @@ export type Verdict =
 /** What a reviewer can do to a finding. */
 export type ReviewStep = Verdict | { action: 'undone' | 'reopened' };
 
-type Decided = Pick<Defect, 'status' | 'decidedBy' | 'openWorkOrderId'> & {
-  decidedAt: number | null;
-};
+type Decided = Pick<Defect, 'status' | 'decidedBy' | 'openWorkOrderId'> &
+  Withdrawable & {
+    decidedAt: number | null;
+  };
 type Reviewed = Decided &
   Pick<
     Defect,
@@ -29,13 +30,13 @@ export interface ReviewOutcome {
     Partial<Pick<DefectHistoryEntry, 'reason' | 'type' | 'severity'>>;
 }
 
-export function awaitsReview({ status, source }: Pick<Defect, 'status' | 'source'>): boolean {
-  return status === 'pending' && source === 'ai';
+export function awaitsReview(defect: Pick<Defect, 'status' | 'source'> & Withdrawable): boolean {
+  return defect.status === 'pending' && defect.source === 'ai' && !defect.withdrawn;
 }
 
 /** How long this user can still take back their decision. Zero when they cannot. */
 export function undoTimeLeftMs(defect: Decided, userId: string, now: number): number {
-  const isOwn = defect.decidedBy === userId && defect.status !== 'resolved';
+  const isOwn = defect.decidedBy === userId && defect.status !== 'resolved' && !defect.withdrawn;
   if (!isOwn || defect.decidedAt === null || defect.openWorkOrderId !== null) return 0;
   return Math.max(0, defect.decidedAt + UNDO_WINDOW_MS - now);
 }
@@ -55,6 +56,8 @@ function decide(
 ): ReviewOutcome | null {
   if (defect.source !== 'ai')
     throw problem('not_allowed_now', 'Only AI findings are validated or rejected');
+  if (defect.withdrawn)
+    throw problem('already_decided', 'This finding has been withdrawn', { status: 'withdrawn' });
   if (!awaitsReview(defect)) {
     if (defect.decidedBy === userId && repeats(defect, verdict)) return null;
     const { decidedByName } = defect;

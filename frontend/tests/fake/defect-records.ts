@@ -82,6 +82,7 @@ export function seedDefect(
     history: [entryOf({ action: isAi ? 'detected' : 'reported', by: reporter }, at)],
     sightings: [],
     ...fields,
+    number: fields.number ?? defectsOf(backend).size + 1,
   });
 }
 

@@ -1,8 +1,11 @@
 import {
   applyReviewStep,
+  captureTimeOf,
   DEFAULT_PAGE_ROWS,
   defectComparator,
   defectMatcher,
+  effectOfUpdate,
+  may,
   problem,
   reportedDefect,
   toTimestamp,
@@ -50,7 +53,57 @@ function review(backend: FakeBackend, user: User, id: string, step: ReviewStep):
   );
 }
 
+function update(
+  backend: FakeBackend,
+  user: User,
+  { defectId, ...update }: ParsedInputOf<'addDefectUpdate'>,
+) {
+  const defect = defectOf(backend, defectId);
+  const at = toTimestamp(captureTimeOf(update.capturedAt, backend.now()));
+  const {
+    corrected,
+    withdrawn: reason,
+    entry,
+  } = effectOfUpdate(
+    defect,
+    update,
+    defect.history.filter((step) => step.at > at),
+  );
+  const kept = update.duplicateOf ? defectOf(backend, update.duplicateOf) : undefined;
+  const { photos } = backend.presentPhotos(update.photoKeys);
+  const seen = (other: Defect, keys: string[]) => ({
+    ...backend.presentPhotos([...other.photoKeys, ...keys]),
+    sightingCount: other.sightingCount + 1,
+  });
+  if (kept && reason)
+    changeDefect(backend, kept.id, seen(kept, defect.photoKeys), { action: 'merged', by: user });
+  const mark = {
+    duplicateOf: kept?.id ?? null,
+    duplicateOfNumber: kept?.number ?? null,
+    byName: user.displayName,
+    at,
+  };
+  const patch = {
+    ...corrected,
+    ...((corrected.severity || reason) && { worsenedTo: null }),
+    ...(reason !== undefined && { withdrawn: reason && { reason, ...mark } }),
+    ...(update.kind === 'confirm' && { ...seen(defect, update.photoKeys), lastSeenAt: at }),
+  };
+  changeDefect(backend, defectId, patch, {
+    ...entry,
+    note: update.note || undefined,
+    photos,
+    at,
+    by: user,
+  });
+}
+
 export const defectHandlers: FakeHandlers = {
+  addDefectUpdate(backend, user, request) {
+    if (request.kind === 'restore' && !may(user.role, 'restore_defect')) throw problem('forbidden');
+    backend.once(user, request, () => update(backend, user, request));
+    return defectOf(backend, request.defectId);
+  },
   listDefects: (backend, _user, query) => list(backend, query),
   getDefect: (backend, _user, { id }) => defectOf(backend, id),
   createDefect(backend, user, report) {

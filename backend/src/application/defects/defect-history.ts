@@ -1,33 +1,51 @@
-import { NO_HISTORY_DETAILS } from '@road-inspect/domain';
-import type { Transaction } from '../../adapters/database/database';
+import { NO_HISTORY_DETAILS, type HistoryDetails } from '@road-inspect/domain';
+import type { Queries, Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
-import type { DefectHistoryRow, DefectRow } from '../../adapters/database/tables/defects';
-import { updateDefect, type DefectPatch } from './defect-writes';
+import type { DefectHistoryRow } from '../../adapters/database/tables/defects';
 
-type Details = Partial<Pick<DefectHistoryRow, 'reason' | 'type' | 'severity' | 'workOrderId'>>;
-export type HistoryEntry = Pick<DefectHistoryRow, 'action' | 'actorId'> & Details;
-export type DatedHistoryEntry = HistoryEntry &
-  Pick<DefectHistoryRow, 'defectId' | 'at'> & { version?: number };
+export type HistoryEntry = Pick<DefectHistoryRow, 'action' | 'actorId'> &
+  Partial<Omit<DefectHistoryRow, 'details' | 'defectId'>> &
+  HistoryDetails;
+export type DatedHistoryEntry = HistoryEntry & Pick<DefectHistoryRow, 'defectId' | 'at'>;
+export type StoredHistoryEntry = DefectHistoryRow & HistoryDetails & { actorName: string | null };
+
+function toRow({
+  note,
+  position,
+  before,
+  other,
+  superseded,
+  ...entry
+}: DatedHistoryEntry): DefectHistoryRow {
+  const details = JSON.stringify({ note: note || undefined, position, before, other, superseded });
+  return {
+    ...NO_HISTORY_DETAILS,
+    version: 1,
+    id: null,
+    requestHash: null,
+    photos: null,
+    ...entry,
+    details: details === '{}' ? null : details,
+  };
+}
 
 export async function insertDefectHistory(
   { db }: Transaction,
   entries: readonly DatedHistoryEntry[],
 ): Promise<void> {
-  const rows = entries.map((entry) => ({ version: 1, ...NO_HISTORY_DETAILS, ...entry }));
-  await insertMany(db, 'defectHistory', rows);
+  await insertMany(db, 'defectHistory', entries.map(toRow));
 }
 
-/** Changes a locked defect and notes in its history who did so. */
-export async function changeDefect(
-  transaction: Transaction,
-  before: DefectRow,
-  patch: DefectPatch,
-  entry: HistoryEntry,
-  now: number,
-): Promise<DefectRow> {
-  const after = await updateDefect(transaction, before, patch, now);
-  await insertDefectHistory(transaction, [
-    { ...entry, defectId: after.id, version: after.version, at: now },
-  ]);
-  return after;
+/** Oldest first, by when each thing happened. */
+export async function historyOf(db: Queries, defectId: string): Promise<StoredHistoryEntry[]> {
+  const rows = await db
+    .selectFrom('defectHistory')
+    .leftJoin('users', 'users.id', 'actorId')
+    .selectAll('defectHistory')
+    .select('displayName as actorName')
+    .where('defectId', '=', defectId)
+    .orderBy('at')
+    .orderBy('version')
+    .execute();
+  return rows.map((row) => ({ ...row, ...(JSON.parse(row.details ?? '{}') as HistoryDetails) }));
 }

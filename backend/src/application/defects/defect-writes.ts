@@ -12,12 +12,17 @@ import { facetOf } from './facets';
 
 type Essentials = 'id' | 'type' | 'severity' | 'source' | 'status' | 'lat' | 'lng' | 'firstSeenAt';
 export type NewDefect = Pick<DefectRow, Essentials> &
-  Partial<Omit<DefectRow, 'orgId' | 'number' | 'morton' | 'facet' | 'version'>>;
+  Partial<Omit<DefectRow, 'orgId' | 'morton' | 'facet' | 'version'>>;
 export type DefectPatch = Partial<
-  Omit<DefectRow, 'id' | 'orgId' | 'lat' | 'lng' | 'morton' | 'facet' | 'version' | 'updatedAt'>
+  Omit<DefectRow, 'id' | 'orgId' | 'number' | 'morton' | 'facet' | 'version' | 'updatedAt'>
 >;
 
-function toRow(orgId: string, defect: NewDefect, number: number, now: number): DefectRow {
+export function toDefectRow(
+  orgId: string,
+  defect: NewDefect,
+  number: number,
+  now: number,
+): DefectRow {
   return {
     ...NEW_DEFECT,
     placedByHand: 0,
@@ -40,16 +45,28 @@ function toRow(orgId: string, defect: NewDefect, number: number, now: number): D
   };
 }
 
+/** Reserves the organization's next `count` numbers, and returns the first. */
+export async function takeDefectNumbers(
+  transaction: Transaction,
+  orgId: string,
+  count: number,
+): Promise<number> {
+  await transaction.lock(orgId);
+  return takeNumbers(transaction.db, 'defectCounters', orgId, count);
+}
+
+/** Defects that all come with numbers, reserved in an earlier transaction, let other writers wait only for the counts. */
 export async function insertDefects(
   transaction: Transaction,
   orgId: string,
   defects: readonly NewDefect[],
   now: number,
 ): Promise<void> {
-  await transaction.lock(orgId);
-  const first = await takeNumbers(transaction.db, 'defectCounters', orgId, defects.length);
-  const rows = defects.map((defect, index) => toRow(orgId, defect, first + index, now));
+  const unnumbered = defects.filter(({ number }) => !number).length;
+  let next = unnumbered > 0 ? await takeDefectNumbers(transaction, orgId, unnumbered) : 0;
+  const rows = defects.map((defect) => toDefectRow(orgId, defect, defect.number || next++, now));
   await insertMany(transaction.db, 'defects', rows);
+  await transaction.lock(orgId);
   await updateCounts(transaction.db, orgId, [], rows);
   await announceDefects(transaction, orgId, rows);
 }
@@ -69,7 +86,7 @@ export async function lockDefect(
     .executeTakeFirst();
 }
 
-/** `before` is the row as read under the organization's lock. */
+/** `before` is the row as read under the organization's lock. A new status or rating goes through `reviseDefect`. */
 export async function updateDefect(
   transaction: Transaction,
   before: DefectRow,
@@ -80,6 +97,7 @@ export async function updateDefect(
     .updateTable('defects')
     .set({
       ...patch,
+      morton: mortonOf({ ...before, ...patch }),
       facet: facetOf({ ...before, ...patch }),
       updatedAt: now,
       version: before.version + 1,

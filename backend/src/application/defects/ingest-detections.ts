@@ -3,11 +3,11 @@ import {
   detectionSchema,
   parseOrRefuse,
   problem,
+  toTimestamp,
   type IngestReply,
   type IngestResult,
 } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
-import { uuidOfHash } from '../../adapters/hash';
 import { refusedRow } from '../ingest/screening';
 import { requireOwnPhotos, storePhoto } from '../media/photos';
 import { requestHashOf } from '../repeated-create';
@@ -32,13 +32,15 @@ async function check(services: Services, orgId: string, row: unknown): Promise<C
   if (fault) throw problem('invalid_input', fault);
   if (photoKey) await requireOwnPhotos(services, orgId, [photoKey]);
   const key = photoKey ?? (await storePhoto(services, orgId, Buffer.from(photo ?? '', 'base64')));
-  const requestHash = requestHashOf(orgId, { ...finding, seenAt, key, box });
+  const hashOf = (spelling: string | undefined): string =>
+    requestHashOf(orgId, { ...finding, seenAt: spelling, key, box });
+  const instant = seenAt && toTimestamp(seenAtMs);
   return {
     ...finding,
-    id: id ?? uuidOfHash(requestHash),
+    id,
     seenAt: Math.min(seenAtMs, now),
     photo: { key, box },
-    requestHash,
+    requestHashes: [hashOf(instant), hashOf(seenAt), hashOf(instant?.replace('.000Z', 'Z'))],
   };
 }
 
@@ -54,7 +56,7 @@ export async function ingestDetections(
     );
     results.push(
       ...(await services.database.write((transaction) =>
-        mergeSightings(transaction, services.database.engine, orgId, checked, services.now()),
+        mergeSightings(transaction, orgId, checked, services.now()),
       )),
     );
   }

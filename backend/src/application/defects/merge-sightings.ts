@@ -1,31 +1,25 @@
-import {
-  LIMITS,
-  mergeDetection,
-  PROBLEMS,
-  SAME_SPOT_RADIUS_M,
-  type Detection,
-  type IngestResult,
-} from '@road-inspect/domain';
-import type { Engine, Queries, Transaction } from '../../adapters/database/database';
-import type { DefectRow, SightingRow } from '../../adapters/database/tables/defects';
+import { PROBLEMS, type Detection, type IngestResult } from '@road-inspect/domain';
+import type { Queries, Transaction } from '../../adapters/database/database';
+import type { SightingRow } from '../../adapters/database/tables/defects';
+import { uuidOfHash } from '../../adapters/hash';
 import type { StoredPhoto } from '../media/photos';
-import { loadRoadLocator } from '../network/road-locator';
-import { insertDefects, updateDefect, type NewDefect } from './defect-writes';
-import { defectsAround } from './search';
+import { SightingBatch } from './sighting-batch';
 
 export interface CheckedDetection extends Pick<
   Detection,
-  'type' | 'severity' | 'confidence' | 'lat' | 'lng'
+  'id' | 'type' | 'severity' | 'confidence' | 'lat' | 'lng'
 > {
-  id: string;
   seenAt: number;
   photo: StoredPhoto;
-  requestHash: string;
+  /** The first is stored. The others are what 1.0.0 made of other spellings of the same time. */
+  requestHashes: [string, ...string[]];
 }
 
-type Seen = Pick<DefectRow, 'firstSeenAt' | 'lastSeenAt' | 'sightingCount' | 'photos'>;
-type Candidate = NewDefect & Seen & Pick<DefectRow, 'aiType' | 'resolvedAt'>;
 type Receipt = Pick<SightingRow, 'defectId' | 'requestHash'>;
+
+function idsOf({ id, requestHashes }: CheckedDetection): string[] {
+  return id ? [id] : requestHashes.map(uuidOfHash);
+}
 
 /** What each id was used for before. A defect that took the id some other way matches no request. */
 async function receiptsFor(db: Queries, ids: string[]): Promise<Map<string, Receipt>> {
@@ -41,106 +35,43 @@ async function receiptsFor(db: Queries, ids: string[]): Promise<Map<string, Rece
   ]);
 }
 
-/** A full set of photos keeps its first, and makes room by dropping the next. A person's photos all stay. */
-function withPhoto({ photos, source }: Candidate, photo: StoredPhoto): string {
-  const stored = JSON.parse(photos) as StoredPhoto[];
-  const isFull = stored.length >= LIMITS.defectPhotos;
-  if (stored.some(({ key }) => key === photo.key) || (isFull && source === 'manual')) return photos;
-  if (isFull) stored.splice(1, 1);
-  return JSON.stringify([...stored, photo]);
-}
-
-function seenAgain(defect: Candidate, { seenAt, photo }: CheckedDetection): Seen {
-  return {
-    firstSeenAt: Math.min(defect.firstSeenAt, seenAt),
-    lastSeenAt: Math.max(defect.lastSeenAt, seenAt),
-    sightingCount: defect.sightingCount + 1,
-    photos: withPhoto(defect, photo),
-  };
-}
-
-function newFinding({
-  seenAt,
-  photo,
-  requestHash: _requestHash,
-  ...finding
-}: CheckedDetection): Candidate {
-  return {
-    ...finding,
-    source: 'ai',
-    status: 'pending',
-    aiType: finding.type,
-    aiSeverity: finding.severity,
-    firstSeenAt: seenAt,
-    lastSeenAt: seenAt,
-    sightingCount: 1,
-    photos: JSON.stringify([photo]),
-    resolvedAt: null,
-  };
-}
-
 /** Merges detections in the order given, each seeing those before it. Refused rows pass through. */
 export async function mergeSightings(
   transaction: Transaction,
-  engine: Engine,
   orgId: string,
   rows: (CheckedDetection | IngestResult)[],
   now: number,
 ): Promise<IngestResult[]> {
-  const { db } = transaction;
   const detections = rows.flatMap((row) => ('outcome' in row ? [] : row));
   if (detections.length === 0) return rows as IngestResult[];
-  await transaction.lock(orgId);
-  const receipts = await receiptsFor(
-    db,
-    detections.map(({ id }) => id),
-  );
-  const locator = await loadRoadLocator(db, orgId);
-  const stored = await defectsAround({ db, engine, orgId }, detections, SAME_SPOT_RADIUS_M);
-  const current = new Map<string, Candidate>(stored.map((row) => [row.id, row]));
-  const sightings: SightingRow[] = [];
+  const batch = await SightingBatch.around(transaction, orgId, detections, now);
+  const receipts = await receiptsFor(transaction.db, detections.flatMap(idsOf));
 
-  function merge(detection: CheckedDetection): IngestResult {
-    const { id, seenAt, severity, confidence, photo, requestHash } = detection;
-    const receipt = receipts.get(id);
-    if (receipt?.requestHash === requestHash) return { outcome: 'duplicate', id: receipt.defectId };
-    if (receipt) return { outcome: 'refused', reason: PROBLEMS.id_conflict[1] };
+  async function merge(detection: CheckedDetection): Promise<IngestResult> {
+    const { type, lat, lng, seenAt, severity, confidence, photo, requestHashes } = detection;
+    const [receipt] = idsOf(detection).flatMap((id) => receipts.get(id) ?? []);
+    if (receipt)
+      return requestHashes.includes(receipt.requestHash ?? '')
+        ? { outcome: 'duplicate', id: receipt.defectId }
+        : { outcome: 'refused', reason: PROBLEMS.id_conflict[1] };
 
-    const merged = mergeDetection(detection, [...current.values()]);
-    const defect = merged.sightingOf
-      ? { ...merged.sightingOf, ...seenAgain(merged.sightingOf, detection) }
-      : {
-          ...newFinding(detection),
-          failedRepairOf: merged.failedRepairOf,
-          roadId: locator.roadIdAt(detection),
-        };
-    current.set(defect.id, defect);
-    receipts.set(id, { defectId: defect.id, requestHash });
-    sightings.push({
+    const [requestHash] = requestHashes;
+    const id = detection.id ?? uuidOfHash(requestHash);
+    const sighting = {
       id,
-      defectId: defect.id,
       seenAt,
       severity,
       confidence,
       photos: JSON.stringify([photo]),
       requestHash,
-    });
-    return { outcome: merged.sightingOf ? 'updated' : 'created', id: defect.id };
+    };
+    const defect = await batch.place(sighting, { type, lat, lng }, id);
+    receipts.set(id, { defectId: defect.id, requestHash });
+    return { outcome: defect.id === id ? 'created' : 'updated', id: defect.id };
   }
 
-  const results = rows.map((row) => ('outcome' in row ? row : merge(row)));
-  for (const before of stored) {
-    const { firstSeenAt, lastSeenAt, sightingCount, photos } = current.get(before.id) ?? before;
-    current.delete(before.id);
-    if (sightingCount > before.sightingCount)
-      await updateDefect(
-        transaction,
-        before,
-        { firstSeenAt, lastSeenAt, sightingCount, photos },
-        now,
-      );
-  }
-  if (current.size > 0) await insertDefects(transaction, orgId, [...current.values()], now);
-  if (sightings.length > 0) await db.insertInto('sightings').values(sightings).execute();
+  const results: IngestResult[] = [];
+  for (const row of rows) results.push('outcome' in row ? row : await merge(row));
+  await batch.save();
   return results;
 }

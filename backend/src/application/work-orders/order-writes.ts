@@ -8,7 +8,7 @@ import {
 import type { Transaction } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/tables/defects';
 import type { MilestoneRow, WorkOrderRow } from '../../adapters/database/tables/work-orders';
-import { changeDefect } from '../defects/defect-history';
+import { changeDefect } from '../defects/revise-defect';
 
 // Orders are written under their organization's lock, the same one that guards its defects.
 

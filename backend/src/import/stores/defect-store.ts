@@ -1,11 +1,8 @@
 import type { Queries } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/tables/defects';
 import { sha256, uuidOfHash } from '../../adapters/hash';
-import {
-  deleteDefects,
-  insertDefects,
-  updateDefect,
-} from '../../application/defects/defect-writes';
+import { deleteDefects, insertDefects } from '../../application/defects/defect-writes';
+import { reviseDefect } from '../../application/defects/revise-defect';
 import { loadRoadLocator } from '../../application/network/road-locator';
 import type { DefectContent } from '../defect-rows';
 import type { Store } from './store';
@@ -106,7 +103,7 @@ export const defectStore: Store<DefectContent> = {
       if (!content) continue;
       const columns = columnsOf(content, before.firstSeenAt);
       const lastSighting = before.sightingCount > 1 ? before.lastSeenAt : 0;
-      await updateDefect(
+      await reviseDefect(
         transaction,
         before,
         { ...columns, lastSeenAt: Math.max(lastSighting, columns.firstSeenAt) },

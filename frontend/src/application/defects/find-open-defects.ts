@@ -1,6 +1,7 @@
 import {
   boundsAround,
   distanceM,
+  isOpenDefect,
   NEARBY_RADIUS_M,
   OPEN_DEFECT_STATUSES,
   TILE_ZOOMS,
@@ -19,7 +20,7 @@ import { defectRecords } from './defect-records';
 
 /** A whole record, or a map pin, which has no photo or date. */
 export type KnownDefect = Pick<Defect, 'id' | 'type' | 'status' | 'lat' | 'lng' | 'version'> &
-  Partial<Pick<Defect, 'photos' | 'lastSeenAt'>>;
+  Partial<Pick<Defect, 'photos' | 'lastSeenAt' | 'withdrawn' | 'number' | 'severity'>>;
 
 export interface LikelyDuplicate {
   id: string;
@@ -73,7 +74,7 @@ export function likelyDuplicateOf(
   others: readonly KnownDefect[],
 ): LikelyDuplicate | undefined {
   return others
-    .filter((other) => other.type === type && OPEN_DEFECT_STATUSES.includes(other.status))
+    .filter((other) => other.type === type && isOpenDefect({ withdrawn: null, ...other }))
     .map((other) => ({
       id: other.id,
       type,

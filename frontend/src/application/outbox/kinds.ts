@@ -1,5 +1,6 @@
 import {
   defectReportSchema,
+  defectUpdateSchema,
   idSchema,
   newInspectionSchema,
   newMilestoneSchema,
@@ -17,6 +18,7 @@ import { mergeTimelines } from '../work-orders/timeline';
 /** The endpoint that each kind of queued work goes to. */
 interface UploadEndpoints {
   defect: 'createDefect';
+  defect_update: 'addDefectUpdate';
   inspection: 'createInspection';
   milestone: 'addMilestone';
 }
@@ -45,6 +47,16 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
     minPhotos: 1,
     send: (api, payload, photoKeys) => api.createDefect({ ...payload, photoKeys }),
     onSent: (session, defect) => defectRecords(session).accept([defect]),
+  },
+  defect_update: {
+    schema: z
+      .object(defectUpdateSchema.shape)
+      .omit({ photoKeys: true })
+      .extend({ defectId: idSchema }),
+    minPhotos: 0,
+    send: (api, payload, photoKeys) => api.addDefectUpdate({ ...payload, photoKeys }),
+    onSent: (session, defect) => defectRecords(session).accept([defect]),
+    sequenceOf: ({ defectId }) => defectId,
   },
   inspection: {
     schema: z.object(newInspectionSchema.shape).omit({ photoKeys: true }),

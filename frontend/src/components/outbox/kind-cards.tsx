@@ -1,9 +1,13 @@
+import { defectNumberText } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defectRecords } from '@/src/application/defects/defect-records';
+import { choiceOf } from '@/src/application/defects/defect-updates';
 import type { PayloadOf, UploadKind } from '@/src/application/outbox/kinds';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
 import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { useRecord } from '@/src/hooks/use-records';
 import { SeverityBadge, type IconName } from '../ui';
 
 /** What tells a queued item from others of its kind. */
@@ -27,6 +31,18 @@ export const KIND_CARDS: { [Kind in UploadKind]: KindCard<Kind> } = {
         title: t(`terms.defectType.${type}`),
         note,
         leading: <SeverityBadge severity={severity} size={40} />,
+      };
+    },
+  },
+  defect_update: {
+    icon: 'edit-3',
+    useWords(update) {
+      const { t } = useTranslation();
+      const { record } = useRecord(defectRecords, update.defectId);
+      const what = t(`defects.update.choice.${choiceOf(update)}`);
+      return {
+        title: [defectNumberText(record?.number), what].filter(Boolean).join(' · '),
+        note: update.note,
       };
     },
   },

@@ -42,7 +42,7 @@ export function totalValues(
 }
 
 export function decidedText(t: TFunction, status: unknown, name: unknown): string {
-  const decision = status === 'rejected' ? 'rejected' : 'validated';
+  const decision = status === 'rejected' || status === 'withdrawn' ? status : 'validated';
   return t(`defects.decidedFirst.${decision}`, {
     name: typeof name === 'string' ? name : t('defects.someone'),
   });

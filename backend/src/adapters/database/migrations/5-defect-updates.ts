@@ -16,6 +16,8 @@ async function addColumns(db: Queries, engine: Engine): Promise<void> {
       withdrawnAt: 'bigint',
       duplicateOf: id,
     },
+    defectHistory: { id, requestHash: 'text', details: 'text', photos: 'text' },
+    sightings: { source: 'text', seenBy: id, copiedFrom: id },
   };
   for (const [table, added] of Object.entries(columns))
     for (const [name, type] of Object.entries(added))
@@ -38,7 +40,31 @@ async function numberDefects(db: Queries, engine: Engine): Promise<void> {
   );
 }
 
+/** A new severity changes the counts, which takes the product's code: `rateUnderratedDefects` empties this table. */
+async function listUnderratedDefects(db: Queries, engine: Engine): Promise<void> {
+  await db.schema
+    .createTable('underratedDefects')
+    .addColumn('id', idType(engine), primary)
+    .execute();
+  await sql`insert into underrated_defects select id from defects
+    where status in ('pending', 'validated') and sighting_count > 1 and exists (
+      select 1 from sightings where defect_id = defects.id and sightings.severity > defects.severity)`.execute(
+    db,
+  );
+}
+
 export async function addDefectUpdates(db: Queries, engine: Engine): Promise<void> {
   await addColumns(db, engine);
   await numberDefects(db, engine);
+  await listUnderratedDefects(db, engine);
+  await sql`create unique index defect_updates_by_id on defect_history (id) where id is not null`.execute(
+    db,
+  );
+  await sql`create index defects_by_kept on defects (duplicate_of) where duplicate_of is not null`.execute(
+    db,
+  );
+  // An earlier sighting may have moved `first_seen_at` since.
+  await sql`update defects set reported_at = (select min(at) from defect_history
+      where defect_id = defects.id and action = 'reported')
+    where source = 'manual' and sighting_count > 1`.execute(db);
 }

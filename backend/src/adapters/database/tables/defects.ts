@@ -15,7 +15,7 @@ export interface DefectRow {
   type: DefectType;
   severity: number;
   worsenedTo: number | null;
-  /** When a person last set the severity by an update. Before that, the decision or the report did. */
+  /** The time up to which a person's severity takes the sightings into account. */
   ratedAt: number | null;
   /** When it was reported or imported, kept once sightings may move `firstSeenAt`. */
   reportedAt: number | null;
@@ -65,13 +65,20 @@ export interface DefectHistoryRow {
   actorId: string | null;
   at: number;
   reason: string | null;
-  /** Set where a reviewer corrected the AI. */
+  /** Set where a person corrected it. */
   type: DefectType | null;
   severity: number | null;
   workOrderId: string | null;
+  /** The update's own, which makes it safe to send again. */
+  id: string | null;
+  requestHash: string | null;
+  /** JSON of `HistoryDetails`. */
+  details: string | null;
+  /** JSON of `StoredPhoto[]`. */
+  photos: string | null;
 }
 
-/** One detection as it was ingested. */
+/** One detection as it was ingested, or one time that a person saw the defect. */
 export interface SightingRow {
   id: string;
   defectId: string;
@@ -81,6 +88,11 @@ export interface SightingRow {
   /** JSON of `StoredPhoto[]`. */
   photos: string;
   requestHash: string | null;
+  /** `manual` for a person's, whose confidence means nothing. Null for the AI's. */
+  source?: 'manual' | null;
+  seenBy?: string | null;
+  /** The withdrawn duplicate that it came from. */
+  copiedFrom?: string | null;
 }
 
 export interface ScanRow {
@@ -99,6 +111,7 @@ export interface DefectTables {
   /** A defect's `scanId` names its newest scan; the earlier ones stay here. */
   scans: ScanRow;
   defects: DefectRow;
+  underratedDefects: { id: string };
   defectCounters: { orgId: string; lastNumber: number };
   defectHistory: DefectHistoryRow;
   sightings: SightingRow;

@@ -10,10 +10,10 @@ import {
   type Page,
   type ParsedInputOf,
 } from '@road-inspect/domain';
-import { sql } from 'kysely';
+import { PostgresIntrospector, sql } from 'kysely';
 import { z } from 'zod';
 import { batchesOf } from '../../../adapters/database/batches';
-import type { Database } from '../../../adapters/database/database';
+import type { Database, Engine, Queries } from '../../../adapters/database/database';
 import type { DefectRow } from '../../../adapters/database/tables/defects';
 import { cutPage, decodeCursor } from '../../cursor';
 import { boundsOfCircle } from './great-circle';
@@ -77,11 +77,13 @@ export async function findDefects(
 
 /** The rows of the defects within a few metres of any of the points. */
 export async function defectsAround(
-  reader: Pick<Search, 'db' | 'engine' | 'orgId'>,
+  db: Queries,
+  orgId: string,
   points: readonly LatLng[],
   radiusM: number,
 ): Promise<DefectRow[]> {
-  const search = { ...reader, query: {}, limits: [], ...defectScopeOf({}, 'UTC') };
+  const engine: Engine = db.introspection instanceof PostgresIntrospector ? 'postgres' : 'sqlite';
+  const search = { db, engine, orgId, query: {}, limits: [], ...defectScopeOf({}, 'UTC') };
   const ranges = points.flatMap((point) => mortonRangesCovering(boundsOfCircle(point, radiusM)));
   const distinct = [...new Map(ranges.map((range) => [range.join(), range])).values()];
   const close = await rowsOf<LatLng & { id: string }>(search, matches(search, 'spot', distinct));
@@ -91,8 +93,6 @@ export async function defectsAround(
 
   const rows: DefectRow[] = [];
   for (const batch of batchesOf([...new Set(ids)]))
-    rows.push(
-      ...(await reader.db.selectFrom('defects').selectAll().where('id', 'in', batch).execute()),
-    );
+    rows.push(...(await db.selectFrom('defects').selectAll().where('id', 'in', batch).execute()));
   return rows;
 }

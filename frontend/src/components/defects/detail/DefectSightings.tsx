@@ -7,7 +7,7 @@ import { AppText, Button, Card, Column, Row, Section, SeverityBadge, Tag } from 
 
 const FIRST_SHOWN = 3;
 
-/** Each time the AI saw it, which shows whether it is growing. */
+/** Each time the AI or a person saw it, which shows whether it is growing. */
 export function DefectSightings({
   detail: { sightings, sightingCount },
 }: {
@@ -24,13 +24,15 @@ export function DefectSightings({
       trailing={<Tag label={t('defects.seenTimes', { count: sightingCount })} />}
     >
       <Card testID="defect-sightings">
-        {shown.map(({ id, photos, seenAt, severity, confidence }) => (
+        {shown.map(({ id, photos, seenAt, severity, confidence, byName }) => (
           <Row key={id} gap={12}>
             <PhotoStrip photos={photos} size={52} testID={`sighting-${id}`} />
             <Column fill gap={2}>
               <AppText variant="label">{format.dateTime(seenAt)}</AppText>
               <AppText variant="small" tone="muted">
-                {t('defects.confident', { percent: format.percent(confidence) })}
+                {confidence === null
+                  ? (byName ?? t('defects.seenOnSite'))
+                  : t('defects.confident', { percent: format.percent(confidence) })}
               </AppText>
             </Column>
             <SeverityBadge severity={severity} size={24} />
