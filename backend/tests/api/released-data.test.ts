@@ -4,9 +4,10 @@ import { ROLES, type Role } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { createFirstSchema } from '../../src/adapters/database/migrations/1-first-schema';
+import { openPostgres } from '../../src/adapters/database/postgres';
 import { openSqlite } from '../../src/adapters/database/sqlite';
 import { restore } from '../../src/application/administration/backup';
-import { openServices } from '../../src/application/services';
+import { openServices, SQLITE_FILE_NAME } from '../../src/application/services';
 import { clientOf } from '../support/client';
 import { RELEASED, releasedInstall, serveReleased } from '../support/released';
 import { scratchFolder } from '../support/scratch';
@@ -19,8 +20,37 @@ async function signIn({ url, visitor }: TestServer, role: Role) {
   return clientOf(url, grant.accessToken);
 }
 
-test('every row that 1.0.0 stored is still there after the migrations', async () => {
+/** Migrated, but without the new ratings of two defects that were seen to be worse. Those have a test of their own. */
+async function withOldRatings() {
   const install = await releasedInstall();
+  const { databaseUrl, dataFolder } = install;
+  const database = databaseUrl
+    ? openPostgres(databaseUrl)
+    : openSqlite(join(dataFolder, SQLITE_FILE_NAME));
+  await database.migrate();
+  await database.write(({ db }) => db.deleteFrom('underratedDefects').execute());
+  await database.close();
+  return install;
+}
+
+test('stored findings take their highest severity, or show it as worse, and all are numbered by age', async () => {
+  const engineer = await signIn(await serveReleased(await releasedInstall()), 'engineer');
+  const { items } = await engineer.call('listDefects');
+  const withId = (start: string) => items.find(({ id }) => id.startsWith(start));
+  expect(withId('b16c4f19')).toMatchObject({ status: 'pending', severity: 4, worsenedTo: null });
+  expect(withId('df73c28c')).toMatchObject({ status: 'validated', severity: 3, worsenedTo: 5 });
+  expect(
+    (await engineer.call('listDefects', { status: ['pending'], severity: [4] })).items,
+  ).toContainEqual(withId('b16c4f19'));
+  const dates = items
+    .toSorted((a, b) => a.number! - b.number!)
+    .map(({ firstSeenAt }) => firstSeenAt);
+  expect(dates).toEqual(dates.toSorted());
+  expect(items.map(({ number }) => number).sort()).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
+});
+
+test('every row that 1.0.0 stored is still there after the migrations', async () => {
+  const install = await withOldRatings();
   const { database } = await openServices(install);
   onTestFinished(() => database.close());
   for (const [table, released] of Object.entries(install.rows)) {
@@ -36,7 +66,7 @@ test('every row that 1.0.0 stored is still there after the migrations', async ()
 });
 
 test("1.0.0's passwords, key and files work, and each reply holds all that it did then", async () => {
-  const server = await serveReleased(await releasedInstall());
+  const server = await serveReleased(await withOldRatings());
   const clients = Object.fromEntries(
     await Promise.all(ROLES.map(async (role) => [role, await signIn(server, role)])),
   );

@@ -54,7 +54,7 @@ export function reportOf(defect: DefectRow, sightings: readonly SightingRow[]): 
 /** Null while the severity is the AI's own. */
 export function ratingTimeOf(defect: DefectRow): number | null {
   if (defect.status === 'pending') return defect.ratedAt;
-  return defect.ratedAt ?? defect.decidedAt ?? defect.reportedAt ?? defect.firstSeenAt;
+  return defect.ratedAt ?? defect.reportedAt ?? defect.firstSeenAt;
 }
 
 function highestOf(sightings: readonly SightingRow[]): number {
@@ -74,7 +74,11 @@ function ratingOf(
       aiSeverity: highestOf(byAi) || aiSeverity,
       worsenedTo: null,
     };
-  const known = Math.max(severity, highestOf(byAi.filter(({ seenAt }) => seenAt <= ratedAt)));
+  const known = Math.max(
+    severity,
+    aiSeverity ?? 0,
+    highestOf(byAi.filter(({ seenAt }) => seenAt <= ratedAt)),
+  );
   const since = highestOf(byAi);
   return { severity, aiSeverity, worsenedTo: isOpenDefect(defect) && since > known ? since : null };
 }
