@@ -1,5 +1,6 @@
 import type { OrderStatus, WorkOrder } from '../contract/work-order';
 import { isOpenOrderStatus } from './order-states';
+import type { Role } from './permissions';
 
 interface Standing {
   teamId: string;
@@ -21,4 +22,9 @@ export function isStrandedWith(
 
 export function needsAssignee(order: Pick<WorkOrder, 'assigneeId' | 'isStranded'>): boolean {
   return order.assigneeId === null || order.isStranded;
+}
+
+/** Whose orders a role's Today reports on. Operations dispatch for every team. */
+export function watchedScopeOf(role: Role): 'team' | 'organization' {
+  return role === 'operations' ? 'organization' : 'team';
 }

@@ -4,7 +4,7 @@ import { backlogDefectsKey, backlogRoadsKey } from '@/src/application/planning/b
 import type { Session } from '@/src/application/session/session';
 import { stopAll, type Stop } from '@/src/application/stop-all';
 import { keepMyOrdersOnPhone } from '@/src/application/work-orders/my-orders';
-import { orderRecords, teamKey, timelineKey } from '@/src/application/work-orders/order-records';
+import { orderRecords, teamsKey, timelineKey } from '@/src/application/work-orders/order-records';
 import { fieldWorkOf } from './field-work';
 import { tellIfOvertaken } from './order-news';
 
@@ -15,7 +15,7 @@ export function keepOrdersLive(session: Session): Stop {
       for (const { id } of orders)
         void session.queryClient.invalidateQueries({ queryKey: timelineKey(id) });
     }),
-    refetchOnEvents(session, ['work_order'], teamKey.all, SECOND_MS),
+    refetchOnEvents(session, ['work_order'], teamsKey.all, SECOND_MS),
     refetchOnEvents(session, ['defect'], backlogRoadsKey.all, 3 * SECOND_MS),
     refetchOnEvents(session, ['defect'], backlogDefectsKey.all, 3 * SECOND_MS),
     fieldWorkOf(session).outbox.onSent(({ kind, record }) => {

@@ -195,7 +195,7 @@ describe('Today', () => {
     ordersToday({ unassigned: digestOf(issue({ priority: 'urgent' })) });
     issue({ dueDate: inDays(5) });
     await openApp({ as: 'operations', url: '/today' });
-    expect(shown('today-unassigned')).toHaveTextContent(/1 urgent or overdue order needs someone/);
+    expect(shown('today-unassigned')).toHaveTextContent(/1 order needs someone/);
 
     await tap('today-assign-1');
     ordersToday({ unassigned: digestOf(), mineOpenCount: 1 });
@@ -240,7 +240,17 @@ describe('Today', () => {
   test("an engineer's cards lead to the overdue orders and to one person's load, each time", async () => {
     ordersToday({
       overdue: digestOf(issue({ dueDate: inDays(-3) })),
-      teamLoad: [{ ...users().inspector, openOrders: 1, overdueOrders: 0 }],
+      teams: [
+        {
+          id: phone.backend.teamId,
+          name: 'North',
+          openOrders: 2,
+          overdueOrders: 1,
+          unassignedOrders: 1,
+          formerMembers: [],
+          members: [{ ...users().inspector, openOrders: 1, overdueOrders: 0 }],
+        },
+      ],
     });
     issue({ dueDate: inDays(2), assigneeId: users().inspector.id });
     await openApp({ as: 'engineer', url: '/today' });

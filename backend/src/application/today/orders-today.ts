@@ -4,14 +4,15 @@ import {
   FIRST_CLOSED_RANK,
   firstRankDueOn,
   may,
+  watchedScopeOf,
   type Account,
   type OrderDigest,
   type OrdersToday,
 } from '@road-inspect/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../adapters/database/tables/index';
-import type { Services } from '../services';
 import { totalBacklog } from '../planning/backlog';
+import type { Services } from '../services';
 import { todayFor } from '../work-orders/order-counts';
 import { loadWorkOrders } from '../work-orders/order-records';
 import { needingAssignee, teamIdsOf } from '../work-orders/team';
@@ -50,7 +51,7 @@ export async function ordersToday(
 ): Promise<OrdersToday> {
   const today = todayFor(services, organization);
   const isManager = may(user.role, 'manage_work_order');
-  const isDispatcher = user.role === 'operations';
+  const isDispatcher = watchedScopeOf(user.role) === 'organization';
   const digest = (...parts: Orders[]): Promise<OrderDigest> =>
     digestOf(services, user.orgId, parts);
   const rankedBelow = (rank: number): Orders =>

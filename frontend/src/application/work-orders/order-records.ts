@@ -4,7 +4,7 @@ import {
   orderMatcher,
   type Milestone,
   type OrderFilter,
-  type TeamMember,
+  type Team,
   type WorkOrder,
 } from '@road-inspect/domain';
 import { defineKey } from '../cache/query-keys';
@@ -17,6 +17,8 @@ export const MY_OPEN_ORDERS = {
   limit: 150,
 };
 
+export const orderKey = defineKey<WorkOrder, [id: string]>('work-order', 'recent');
+
 export const orderRecords = defineRecords<WorkOrder, OrderFilter & { limit?: number }>({
   event: 'work_order',
   listKey: defineKey('work-orders', ({ q, limit }) =>
@@ -25,11 +27,11 @@ export const orderRecords = defineRecords<WorkOrder, OrderFilter & { limit?: num
   list: (api, query, options) => api.listWorkOrders({ limit: 30, ...query }, options),
   rules: (filter, { user }) => ({ matches: orderMatcher(filter, user), compare: compareOrders }),
   detail: {
-    key: defineKey('work-order', 'recent'),
+    key: orderKey,
     get: (api, id, options) => api.getWorkOrder({ id }, options),
   },
 });
 
 export const timelineKey = defineKey<Milestone[], [orderId: string]>('milestones', 'recent');
 export const myTimelinesKey = defineKey<Record<string, Milestone[]>>('my-timelines', 'essential');
-export const teamKey = defineKey<TeamMember[], [teamId: string]>('team', 'recent');
+export const teamsKey = defineKey<Team[]>('teams', 'recent');

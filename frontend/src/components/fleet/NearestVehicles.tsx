@@ -1,44 +1,28 @@
-import {
-  SECOND_MS,
-  vehicleStatusOf,
-  type LatLng,
-  type NearVehicle,
-  type Page,
-} from '@road-inspect/domain';
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { vehicleStatusOf, type LatLng } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { defineKey } from '@/src/application/cache/query-keys';
+import { StyleSheet } from 'react-native';
+import { useNearestVehicles } from '@/src/hooks/fleet/use-nearest-vehicles';
 import { useFormat } from '@/src/hooks/use-format';
-import { useMay, useOnline, useSession } from '@/src/hooks/use-session';
-import { AppText, Button, Card, Notice, Section, Spinner } from '../ui';
+import { useMay, useOnline } from '@/src/hooks/use-session';
+import { space } from '@/src/theme';
+import { AppText, Button, Card, Column, IconButton, Notice, Row, Section, Spinner } from '../ui';
 import { openVehicle } from './vehicle-links';
 import { VehicleRow } from './VehicleRow';
 
-const nearestKey = defineKey<Page<NearVehicle> & { asOf: number }, [LatLng]>('nearest-vehicles');
-
-const REFRESH_MS = 10 * SECOND_MS;
+interface NearestVehiclesProps {
+  place: LatLng;
+  /** Offered beside each vehicle that belongs to a team. */
+  onAssignTo(teamId: string): void;
+}
 
 /** Who could get to a place soonest. Only operations see it. */
-export function NearestVehicles({ place: { lat, lng } }: { place: LatLng }): ReactNode {
+export function NearestVehicles({ place, onAssignTo }: NearestVehiclesProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { api, now } = useSession();
   const online = useOnline();
   const isAllowed = useMay('monitor_fleet');
-  const { data, error, refetch } = useQuery({
-    queryKey: nearestKey({ lat, lng }),
-    queryFn: async ({ signal }) => ({
-      ...(await api.listNearestVehicles({ lat, lng }, { signal })),
-      asOf: now(),
-    }),
-    enabled: isAllowed,
-    subscribed: useIsFocused(),
-    refetchInterval: REFRESH_MS,
-    staleTime: 0,
-    gcTime: REFRESH_MS,
-  });
+  const { data, error, refetch } = useNearestVehicles(place);
   if (!isAllowed || data?.items.length === 0) return null;
 
   return (
@@ -54,22 +38,33 @@ export function NearestVehicles({ place: { lat, lng } }: { place: LatLng }): Rea
       ) : (
         <>
           <Card padding="none" testID="nearest-vehicles">
-            {data.items.map(({ id, name, plate, lastPing, distanceM }) => {
+            {data.items.map(({ id, name, plate, lastPing, distanceM, teamId, teamName }) => {
               const status = vehicleStatusOf(lastPing, data.asOf);
-              const detail =
+              const silence =
                 status === 'offline' && lastPing
                   ? format.ago(lastPing.recordedAt, data.asOf)
-                  : plate;
+                  : null;
               return (
-                <VehicleRow
-                  key={id}
-                  id={id}
-                  name={name}
-                  status={status}
-                  details={[detail]}
-                  figure={format.distance(distanceM)}
-                  onPress={() => openVehicle(id)}
-                />
+                <Row key={id} gap={0} style={teamId !== null && styles.withAction}>
+                  <Column fill>
+                    <VehicleRow
+                      id={id}
+                      name={name}
+                      status={status}
+                      details={[silence, teamName ?? plate]}
+                      figure={format.distance(distanceM)}
+                      onPress={() => openVehicle(id)}
+                    />
+                  </Column>
+                  {teamId && (
+                    <IconButton
+                      icon="user-plus"
+                      label={t('orders.assign.toTeam', { team: teamName })}
+                      onPress={() => onAssignTo(teamId)}
+                      testID={`vehicle-assign-${id}`}
+                    />
+                  )}
+                </Row>
               );
             })}
           </Card>
@@ -81,3 +76,5 @@ export function NearestVehicles({ place: { lat, lng } }: { place: LatLng }): Rea
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ withAction: { paddingRight: space.sm } });

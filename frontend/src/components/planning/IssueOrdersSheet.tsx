@@ -1,4 +1,4 @@
-import { proposeOrder, TERMS, type BacklogDefect } from '@road-inspect/domain';
+import { proposeOrder, TERMS, type Assignment, type BacklogDefect } from '@road-inspect/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/hooks/use-format';
@@ -7,7 +7,7 @@ import { useAccount } from '@/src/hooks/use-session';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { newId } from '@/src/services/new-id';
 import { Button, DateField, ErrorNotice, Field, Sheet } from '../ui';
-import { AssigneePicker } from '../work-orders/form/AssigneePicker';
+import { AssignmentPicker } from '../work-orders/form/AssignmentPicker';
 import { IssueResults } from './IssueResults';
 
 interface IssueOrdersSheetProps {
@@ -23,7 +23,10 @@ export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersShee
   const { language } = useFormat();
   const today = useOrgDate();
   const issue = useOrderChange('issueWorkOrders');
-  const [assigneeId, setAssigneeId] = useState<string | null>(null);
+  const [assignment, setAssignment] = useState<Assignment>({
+    teamId: user.teamId,
+    assigneeId: null,
+  });
   const [dueDate, setDueDate] = useState(
     () =>
       defects.map((defect) => proposeOrder(defect, TERMS[language], today).dueDate).sort()[0] ??
@@ -36,10 +39,10 @@ export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersShee
         ...proposeOrder(defect, TERMS[language], today),
         id: newId(),
         defectId: defect.id,
-        assigneeId,
+        ...assignment,
         dueDate,
       })),
-    [defects, language, today, assigneeId, dueDate],
+    [defects, language, today, assignment, dueDate],
   );
 
   if (issue.data) {
@@ -80,7 +83,7 @@ export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersShee
         testID="planning-due"
       />
       <Field label={t('orders.field.assignee')}>
-        <AssigneePicker teamId={user.teamId} value={assigneeId} onChange={setAssigneeId} />
+        <AssignmentPicker value={assignment} onChange={setAssignment} />
       </Field>
     </Sheet>
   );

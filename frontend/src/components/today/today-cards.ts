@@ -12,8 +12,10 @@ import {
   BacklogCard,
   MyOrdersDueCard,
   OverdueOrdersCard,
-  TeamLoadCard,
+  UrgentOrdersCard,
 } from '../work-orders/today-cards/OrderTaskCards';
+import { StrandedOrdersCards } from '../work-orders/today-cards/StrandedOrdersCards';
+import { TeamLoadCard } from '../work-orders/today-cards/TeamLoadCard';
 import { UnassignedOrdersCard } from '../work-orders/today-cards/UnassignedOrdersCard';
 
 /** Each role's briefing, most pressing first. A card with nothing to say renders nothing. */
@@ -27,6 +29,7 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   engineer: [
     SevereFindingsCard,
     BacklogCard,
+    StrandedOrdersCards,
     OverdueOrdersCard,
     FailedRepairsCard,
     MyOrdersDueCard,
@@ -34,12 +37,14 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
     DashboardEntry,
   ],
   operations: [
-    FleetTroubleCards,
     UnassignedOrdersCard,
-    FleetPulseCard,
+    StrandedOrdersCards,
+    UrgentOrdersCard,
     OverdueOrdersCard,
-    MyOrdersDueCard,
     TeamLoadCard,
+    FleetTroubleCards,
+    FleetPulseCard,
+    MyOrdersDueCard,
     DashboardEntry,
   ],
 };

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '@/src/hooks/use-session';
 import { useDueText } from '@/src/hooks/work-orders/use-due-text';
 import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
 import { AppText, Card, Column, Icon, IconDisc, Row, Tag, Thumbnail } from '../ui';
@@ -30,6 +31,27 @@ export function DueLine({ order, today }: OrderProps): ReactNode {
   );
 }
 
+/** The number, who has the order, and its team when that is not the user's. */
+function HolderLine({ order }: { order: WorkOrder }): ReactNode {
+  const { t } = useTranslation();
+  const { teamId } = useAccount().user;
+  const holder = order.isStranded
+    ? t('orders.stranded.title')
+    : (order.assigneeName ?? t('orders.unassigned'));
+  return (
+    <AppText
+      variant="caption"
+      tone={order.isStranded ? 'warning' : 'muted'}
+      tabular
+      numberOfLines={2}
+    >
+      {[`#${order.number}`, holder, order.teamId !== teamId && order.teamName]
+        .filter(Boolean)
+        .join(' · ')}
+    </AppText>
+  );
+}
+
 /** An order's picture, number, assignee and title. */
 export function OrderHeadline({
   order,
@@ -40,15 +62,12 @@ export function OrderHeadline({
   size?: number;
   children?: ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   const photo = order.defect?.photos[0];
   return (
     <Row gap={12} style={styles.headline}>
       {photo ? <Thumbnail photo={photo} size={size} /> : <IconDisc name="tool" size={size} />}
       <Column fill gap={2}>
-        <AppText variant="caption" tone="muted" tabular numberOfLines={1}>
-          {`#${order.number} · ${order.assigneeName ?? t('orders.unassigned')}`}
-        </AppText>
+        <HolderLine order={order} />
         <AppText variant="strong" numberOfLines={4}>
           {order.title}
         </AppText>

@@ -2,14 +2,16 @@ import type { OutputOf, WorkOrder } from '@road-inspect/domain';
 import { defectKey } from '@/src/application/defects/defect-records';
 import { backlogDefectsKey, backlogRoadsKey } from '@/src/application/planning/backlog-keys';
 import { todayKey } from '@/src/application/today/today';
-import { orderRecords, teamKey } from '@/src/application/work-orders/order-records';
+import { orderKey, orderRecords, teamsKey } from '@/src/application/work-orders/order-records';
 import { haptics } from '@/src/services/haptics';
 import { useApiMutation, type ApiMutation } from '../use-api-mutation';
 import { useSession } from '../use-session';
 
-type OrderChange = 'createWorkOrder' | 'updateWorkOrder' | 'addMilestone' | 'issueWorkOrders';
+type OrderChange =
+  'createWorkOrder' | 'updateWorkOrder' | 'addMilestone' | 'issueWorkOrders' | 'reassignWorkOrders';
 
 function ordersIn(reply: OutputOf<OrderChange>): WorkOrder[] {
+  if ('count' in reply) return [];
   if ('results' in reply) return reply.results.flatMap(({ workOrder }) => workOrder ?? []);
   return ['workOrder' in reply ? reply.workOrder : reply];
 }
@@ -20,7 +22,8 @@ export function useOrderChange<Name extends OrderChange>(name: Name): ApiMutatio
   // Fetched again, so that the change shows even when the event socket is down.
   const affected = [
     orders.kind.listKey,
-    teamKey,
+    ...(name === 'reassignWorkOrders' ? [orderKey] : []),
+    teamsKey,
     backlogRoadsKey,
     backlogDefectsKey,
     todayKey,

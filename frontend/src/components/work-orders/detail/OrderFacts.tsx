@@ -1,19 +1,19 @@
 import {
   isOpenOrderStatus,
   isOverdue,
+  needsAssignee,
   type Milestone,
   type OrderStatus,
   type WorkOrder,
 } from '@road-inspect/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
-import { useMay } from '@/src/hooks/use-session';
 import { useOrgDate } from '@/src/hooks/use-org-date';
+import { useMay } from '@/src/hooks/use-session';
 import { radii, space, themedStyles, useTheme } from '@/src/theme';
-import { AppText, Button, Card, Column, Fact, Row } from '../../ui';
-import { AssignSheet } from '../form/AssignSheet';
+import { AppText, Button, Card, Column, Fact, Notice, Row } from '../../ui';
 import { DueLine } from '../OrderCard';
 import { ORDER_STATUS_LOOKS, OrderStatusTag, PriorityTag } from '../OrderTags';
 import { StandingReason } from '../StandingReason';
@@ -44,18 +44,19 @@ export function OrderFacts({
   order,
   status,
   milestones,
+  onAssign,
 }: {
   order: WorkOrder;
   status: OrderStatus;
   milestones: readonly Milestone[];
+  onAssign(): void;
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useOrgDate();
   const mayManage = useMay('manage_work_order');
-  const [isAssigning, setAssigning] = useState(false);
   const { dueDate, description } = order;
-  const isAssigned = order.assigneeId !== null;
+  const isAssigned = !needsAssignee(order);
   return (
     <Card edge={isOverdue({ status, dueDate }, today) ? 'danger' : undefined}>
       <Row wrap spread>
@@ -81,13 +82,21 @@ export function OrderFacts({
           value={order.assigneeName ?? t('orders.unassigned')}
           testID="order-assignee"
         />
-        <Fact label={t('orders.scope.team')} value={order.teamName} />
+        <Fact label={t('orders.field.team')} value={order.teamName} testID="order-team" />
       </Column>
       {description ? (
         <AppText selectable tone="secondary">
           {description}
         </AppText>
       ) : null}
+      {order.isStranded && (
+        <Notice
+          tone="warning"
+          icon="user-x"
+          message={t('orders.stranded.notice', { name: order.assigneeName })}
+          testID="order-stranded"
+        />
+      )}
       {mayManage && isOpenOrderStatus(status) && (
         <Button
           compact
@@ -95,11 +104,10 @@ export function OrderFacts({
           tone={isAssigned ? 'secondary' : 'action'}
           icon={isAssigned ? 'users' : 'user-plus'}
           label={t(isAssigned ? 'orders.assign.again' : 'orders.assign.action')}
-          onPress={() => setAssigning(true)}
+          onPress={onAssign}
           testID="order-assign"
         />
       )}
-      {isAssigning && <AssignSheet order={order} onClose={() => setAssigning(false)} />}
     </Card>
   );
 }

@@ -1,6 +1,11 @@
-import { isOpenOrderStatus, mayMoveOrder, type WorkOrder } from '@road-inspect/domain';
+import {
+  isOpenOrderStatus,
+  mayMoveOrder,
+  placeOfOrder,
+  type WorkOrder,
+} from '@road-inspect/domain';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useMay } from '@/src/hooks/use-session';
 import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
@@ -8,6 +13,7 @@ import { useTimeline } from '@/src/hooks/work-orders/use-work-order';
 import { NearestVehicles } from '../../fleet/NearestVehicles';
 import { UnsentNotice } from '../../outbox/UnsentNotice';
 import { DataAge, IconButton, Notice, Page, type ListQuery } from '../../ui';
+import { AssignSheet } from '../form/AssignSheet';
 import { OrderRoute } from '../OrderRoute';
 import { ArrivalNotice } from './ArrivalNotice';
 import { BeforeAndAfter } from './BeforeAndAfter';
@@ -23,6 +29,8 @@ function OrderDetail({ order, query }: { order: WorkOrder; query: ListQuery }): 
   const mayManage = useMay('manage_work_order');
   const timeline = useTimeline(order);
   const { unsent, status } = useUnsentMilestones(order);
+  const place = placeOfOrder(order);
+  const [shownTeamId, assignWithin] = useState<string | null>(null);
   const isCrew = mayMoveOrder(user, order, 'note');
   const waiting = unsent.find(({ failure }) => failure !== null) ?? unsent[0];
 
@@ -46,15 +54,27 @@ function OrderDetail({ order, query }: { order: WorkOrder; query: ListQuery }): 
       <DataAge query={query} />
       <ArrivalNotice order={order} />
       {waiting && <UnsentNotice id={waiting.id} />}
-      {!isCrew && <Notice icon="users" message={t('orders.otherTeam', { team: order.teamName })} />}
+      {!isCrew && !mayManage && (
+        <Notice icon="users" message={t('orders.otherTeam', { team: order.teamName })} />
+      )}
       {status === 'done' && (
         <BeforeAndAfter order={order} milestones={timeline.milestones} unsent={unsent} />
       )}
-      <OrderFacts order={order} status={status} milestones={timeline.milestones} />
+      <OrderFacts
+        order={order}
+        status={status}
+        milestones={timeline.milestones}
+        onAssign={() => assignWithin(order.teamId)}
+      />
       {order.defect && <OrderSiteCard site={order.defect} isRepaired={status === 'done'} />}
-      {order.defect && isOpenOrderStatus(status) && <NearestVehicles place={order.defect} />}
+      {place && isOpenOrderStatus(status) && (
+        <NearestVehicles place={place} onAssignTo={assignWithin} />
+      )}
       <OrderTimeline order={order} timeline={timeline} unsent={unsent} />
       {mayManage && status === order.status && <CancelOrReopen order={order} />}
+      {shownTeamId && (
+        <AssignSheet order={order} firstTeamId={shownTeamId} onClose={() => assignWithin(null)} />
+      )}
     </Page>
   );
 }

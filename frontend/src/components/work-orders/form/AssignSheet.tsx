@@ -1,43 +1,41 @@
-import type { WorkOrder } from '@road-inspect/domain';
+import { placeOfOrder, type WorkOrder } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/src/context/overlays';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { AppText, ErrorNotice, Sheet } from '../../ui';
-import { AssigneePicker } from './AssigneePicker';
+import { TeamsNearestVehicle } from '../../fleet/TeamsNearestVehicle';
+import { AssignmentSheet } from './AssignmentSheet';
 
-/** One tap on a person assigns the order. */
-export function AssignSheet({
-  order,
-  onClose,
-}: {
+interface AssignSheetProps {
   order: WorkOrder;
-  onClose: () => void;
-}): ReactNode {
+  firstTeamId?: string | undefined;
+  onClose(): void;
+}
+
+export function AssignSheet({ order, ...sheet }: AssignSheetProps): ReactNode {
   const { t } = useTranslation();
   const edit = useOrderChange('updateWorkOrder');
+  const place = placeOfOrder(order);
 
-  function confirm({ number, assigneeName }: WorkOrder): void {
-    onClose();
-    showToast({ tone: 'live', message: t('orders.assign.done', { number, name: assigneeName }) });
+  function confirm({ number, assigneeName, teamName }: WorkOrder): void {
+    sheet.onClose();
+    const message = assigneeName
+      ? t('orders.assign.done', { number, name: assigneeName })
+      : t('orders.assign.leftToTeam', { number, team: teamName });
+    showToast({ tone: 'live', message });
   }
 
   return (
-    <Sheet
-      isOpen
+    <AssignmentSheet
+      {...sheet}
       title={t('orders.assign.title', { number: order.number })}
-      onClose={onClose}
-      footer={edit.error && <ErrorNotice error={edit.error} />}
-    >
-      <AppText tone="secondary">{order.title}</AppText>
-      <AssigneePicker
-        teamId={order.teamId}
-        value={(edit.isPending && edit.variables.assigneeId) || order.assigneeId}
-        onChange={(assigneeId) =>
-          !edit.isPending && edit.mutate({ id: order.id, assigneeId }, { onSuccess: confirm })
-        }
-        onlyPeople
-      />
-    </Sheet>
+      subject={order.title}
+      current={order}
+      request={edit}
+      onChoose={(assignment) =>
+        edit.mutate({ id: order.id, ...assignment }, { onSuccess: confirm })
+      }
+      aboutTeam={(teamId) => place && <TeamsNearestVehicle place={place} teamId={teamId} />}
+    />
   );
 }

@@ -13,7 +13,7 @@ import { useForm, type Form } from '@/src/hooks/use-form';
 import { useOrgDate } from '@/src/hooks/use-org-date';
 import { space } from '@/src/theme';
 import { Column, DateField, Field, SelectField, TextField } from '../../ui';
-import { AssigneePicker } from './AssigneePicker';
+import { AssignmentPicker } from './AssignmentPicker';
 
 export function useOrderForm(
   initial: OrderFields,
@@ -25,6 +25,7 @@ export function useOrderForm(
 
 interface OrderFormFieldsProps {
   form: Form<OrderFields>;
+  /** Until another is chosen. */
   teamId: string;
   /** While the date is still a proposal, it follows the priority. */
   isDateProposed?: boolean;
@@ -72,7 +73,10 @@ export function OrderFormFields({ form, teamId, isDateProposed }: OrderFormField
         testID="order-due"
       />
       <Field label={t('orders.field.assignee')}>
-        <AssigneePicker teamId={teamId} {...form.field('assigneeId')} />
+        <AssignmentPicker
+          value={{ teamId: form.values.teamId ?? teamId, assigneeId: form.values.assigneeId }}
+          onChange={form.set}
+        />
       </Field>
       <TextField
         {...form.text('description')}

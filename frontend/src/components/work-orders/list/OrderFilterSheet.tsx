@@ -1,7 +1,13 @@
 import { ORDER_STATUSES, PRIORITIES } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DUE_CHOICES, type OrderListFilter } from '@/src/application/work-orders/order-list-filter';
+import {
+  DUE_CHOICES,
+  NOBODY,
+  type OrderListFilter,
+} from '@/src/application/work-orders/order-list-filter';
+import { useAccount } from '@/src/hooks/use-session';
+import { useTeams } from '@/src/hooks/work-orders/use-teams';
 import { DateField, FilterSheet, MultipleChoice, Section, SingleChoice } from '../../ui';
 import { useAssigneeChoices } from './use-order-filters';
 
@@ -14,7 +20,9 @@ interface OrderFilterSheetProps {
 
 export function OrderFilterSheet({ filter, onChange, ...sheet }: OrderFilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const assignees = useAssigneeChoices();
+  const assignees = useAssigneeChoices(filter);
+  const teams = useTeams().data ?? [];
+  const { user } = useAccount();
   const { dueFrom, dueTo } = filter;
   return (
     <FilterSheet {...sheet} testID="order-filters">
@@ -68,6 +76,26 @@ export function OrderFilterSheet({ filter, onChange, ...sheet }: OrderFilterShee
           </>
         )}
       </Section>
+      {filter.scope !== 'mine' && teams.length > 1 && (
+        <Section title={t('orders.field.team')}>
+          <SingleChoice
+            label={t('orders.field.team')}
+            choices={[
+              { value: 'all', label: t('orders.scope.organization') },
+              ...teams.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={filter.teamId ?? (filter.scope === 'organization' ? 'all' : user.teamId)}
+            onChange={(id) =>
+              onChange({
+                scope: id === 'all' ? 'organization' : 'team',
+                teamId: id === 'all' || id === user.teamId ? undefined : id,
+                assigneeId: filter.assigneeId === NOBODY ? NOBODY : undefined,
+              })
+            }
+            testID="order-filter-team"
+          />
+        </Section>
+      )}
       {filter.scope !== 'mine' && (
         <Section title={t('orders.field.assignee')}>
           <SingleChoice

@@ -151,7 +151,9 @@ export function WorkOrdersScreen(): ReactNode {
               label: t(`orders.scope.${segment.value}`),
             }))}
             value={scope ?? 'team'}
-            onChange={(chosen) => change({ scope: chosen, assigneeId: undefined })}
+            onChange={(chosen) =>
+              change({ scope: chosen, teamId: undefined, assigneeId: undefined })
+            }
             testID="orders-scope"
           />
           <Row>

@@ -2,16 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { NOBODY, type OrderListFilter } from '@/src/application/work-orders/order-list-filter';
 import { useFormat } from '@/src/hooks/use-format';
 import { useAccount } from '@/src/hooks/use-session';
-import { useTeam } from '@/src/hooks/work-orders/use-team';
+import { useTeams } from '@/src/hooks/work-orders/use-teams';
 import { activeFiltersOf, type ActiveFilter, type Choice } from '../../ui';
 
-/** Whom the list can be narrowed to: nobody, or a member of the user's team. */
-export function useAssigneeChoices(): Choice<string>[] {
+/** Whom the list can be narrowed to: nobody, or someone who has or can have the listed teams' orders. */
+export function useAssigneeChoices({
+  scope,
+  teamId,
+  assigneeId,
+}: OrderListFilter): Choice<string>[] {
   const { t } = useTranslation();
-  const team = useTeam(useAccount().user.teamId).data ?? [];
+  const { user } = useAccount();
+  const listedTeamId = teamId ?? (scope === 'organization' ? null : user.teamId);
+  const people = (useTeams().data ?? []).flatMap(({ id, members, formerMembers }) =>
+    [...members, ...formerMembers].filter(
+      (person) => listedTeamId === null || id === listedTeamId || person.id === assigneeId,
+    ),
+  );
+  const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
   return [
     { value: NOBODY, label: t('orders.unassigned') },
-    ...team.map(({ id, displayName }) => ({ value: id, label: displayName })),
+    ...[...names].map(([value, label]) => ({ value, label })),
   ];
 }
 
@@ -19,12 +30,14 @@ export function useActiveOrderFilters(filter: OrderListFilter): ActiveFilter<Ord
   const { t } = useTranslation();
   const format = useFormat();
   const { scope, status, priority, due, dueFrom, dueTo, assigneeId } = filter;
-  const assignee = useAssigneeChoices().find(({ value }) => value === assigneeId);
+  const assignee = useAssigneeChoices(filter).find(({ value }) => value === assigneeId);
+  const team = useTeams().data?.find(({ id }) => id === filter.teamId);
   const range = [dueFrom, dueTo]
     .map((date) => (date ? format.calendarDate(date) : '…'))
     .join(' – ');
   return activeFiltersOf(filter, {
     scope: scope === 'organization' && t('orders.scope.organization'),
+    teamId: filter.teamId && (team?.name ?? t('orders.field.team')),
     assigneeId: assigneeId && (assignee?.label ?? t('orders.field.assignee')),
     status: status?.map((value) => t(`terms.orderStatus.${value}`)).join(', '),
     priority: priority?.map((value) => t(`terms.priority.${value}`)).join(', '),

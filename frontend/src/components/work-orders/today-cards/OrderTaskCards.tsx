@@ -1,15 +1,19 @@
-import { isOverdue, OPEN_ORDER_STATUSES, type Today } from '@road-inspect/domain';
+import { isOverdue, OPEN_ORDER_STATUSES, watchedScopeOf, type Today } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderListFilter } from '@/src/application/work-orders/order-list-filter';
 import { useOrgDate } from '@/src/hooks/use-org-date';
-import { Column, ordersLink, TaskCard } from '../../ui';
-import { MemberRow } from '../MemberRow';
+import { useAccount } from '@/src/hooks/use-session';
+import { ordersLink, TaskCard } from '../../ui';
 import { OrderDigestRows } from './OrderDigestRows';
 
-export function showOrders(filter: OrderListFilter): void {
+function showOrders(filter: OrderListFilter): void {
   router.navigate(ordersLink(filter));
+}
+
+export function showOpenOrders(filter: OrderListFilter): void {
+  showOrders({ ...filter, status: [...OPEN_ORDER_STATUSES] });
 }
 
 export function MyOrdersDueCard({ today }: { today: Today }): ReactNode {
@@ -48,6 +52,7 @@ export function MyOrdersDueCard({ today }: { today: Today }): ReactNode {
 export function OverdueOrdersCard({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
   const { overdue } = today.orders;
+  const scope = watchedScopeOf(useAccount().user.role);
   if (!overdue?.count) return null;
   return (
     <TaskCard
@@ -55,10 +60,12 @@ export function OverdueOrdersCard({ today }: { today: Today }): ReactNode {
       tone="danger"
       isPressing
       eyebrow={t('orders.group.overdue')}
-      title={t('orders.today.overdue', { count: overdue.count })}
+      title={t(scope === 'team' ? 'orders.today.overdue' : 'orders.today.overdueAnywhere', {
+        count: overdue.count,
+      })}
       action={{
         label: t('orders.today.showOverdue'),
-        onPress: () => showOrders({ scope: 'team', due: 'overdue' }),
+        onPress: () => showOrders({ scope, due: 'overdue' }),
       }}
       testID="today-overdue"
     >
@@ -89,38 +96,24 @@ export function BacklogCard({ today }: { today: Today }): ReactNode {
   );
 }
 
-export function TeamLoadCard({ today }: { today: Today }): ReactNode {
+export function UrgentOrdersCard({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
-  const team = [...(today.orders.teamLoad ?? [])].sort(
-    (first, second) => second.openOrders - first.openOrders,
-  );
-  const assigned = team.reduce((sum, { openOrders }) => sum + openOrders, 0);
-  if (assigned === 0) return null;
+  const { urgent } = today.orders;
+  if (!urgent?.count) return null;
   return (
     <TaskCard
-      icon="users"
-      tone="info"
-      eyebrow={t('orders.today.load')}
-      title={t('orders.today.assigned', { count: assigned })}
-      testID="today-team-load"
+      icon="chevrons-up"
+      tone="danger"
+      isPressing
+      eyebrow={t('terms.priority.urgent')}
+      title={t('orders.today.urgent', { count: urgent.count })}
+      action={{
+        label: t('orders.today.showUrgent'),
+        onPress: () => showOpenOrders({ scope: 'organization', priority: ['urgent'] }),
+      }}
+      testID="today-urgent"
     >
-      <Column gap={0}>
-        {team.map((member) => (
-          <MemberRow
-            key={member.id}
-            member={member}
-            team={team}
-            onPress={() =>
-              showOrders({
-                scope: 'team',
-                assigneeId: member.id,
-                status: [...OPEN_ORDER_STATUSES],
-              })
-            }
-            testID={`today-load-${member.id}`}
-          />
-        ))}
-      </Column>
+      <OrderDigestRows orders={urgent.items} />
     </TaskCard>
   );
 }

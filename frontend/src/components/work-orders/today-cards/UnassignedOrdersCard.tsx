@@ -1,4 +1,4 @@
-import { OPEN_ORDER_STATUSES, type Today, type WorkOrder } from '@road-inspect/domain';
+import type { Today, WorkOrder } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOBODY } from '@/src/application/work-orders/order-list-filter';
@@ -6,7 +6,7 @@ import { Button, Row, TaskCard } from '../../ui';
 import { AssignSheet } from '../form/AssignSheet';
 import { PriorityTag } from '../OrderTags';
 import { OrderDigestRows } from './OrderDigestRows';
-import { showOrders } from './OrderTaskCards';
+import { showOpenOrders } from './OrderTaskCards';
 
 export function UnassignedOrdersCard({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
@@ -32,14 +32,13 @@ export function UnassignedOrdersCard({ today }: { today: Today }): ReactNode {
       {unassigned?.count ? (
         <TaskCard
           icon="user-x"
-          tone="warning"
+          tone={unassigned.items[0]?.priority === 'urgent' ? 'danger' : 'warning'}
           isPressing
           eyebrow={t('orders.unassigned')}
           title={t('orders.today.unassigned', { count: unassigned.count })}
           action={{
             label: t('orders.today.showUnassigned'),
-            onPress: () =>
-              showOrders({ scope: 'team', assigneeId: NOBODY, status: [...OPEN_ORDER_STATUSES] }),
+            onPress: () => showOpenOrders({ scope: 'organization', assigneeId: NOBODY }),
           }}
           testID="today-unassigned"
         >

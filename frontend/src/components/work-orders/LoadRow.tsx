@@ -5,25 +5,36 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, space, useTheme } from '@/src/theme';
 import { AppText, Column, Row, Touchable, type TouchableProps } from '../ui';
 
-interface MemberRowProps extends Omit<TouchableProps, 'children'> {
-  member: TeamMember;
-  /** The whole team, whose heaviest load fills the bar. */
-  team: readonly TeamMember[];
+interface LoadRowProps extends Omit<TouchableProps, 'children'> {
+  name: string;
+  load: Pick<TeamMember, 'openOrders' | 'overdueOrders'>;
+  /** The number of open orders that fills the bar. */
+  heaviest: number;
   leading?: ReactNode;
 }
 
-/** A person and their open load, in words and as a bar whose red part is overdue. */
-export function MemberRow({ member, team, leading, style, ...props }: MemberRowProps): ReactNode {
+export function heaviestLoad(loads: readonly { openOrders: number }[]): number {
+  return Math.max(1, ...loads.map(({ openOrders }) => openOrders));
+}
+
+/** Someone's open load, in words and as a bar whose red part is overdue. */
+export function LoadRow({
+  name,
+  load,
+  heaviest,
+  leading,
+  style,
+  ...props
+}: LoadRowProps): ReactNode {
   const { t } = useTranslation();
   const { tones, edge } = useTheme();
-  const { openOrders, overdueOrders } = member;
-  const heaviest = Math.max(1, ...team.map((other) => other.openOrders));
+  const { openOrders, overdueOrders } = load;
   return (
     <Touchable {...props} style={[styles.row, style]}>
       {leading}
       <Column fill gap={6}>
         <Row wrap spread style={styles.words}>
-          <AppText variant="label">{member.displayName}</AppText>
+          <AppText variant="label">{name}</AppText>
           <AppText variant="caption" tone="muted" tabular>
             {t('orders.load.open', { count: openOrders })}
             {overdueOrders > 0 && (
