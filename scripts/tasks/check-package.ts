@@ -79,7 +79,16 @@ async function runDemo(command: string, cwd: string): Promise<void> {
 try {
   npm(ROOT, 'pack', '--pack-destination', scratch);
   const prefix = join(scratch, 'global');
-  npm(scratch, 'install', '--global', '--prefix', prefix, `./${name}-${version}.tgz`);
+  // `light-my-request` is pinned in package.json for this: later releases need Node 22.
+  npm(
+    scratch,
+    'install',
+    '--engine-strict',
+    '--global',
+    '--prefix',
+    prefix,
+    `./${name}-${version}.tgz`,
+  );
   await runDemo(join(prefix, 'bin', name), scratch);
   console.log('The tarball installs and runs the demo.');
 

@@ -1,5 +1,6 @@
 import { abandonedImportUndoing } from '../import/journal';
 import { pingPruning } from './fleet/prune-pings';
+import { mediaTidying } from './media/media-upkeep';
 import type { BackgroundJob } from './repeating-job';
 import { workThroughReports } from './reports/report-queue';
 import { trendAdvancing } from './streets/recount';
@@ -7,6 +8,7 @@ import { trendAdvancing } from './streets/recount';
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   pingPruning,
   trendAdvancing,
+  mediaTidying,
   abandonedImportUndoing,
   workThroughReports,
 ];

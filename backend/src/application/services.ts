@@ -5,6 +5,7 @@ import type { DemoLogin } from '@road-inspect/domain';
 import type { Database } from '../adapters/database/database';
 import { openPostgres } from '../adapters/database/postgres';
 import { openSqlite } from '../adapters/database/sqlite';
+import { DiskWatch } from '../adapters/disk-watch';
 import { MediaStore } from '../adapters/media/media-store';
 import { UrlSigner } from '../adapters/media/signed-urls';
 import { AccessTokens } from './accounts/access-tokens';
@@ -19,6 +20,7 @@ export const SQLITE_FILE_NAME = 'road-inspect.sqlite';
 export interface Services {
   database: Database;
   media: MediaStore;
+  disk: DiskWatch;
   urls: UrlSigner;
   accessTokens: AccessTokens;
   now: () => number;
@@ -61,6 +63,7 @@ export async function openServices({
     return {
       database,
       media: new MediaStore(mediaFolder),
+      disk: new DiskWatch([dataFolder, mediaFolder], now),
       urls: new UrlSigner(keyFor('media urls'), now),
       accessTokens: await AccessTokens.signedWith(keyFor('access tokens'), now),
       now,

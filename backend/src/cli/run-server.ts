@@ -1,8 +1,14 @@
 import { existsSync, realpathSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { SECOND_MS } from '@road-inspect/domain';
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../application/services';
 import { buildServer, type ServerOptions } from '../http/server';
+
+const IDLE_SWEEP_MS = 100;
+const REQUEST_GRACE_MS = 6 * SECOND_MS;
+/** Docker kills after 10 s. Whatever is cut short rolls back, and its sender tries again. */
+const EXIT_DEADLINE_MS = 8 * SECOND_MS;
 
 export interface ListenOptions extends ServerOptions {
   port: number;
@@ -34,6 +40,14 @@ export async function runServer(
     await close();
     throw error;
   }
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (closing ??= close()));
+  const closeInTime = (): Promise<void> => {
+    // A kept-alive connection turns idle only once its request has been answered.
+    setInterval(() => server.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    setTimeout(() => server.server.closeAllConnections(), REQUEST_GRACE_MS).unref();
+    setTimeout(() => process.exit(), EXIT_DEADLINE_MS).unref();
+    return close();
+  };
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (closing ??= closeInTime()));
   return server;
 }

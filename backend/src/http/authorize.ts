@@ -19,13 +19,20 @@ function apiKeyOf(request: FastifyRequest): string {
   return request.headers[API_KEY_HEADER]?.toString() ?? bearerTokenOf(request);
 }
 
+async function authorizeKey(services: Services, request: FastifyRequest): Promise<KeyHolder> {
+  const holder = await holderOfApiKey(services, apiKeyOf(request));
+  if (holder.vehicleId && request.routeOptions.schema?.operationId !== 'ingestPings')
+    throw problem('forbidden', "A vehicle's key can only send that vehicle's positions");
+  return holder;
+}
+
 export async function authorize(
   services: Services,
   request: FastifyRequest,
   access: Access,
 ): Promise<Visitor | KeyHolder | Caller> {
   if (access === 'public') return { address: request.ip };
-  if (access === 'api_key') return holderOfApiKey(services, apiKeyOf(request));
+  if (access === 'api_key') return authorizeKey(services, request);
   const caller = await callerOfAccessToken(services, bearerTokenOf(request));
   if (!may(caller.user.role, access)) throw problem('forbidden');
   return caller;
@@ -34,7 +41,7 @@ export async function authorize(
 export async function authorizeUserOrKey(
   services: Services,
   request: FastifyRequest,
-): Promise<KeyHolder> {
+): Promise<{ orgId: string }> {
   const hasKey = API_KEY_HEADER in request.headers || bearerTokenOf(request).startsWith('rik_');
-  return (await authorize(services, request, hasKey ? 'api_key' : 'view')) as KeyHolder;
+  return (await authorize(services, request, hasKey ? 'api_key' : 'view')) as KeyHolder | Caller;
 }

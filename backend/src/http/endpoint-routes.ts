@@ -7,6 +7,7 @@ import {
   type EndpointName,
 } from '@road-inspect/domain';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { acceptingOldIndexes } from '../application/network/revisions';
 import type { Services } from '../application/services';
 import { HANDLERS } from '../routers/handlers';
 import { authorize } from './authorize';
@@ -54,7 +55,8 @@ export function registerEndpointRoutes(app: FastifyInstance, services: Services)
           ...(endpoint.query && (request.query as object)),
           ...(request.params as object),
         };
-        return handler(services, principals.get(request), input);
+        const given = endpoint.method === 'GET' ? acceptingOldIndexes(services) : services;
+        return handler(given, principals.get(request), input);
       },
     });
   }

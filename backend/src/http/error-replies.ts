@@ -1,8 +1,10 @@
 import { isProblem, problem, type Problem } from '@road-inspect/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDiskFullError } from '../adapters/disk-watch';
 
 function asProblem(error: FastifyError): Problem {
   if (isProblem(error)) return error;
+  if (isDiskFullError(error)) return problem('disk_full');
   if (error.validation) {
     const issues = error.validation.slice(0, 5).map(({ instancePath, message = 'Invalid' }) => {
       const field = instancePath.slice(1).replaceAll('/', '.');

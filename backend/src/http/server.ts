@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { LIMITS, SERVER_TIME_HEADER } from '@road-inspect/domain';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import { version } from '../../../package.json';
@@ -16,6 +16,8 @@ import { registerMeshUpload } from '../routers/scans';
 import { API_KEY_HEADER } from './authorize';
 import { registerEndpointRoutes } from './endpoint-routes';
 import { replyWithProblem } from './error-replies';
+import { registerJsonParser } from './json-bodies';
+import { logOptions } from './log';
 import { registerWebApp } from './web-app';
 
 export interface ServerOptions {
@@ -23,17 +25,11 @@ export interface ServerOptions {
   webFolder?: string | undefined;
   logLevel?: string;
   /** The addresses of reverse proxies whose `X-Forwarded-For` is trusted. */
-  trustProxy?: string | undefined;
+  trustProxy?: string[];
 }
 
 /** On an overview's roads, the usual level takes over twice as long to save under a tenth of the bytes. */
 const GZIP = { level: 4, chunkSize: 64 * 1024 };
-
-// Query strings hold URL signatures and search text, and a tracker's path holds its API key,
-// so both stay out of the log.
-function describeRequest({ method, url, ip }: FastifyRequest): Record<string, string | undefined> {
-  return { method, url: url.split('?')[0]?.replace(/rik_[\w-]+/g, ':key'), remoteAddress: ip };
-}
 
 async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
@@ -82,7 +78,7 @@ export async function buildServer(
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: replyWithProblem,
-    logger: { level: options.logLevel ?? 'info', serializers: { req: describeRequest } },
+    logger: logOptions(options.logLevel ?? 'info'),
   });
   app.setValidatorCompiler(validatorCompiler);
   // The provider's own serializer encodes, which goes over each reply twice.
@@ -92,6 +88,8 @@ export async function buildServer(
         JSON.stringify(schema.parse(reply)),
   );
   app.setErrorHandler(replyWithProblem);
+  app.addHook('onError', async (_request, _reply, error) => services.disk.notice(error));
+  registerJsonParser(app);
 
   await registerSecurityHeaders(app);
   await app.register(compress, {
@@ -112,7 +110,7 @@ export async function buildServer(
       },
     },
   });
-  await registerWebApp(app, options.webFolder);
+  registerWebApp(app, options.webFolder);
   await app.register((api) => registerApi(api, services), { prefix: '/api' });
 
   const stops = BACKGROUND_JOBS.map((start) => start(services, (error) => app.log.error(error)));

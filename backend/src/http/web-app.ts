@@ -1,28 +1,42 @@
-import fastifyStatic from '@fastify/static';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import send from '@fastify/send';
 import { problem } from '@road-inspect/domain';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}\b/;
+const FILE_EXTENSION = /\.\w+$/;
+
+/** The build keeps a gzipped copy beside each large text file. */
+async function sendFile(
+  folder: string,
+  path: string,
+  { raw, headers }: FastifyRequest,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const isGzipped =
+    /\bgzip\b/.test(headers['accept-encoding'] ?? '') && existsSync(join(folder, `${path}.gz`));
+  const file = await send(raw, isGzipped ? `${path}.gz` : path, {
+    root: folder,
+    cacheControl: false,
+  });
+  if (file.type !== 'file') throw problem('not_found');
+  reply.status(file.statusCode).headers(file.headers).header('vary', 'accept-encoding');
+  if (isGzipped) reply.header('content-encoding', 'gzip').type(send.mime.getType(path) ?? '');
+  return reply
+    .header(
+      'cache-control',
+      CONTENT_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+    )
+    .send(file.stream);
+}
 
 /** Serves the browser build. Any path that is not a file or under `/api` is one of the app's screens. */
-export async function registerWebApp(
-  app: FastifyInstance,
-  folder: string | undefined,
-): Promise<void> {
-  if (folder) {
-    await app.register(fastifyStatic, { root: folder, preCompressed: true, cacheControl: false });
-    app.addHook('onSend', async (request, reply) => {
-      if (request.url.startsWith('/api/')) return;
-      const isHashedFile = reply.statusCode === 200 && CONTENT_HASH.test(request.url);
-      reply.header(
-        'cache-control',
-        isHashedFile ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
-    });
-  }
+export function registerWebApp(app: FastifyInstance, folder: string | undefined): void {
   app.setNotFoundHandler((request, reply) => {
-    const isScreen = request.method === 'GET' && !/^\/api\/|^[^?]*\.\w+(\?|$)/.test(request.url);
-    if (!folder || !isScreen) throw problem('not_found');
-    return reply.sendFile('index.html');
+    const [path = ''] = request.url.split('?');
+    if (!folder || !['GET', 'HEAD'].includes(request.method) || path.startsWith('/api/'))
+      throw problem('not_found');
+    return sendFile(folder, FILE_EXTENSION.test(path) ? path : '/index.html', request, reply);
   });
 }

@@ -26,6 +26,7 @@ export const fleetHandlers: Handlers<typeof fleetEndpoints> = {
     items: worstDevicesFirst(await loadDevices(services, orgId), services.now()),
     nextCursor: null,
   }),
-  ingestPings: (services, { orgId }, { items }) => ingestPings(services, orgId, items),
+  ingestPings: (services, { orgId, vehicleId }, { items }) =>
+    ingestPings(services, orgId, items, vehicleId),
   ingestHeartbeats: (services, { orgId }, { items }) => ingestHeartbeats(services, orgId, items),
 };

@@ -1,11 +1,12 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import multipart from '@fastify/multipart';
 import { LIMITS, mediaKeySchema, problem, uploadedMediaSchema } from '@road-inspect/domain';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { withoutMetadata } from '../adapters/media/jpeg-metadata';
 import { storePhoto } from '../application/media/photos';
 import type { Services } from '../application/services';
 import { authorizeUserOrKey } from '../http/authorize';
@@ -73,11 +74,12 @@ export async function registerMediaRoutes(app: FastifyInstance, services: Servic
       const path = services.media.pathOf(key);
       const file = await stat(path).catch(() => null);
       if (!file) throw problem('not_found');
-      return reply
+      reply
         .header('content-type', CONTENT_TYPES[extname(key)])
-        .header('content-length', file.size)
-        .header('cache-control', 'private, max-age=43200, immutable')
-        .send(createReadStream(path));
+        .header('cache-control', 'private, max-age=43200, immutable');
+      // Release 1.0.0 stored small photos as they came.
+      if (extname(key) === '.jpg') return reply.send(withoutMetadata(await readFile(path)));
+      return reply.header('content-length', file.size).send(createReadStream(path));
     },
   );
 }

@@ -1,4 +1,4 @@
-import { ingestReplySchema } from '@road-inspect/domain';
+import { ingestReplySchema, problem } from '@road-inspect/domain';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { holderOfApiKey } from '../application/accounts/callers';
@@ -25,13 +25,19 @@ export async function registerOsmAndRoute(app: FastifyInstance, services: Servic
       response: { 200: ingestReplySchema },
     },
     async handler({ params, url, body = '' }) {
-      const { orgId } = await holderOfApiKey(services, params.key);
+      const { orgId, vehicleId } = await holderOfApiKey(services, params.key);
+      // An address ends up in logs and on lost phones, so its key must be able to do little.
+      if (!vehicleId)
+        throw problem(
+          'forbidden',
+          'This address takes only a key made with "key add NAME --vehicle VEHICLE"',
+        );
       const query = url.split('?')[1] ?? '';
       const report =
         typeof body === 'string'
           ? reportOfParameters(new URLSearchParams(`${query}&${body}`), services.now())
-          : reportOfJson(body);
-      return ingestTrackerReport(services, orgId, report);
+          : reportOfJson(body, services.now());
+      return ingestTrackerReport(services, { orgId, vehicleId }, report);
     },
   });
 }

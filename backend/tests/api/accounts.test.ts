@@ -140,3 +140,20 @@ test('the OpenAPI document describes the routes', async () => {
     paths['/api/auth/login'].post.requestBody.content['application/json'].schema.required,
   ).toEqual(['email', 'password']);
 });
+
+test('any number of right passwords at once all get in, and wrong ones at once get five tries', async () => {
+  const server = await startTestServer();
+  const { email } = (await server.organization()).inspector;
+  const twelveTimes = (password: string) =>
+    Promise.all(
+      Array.from({ length: 12 }, () =>
+        server.visitor.call('login', { email, password }).then(
+          () => 200,
+          ({ status }) => status,
+        ),
+      ),
+    );
+
+  expect(await twelveTimes(PASSWORD)).toEqual(Array(12).fill(200));
+  expect((await twelveTimes('wrong-password')).filter((status) => status !== 429)).toHaveLength(5);
+});

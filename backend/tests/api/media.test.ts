@@ -1,9 +1,18 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import { DAY_MS, LIMITS } from '@road-inspect/domain';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { prepareJpeg } from '../../src/adapters/media/jpeg';
 import { requireOwnPhotos } from '../../src/application/media/photos';
 import { testJpeg } from '../support/photos';
 import { startTestServer } from '../support/test-server';
+
+const pixelsOf = (jpeg: Buffer | ArrayBuffer) => sharp(jpeg).raw().toBuffer();
+
+function noisyPicture() {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
+  return sharp({ create: { width: 800, height: 600, channels: 3, background: 'grey', noise } });
+}
 
 async function setUp() {
   const server = await startTestServer();
@@ -17,8 +26,38 @@ test('a photo comes back by its signed URL, and uploading it again gives the sam
   const photo = await testJpeg();
   const key = await org.inspector.upload(photo);
   expect(await org.ingest.upload(photo)).toBe(key);
-  expect(Buffer.from(await (await download(key)).arrayBuffer())).toEqual(photo);
+  expect(await pixelsOf(await (await download(key)).arrayBuffer())).toEqual(await pixelsOf(photo));
 });
+
+test.each([false, true])(
+  'a photo loses its author, comments and trailing bytes, but no pixel or colour (progressive: %s)',
+  async (progressive) => {
+    const { server, org, download } = await setUp();
+    const tagged = await noisyPicture()
+      .withExif({ IFD0: { Artist: 'secret author' } })
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">secret place</x:xmpmeta>')
+      .withIccProfile('p3')
+      .jpeg({ progressive })
+      .toBuffer();
+    const comment = Buffer.from('\xff\xfe\x00\x08secret', 'latin1');
+    const photo = Buffer.concat([
+      tagged.subarray(0, -2),
+      comment,
+      tagged.subarray(-2),
+      Buffer.from('secret tail'),
+    ]);
+
+    const key = await org.inspector.upload(photo);
+    const path = server.services.media.pathOf(key);
+    const stored = await readFile(path);
+    expect(stored.includes('secret')).toBe(false);
+    expect((await pixelsOf(stored)).equals(await pixelsOf(tagged))).toBe(true);
+
+    // As release 1.0.0 stored it.
+    await writeFile(path, photo);
+    expect(Buffer.from(await (await download(key)).arrayBuffer()).equals(stored)).toBe(true);
+  },
+);
 
 test('an oversized, sideways photo is stored upright within 2048 px', async () => {
   const { org, download } = await setUp();
@@ -31,12 +70,7 @@ test('an oversized, sideways photo is stored upright within 2048 px', async () =
 
 test('what is not a whole JPEG within the limits is refused', async () => {
   const { server, org } = await setUp();
-  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
-  const photo = await sharp({
-    create: { width: 800, height: 600, channels: 3, background: 'grey', noise },
-  })
-    .jpeg()
-    .toBuffer();
+  const photo = await noisyPicture().jpeg().toBuffer();
   const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
   for (const content of [
     Buffer.alloc(0),
@@ -79,4 +113,18 @@ test("one organization cannot attach another's photo", async () => {
   await expect(requireOwnPhotos(server.services, org.id, [key])).rejects.toMatchObject({
     code: 'unknown_media',
   });
+});
+
+test('large photos are decoded one at a time, however many arrive together', async () => {
+  const photos = await Promise.all([1, 2, 3, 4, 5, 6].map((seed) => testJpeg(seed, 3840, 2160)));
+  let [decoding, mostDecoding] = [0, 0];
+  const toBuffer = sharp.prototype.toBuffer;
+  const spy = vi.spyOn(sharp.prototype, 'toBuffer').mockImplementation(function (this: unknown) {
+    mostDecoding = Math.max(mostDecoding, (decoding += 1));
+    return toBuffer.call(this).finally(() => (decoding -= 1));
+  });
+
+  await Promise.all(photos.map(prepareJpeg)).finally(() => spy.mockRestore());
+
+  expect(mostDecoding).toBe(1);
 });

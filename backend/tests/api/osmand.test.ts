@@ -1,17 +1,22 @@
 import { toTimestamp } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
+import { addApiKey } from '../../src/application/accounts/provisioning';
+import { addVehicle, removeVehicle } from '../../src/application/fleet/provisioning';
+import { clientOf } from '../support/client';
 import { startWithVan } from '../support/fleet';
+import { testJpeg } from '../support/photos';
 
 const NOW = Date.parse('2027-03-01T10:00:00Z');
 
 async function startWithTracker() {
   const van = await startWithVan({ now: () => NOW });
-  const address = `${van.server.url}/api/ingest/osmand/${van.org.ingest.token}`;
+  const { key } = await addApiKey(van.server.services, van.org.id, 'phone', van.vehicleId);
+  const address = `${van.server.url}/api/ingest/osmand/${key}`;
   const report = async (query: string, request?: RequestInit) => {
     const response = await fetch(`${address}?${query}`, request);
     return { status: response.status, ...((await response.json()) as object) };
   };
-  return { ...van, report, place: `id=${van.vehicleId}&lat=40.63&lon=22.95` };
+  return { ...van, key, report, place: `id=${van.vehicleId}&lat=40.63&lon=22.95` };
 }
 
 test('each form of time is read, and speed is in knots unless told otherwise', async () => {
@@ -73,8 +78,7 @@ test('a useless fix is answered with 200, so that the app moves on, and a wrong 
     'lat=1&lon=1',
     'id=nobody%00&lat=1&lon=1',
     `id=${vehicleId}&lat=1`,
-    `${place}&speed=fast`,
-    `${place}&timestamp=${'9'.repeat(30)}`,
+    `id=${vehicleId}&lat=%25LAT&lon=%25LON`,
   ])
     expect(await report(query)).toMatchObject({ status: 400, code: 'invalid_input' });
 
@@ -83,4 +87,72 @@ test('a useless fix is answered with 200, so that the app moves on, and a wrong 
   );
   expect(await report(place)).toMatchObject({ status: 401 });
   expect(await lastPing()).toBeNull();
+});
+
+test("a parked phone's heartbeat keeps its van where it was, at rest", async () => {
+  const { vehicleId, report, place, lastPing } = await startWithTracker();
+  const heartbeat = (at: number) =>
+    report('', {
+      method: 'POST',
+      body: new URLSearchParams({ id: vehicleId, timestamp: `${at / 1000}`, batt: '80' }),
+    });
+  expect(await heartbeat(NOW - 90_000)).toMatchObject({
+    status: 200,
+    results: [{ outcome: 'refused' }],
+  });
+
+  await report(`${place}&speed=20&bearing=90&timestamp=${NOW - 60_000}`);
+  expect(await heartbeat(NOW - 70_000)).toMatchObject({
+    status: 200,
+    results: [{ outcome: 'refused' }],
+  });
+  expect(await heartbeat(NOW)).toMatchObject({ results: [{ outcome: 'created' }] });
+
+  expect(await lastPing()).toMatchObject({
+    lat: 40.63,
+    lng: 22.95,
+    speedKmh: 0,
+    recordedAt: toTimestamp(NOW),
+  });
+});
+
+test.each([
+  'bearing=null',
+  'bearing=NaN&speed=fast',
+  'bearing=720&speed=1e9',
+  'speed=10&speedUnit=furlongs',
+  'valid=perhaps',
+  `timestamp=${'9'.repeat(30)}`,
+])('a fix is kept despite %s', async (query) => {
+  const { report, place, lastPing } = await startWithTracker();
+  expect(await report(`${place}&${query}`)).toEqual({
+    status: 200,
+    results: [{ outcome: 'created' }],
+  });
+  expect(await lastPing()).toMatchObject({ lat: 40.63, speedKmh: 0, recordedAt: toTimestamp(NOW) });
+});
+
+test("a vehicle's key moves that vehicle and does nothing else, and the address takes no other key", async () => {
+  const { server, org, key, vehicleId, report, place, ping } = await startWithTracker();
+  const otherId = await addVehicle(server.services, org.id, { name: 'Van 2' });
+  const phone = clientOf(server.url, key);
+  const forbidden = { status: 403 };
+
+  expect(await report(`id=${otherId}&lat=40.63&lon=22.95`)).toMatchObject(forbidden);
+  const { results } = await phone.call('ingestPings', {
+    items: [vehicleId, otherId].map((id) =>
+      ping(0, 0, { vehicleId: id, recordedAt: toTimestamp(NOW) }),
+    ),
+  });
+  expect(results).toMatchObject([{ outcome: 'created' }, { outcome: 'refused' }]);
+  for (const name of ['ingestDetections', 'ingestHeartbeats', 'ingestScans'] as const)
+    await expect(phone.call(name, { items: [{}] })).rejects.toMatchObject(forbidden);
+  await expect(phone.upload(await testJpeg())).rejects.toMatchObject(forbidden);
+
+  const general = await fetch(`${server.url}/api/ingest/osmand/${org.ingest.token}?${place}`);
+  expect(general).toMatchObject(forbidden);
+  expect(await general.text()).toContain('--vehicle');
+
+  await removeVehicle(server.services, org.id, vehicleId);
+  expect(await report(place)).toMatchObject({ status: 401 });
 });

@@ -126,6 +126,9 @@ test('a vehicle, its camera and a key are enough to ingest, until the key is rev
   expect((await operations.call('listVehicles')).items).toMatchObject([
     { deviceId: device.id, lastPing: { lat: 40.63 } },
   ]);
+  const phone = await cli.json('key', 'add', 'Van phone', '--vehicle', 'van 1');
+  const report = await fetch(`${server.url}/api/ingest/osmand/${phone.key}?id=NKA1234`);
+  expect([phone.vehicleId, report.status]).toEqual([vehicle.id, 200]);
   await cli.run('vehicle', 'set', 'Van 1', '--no-device');
   await cli.run('device', 'remove', device.id);
   expect(await cli.json('vehicle', 'list')).toMatchObject([{ plate: 'NKA-1234', deviceId: null }]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
@@ -89,4 +89,47 @@ test('neither command overwrites anything, and a cut or newer backup restores no
     code: 1,
     stderr: expect.stringContaining('Upgrade road-inspect'),
   });
+});
+
+test('with its media gone, a backup fails, and a restore and the server say what is missing', async () => {
+  const { server, defect } = await depotWithWork();
+  await server.stop();
+  await rm(join(server.dataFolder, 'media'), { recursive: true });
+  const scratch = await scratchFolder();
+  const file = join(scratch, 'roads.tar');
+  const cli = commandLine(server);
+  const missing = expect.stringMatching(new RegExp(`2 files .* missing .*${defect.photoKeys[0]}`));
+
+  expect(await cli.attempt(['backup', file])).toMatchObject({ code: 1, stderr: missing });
+  expect(await readdir(scratch)).toEqual([]);
+
+  await cli.run('backup', file, '--allow-missing');
+  const restored = commandLine({ dataFolder: join(scratch, 'restored') });
+  expect(await restored.attempt(['restore', file])).toMatchObject({ code: 0, stderr: missing });
+  const { log } = await restored.serve();
+  await expect.poll(() => log).toContainEqual(missing);
+});
+
+test('an interrupted backup leaves nothing, and the next one clears up after a killed one', async () => {
+  const { server } = await depotWithWork();
+  const folder = await scratchFolder();
+  const cli = commandLine(server);
+  const slowToRead = join(server.dataFolder, 'media', 'large', 'file.glb');
+  await mkdir(join(slowToRead, '..'));
+  await writeFile(slowToRead, '');
+  await truncate(slowToRead, 2 ** 36);
+  async function interrupt(signal: NodeJS.Signals) {
+    const backup = cli.start('backup', join(folder, 'roads.tgz'));
+    await expect
+      .poll(() => readdir(folder, { recursive: true }).catch(() => []), { timeout: 30_000 })
+      .toContainEqual(expect.stringMatching(/backup$/));
+    await backup.kill(signal);
+    return readdir(folder);
+  }
+
+  expect(await interrupt('SIGINT')).toEqual([]);
+  expect(await interrupt('SIGKILL')).toHaveLength(1);
+  await rm(slowToRead);
+  await cli.run('backup', join(folder, 'roads.tgz'));
+  expect(await readdir(folder)).toEqual(['roads.tgz']);
 });

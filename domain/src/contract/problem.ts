@@ -30,6 +30,7 @@ export const PROBLEMS = {
   too_many_attempts: [429, 'Too many failed attempts. Try again in 15 minutes'],
   internal: [500, 'Something went wrong on the server'],
   busy: [503, 'The server is busy. Try again'],
+  disk_full: [503, "The server's disk is full"],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ProblemCode = keyof typeof PROBLEMS;

@@ -1,6 +1,6 @@
 import type { Engine, Queries } from './database';
 import { createFirstSchema } from './migrations/1-first-schema/index';
-import { addKeysAndMedia } from './migrations/10-keys-and-media';
+import { addVehicleKeys } from './migrations/10-vehicle-keys';
 import { addDefectForeignKeys } from './migrations/2-defect-foreign-keys';
 import { addOrganizationIntervals } from './migrations/3-organization-intervals';
 import { addStreets } from './migrations/4-streets';
@@ -21,7 +21,7 @@ const MIGRATIONS: ((db: Queries, engine: Engine) => Promise<void>)[] = [
   addJobsAndAssets,
   addCoverage,
   addImportHistory,
-  addKeysAndMedia,
+  addVehicleKeys,
 ];
 
 /** Runs in one exclusive transaction, so two processes that start together migrate once. True if any ran. */

@@ -1,7 +1,7 @@
 import { closeSync, openSync } from 'node:fs';
 import { SECOND_MS } from '@road-inspect/domain';
 import Sqlite from 'better-sqlite3';
-import { CamelCasePlugin, Kysely, sql, SqliteDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Change } from '../events/change';
 import { appendToChangeLog, ChangeLogReader } from '../events/sqlite-change-log';
@@ -16,7 +16,7 @@ const BULK_CACHE_KIB = 256 * 1024;
 const BULK_CHECKPOINT_PAGES = 25_000;
 const LONGEST_CACHED_STATEMENT = 8000;
 
-function connect(file: string, busyTimeoutMs: number): Queries {
+function openConnection(file: string, busyTimeoutMs: number): SqliteDatabase {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
@@ -30,13 +30,17 @@ function connect(file: string, busyTimeoutMs: number): Queries {
     max: 300,
     memoMethod: (text) => connection.prepare(text),
   });
-  const database = {
+  return {
     close: () => void connection.close(),
     prepare: (text: string) =>
       text.length > LONGEST_CACHED_STATEMENT ? connection.prepare(text) : statements.memo(text),
   };
+}
+
+function connect(file: string, busyTimeoutMs: number): Queries {
   return new Kysely<Tables>({
-    dialect: new SqliteDialect({ database }),
+    // Opened on first use, since Kysely closes only a connection that it has used.
+    dialect: new SqliteDialect({ database: async () => openConnection(file, busyTimeoutMs) }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -9,6 +9,8 @@ const CHANNEL = 'road_inspect_changes';
 /** A NOTIFY payload must stay under 8,000 bytes. */
 const IDS_PER_NOTIFICATION = 190;
 const RECOUNTS_PER_NOTIFICATION = 25;
+/** Without it, the system probes a silent link only after two hours. */
+const KEEP_ALIVE_MS = 10 * SECOND_MS;
 
 function partsOf(change: Change): Change[] {
   if ('ids' in change)
@@ -37,7 +39,11 @@ export async function listenForNotifications(
   let stopped = false;
 
   async function connect(): Promise<void> {
-    client = new pg.Client({ connectionString: url, keepAlive: true });
+    client = new pg.Client({
+      connectionString: url,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    });
     client.on('notification', ({ payload = '' }) => listener(JSON.parse(payload) as Change));
     // A lost connection also ends the client, which is where it is handled.
     client.on('error', () => undefined);

@@ -1,9 +1,15 @@
 import { Document, Logger, NodeIO, Primitive, type GLTF, type mat4 } from '@gltf-transform/core';
 import { isProblem, LIMITS, problem, type TriangleMesh } from '@road-inspect/domain';
+import { isJsonWithin } from '../json-size';
 
 const io = new NodeIO().setLogger(new Logger(Logger.Verbosity.SILENT));
 
 const MISSING_CORNERS = 'The mesh has triangles with missing corners';
+/** Each node, mesh or accessor costs the parser about 20 microseconds and 2 kB. */
+const STRUCTURE_LIMITS = { depth: 32, containers: 10_000, values: 100_000 };
+const MAX_PARTS = 10_000;
+const JSON_LENGTH_AT = 12;
+const JSON_START = 20;
 
 interface PlacedPart extends TriangleMesh {
   matrix: mat4;
@@ -15,6 +21,10 @@ function refuse(reason: string): never {
 
 function refuseAsTooLarge(): never {
   throw problem('too_large', 'A mesh may have at most 3 million triangles and 3 million vertices');
+}
+
+function refuseAsTooComplex(): never {
+  throw problem('too_large', 'The file has too many nodes or parts. Join them into one mesh');
 }
 
 /** A few bytes of JSON can declare gigabytes of data, or files on other hosts. */
@@ -33,8 +43,10 @@ function partsOf(document: Document): PlacedPart[] {
   const parts: PlacedPart[] = [];
   let vertices = 0;
   let corners = 0;
+  let placed = 0;
   (root.getDefaultScene() ?? root.listScenes()[0])?.traverse((node) => {
     for (const primitive of node.getMesh()?.listPrimitives() ?? []) {
+      if ((placed += 1) > MAX_PARTS) refuseAsTooComplex();
       const positions = primitive.getAttribute('POSITION')?.getArray();
       if (primitive.getMode() !== Primitive.Mode.TRIANGLES) continue;
       if (!(positions instanceof Float32Array)) continue;
@@ -81,8 +93,10 @@ export async function readGlb(content: Uint8Array): Promise<TriangleMesh> {
   try {
     // A copy that starts at byte 0, since the parser lays typed arrays over the whole buffer.
     const bytes = new Uint8Array(content);
-    if (new DataView(bytes.buffer).getUint32(8, true) !== bytes.length)
-      throw problem('invalid_mesh');
+    const header = new DataView(bytes.buffer);
+    if (header.getUint32(8, true) !== bytes.length) throw problem('invalid_mesh');
+    const jsonEnd = JSON_START + header.getUint32(JSON_LENGTH_AT, true);
+    if (!isJsonWithin(bytes.subarray(JSON_START, jsonEnd), STRUCTURE_LIMITS)) refuseAsTooComplex();
     const file = await io.binaryToJSON(bytes);
     checkDeclarations(file.json);
     const mesh = joinParts(partsOf(await io.readJSON(file)));

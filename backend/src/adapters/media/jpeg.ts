@@ -1,7 +1,16 @@
 import { LIMITS, problem } from '@road-inspect/domain';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { withoutMetadata } from './jpeg-metadata';
 
 const THUMBNAIL_EDGE = 320;
+
+// Decoding shares Node's four worker threads with tokens, files and gzip, so it leaves one free.
+// A large progressive file takes 300 MB, and a phone's photo should not queue behind it.
+const decodeLarge = pLimit(1);
+const decodeSmall = pLimit(2);
+// No photo is decoded twice, and the cache would keep those 300 MB.
+sharp.cache(false);
 
 export interface PreparedJpeg {
   photo: Uint8Array;
@@ -35,9 +44,13 @@ export async function prepareJpeg(content: Uint8Array): Promise<PreparedJpeg> {
   if (width * height > LIMITS.photoPixels)
     throw problem('too_large', 'A photo may have at most 50 megapixels');
 
-  const isFinished = orientation === 1 && Math.max(width, height) <= LIMITS.photoLongEdge;
-  const photo = isFinished
-    ? content
-    : await uprightWithin(content, LIMITS.photoLongEdge, 85).catch(refuse);
-  return { photo, thumbnail: await uprightWithin(photo, THUMBNAIL_EDGE, 72).catch(refuse) };
+  const isSmall = Math.max(width, height) <= LIMITS.photoLongEdge;
+  return (isSmall ? decodeSmall : decodeLarge)(async () => {
+    const upright =
+      isSmall && orientation === 1
+        ? Buffer.from(content)
+        : await uprightWithin(content, LIMITS.photoLongEdge, 85);
+    const thumbnail = await uprightWithin(upright, THUMBNAIL_EDGE, 72);
+    return { photo: withoutMetadata(upright), thumbnail };
+  }).catch(refuse);
 }

@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { access, mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  access,
+  mkdir,
+  open,
+  opendir,
+  rename,
+  rm,
+  stat,
+  utimes,
+  writeFile,
+} from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { sha256 } from '../hash';
 
@@ -33,6 +44,31 @@ export class MediaStore {
       () => true,
       () => false,
     );
+  }
+
+  /** As `has`, for a file that a record is about to use: its wait for removal starts again. */
+  claim(key: string): Promise<boolean> {
+    const now = new Date();
+    return utimes(this.pathOf(key), now, now).then(
+      () => true,
+      () => this.has(key),
+    );
+  }
+
+  /** An organization's keys, with the unfinished files that a crash left. */
+  async *keysOf(orgId: string): AsyncGenerator<string> {
+    if (!existsSync(this.pathOf(orgId))) return;
+    for await (const { name } of await opendir(this.pathOf(orgId), { bufferSize: 1000 }))
+      if (/^[0-9a-f]{64}\./.test(name)) yield `${orgId}/${name}`;
+  }
+
+  /** When the file was last saved or claimed. Undefined if it is gone. */
+  async claimedAt(key: string): Promise<number | undefined> {
+    return (await stat(this.pathOf(key)).catch(() => undefined))?.mtimeMs;
+  }
+
+  remove(key: string): Promise<void> {
+    return rm(this.pathOf(key), { force: true });
   }
 
   async save(key: string, content: Uint8Array): Promise<void> {

@@ -17,6 +17,8 @@ export interface Caller extends Account {
 
 export interface KeyHolder {
   orgId: string;
+  /** Set for a key that can only move this vehicle. */
+  vehicleId: string | null;
 }
 
 /** Each session's caller, or the reason that they may no longer call. An ended session is absent. */
@@ -104,11 +106,11 @@ export async function holderOfApiKey({ database, now }: Services, key: string): 
   const holder = await database.read
     .selectFrom('apiKeys')
     .innerJoin('organizations', 'organizations.id', 'apiKeys.orgId')
-    .select(['orgId', 'accessEndsAt'])
+    .select(['orgId', 'vehicleId', 'accessEndsAt'])
     .where('keyHash', '=', sha256(key))
     .where('revokedAt', 'is', null)
     .executeTakeFirst();
   if (!holder) throw problem('invalid_api_key');
   if (hasAccessEnded(toTimestamp(holder.accessEndsAt), now())) throw problem('access_ended');
-  return { orgId: holder.orgId };
+  return { orgId: holder.orgId, vehicleId: holder.vehicleId };
 }

@@ -2,7 +2,7 @@ import { problem, type Account, type Language, type ParsedInputOf } from '@road-
 import type { Services } from '../services';
 import type { Caller } from './callers';
 import { hashPassword, passwordMatches } from './passwords';
-import { admitAttempt, forgetAttempts } from './throttle';
+import { checkThrottled } from './throttle';
 
 export async function saveLanguage(
   { database }: Services,
@@ -22,19 +22,18 @@ export async function changePassword(
   change: ParsedInputOf<'changePassword'>,
 ): Promise<void> {
   // Throttled too, or a phone left unlocked could be used to guess its owner's password.
-  const attempt = { email: user.email, address: sessionId };
-  await admitAttempt(services, attempt);
-  const stored = await services.database.read
-    .selectFrom('users')
-    .select('passwordHash')
-    .where('id', '=', user.id)
-    .executeTakeFirstOrThrow();
-  // After a lost reply the phone sends the same change again, and the new password is by then the current one.
-  const isKnown =
-    (await passwordMatches(stored.passwordHash, change.current)) ||
-    (await passwordMatches(stored.passwordHash, change.new));
-  if (!isKnown) throw problem('wrong_current_password');
-  await forgetAttempts(services, attempt);
+  await checkThrottled(services, { email: user.email, address: sessionId }, async () => {
+    const stored = await services.database.read
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', user.id)
+      .executeTakeFirstOrThrow();
+    // After a lost reply the phone sends the same change again, and the new password is by then the current one.
+    const isKnown =
+      (await passwordMatches(stored.passwordHash, change.current)) ||
+      (await passwordMatches(stored.passwordHash, change.new));
+    if (!isKnown) throw problem('wrong_current_password');
+  });
 
   const passwordHash = await hashPassword(change.new);
   await services.database.write(async ({ db, announce }) => {

@@ -93,13 +93,14 @@ export async function addApiKey(
   { database, now }: Services,
   orgId: string,
   name: string,
+  vehicleId: string | null = null,
 ): Promise<{ id: string; key: string }> {
   const id = randomUUID();
   const key = `rik_${randomBytes(24).toString('base64url')}`;
   await database.write(({ db }) =>
     db
       .insertInto('apiKeys')
-      .values({ id, orgId, name, keyHash: sha256(key), createdAt: now() })
+      .values({ id, orgId, name, vehicleId, keyHash: sha256(key), createdAt: now() })
       .execute(),
   );
   return { id, key };

@@ -4,7 +4,7 @@ import { sha256 } from '../../adapters/hash';
 import type { Services } from '../services';
 import { callerOfSession, refusalOf } from './callers';
 import { passwordMatches } from './passwords';
-import { admitAttempt, forgetAttempts } from './throttle';
+import { checkThrottled } from './throttle';
 
 const SESSION_IDLE_LIFE_MS = 60 * DAY_MS;
 
@@ -46,16 +46,17 @@ export async function logIn(
   { email, password }: Credentials,
   address: string,
 ): Promise<Grant> {
-  await admitAttempt(services, { email, address });
-  const user = await services.database.read
-    .selectFrom('users')
-    .innerJoin('organizations', 'organizations.id', 'users.orgId')
-    .select(['users.id', 'passwordHash', 'suspended', 'accessEndsAt'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!(await passwordMatches(user?.passwordHash, password)) || !user)
-    throw problem('wrong_credentials');
-  await forgetAttempts(services, { email, address });
+  const user = await checkThrottled(services, { email, address }, async () => {
+    const found = await services.database.read
+      .selectFrom('users')
+      .innerJoin('organizations', 'organizations.id', 'users.orgId')
+      .select(['users.id', 'passwordHash', 'suspended', 'accessEndsAt'])
+      .where('email', '=', email)
+      .executeTakeFirst();
+    if (!(await passwordMatches(found?.passwordHash, password)) || !found)
+      throw problem('wrong_credentials');
+    return found;
+  });
 
   const refusal = refusalOf(user, services.now());
   if (refusal) throw refusal;

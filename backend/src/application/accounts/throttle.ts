@@ -1,4 +1,5 @@
 import { MINUTE_MS, problem } from '@road-inspect/domain';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services';
 
 const WINDOW_MS = 15 * MINUTE_MS;
@@ -13,7 +14,7 @@ export interface Attempt {
 }
 
 /** Counts the attempt before its password is checked, so that parallel guesses cannot slip past. */
-export async function admitAttempt(
+async function admitAttempt(
   { database, now }: Services,
   { email, address }: Attempt,
 ): Promise<void> {
@@ -37,10 +38,7 @@ export async function admitAttempt(
   });
 }
 
-export async function forgetAttempts(
-  { database }: Services,
-  { email, address }: Attempt,
-): Promise<void> {
+async function forgetAttempts({ database }: Services, { email, address }: Attempt): Promise<void> {
   await database.write(({ db }) =>
     db
       .deleteFrom('passwordAttempts')
@@ -48,4 +46,29 @@ export async function forgetAttempts(
       .where('address', '=', address)
       .execute(),
   );
+}
+
+const queuesByEmail = new Map<string, LimitFunction>();
+
+/**
+ * Runs `check`, which throws for a wrong password. An account's attempts take turns, since each counts
+ * as wrong until it is checked, and several right ones at once would fill the limit.
+ */
+export async function checkThrottled<Result>(
+  services: Services,
+  attempt: Attempt,
+  check: () => Promise<Result>,
+): Promise<Result> {
+  const queue = queuesByEmail.get(attempt.email) ?? pLimit(1);
+  queuesByEmail.set(attempt.email, queue);
+  return queue(async () => {
+    try {
+      await admitAttempt(services, attempt);
+      const result = await check();
+      await forgetAttempts(services, attempt);
+      return result;
+    } finally {
+      if (queue.pendingCount === 0) queuesByEmail.delete(attempt.email);
+    }
+  });
 }

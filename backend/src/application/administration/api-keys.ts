@@ -6,7 +6,7 @@ export type ApiKeyListing = Omit<AccountTables['apiKeys'], 'orgId' | 'keyHash'>;
 export function listApiKeys({ database }: Services, orgId: string): Promise<ApiKeyListing[]> {
   return database.read
     .selectFrom('apiKeys')
-    .select(['id', 'name', 'createdAt', 'revokedAt'])
+    .select(['id', 'name', 'vehicleId', 'createdAt', 'revokedAt'])
     .where('orgId', '=', orgId)
     .orderBy('createdAt')
     .execute();

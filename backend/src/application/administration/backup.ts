@@ -1,22 +1,14 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { chmod, mkdir, mkdtemp, readdir, rename, rm, symlink } from 'node:fs/promises';
+import { chmod, mkdir, readdir, rename, symlink } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { problem } from '@road-inspect/domain';
 import Sqlite from 'better-sqlite3';
 import { create, extract } from 'tar';
+import { inScratchFolder } from '../../adapters/scratch-folder';
 import { openServices, SQLITE_FILE_NAME } from '../services';
 
 const MEDIA = 'media';
-
-/** Beside the destination, so that the last step is a rename, which happens whole or not at all. */
-async function inScratchFolder<Result>(
-  parent: string,
-  work: (scratch: string) => Promise<Result>,
-): Promise<Result> {
-  const scratch = await mkdtemp(join(parent, '.road-inspect-'));
-  return work(scratch).finally(() => rm(scratch, { recursive: true, force: true }));
-}
 
 function withSqlite<Result>(file: string, work: (connection: Sqlite.Database) => Result): Result {
   const connection = new Sqlite(file, { fileMustExist: true });
@@ -37,6 +29,7 @@ async function listMedia(dataFolder: string): Promise<string[]> {
 export async function backUp(dataFolder: string, file: string): Promise<number> {
   if (existsSync(file)) throw problem('id_conflict', `${file} exists already. Name a new file.`);
   await mkdir(dirname(file), { recursive: true });
+  // Beside the destination, so that the last step is a rename, which happens whole or not at all.
   return inScratchFolder(dirname(file), async (scratch) => {
     // The database first: a file is stored before any record names it, so none can then be missing.
     withSqlite(join(dataFolder, SQLITE_FILE_NAME), (live) =>

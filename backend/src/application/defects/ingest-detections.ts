@@ -7,6 +7,7 @@ import {
   type IngestReply,
   type IngestResult,
 } from '@road-inspect/domain';
+import pLimit from 'p-limit';
 import { batchesOf } from '../../adapters/database/batches';
 import { refusedRow } from '../ingest/screening';
 import { requireOwnPhotos, storePhoto } from '../media/photos';
@@ -16,6 +17,8 @@ import { mergeSightings, type CheckedDetection } from './merge-sightings';
 
 /** Short transactions leave room for people's decisions between them. */
 const ROWS_PER_TRANSACTION = 100;
+/** Someone else's photo then waits behind only this many. */
+const PHOTOS_AT_ONCE = 4;
 
 async function check(services: Services, orgId: string, row: unknown): Promise<CheckedDetection> {
   const {
@@ -51,8 +54,8 @@ export async function ingestDetections(
 ): Promise<IngestReply> {
   const results: IngestResult[] = [];
   for (const batch of batchesOf(rows, ROWS_PER_TRANSACTION)) {
-    const checked = await Promise.all(
-      batch.map((row) => check(services, orgId, row).catch(refusedRow)),
+    const checked = await pLimit(PHOTOS_AT_ONCE).map(batch, (row) =>
+      check(services, orgId, row).catch(refusedRow),
     );
     results.push(
       ...(await services.database.write((transaction) =>

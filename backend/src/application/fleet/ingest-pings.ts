@@ -115,10 +115,13 @@ export async function ingestPings(
   { database, now, pingRetentionDays }: Services,
   orgId: string,
   items: readonly unknown[],
+  onlyVehicleId: string | null = null,
 ): Promise<IngestReply> {
   const arrivedAt = now();
   const { results, accepted } = screenRows(items, pingRowSchema, (row) =>
-    toStoredPing(row, arrivedAt, pingRetentionDays),
+    onlyVehicleId !== null && row.vehicleId !== onlyVehicleId
+      ? 'vehicleId: this key belongs to another vehicle'
+      : toStoredPing(row, arrivedAt, pingRetentionDays),
   );
   if (accepted.length === 0) return { results };
   accepted.sort((one, other) => one.row.recordedAt - other.row.recordedAt);

@@ -1,5 +1,6 @@
 import { SOCKET_HEARTBEAT_MS } from '@road-inspect/domain';
 import type { Change } from '../../adapters/events/change';
+import { indexEvents } from '../network/revisions';
 import type { Services } from '../services';
 import { Audience, type Listener } from './audience';
 
@@ -29,6 +30,8 @@ export async function startLiveHub(
   }
 
   const stopListening = await services.database.listen(route);
+  const tellCaughtUp = (orgId: string): void => route({ kind: 'bulk', orgId });
+  indexEvents.on('caughtUp', tellCaughtUp);
   // Access also ends by the clock alone, with no change to announce it.
   const heartbeat = setInterval(() => {
     for (const audience of audiences.values()) {
@@ -47,6 +50,7 @@ export async function startLiveHub(
     },
     stop() {
       clearInterval(heartbeat);
+      indexEvents.off('caughtUp', tellCaughtUp);
       return stopListening();
     },
   };

@@ -15,7 +15,7 @@ export async function storePhoto(
   content: Uint8Array,
 ): Promise<string> {
   const key = mediaKeyFor(orgId, content, 'jpg');
-  if (await media.has(key)) return key;
+  if ((await media.claim(key)) && (await media.has(thumbnailKeyOf(key)))) return key;
   const { photo, thumbnail } = await prepareJpeg(content);
   // The photo goes last, so that whoever finds it can count on its thumbnail.
   await media.save(thumbnailKeyOf(key), thumbnail);
@@ -31,7 +31,7 @@ export async function requireOwnPhotos(
 ): Promise<void> {
   for (const key of keys) {
     const isOwnPhoto =
-      key.startsWith(`${orgId}/`) && /\/[0-9a-f]{64}\.jpg$/.test(key) && (await media.has(key));
+      key.startsWith(`${orgId}/`) && /\/[0-9a-f]{64}\.jpg$/.test(key) && (await media.claim(key));
     if (!isOwnPhoto) throw problem('unknown_media', undefined, { key });
   }
 }

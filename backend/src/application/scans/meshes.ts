@@ -10,14 +10,14 @@ export async function storeMesh(
   content: Uint8Array,
 ): Promise<string> {
   const key = mediaKeyFor(orgId, content, 'glb');
-  if (await media.has(key)) return key;
+  if (await media.claim(key)) return key;
   await readGlb(content);
   await media.save(key, content);
   return key;
 }
 
 export async function isOwnMesh({ media }: Services, orgId: string, key: string): Promise<boolean> {
-  return key.startsWith(`${orgId}/`) && key.endsWith('.glb') && media.has(key);
+  return key.startsWith(`${orgId}/`) && key.endsWith('.glb') && media.claim(key);
 }
 
 export async function measureStoredMesh(

@@ -3,6 +3,7 @@ import type { Command } from 'commander';
 import { addApiKey } from '../../application/accounts/provisioning';
 import { listApiKeys, revokeApiKey } from '../../application/administration/api-keys';
 import { pickByName } from '../../application/administration/organizations';
+import { loadVehicles } from '../../application/fleet/fleet-records';
 import { parseName } from '../arguments';
 import { jsonOption, orgCommand, withOrganization, type OrgOptions } from '../data-command';
 import { printList, printResult } from '../output';
@@ -14,14 +15,22 @@ export function addKeyCommands(program: Command): void {
 
   orgCommand(keys, 'add', 'make a key, and print it once')
     .argument('<name>', 'what the key is for', parseName)
+    .option(
+      '--vehicle <name>',
+      'make a key that can only move this vehicle, as a tracker app needs',
+    )
     .addOption(jsonOption())
-    .action((name: string, options: OrgOptions) =>
+    .action((name: string, options: OrgOptions & { vehicle?: string }) =>
       withOrganization(options, async (services, organization) => {
-        const { id, key } = await addApiKey(services, organization.id, name);
+        const vehicle =
+          options.vehicle === undefined
+            ? undefined
+            : pickByName(await loadVehicles(services, organization.id), options.vehicle, 'vehicle');
+        const { id, key } = await addApiKey(services, organization.id, name, vehicle?.id);
         printResult(
           options,
-          { id, name, key },
-          `Added the key "${name}" to "${organization.name}".`,
+          { id, name, vehicleId: vehicle?.id ?? null, key },
+          `Added the key "${name}" to "${organization.name}"${vehicle ? `, for "${vehicle.name}" alone` : ''}.`,
           `Key, shown only now: ${key}`,
         );
       }),

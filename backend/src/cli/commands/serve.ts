@@ -1,16 +1,41 @@
 import { Option, type Command } from 'commander';
+import { z } from 'zod';
 import { DEFAULT_PING_RETENTION_DAYS } from '../../application/fleet/prune-pings';
 import { claimDatabase } from '../../application/purpose';
 import { openServices } from '../../application/services';
-import { wholeNumber } from '../arguments';
+import { parsedBy, wholeNumber } from '../arguments';
 import { databaseUrl, dataCommand, type DataOptions } from '../data-command';
 
 interface ServeOptions extends DataOptions {
   port: number;
   host: string;
-  trustProxy?: string;
+  trustProxy: string[];
   logLevel: string;
   keepPingsDays: number;
+}
+
+const DEFAULT_PROXIES = ['loopback'];
+
+/** The HTTP library would read a hop count such as 1 as the address 0.0.0.1, and so trust no one. */
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const parseProxyList = parsedBy(
+  z
+    .string()
+    .transform((text) => text.split(',').map((part) => part.trim()))
+    .pipe(z.array(proxySchema)),
+  'Give addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/8, or none.',
+);
+
+function parseProxies(text: string): string[] {
+  if (text === '') return DEFAULT_PROXIES;
+  return text === 'none' ? [] : parseProxyList(text);
 }
 
 async function serve({ data, keepPingsDays, ...listening }: ServeOptions): Promise<void> {
@@ -47,8 +72,11 @@ export function addServeCommand(program: Command): void {
     .addOption(
       new Option(
         '--trust-proxy <addresses>',
-        'reverse proxies whose X-Forwarded-For is believed, such as 127.0.0.1 or 10.0.0.0/8',
-      ).env('TRUST_PROXY'),
+        'reverse proxies whose X-Forwarded-For is believed, such as 10.0.0.0/8, or none',
+      )
+        .env('TRUST_PROXY')
+        .argParser(parseProxies)
+        .default(DEFAULT_PROXIES, 'loopback'),
     )
     .addOption(
       new Option('--log-level <level>', 'what the JSON log on standard output holds')

@@ -36,5 +36,7 @@ export interface AccountTables {
     keyHash: string;
     createdAt: number;
     revokedAt: number | null;
+    /** With one, the key can only move that vehicle. */
+    vehicleId: string | null;
   };
 }
