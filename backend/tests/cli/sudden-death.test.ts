@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isProblem, type Photo } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
+import { withoutMetadata } from '../../src/adapters/media/jpeg-metadata';
 import { clientOf, type TestClient } from '../support/client';
 import { commandLine } from '../support/command-line';
 import { testJpeg } from '../support/photos';
@@ -98,7 +99,9 @@ test(
     expect(records.map(({ id }) => id).sort()).toEqual(filings.map(({ id }) => id).sort());
     for (const { id, photos } of records) {
       const stored = Buffer.from(await (await fetch(url + photos[0]!.url)).arrayBuffer());
-      expect(stored.equals(filings.find((filing) => filing.id === id)!.photo)).toBe(true);
+      expect(
+        stored.equals(withoutMetadata(filings.find((filing) => filing.id === id)!.photo)),
+      ).toBe(true);
       expect(
         (await (await fetch(url + photos[0]!.thumbnailUrl)).arrayBuffer()).byteLength,
       ).toBeGreaterThan(0);
