@@ -16,6 +16,7 @@ const MEDIA_COLUMNS: {
   ]: keyof Tables[Table] & MediaColumn;
 } = {
   defects: 'photos',
+  defectHistory: 'photos',
   sightings: 'photos',
   inspections: 'photos',
   milestones: 'photos',
