@@ -1,4 +1,7 @@
+import { loadExportedRoads, type ExportedRoad } from './roads';
 import {
+  anchorOf,
+  type Geometry,
   toTimestamp,
   type Defect,
   type Inspection,
@@ -15,6 +18,8 @@ export type Cell = string | number | null;
 
 export interface ExportRow {
   at: LatLng | null;
+  /** Of a record that is more than a point. */
+  shape?: Geometry | undefined;
   /** In the order of the dataset's columns. */
   cells: Cell[];
 }
@@ -34,10 +39,11 @@ interface DatasetSource<Item> {
   listIds(services: Services, orgId: string): Promise<{ id: string }[]>;
   load(services: Services, orgId: string, ids: string[]): Promise<Item[]>;
   placeOf(item: Item): LatLng | null;
+  shapeOf?(item: Item): Geometry;
   columns: FlatField<Item>[];
 }
 
-function dataset<Item>({ listIds, load, placeOf, columns }: DatasetSource<Item>): Dataset {
+function dataset<Item>({ listIds, load, placeOf, shapeOf, columns }: DatasetSource<Item>): Dataset {
   return {
     columns,
     async *pages(services, orgId) {
@@ -49,6 +55,7 @@ function dataset<Item>({ listIds, load, placeOf, columns }: DatasetSource<Item>)
         );
         yield items.map((item) => ({
           at: placeOf(item),
+          shape: shapeOf?.(item),
           cells: columns.map((name) => item[name] as Cell),
         }));
       }
@@ -56,7 +63,10 @@ function dataset<Item>({ listIds, load, placeOf, columns }: DatasetSource<Item>)
   };
 }
 
-type ExportedDefect = Defect & { resolvedAt: string | null };
+type ExportedDefect = Omit<Defect, 'withdrawn'> & {
+  resolvedAt: string | null;
+  withdrawn: string | null;
+};
 
 async function loadExportedDefects(
   services: Services,
@@ -70,10 +80,38 @@ async function loadExportedDefects(
     .execute();
   const resolved = new Map(rows.map(({ id, resolvedAt }) => [id, toTimestamp(resolvedAt)]));
   const defects = await loadDefects(services, orgId, ids);
-  return defects.map((defect) => ({ ...defect, resolvedAt: resolved.get(defect.id) ?? null }));
+  return defects.map((defect) => ({
+    ...defect,
+    resolvedAt: resolved.get(defect.id) ?? null,
+    withdrawn: defect.withdrawn?.reason ?? null,
+  }));
 }
 
 export const DATASETS = {
+  roads: dataset<ExportedRoad>({
+    listIds: ({ database }, orgId) =>
+      database.read
+        .selectFrom('roads')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .where('retiredAt', 'is', null)
+        .orderBy('externalId')
+        .execute(),
+    load: loadExportedRoads,
+    placeOf: ({ geometry }) => anchorOf(geometry),
+    shapeOf: ({ geometry }) => geometry,
+    columns: [
+      'id',
+      'externalId',
+      'name',
+      'ref',
+      'roadClass',
+      'lengthM',
+      'streetId',
+      'street',
+      'lastSurveyedAt',
+    ],
+  }),
   defects: dataset<ExportedDefect>({
     listIds: ({ database }, orgId) =>
       database.read
@@ -89,6 +127,7 @@ export const DATASETS = {
     columns: [
       'id', 'type', 'severity', 'status', 'source', 'confidence', 'roadName', 'note', 'rejectReason',
       'firstSeenAt', 'lastSeenAt', 'resolvedAt', 'sightingCount', 'accuracyM', 'openWorkOrderId', 'updatedAt',
+      'number', 'reference', 'withdrawn',
     ],
   }),
   'work-orders': dataset<WorkOrder>({

@@ -1,3 +1,4 @@
+import { geojsonToWKT } from '@terraformer/wkt';
 import { stringify } from 'csv-stringify/sync';
 import type { Cell, ExportRow } from './datasets';
 
@@ -11,11 +12,11 @@ async function* geojson(
   let separator = '\n';
   for await (const rows of pages) {
     if (rows.length === 0) continue;
-    const features = rows.map(({ at, cells }) =>
+    const features = rows.map((row) =>
       JSON.stringify({
         type: 'Feature',
-        properties: Object.fromEntries(columns.map((name, index) => [name, cells[index]])),
-        geometry: at && { type: 'Point', coordinates: [at.lng, at.lat] },
+        properties: Object.fromEntries(columns.map((name, index) => [name, row.cells[index]])),
+        geometry: row.shape ?? (row.at && { type: 'Point', coordinates: [row.at.lng, row.at.lat] }),
       }),
     );
     yield separator + features.join(',\n');
@@ -39,9 +40,11 @@ async function* csv(columns: string[], pages: AsyncIterable<ExportRow[]>): Async
   yield `\uFEFF${[...columns, 'latitude', 'longitude', 'WKT'].join(',')}\r\n`;
   for await (const rows of pages) {
     yield csvLines(
-      rows.map(({ at, cells }) => [
+      rows.map(({ at, shape, cells }) => [
         ...cells,
-        ...(at ? [at.lat, at.lng, `POINT (${at.lng} ${at.lat})`] : [null, null, null]),
+        ...(at
+          ? [at.lat, at.lng, shape ? geojsonToWKT(shape) : `POINT (${at.lng} ${at.lat})`]
+          : [null, null, null]),
       ]),
     );
   }

@@ -1,6 +1,6 @@
 import { DAY_MS, DEFECT_TYPES, LIMITS, type DefectType } from '@road-inspect/domain';
 import type { Column } from './columns';
-import { readEntries, withinLimit, type Entry } from './entries';
+import { idIn, LONGEST_ID, readEntries, withinLimit, type Entry } from './entries';
 import { quoted, refusal, RowFault, someOf } from './faults';
 import { isBlank } from './formats/source-table';
 import { findDefectColumns } from './inference/defect-columns';
@@ -22,6 +22,8 @@ export interface DefectContent {
   reportedAt: number | null;
   closedAt: number | null;
   note: string;
+  /** What the source calls it. */
+  reference: string | null;
 }
 
 function valueIn(column: Column | undefined, row: PlacedRow): string {
@@ -99,12 +101,25 @@ export function readDefectRows(
       reportedAt,
       closedAt,
       note,
+      reference: withinLimit(idIn(columns.id ?? columns.ref, row), LONGEST_ID, 'record id') || null,
     };
   }
 
+  const isNamed = (field: 'reported' | 'type'): boolean =>
+    columns[field] !== undefined && !reading.finder.inferred.has(field);
   const entries = readEntries(reading, rows, {
+    idColumn: columns.id,
     read,
     identity: (row, { reportedAt, type }) => [row.at, reportedAt, columns.type ? type : null],
+    // Release 1.0.0 knew columns only by their names.
+    formerIdentity:
+      reading.finder.inferred.size > 0
+        ? (row, { reportedAt, type }) => [
+            row.at,
+            isNamed('reported') ? reportedAt : null,
+            isNamed('type') ? type : null,
+          ]
+        : undefined,
     mayShareId: false,
   });
 

@@ -1,19 +1,24 @@
+import { basename } from 'node:path';
 import { boundsOfPositions, type Bounds, type Position } from '@road-inspect/domain';
-import type { ImportKind } from '../adapters/database/tables/imports';
+import type { ImportKind, ImportRow } from '../adapters/database/tables/imports';
 import { loadRoadIndex } from '../application/network/road-index';
 import type { Services } from '../application/services';
 import { readSetting, saveSetting } from '../application/settings';
 import type { Field } from './column-names';
 import { readDefectRows } from './defect-rows';
-import type { Entry } from './entries';
-import { refusal, type SkippedRow } from './faults';
-import { beginImport, endImport, undoImport } from './journal';
+import { idIn, type Entry } from './entries';
+import { CUT_SHORT, refusal, type SkippedRow } from './faults';
+import { beginImport, endImport, finishImport, undoImport } from './journal';
 import { readAssetRows, readRoadRows } from './network-rows';
 import type { ReadOptions } from './options';
-import { planImport, type Plan } from './plan';
+import { planDefects } from './plans/defect-plan';
+import { planNetwork, type KnownIds } from './plans/network-plan';
+import type { Plan, Unmentioned } from './plans/plan';
 import { startReading, type Reading } from './reading';
+import { assetKind } from './stores/asset-kind';
 import { defectStore } from './stores/defect-store';
-import { assetStore, roadStore } from './stores/network-stores';
+import { assetStore, roadStore } from './stores/network-store';
+import { roadKind } from './stores/road-kind';
 import type { Store } from './stores/store';
 import { writePlan, type WriteControls } from './write-plan';
 
@@ -22,16 +27,37 @@ export interface ImportRequest extends ReadOptions, WriteControls {
   file: string;
   organization: { id: string; timeZone: string };
   dryRun?: boolean;
+  /** Retires the roads or assets that the file no longer has. */
+  replace?: boolean;
+  /** Told which those are, before anything is written. */
+  onUnmentioned?: (records: Unmentioned[]) => void;
   /** Told how the file was understood, before anything is written. */
   onRead?: (columns: Map<Field, string>, notices: string[]) => void;
 }
 
-/** Each row of the file is in exactly one of these. */
+/** Each row of the file is in exactly one of the first four. */
 export interface ImportResult {
   imported: number;
   updated: number;
   unchanged: number;
   skipped: SkippedRow[];
+  /** Roads or assets that the file does not have, and that stay. Left out when there are none. */
+  notMentioned?: number;
+  /** With `replace`. */
+  retired?: number;
+}
+
+interface FileContents<Content> {
+  entries: Entry<Content>[];
+  skipped: SkippedRow[];
+  skippedIds: Set<string>;
+}
+
+/** The three stages of importing one kind of record. */
+interface Importer<Content> {
+  read(reading: Reading): Entry<Content>[];
+  plan(entries: Entry<Content>[], known: KnownIds): Promise<Plan<Content>>;
+  store: Store<Content>;
 }
 
 async function areaOfRoads({ database }: Services, orgId: string): Promise<Bounds | undefined> {
@@ -48,7 +74,7 @@ async function readFile<Content>(
   services: Services,
   request: ImportRequest,
   readRows: (reading: Reading) => Entry<Content>[],
-): Promise<{ entries: Entry<Content>[]; skipped: SkippedRow[] }> {
+): Promise<FileContents<Content>> {
   const reading = await startReading(
     request.file,
     request,
@@ -60,67 +86,95 @@ async function readFile<Content>(
     if (!finder.wasSought(field))
       throw refusal(`--map ${field} has no use in this import of ${request.kind}.`);
   }
+  if (
+    request.replace &&
+    (entries.length === 0 || skipped.some(({ reason }) => reason === CUT_SHORT))
+  )
+    throw refusal(
+      '--replace needs a whole file, and this one is cut short or has no row that can be read.',
+    );
   if (finder.inferred.size > 0) {
     const choices = [...finder.inferred].map((field) => `${field}=${finder.used.get(field)}`);
     notices.unshift(`Told by their values: ${choices.join(', ')}. Change one with --map.`);
   }
   request.onRead?.(finder.used, notices);
-  return { entries, skipped };
+  const idColumn = finder.columns.find(({ name }) => name === finder.used.get('id'));
+  const skippedRows = new Set(skipped.map(({ row }) => row));
+  const skippedIds = reading.table.rows
+    .filter(({ row }) => skippedRows.has(row))
+    .map((row) => idIn(idColumn, row));
+  return { entries, skipped, skippedIds: new Set(skippedIds.filter(Boolean)) };
 }
 
-async function saveEntries<Content>(
+async function importWith<Content>(
   services: Services,
   request: ImportRequest,
-  store: Store<Content>,
-  entries: Entry<Content>[],
-): Promise<Plan<Content>> {
+  importer: Importer<Content>,
+): Promise<ImportResult> {
   const { database } = services;
   const orgId = request.organization.id;
-  const idSets = `import id sets ${orgId} ${request.kind}`;
-  const idSetCount = async (): Promise<number> =>
-    Number((await readSetting(database, idSets)) ?? 1);
-  const destination = { db: database.read, orgId, store };
-  if (request.dryRun) return planImport(destination, entries, await idSetCount());
+  const { entries, skipped, skippedIds } = await readFile(services, request, importer.read);
 
-  const run = await beginImport(services, orgId, request.kind);
-  let written: Plan<Content>;
-  try {
-    const known = await idSetCount();
-    const plan = await planImport(destination, entries, known);
-    if (plan.idSet > known) await saveSetting(database, idSets, String(plan.idSet));
-    written = await writePlan(services, run, store, plan, request);
-  } catch (error) {
-    // If the database is out of reach for this too, a server or the next command undoes the import.
-    await undoImport(services, run).catch(() => undefined);
-    throw error;
-  }
-  await endImport(services, run);
-  return written;
-}
-
-export function importFile(services: Services, request: ImportRequest): Promise<ImportResult> {
-  async function importAs<Content>(
-    store: Store<Content>,
-    readRows: (reading: Reading) => Entry<Content>[],
-  ): Promise<ImportResult> {
-    const { entries, skipped } = await readFile(services, request, readRows);
-    const plan = await saveEntries(services, request, store, entries);
+  async function carryOut(run?: ImportRow): Promise<ImportResult> {
+    const idSets = `import id sets ${orgId} ${request.kind}`;
+    const idSetCount = Number((await readSetting(database, idSets)) ?? 1);
+    const plan = await importer.plan(entries, { idSetCount, skippedIds });
+    request.onUnmentioned?.(plan.unmentioned);
+    const retired = plan.unmentioned
+      .filter(({ isEdited }) => request.replace && !isEdited)
+      .map(({ id }) => id);
+    let declined: SkippedRow[] = [];
+    // One that changes nothing is not the import that `import undo` should take back.
+    if (run && plan.added.length + plan.changed.length + retired.length > 0) {
+      if (plan.idSet > idSetCount) await saveSetting(database, idSets, String(plan.idSet));
+      declined = await writePlan(services, run, importer.store, { ...plan, retired }, request);
+      await finishImport(services, run, basename(request.file));
+    }
+    const notMentioned = plan.unmentioned.length - retired.length;
     return {
       imported: plan.added.length,
-      updated: plan.changed.length,
+      updated: plan.changed.length - declined.length,
       unchanged: plan.unchanged,
-      skipped: skipped.concat(plan.skipped).sort((first, second) => first.row - second.row),
+      skipped: skipped
+        .concat(plan.skipped, declined)
+        .sort((first, second) => first.row - second.row),
+      ...(notMentioned > 0 && { notMentioned }),
+      ...(request.replace && { retired: retired.length }),
     };
   }
 
+  if (request.dryRun) return carryOut();
+  const run = await beginImport(services, orgId, request.kind);
+  const result = await carryOut(run).catch(async (error: unknown) => {
+    // If the database is out of reach for this too, a server or the next command undoes the import.
+    await undoImport(services, run).catch(() => undefined);
+    throw error;
+  });
+  await endImport(services, run);
+  return result;
+}
+
+export function importFile(services: Services, request: ImportRequest): Promise<ImportResult> {
+  const { read: db } = services.database;
+  const { id: orgId, timeZone } = request.organization;
   switch (request.kind) {
     case 'roads':
-      return importAs(roadStore, readRoadRows);
+      return importWith(services, request, {
+        read: readRoadRows,
+        plan: (entries, known) => planNetwork(roadKind, db, orgId, entries, known),
+        store: roadStore,
+      });
     case 'assets':
-      return importAs(assetStore, readAssetRows);
+      return importWith(services, request, {
+        read: readAssetRows,
+        plan: (entries, known) => planNetwork(assetKind, db, orgId, entries, known),
+        store: assetStore,
+      });
     case 'defects':
-      return importAs(defectStore, (reading) =>
-        readDefectRows(reading, request.organization.timeZone, services.now()),
-      );
+      return importWith(services, request, {
+        read: (reading) => readDefectRows(reading, timeZone, services.now()),
+        plan: (entries, { idSetCount }) => planDefects(db, orgId, entries, idSetCount),
+        store: defectStore,
+      });
   }
 }

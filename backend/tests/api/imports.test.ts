@@ -1,44 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import type { ImportKind } from '../../src/adapters/database/tables/imports';
 import { countDefects } from '../../src/application/map/defect-counts';
-import { importFile, type ImportRequest } from '../../src/import/import-file';
 import {
-  addingStep,
   beginImport,
-  lastStep,
+  finishImport,
+  importStep,
   undoAbandonedImports,
   undoImport,
 } from '../../src/import/journal';
-import { fileWith, MAIN_STREET, manyReports } from '../support/import-files';
+import { MAIN_STREET, manyReports } from '../support/import-files';
+import { counts, startImporting } from '../support/importing';
 import { attachScan } from '../support/meshes';
 import { testJpeg } from '../support/photos';
 import { TOWN_CENTRE } from '../support/test-server';
-import { addMilestone, startDepot } from '../support/work-orders';
-
-async function startImporting() {
-  const depot = await startDepot();
-  const load = async (kind: ImportKind, content: string, request: Partial<ImportRequest> = {}) =>
-    importFile(depot.server.services, {
-      kind,
-      file: await fileWith(content),
-      organization: { id: depot.id, timeZone: 'Europe/Athens' },
-      ...request,
-    });
-  const defects = async () =>
-    (await depot.engineer.call('listDefects', { limit: 200 })).items.sort((a, b) =>
-      a.note.localeCompare(b.note),
-    );
-  const assets = async () => (await depot.engineer.call('listAssets', { limit: 200 })).items;
-  return { ...depot, load, defects, assets };
-}
-
-const counts = (imported: number, updated: number, unchanged: number) => ({
-  imported,
-  updated,
-  unchanged,
-  skipped: [],
-});
+import { addMilestone } from '../support/work-orders';
 
 const REPORTS = `id,type,status,lat,lng,note
 1,pothole,open,40.63,22.945,a
@@ -146,16 +121,16 @@ test.each(['defects', 'assets'] as const)(
     const { load, defects, assets, engineer } = await startImporting();
     await load('roads', MAIN_STREET);
     await load(kind, manyReports(2));
+    // A phone may have seen the change, so taking it back is a newer version.
     const shown = async () => [
-      await defects(),
-      await assets(),
+      [...(await defects()), ...(await assets())].map((record) => ({ ...record, version: 0 })),
       await engineer.call('listRoads'),
       await engineer.call('listBacklogRoads'),
     ];
     const before = await shown();
     const changedAndLonger = manyReports(5100).replace('0,pothole', '0,crack');
-    const onProgress = () => {
-      throw new Error('The disk is full');
+    const onProgress = (written: number) => {
+      if (written > 1) throw new Error('The disk is full');
     };
 
     await expect(load(kind, changedAndLonger, { onProgress })).rejects.toThrow('The disk is full');
@@ -191,7 +166,9 @@ test('an import that is taken back keeps a defect that was scanned meanwhile', a
   const { services } = depot.server;
   const ids = await depot.seedDefects({ note: 'scanned' }, { note: 'untouched' });
   const run = await beginImport(services, depot.id, 'defects');
-  await addingStep(services, run, async () => [{ number: 0, keys: ids }]);
+  await importStep(services, run, async () => [
+    { number: 0, written: { added: ids, former: [], at: 0 } },
+  ]);
   await attachScan(depot.server, depot, ids[0]!, { depthMm: 40, areaCm2: 900, volumeL: 2 });
 
   await undoImport(services, run);
@@ -209,9 +186,7 @@ test('one import runs at a time, and one that has gone silent is given up', asyn
   server.clock.offsetMs = 6 * 60_000;
   await undoAbandonedImports(server.services);
 
-  for (const step of [addingStep, lastStep])
-    await expect(
-      step(server.services, stalled, async () => [{ number: 0, keys: [] }]),
-    ).rejects.toThrow(/undone/);
+  await expect(importStep(server.services, stalled, async () => [])).rejects.toThrow(/undone/);
+  await expect(finishImport(server.services, stalled, 'late.csv')).rejects.toThrow(/undone/);
   expect(await load('defects', REPORTS)).toEqual(counts(3, 0, 0));
 });

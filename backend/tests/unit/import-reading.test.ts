@@ -22,8 +22,8 @@ crack,2,closed,40.63,22.95,2026-04-02,Left lane
 `;
 // prettier-ignore
 const EXPECTED = [
-  { lat: 40.635, lng: 22.945, type: 'pothole', severity: 4, isClosed: false, reportedAt: Date.parse('2026-03-13T22:00Z'), closedAt: null, note: 'Città' },
-  { lat: 40.63, lng: 22.95, type: 'crack', severity: 2, isClosed: true, reportedAt: Date.parse('2026-04-01T21:00Z'), closedAt: null, note: 'Left lane' },
+  { lat: 40.635, lng: 22.945, type: 'pothole', severity: 4, isClosed: false, reportedAt: Date.parse('2026-03-13T22:00Z'), closedAt: null, note: 'Città', reference: null },
+  { lat: 40.63, lng: 22.95, type: 'crack', severity: 2, isClosed: true, reportedAt: Date.parse('2026-04-01T21:00Z'), closedAt: null, note: 'Left lane', reference: null },
 ];
 
 const withHeader = (header: string) => CLEAN.replace(/.*/, header);
@@ -248,10 +248,16 @@ test('roads keep every part, lose their heights, and are found under cut column 
   expect(readRoadRows(reading).map(({ content }) => content)).toEqual([
     {
       name: 'High Street',
+      ref: null,
       roadClass: 'secondary',
       geometry: { type: 'MultiLineString', coordinates: [west, east] },
     },
-    { name: 'A4', roadClass: 'primary', geometry: { type: 'LineString', coordinates: west } },
+    {
+      name: 'A4',
+      ref: 'A4',
+      roadClass: 'primary',
+      geometry: { type: 'LineString', coordinates: west },
+    },
   ]);
   expect(reading.skipped.map(({ row }) => row).sort()).toEqual([3, 4]);
 });

@@ -25,13 +25,13 @@ interface Shape {
 }
 
 /** PostgreSQL parses and plans each value of a list, but takes a column as one array. */
-function asArrays({ table, columns, rows }: Shape): RawBuilder<unknown> {
+export function unnested(table: string, column: string, rows: readonly Row[]): RawBuilder<unknown> {
   // The second argument only tells PostgreSQL the array's type.
-  const arrays = columns.map(
-    (column) =>
-      sql`unnest(coalesce(${rows.map((row) => row[column])}, array[(null::${sql.table(table)}).${sql.ref(column)}]))`,
-  );
-  return sql`select ${sql.join(arrays)}`;
+  return sql`unnest(coalesce(${rows.map((row) => row[column])}, array[(null::${sql.table(table)}).${sql.ref(column)}]))`;
+}
+
+function asArrays({ table, columns, rows }: Shape): RawBuilder<unknown> {
+  return sql`select ${sql.join(columns.map((column) => unnested(table, column, rows)))}`;
 }
 
 /** One statement for SQLite, run again for each batch, since building it costs as much as running it. */

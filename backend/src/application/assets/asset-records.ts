@@ -8,6 +8,7 @@ import {
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries, Transaction } from '../../adapters/database/database';
 import type { AssetRow } from '../../adapters/database/tables/network';
+import { sourceIdOf } from '../network/source-id';
 import { firstOrNotFound } from '../own-records';
 import type { Services } from '../services';
 import { loadStreetIndex } from '../streets/street-index';
@@ -33,7 +34,7 @@ export async function loadAssets(
         geometry: JSON.parse(row.geometry) as Geometry,
         ...streets.placeOf(row),
         lastInspectedAt: toTimestamp(row.lastInspectedAt),
-        externalId: row.externalId === row.id ? null : row.externalId,
+        externalId: sourceIdOf(row),
         retiredAt: toTimestamp(row.retiredAt),
       });
     }

@@ -3,6 +3,7 @@ import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
 import type { DefectRow } from '../../adapters/database/tables/defects';
+import { updateMany } from '../../adapters/database/update-many';
 import { takeNumbers } from '../counters';
 import { announceDefects } from './announce-defects';
 import { updateCounts, type CountedDefect } from './counts';
@@ -109,6 +110,31 @@ export async function updateDefect(
   await updateCounts(transaction.db, before.orgId, [before], [after]);
   await announceDefects(transaction, before.orgId, [after], [before]);
   return after;
+}
+
+/** `updateDefect` for many at once, with rows as read under the organization's lock. It announces nothing. */
+export async function updateDefects(
+  { db }: Transaction,
+  orgId: string,
+  changes: readonly [before: DefectRow, patch: DefectPatch & { updatedAt?: number }][],
+): Promise<void> {
+  const columns = new Set(['version']);
+  const rows = changes.map(([before, patch]) => {
+    const after = { ...before, ...patch, version: before.version + 1 };
+    after.morton = mortonOf(after);
+    after.facet = facetOf(after);
+    // An index is rewritten for any column that is set, changed or not.
+    for (const column of [...Object.keys(patch), 'morton', 'facet'] as (keyof DefectRow)[])
+      if (after[column] !== before[column]) columns.add(column);
+    return after;
+  });
+  await updateMany(db, 'defects', [...columns], rows);
+  await updateCounts(
+    db,
+    orgId,
+    changes.map(([before]) => before),
+    rows,
+  );
 }
 
 /** `defects` are as read under the organization's lock. It announces nothing. */

@@ -17,6 +17,8 @@ export interface NewRoad {
   /** Not empty. Saving the same one again updates the road in place. */
   externalId: string;
   name: string;
+  /** A route number. */
+  ref?: string | null;
   roadClass: RoadClass;
   geometry: RoadGeometry;
 }
@@ -26,6 +28,8 @@ export interface NewAsset {
   type: string;
   name: string;
   geometry: Geometry;
+  /** The file's other columns, by name. */
+  properties?: Record<string, string>;
 }
 
 /** What is in neither count was stored already, exactly so. */
@@ -75,19 +79,42 @@ async function upsert(
   return counts;
 }
 
+type Described<Item> = Omit<Item, 'externalId'>;
+
+export function roadColumns({
+  name,
+  ref = null,
+  roadClass,
+  geometry,
+}: Described<NewRoad>): Pick<RoadRow, 'name' | 'ref' | 'roadClass' | 'lengthM' | 'geometry'> {
+  return { name, ref, roadClass, lengthM: lengthM(geometry), geometry: JSON.stringify(geometry) };
+}
+
+export function assetColumns({
+  type,
+  name,
+  geometry,
+  properties = {},
+}: Described<NewAsset>): Pick<
+  AssetRow,
+  'type' | 'name' | 'lat' | 'lng' | 'geometry' | 'properties'
+> {
+  return {
+    type,
+    name,
+    ...anchorOf(geometry),
+    geometry: JSON.stringify(geometry),
+    properties: JSON.stringify(properties),
+  };
+}
+
 export async function saveRoads(
   transaction: Transaction,
   orgId: string,
   roads: readonly NewRoad[],
 ): Promise<SaveCounts> {
   await transaction.lock(orgId);
-  const rows = roads.map(({ externalId, name, roadClass, geometry }) => ({
-    externalId,
-    name,
-    roadClass,
-    lengthM: lengthM(geometry),
-    geometry: JSON.stringify(geometry),
-  }));
+  const rows = roads.map((road) => ({ externalId: road.externalId, ...roadColumns(road) }));
   return upsert(transaction, orgId, 'roads', rows, ['name', 'roadClass', 'geometry']);
 }
 
@@ -99,17 +126,9 @@ export async function saveAssets(
 ): Promise<SaveCounts> {
   await transaction.lock(orgId);
   const { roadIdAt } = await loadRoadLocator(transaction.db, orgId);
-  const rows = assets.map(({ externalId, type, name, geometry }) => {
-    const anchor = anchorOf(geometry);
-    return {
-      externalId,
-      type,
-      name,
-      ...anchor,
-      geometry: JSON.stringify(geometry),
-      roadId: roadIdAt(anchor),
-      version: 1,
-    };
+  const rows = assets.map((asset) => {
+    const columns = assetColumns(asset);
+    return { externalId: asset.externalId, ...columns, roadId: roadIdAt(columns), version: 1 };
   });
   return upsert(transaction, orgId, 'assets', rows, ['type', 'name', 'geometry']);
 }

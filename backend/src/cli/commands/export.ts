@@ -11,7 +11,7 @@ interface ExportOptions extends OrgOptions {
   out?: string;
 }
 
-const KINDS: (keyof typeof DATASETS)[] = ['defects', 'work-orders', 'inspections'];
+const KINDS: (keyof typeof DATASETS)[] = ['defects', 'work-orders', 'inspections', 'roads'];
 
 /** An export that fails leaves an earlier file of the same name as it was. Only its owner may read it. */
 async function writeWholeFile(text: AsyncIterable<string>, file: string): Promise<void> {
@@ -25,7 +25,7 @@ async function writeWholeFile(text: AsyncIterable<string>, file: string): Promis
 }
 
 export function addExportCommand(program: Command): void {
-  orgCommand(program, 'export', 'export defects, work orders or inspections')
+  orgCommand(program, 'export', 'export defects, work orders, inspections or roads')
     .addArgument(new Argument('<kind>', 'what to export').choices(KINDS))
     .addOption(
       new Option('--format <format>', 'geojson, unless --out ends in .csv').choices(

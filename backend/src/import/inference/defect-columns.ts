@@ -13,7 +13,7 @@ const LEAST_SHARE_OF_TYPES = 0.25;
 const RANKING = /sever|priorit|prioridad|urgen|rating|grade|grav|пріоритет|προτεραι/i;
 
 export type DefectColumns = Record<
-  'ref' | 'type' | 'severity' | 'status' | 'reported' | 'closed' | 'note' | 'address',
+  'id' | 'ref' | 'type' | 'severity' | 'status' | 'reported' | 'closed' | 'note' | 'address',
   Column | undefined
 >;
 
@@ -63,6 +63,7 @@ export function findDefectColumns(reading: Reading, stateOf: StateReader): Defec
 
   const id = finder.find('id');
   const columns: DefectColumns = {
+    id,
     ref: id ? undefined : finder.find('ref', () => finder.named(['ref', 'ref no'])[0]),
     type: understood('type', (text) => !options.type && defectTypeOf(text)),
     severity: finder.find('severity', (named) => finder.mostUnderstood(named, Boolean)),

@@ -36,6 +36,8 @@ export interface AssetRow {
   retiredAt: number | null;
   /** When a person last added, corrected, retired or restored it. An import must not silently undo that. */
   editedAt: number | null;
+  /** The import that added it, which tells one file's assets from another's. */
+  importId?: string | null;
   version: number;
 }
 
