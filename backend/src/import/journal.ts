@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, problem, SECOND_MS } from '@road-inspect/domain';
 import type { Queries, Transaction } from '../adapters/database/database';
 import type { FinishedImportRow, ImportKind, ImportRow } from '../adapters/database/tables/imports';
+import { hasExited } from '../adapters/processes';
 import { relinkToRoads } from '../application/network/relink';
 import { repeatingJob } from '../application/repeating-job';
 import type { Services } from '../application/services';
@@ -226,16 +227,6 @@ export async function undoImport(
   )
     if (controls.signal?.aborted) return;
   await endImport(services, run);
-}
-
-function hasExited(pid: number): boolean {
-  try {
-    // Signal 0 only asks whether the process exists.
-    process.kill(pid, 0);
-    return false;
-  } catch (error) {
-    return (error as NodeJS.ErrnoException).code === 'ESRCH';
-  }
 }
 
 /** Rolls back each import whose process was killed or whose machine went down. */

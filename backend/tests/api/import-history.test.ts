@@ -34,8 +34,8 @@ test('undo takes imports back one at a time, and lists what has been worked on s
 
   expect(said).toMatchObject({ kind: 'defects', file: 'data.csv', removed: 1, restored: 1 });
   expect(said.kept.map(({ label }) => label).sort()).toEqual([
-    `Defect #${a!.number} (SR-1)`,
-    `Defect #${d!.number} (SR-4)`,
+    `D-${a!.number} (SR-1)`,
+    `D-${d!.number} (SR-4)`,
   ]);
   expect(await defects()).toMatchObject([
     { note: 'a2' },

@@ -1,3 +1,4 @@
+import { defectNumberText } from '@road-inspect/domain';
 import type { Queries } from '../../adapters/database/database';
 import { isOneOf } from '../../adapters/database/one-of';
 import type { DefectRow } from '../../adapters/database/tables/defects';
@@ -65,7 +66,7 @@ export const defectUndoer: Undoer = {
     });
     return [...used.values(), ...overtaken].map(({ id, number, reference }) => ({
       id,
-      label: `Defect #${number}${reference ? ` (${reference})` : ''}`,
+      label: `${defectNumberText(number)}${reference ? ` (${reference})` : ''}`,
     }));
   },
 
