@@ -20,6 +20,7 @@ export const LIMITS = {
   inspectionPhotos: 20,
   milestonePhotos: 10,
   ordersAtOnce: 100,
+  jobOrders: 200,
 } as const;
 
 export const DEFAULT_PAGE_ROWS = 50;

@@ -116,6 +116,7 @@ test('the backlog empties as its orders are issued, with a result for each', asy
   ]);
   expect((await engineer.getToday()).orders.backlog).toEqual({
     roadCount: 0,
+    streetCount: 0,
     defectCount: 0,
     severeCount: 0,
   });

@@ -90,7 +90,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['new-work-order', `/work-orders/new?defectId=${unordered.id}`, 'assignee-'],
       ['edit-work-order', `/work-orders/${order.id}/edit`, 'assignee-'],
       ['milestone', `/work-orders/${order.id}/milestone`, 'milestone-save'],
-      ['planning', '/planning', 'planning-defect-', 'planning-road-'],
+      ['planning', '/planning', 'planning-defect-', 'planning-street-'],
       ['scan', `/scans/${scanId}`, 'scan-mesh'],
       ['dashboard', '/dashboard', 'dashboard-defects'],
       ['reports', '/reports', `report-${report.id}`],

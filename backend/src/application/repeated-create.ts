@@ -11,7 +11,15 @@ export function requestHashOf(authorId: string, parsedInput: object): string {
 export async function isRepeatedCreate(
   db: Queries,
   table:
-    'defectHistory' | 'defects' | 'inspections' | 'milestones' | 'reports' | 'scans' | 'workOrders',
+    | 'defectHistory'
+    | 'assetChanges'
+    | 'defects'
+    | 'inspections'
+    | 'jobs'
+    | 'milestones'
+    | 'reports'
+    | 'scans'
+    | 'workOrders',
   id: string,
   requestHash: string,
 ): Promise<boolean> {

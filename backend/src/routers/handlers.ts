@@ -1,14 +1,16 @@
 import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
+import { assetHandlers } from './assets';
 import { dashboardHandlers } from './dashboard';
-import { fleetHandlers } from './fleet';
 import { defectHandlers } from './defects';
+import { fleetHandlers } from './fleet';
 import type { Handlers } from './handler';
 import { inspectionHandlers } from './inspections';
-import { scanHandlers } from './scans';
+import { jobHandlers } from './jobs';
 import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { reportHandlers } from './reports';
+import { scanHandlers } from './scans';
 import { streetHandlers } from './streets';
 import { todayHandlers } from './today';
 import { workOrderHandlers } from './work-orders';
@@ -17,6 +19,7 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...accountHandlers,
   ...inspectionHandlers,
   ...networkHandlers,
+  ...assetHandlers,
   ...streetHandlers,
   ...mapHandlers,
   ...fleetHandlers,
@@ -26,4 +29,5 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...dashboardHandlers,
   ...todayHandlers,
   ...workOrderHandlers,
+  ...jobHandlers,
 };

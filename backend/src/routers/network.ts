@@ -1,5 +1,4 @@
 import type { networkEndpoints } from '@road-inspect/domain';
-import { loadAsset } from '../application/assets/asset-records';
 import { listAssets, listRoads } from '../application/network/network-search';
 import { loadRoad } from '../application/network/road-records';
 import type { Handlers } from './handler';
@@ -8,5 +7,4 @@ export const networkHandlers: Handlers<typeof networkEndpoints> = {
   listRoads: (services, { orgId }, query) => listRoads(services, orgId, query),
   getRoad: (services, { orgId }, { id }) => loadRoad(services, orgId, id),
   listAssets: (services, { orgId }, query) => listAssets(services, orgId, query),
-  getAsset: (services, { orgId }, { id }) => loadAsset(services, orgId, id),
 };

@@ -1,6 +1,7 @@
 import { toTimestamp, type todayEndpoints } from '@road-inspect/domain';
-import { findingsToday } from '../application/today/findings-today';
 import { loadFleetToday } from '../application/fleet/fleet-records';
+import { assetsToday } from '../application/today/assets-today';
+import { findingsToday } from '../application/today/findings-today';
 import { ordersToday } from '../application/today/orders-today';
 import type { Handlers } from './handler';
 
@@ -10,5 +11,6 @@ export const todayHandlers: Handlers<typeof todayEndpoints> = {
     findings: await findingsToday(services, caller, position),
     fleet: await loadFleetToday(services, caller),
     orders: await ordersToday(services, caller),
+    assets: await assetsToday(services, caller, position),
   }),
 };

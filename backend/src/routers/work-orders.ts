@@ -1,5 +1,9 @@
 import type { planningEndpoints, workOrderEndpoints } from '@road-inspect/domain';
-import { listBacklogDefects, listBacklogRoads } from '../application/planning/backlog';
+import {
+  listBacklogDefects,
+  listBacklogRoads,
+  listBacklogStreets,
+} from '../application/planning/backlog';
 import { editWorkOrder, reassignWorkOrders } from '../application/work-orders/editing';
 import { createWorkOrder, issueWorkOrders } from '../application/work-orders/issuing';
 import { addMilestone, listMilestones } from '../application/work-orders/milestones';
@@ -27,6 +31,7 @@ export const workOrderHandlers: Handlers<typeof workOrderEndpoints & typeof plan
   }),
   listMilestones: (services, { orgId }, query) => listMilestones(services, orgId, query),
   addMilestone: (services, { user }, milestone) => addMilestone(services, user, milestone),
+  listBacklogStreets: (services, { orgId }, query) => listBacklogStreets(services, orgId, query),
   listBacklogRoads: (services, { orgId }, query) => listBacklogRoads(services, orgId, query),
   listBacklogDefects: (services, { orgId }, query) => listBacklogDefects(services, orgId, query),
   issueWorkOrders: async (services, { user }, { items }) => ({

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { lockDefect, updateDefect } from '../../src/application/defects/defect-writes';
-import { saveRoads } from '../../src/application/network/save-network';
 import { attachScan } from '../support/meshes';
+import { line, networkOf } from '../support/network';
 import { addMilestone, orderFor, startDepot } from '../support/work-orders';
 
 async function depotWithRoads(...names: string[]) {
   const depot = await startDepot();
-  const { database } = depot.server.services;
   const geometry = {
     type: 'LineString' as const,
     coordinates: [
@@ -21,8 +20,7 @@ async function depotWithRoads(...names: string[]) {
     roadClass: 'local' as const,
     geometry,
   }));
-  await database.write((transaction) => saveRoads(transaction, depot.id, roads));
-  const saved = await database.read.selectFrom('roads').select(['id', 'name']).execute();
+  const roadIds = await networkOf(depot.server, depot).saveRoads(...roads);
 
   async function scannedDefect(
     volumeL: number,
@@ -35,7 +33,7 @@ async function depotWithRoads(...names: string[]) {
   return {
     ...depot,
     scannedDefect,
-    roadIds: names.map((name) => saved.find((road) => road.name === name)!.id),
+    roadIds,
   };
 }
 
@@ -53,7 +51,7 @@ test('the backlog groups by road, worst first, and sums the scanned volume', asy
   const { call } = depot.engineer;
   const first = await call('listBacklogRoads', { limit: 2 });
   const rest = await call('listBacklogRoads', { cursor: first.nextCursor! });
-  expect(first.totals).toEqual({ roadCount: 3, defectCount: 5, severeCount: 3 });
+  expect(first.totals).toEqual({ roadCount: 3, streetCount: 3, defectCount: 5, severeCount: 3 });
   expect([...first.items, ...rest.items]).toMatchObject([
     { roadName: 'Egnatia', worstSeverity: 5, defectCount: 1, scannedVolumeL: 0 },
     {
@@ -189,5 +187,43 @@ test('Today gives each role its own view of the orders', async () => {
     ],
     teamLoad: [{ openOrders: 0 }, { openOrders: 3 }, { openOrders: 0 }],
     backlog: null,
+  });
+});
+
+test('the backlog groups and searches by whole street, and keeps namesakes apart', async () => {
+  const depot = await depotWithRoads();
+  const [west, east, namesake] = await networkOf(depot.server, depot).saveRoads(
+    { name: 'Ermou', geometry: line([0, 0], [100, 0]) },
+    { name: 'Ermou', geometry: line([100, 0], [200, 0]) },
+    { name: 'Ermou', geometry: line([0, 2000], [100, 2000]) },
+    { name: 'Olympou', geometry: line([50, 1950], [50, 2050]) },
+  );
+  const worst = await depot.scannedDefect(2, { roadId: east, severity: 5 });
+  const middling = await depot.scannedDefect(3, { roadId: west, severity: 3 });
+  const least = await depot.validatedDefect({ roadId: east, severity: 1 });
+  await depot.validatedDefect({ roadId: namesake, severity: 4 });
+  await depot.validatedDefect({ roadId: null, severity: 2 });
+
+  const { call } = depot.engineer;
+  const first = await call('listBacklogStreets', { limit: 1 });
+  const rest = await call('listBacklogStreets', { cursor: first.nextCursor! });
+  expect(first.totals).toEqual({ roadCount: 4, streetCount: 3, defectCount: 5, severeCount: 2 });
+  expect([...first.items, ...rest.items]).toMatchObject([
+    { name: 'Ermou', countBySeverity: [1, 0, 1, 0, 1], scannedCount: 2, scannedVolumeL: 5 },
+    { name: 'Ermou', nearName: 'Olympou', defectCount: 1 },
+    { streetId: null, defectCount: 1 },
+  ]);
+  expect((await call('listBacklogStreets', { q: 'ERM' })).items).toHaveLength(2);
+
+  const streetId = first.items[0]!.streetId!;
+  const page = await call('listBacklogDefects', { streetId, limit: 2 });
+  const last = await call('listBacklogDefects', { streetId, cursor: page.nextCursor! });
+  expect([...page.items, ...last.items].map(({ id, volumeL }) => [id, volumeL])).toEqual([
+    [worst, 2],
+    [middling, 3],
+    [least, null],
+  ]);
+  expect(await depot.engineer.call('createWorkOrder', orderFor(null, { streetId }))).toMatchObject({
+    street: { id: streetId, name: 'Ermou' },
   });
 });

@@ -83,6 +83,7 @@ export async function furnishedOrganization(server: TestServer) {
     scans: randomUUID(),
     reports: randomUUID(),
     'work-orders': randomUUID(),
+    jobs: randomUUID(),
   };
 
   const references = {
@@ -93,12 +94,14 @@ export async function furnishedOrganization(server: TestServer) {
     deviceId,
     defectId: validated,
     workOrderId: recordIds['work-orders'],
+    jobId: recordIds.jobs,
     teamId: org.teamId,
     assigneeId: org.inspector.id,
     fromTeamId: org.teamId,
     fromAssigneeId: org.engineer.id,
     createdBy: org.inspector.id,
   };
+  const orderInJob = { id: randomUUID(), title: MARK, priority: 'low' };
   const usual: Record<string, unknown> = {
     ...references,
     ...TOWN_CENTRE,
@@ -141,13 +144,17 @@ export async function furnishedOrganization(server: TestServer) {
     const values: Record<string, unknown> = {
       ...usual,
       ...tile,
+      name: 'Repairs',
+      orders: [{ ...orderInJob, id: randomUUID(), title: 'Patch' }],
+      milestones: [{ id: randomUUID(), workOrderId: orderInJob.id }],
       id: recordId ?? randomUUID(),
       ...changes,
     };
     const isWanted = (field: string) =>
       required.includes(field) ||
       field in changes ||
-      (endpoint.method !== 'GET' && (field in references || ['note', 'photoKey'].includes(field)));
+      (endpoint.method !== 'GET' &&
+        (field in references || ['note', 'photoKey', 'name'].includes(field)));
     return Object.fromEntries(all.filter(isWanted).map((field) => [field, values[field]]));
   }
 
@@ -161,6 +168,7 @@ export async function furnishedOrganization(server: TestServer) {
     );
   };
   await create('createWorkOrder', { id: recordIds['work-orders'], defectId: ordered, title: MARK });
+  await create('createJob', { id: recordIds.jobs, name: MARK, orders: [orderInJob] });
   await create('createInspection', { notes: MARK });
   await create('createReport', { id: recordIds.reports });
   await create('ingestScans', { id: recordIds.scans });

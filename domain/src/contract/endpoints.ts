@@ -1,16 +1,18 @@
 import { accountEndpoints } from './accounts';
+import { assetEndpoints } from './assets';
 import { dashboardEndpoints } from './dashboard';
 import { defectEndpoints } from './defect-endpoints';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
 import { fleetEndpoints } from './fleet';
-import { scanEndpoints } from './scans';
-import { streetEndpoints } from './streets';
+import { inspectionEndpoints } from './inspections';
+import { jobEndpoints } from './jobs';
 import { mapEndpoints } from './map';
 import { networkEndpoints } from './network';
-import { inspectionEndpoints } from './inspections';
-import { todayEndpoints } from './today';
 import { planningEndpoints } from './planning';
 import { reportEndpoints } from './reports';
+import { scanEndpoints } from './scans';
+import { streetEndpoints } from './streets';
+import { todayEndpoints } from './today';
 import { workOrderEndpoints } from './work-orders';
 
 /** The whole JSON API. The backend's routes, its OpenAPI page and the app's client all derive from it. */
@@ -18,6 +20,7 @@ export const ENDPOINTS = {
   ...accountEndpoints,
   ...inspectionEndpoints,
   ...networkEndpoints,
+  ...assetEndpoints,
   ...streetEndpoints,
   ...mapEndpoints,
   ...fleetEndpoints,
@@ -28,6 +31,7 @@ export const ENDPOINTS = {
   ...todayEndpoints,
   ...workOrderEndpoints,
   ...planningEndpoints,
+  ...jobEndpoints,
 };
 
 export type Endpoints = typeof ENDPOINTS;

@@ -18,7 +18,7 @@ export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
 export const inspectionResultSchema = z.enum(INSPECTION_RESULTS);
 
 /** An inspection never changes once it is filed, so it needs no version. */
-const inspectionSchema = z.object({
+export const inspectionSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   assetId: idSchema.nullable(),

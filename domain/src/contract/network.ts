@@ -124,12 +124,4 @@ export const networkEndpoints = {
     query: networkQuerySchema,
     response: pageOf(assetSchema),
   },
-  getAsset: {
-    method: 'GET',
-    path: '/assets/:id',
-    summary: 'An asset with its latest inspection result',
-    access: 'view',
-    params: byIdSchema,
-    response: assetSchema,
-  },
 } as const satisfies EndpointTable;

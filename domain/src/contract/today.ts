@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { assetsTodaySchema } from './assets';
 import { findingsTodaySchema } from './defect-endpoints';
 import type { EndpointTable } from './endpoint';
 import { latSchema, lngSchema, timestampSchema } from './fields';
@@ -11,6 +12,7 @@ const todaySchema = z.object({
   findings: findingsTodaySchema.nullable(),
   fleet: fleetTodaySchema.nullable(),
   orders: ordersTodaySchema,
+  assets: assetsTodaySchema,
 });
 export type Today = z.infer<typeof todaySchema>;
 

@@ -1,4 +1,5 @@
 import type { Defect } from '../contract/defect';
+import type { InspectionResult } from '../contract/inspections';
 import { PRIORITIES, type Priority, type WorkOrder } from '../contract/work-order';
 import type { OrderFields } from '../contract/work-orders';
 import { LIMITS } from '../limits';
@@ -66,18 +67,33 @@ function priorityForSeverity(severity: number): Priority {
   return severity === 3 ? 'medium' : 'low';
 }
 
+/** An order with nothing but a title and a priority yet, due as that priority asks. */
+export function proposeAtPriority(
+  title: string,
+  priority: Priority,
+  today: string,
+): OrderFields & { dueDate: string } {
+  return {
+    title: title.slice(0, LIMITS.titleLength),
+    description: '',
+    priority,
+    dueDate: addDays(today, DAYS_TO_REPAIR[priority]),
+    assigneeId: null,
+  };
+}
+
+export const PRIORITY_BY_RESULT: Record<InspectionResult, Priority> = {
+  fail: 'urgent',
+  needs_repair: 'medium',
+  pass: 'low',
+};
+
 export function proposeOrder(
   defect: Pick<Defect, 'type' | 'severity' | 'roadName'>,
   terms: Terms,
   today: string,
 ): OrderFields & { dueDate: string } {
   const job = terms.repairJob[defect.type];
-  const priority = priorityForSeverity(defect.severity);
-  return {
-    title: (defect.roadName ? `${job} · ${defect.roadName}` : job).slice(0, LIMITS.titleLength),
-    description: '',
-    priority,
-    dueDate: addDays(today, DAYS_TO_REPAIR[priority]),
-    assigneeId: null,
-  };
+  const title = defect.roadName ? `${job} · ${defect.roadName}` : job;
+  return proposeAtPriority(title, priorityForSeverity(defect.severity), today);
 }

@@ -22,3 +22,20 @@ export function tellIfOvertaken(
     href: `/work-orders/${id}`,
   });
 }
+
+/** One piece of news for a job's step, however many of its orders had moved on. */
+export function tellIfJobOvertaken(
+  session: Session,
+  { milestones }: OutputOf<'addJobMilestone'>,
+): void {
+  const overtaken = milestones.filter(({ overtakenBy }) => overtakenBy);
+  const [first] = overtaken;
+  if (!first) return;
+  const { job } = first.workOrder;
+  if (overtaken.length === 1 || !job) return tellIfOvertaken(session, first);
+  void newsOf(session).tell({
+    id: `job/${job.id}`,
+    message: i18next.t('jobs.overtaken', { job: job.name, count: overtaken.length }),
+    href: `/jobs/${job.id}`,
+  });
+}

@@ -7,13 +7,21 @@ import type { Session } from '@/src/application/session/session';
 import { stopAll, type Stop } from '@/src/application/stop-all';
 import { keepTodayLive } from '@/src/application/today/today';
 import { orderRecords } from '@/src/application/work-orders/order-records';
+import { keepAssetsLive } from './asset-services';
 import { keepSending, reopenInterruptedForm } from './field-work';
 import { keepOrdersLive } from './order-services';
 
 /** Made at once, so that they hear every event. They end with the session. */
 const STORES = [defectRecords, orderRecords, inspectionRecords, assetRecords, savedAreasOf];
 
-const SERVICES = [keepFleetLive, keepTodayLive, keepSending, keepOrdersLive, reopenInterruptedForm];
+const SERVICES = [
+  keepFleetLive,
+  keepTodayLive,
+  keepSending,
+  keepOrdersLive,
+  keepAssetsLive,
+  reopenInterruptedForm,
+];
 
 /** Starts what runs for as long as someone is signed in, whichever screen is open. */
 export function startSessionServices(session: Session): Stop {

@@ -10,6 +10,7 @@ import devices from './locales/devices.json';
 import errors from './locales/errors.json';
 import findings from './locales/findings.json';
 import fleet from './locales/fleet.json';
+import jobs from './locales/jobs.json';
 import map from './locales/map.json';
 import more from './locales/more.json';
 import offline from './locales/offline.json';
@@ -34,6 +35,7 @@ const FEATURES = {
   errors,
   findings,
   fleet,
+  jobs,
   map,
   more,
   offline,

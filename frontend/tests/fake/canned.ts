@@ -34,6 +34,7 @@ export const cannedHandlers: FakeHandlers = {
     findings: may(role, 'review_defect') ? NO_FINDINGS : null,
     fleet: may(role, 'monitor_fleet') ? fleetTodayOf([], [], backend.now()) : null,
     orders: NO_ORDERS,
+    assets: { failed: null, due: null },
   }),
   getDashboard: (backend) => ({
     asOf: toTimestamp(backend.now()),
@@ -41,9 +42,9 @@ export const cannedHandlers: FakeHandlers = {
     workOrders: { open: 0, overdue: 0 },
     ...fleetCountsOf([], [], backend.now()),
   }),
-  listBacklogRoads: () => ({
+  listBacklogStreets: () => ({
     ...pageFrom([]),
-    totals: { roadCount: 0, defectCount: 0, severeCount: 0 },
+    totals: { roadCount: 0, streetCount: 0, defectCount: 0, severeCount: 0 },
   }),
   listBacklogDefects: () => pageFrom([]),
 };

@@ -1,10 +1,12 @@
 import type { EndpointName, OutputOf, ParsedInputOf, User } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
+import { assetHandlers } from './assets';
 import { cannedHandlers } from './canned';
 import { defectHandlers } from './defects';
 import type { FakeBackend } from './fake-backend';
 import { fleetHandlers } from './fleet';
 import { inspectionHandlers } from './inspections';
+import { jobHandlers } from './jobs';
 import { mapHandlers } from './map';
 import { networkHandlers } from './network';
 import { reportHandlers } from './reports';
@@ -26,6 +28,7 @@ export const FAKE_HANDLERS: FakeHandlers = {
   ...accountHandlers,
   ...defectHandlers,
   ...networkHandlers,
+  ...assetHandlers,
   ...streetHandlers,
   ...mapHandlers,
   ...inspectionHandlers,
@@ -33,4 +36,5 @@ export const FAKE_HANDLERS: FakeHandlers = {
   ...reportHandlers,
   ...scanHandlers,
   ...workOrderHandlers,
+  ...jobHandlers,
 };

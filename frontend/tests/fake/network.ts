@@ -66,5 +66,4 @@ export const networkHandlers: FakeHandlers = {
   listRoads: (backend, _user, query) => search(roadsOf(backend), query),
   getRoad: (backend, _user, { id }) => found(networkOf(backend).roads.get(id)),
   listAssets: (backend, _user, query) => search(networkOf(backend).assets.values(), query),
-  getAsset: (backend, _user, { id }) => found(networkOf(backend).assets.get(id)),
 };

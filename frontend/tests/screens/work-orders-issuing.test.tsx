@@ -106,22 +106,24 @@ describe('issuing an order', () => {
   });
 
   test('Planning issues one order for each selected defect, with a result for each', async () => {
-    const roadId = phone.backend.newId();
-    const [deep, shallow, taken] = [5, 3, 2].map((severity) => validated({ roadId, severity })) as [
-      Defect,
-      Defect,
-      Defect,
-    ];
-    const elsewhere = validated({ roadId: phone.backend.newId(), roadName: 'Ermou', severity: 4 });
+    const streetId = phone.backend.newId();
+    const [deep, shallow, taken] = [5, 3, 2].map((severity) =>
+      validated({ streetId, severity }),
+    ) as [Defect, Defect, Defect];
+    const elsewhere = validated({
+      streetId: phone.backend.newId(),
+      roadName: 'Ermou',
+      severity: 4,
+    });
     backlogIs([{ ...deep, volumeL: 12.5 }, { ...shallow, volumeL: 2 }, taken], [elsewhere]);
     await openApp({ as: 'engineer', url: '/today' });
 
     await tap('today-backlog-action');
-    expect(screen.getAllByTestId(/^planning-road-/)[0]).toHaveTextContent(
+    expect(screen.getAllByTestId(/^planning-street-/)[0]).toHaveTextContent(
       /Egnatia3 defects · 14.5 L scanned/,
     );
-    await tap(`planning-road-${roadId}`);
-    await tap(`planning-all-${roadId}`);
+    await tap(`planning-street-${streetId}`);
+    await tap(`planning-all-${streetId}`);
     await tap('planning-next');
     await tap(`assignee-${users().inspector.id}`);
     issue({ defectId: taken.id }, users().operations);
@@ -133,28 +135,28 @@ describe('issuing an order', () => {
     expect(shown(`planning-result-${taken.id}`)).toHaveTextContent(
       /already has an open work order/,
     );
-    const shared = { assigneeId: users().inspector.id, dueDate: inDays(1) };
+    const shared = { assigneeId: users().inspector.id };
     expect(ordersOf(phone.backend).slice(1)).toMatchObject([
-      { priority: 'urgent', ...shared },
-      { priority: 'medium', ...shared },
+      { priority: 'urgent', dueDate: inDays(1), ...shared },
+      { priority: 'medium', dueDate: inDays(14), ...shared },
     ]);
     await tap('planning-done');
-    expect(screen.getAllByTestId(/^planning-road-/)).toHaveLength(1);
+    expect(screen.getAllByTestId(/^planning-street-/)).toHaveLength(1);
   });
 
-  test('Planning finds a road by name, and keeps what is selected on other roads', async () => {
-    const roadId = phone.backend.newId();
-    const defect = validated({ roadId });
-    backlogIs([defect], [validated({ roadId: phone.backend.newId(), roadName: 'Ermou' })]);
+  test('Planning finds a street by name, and keeps what is selected on other streets', async () => {
+    const streetId = phone.backend.newId();
+    const defect = validated({ streetId });
+    backlogIs([defect], [validated({ streetId: phone.backend.newId(), roadName: 'Ermou' })]);
     await openApp({ as: 'engineer', url: '/planning' });
-    await tap(`planning-road-${roadId}`);
+    await tap(`planning-street-${streetId}`);
     await tap(`planning-defect-${defect.id}`);
 
     await type('planning-search', 'erm');
     await wait(500);
     await wait();
 
-    expect(screen.getByTestId(/^planning-road-/)).toHaveTextContent(/Ermou/);
+    expect(screen.getByTestId(/^planning-street-/)).toHaveTextContent(/Ermou/);
     expect(shown('planning-selection')).toHaveTextContent(/1 selected/);
   });
 });

@@ -67,11 +67,12 @@ export function ordersToday(cards: Partial<OrdersToday>) {
   phone.backend.canned.getToday = { orders: { ...NO_ORDERS, ...cards } };
 }
 
-/** Planning's replies, with one road for each list of defects. */
+/** Planning's replies, with one street for each list of defects. */
 export function backlogIs(...roads: (Defect & { volumeL?: number })[][]) {
   const items = roads.map((defects) => ({
-    roadId: defects[0]!.roadId,
-    roadName: defects[0]!.roadName,
+    streetId: defects[0]!.streetId,
+    name: defects[0]!.roadName!,
+    nearName: null,
     defectCount: defects.length,
     worstSeverity: defects[0]!.severity,
     countBySeverity: SEVERITIES.map(
@@ -80,17 +81,22 @@ export function backlogIs(...roads: (Defect & { volumeL?: number })[][]) {
     scannedCount: defects.filter(({ volumeL }) => volumeL).length,
     scannedVolumeL: defects.reduce((sum, { volumeL = 0 }) => sum + volumeL, 0),
   }));
-  const totals = { roadCount: roads.length, defectCount: roads.flat().length, severeCount: 0 };
+  const totals = {
+    roadCount: roads.length,
+    streetCount: roads.length,
+    defectCount: roads.flat().length,
+    severeCount: 0,
+  };
   ordersToday({ backlog: totals });
   Object.assign(phone.backend.canned, {
-    listBacklogRoads: ({ q = '' }) => ({
+    listBacklogStreets: ({ q = '' }) => ({
       totals,
-      items: items.filter(({ roadName }) => foldForSearch(roadName!).includes(q)),
+      items: items.filter(({ name }) => foldForSearch(name).includes(q)),
     }),
-    listBacklogDefects: ({ roadId }: { roadId: string }) => ({
+    listBacklogDefects: ({ streetId }: { streetId: string }) => ({
       items: roads
         .flat()
-        .filter((defect) => defect.roadId === roadId)
+        .filter((defect) => defect.streetId === streetId)
         .map((defect) => ({ volumeL: null, ...defect })),
     }),
   });

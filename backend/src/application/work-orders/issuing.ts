@@ -4,7 +4,7 @@ import {
   refusalToOpenOrder,
   type IssueResult,
   type NewWorkOrder,
-  type ProblemBody,
+  type Problem,
   type WorkOrder,
 } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
@@ -31,7 +31,7 @@ async function claimDefect(
 }
 
 /** Refuses before it writes anything, so a batch can carry on in the same transaction. */
-export async function issueOrder(
+async function issueOrder(
   transaction: Transaction,
   author: OrderAuthor,
   order: NewWorkOrder,
@@ -80,27 +80,50 @@ export async function createWorkOrder(
   return loadWorkOrder(services, author.orgId, order.id);
 }
 
+type Refusals = Map<NewWorkOrder, Problem>;
+
+/** Issues those that can be, and says why the others cannot. */
+export async function issueEach(
+  transaction: Transaction,
+  author: OrderAuthor,
+  orders: NewWorkOrder[],
+  now: number,
+  jobId: string | null = null,
+): Promise<Refusals> {
+  const refusals: Refusals = new Map();
+  for (const order of orders) {
+    await issueOrder(transaction, author, order, now, jobId).catch((error: unknown) => {
+      if (!isProblem(error)) throw error;
+      refusals.set(order, error);
+    });
+  }
+  return refusals;
+}
+
 export async function issueWorkOrders(
   services: Services,
   author: OrderAuthor,
   orders: NewWorkOrder[],
 ): Promise<IssueResult[]> {
-  const refusals = new Map<NewWorkOrder, ProblemBody>();
-  await services.database.write(async (transaction) => {
-    for (const order of orders) {
-      await issueOrder(transaction, author, order, services.now()).catch((error: unknown) => {
-        if (!isProblem(error)) throw error;
-        refusals.set(order, error.toBody());
-      });
-    }
-  });
+  const refusals = await services.database.write((transaction) =>
+    issueEach(transaction, author, orders, services.now()),
+  );
+  return loadIssueResults(services, author.orgId, orders, refusals);
+}
+
+export async function loadIssueResults(
+  services: Services,
+  orgId: string,
+  orders: NewWorkOrder[],
+  refusals: Refusals,
+): Promise<IssueResult[]> {
   const issued = await loadWorkOrders(
     services,
-    author.orgId,
+    orgId,
     orders.map(({ id }) => id),
   );
   return orders.map((order) => {
-    const refusal = refusals.get(order) ?? null;
+    const refusal = refusals.get(order)?.toBody() ?? null;
     const workOrder = refusal ? undefined : issued.find(({ id }) => id === order.id);
     return { defectId: order.defectId, workOrder: workOrder ?? null, problem: refusal };
   });

@@ -13,8 +13,11 @@ import {
   type Page,
   type ParsedInputOf,
 } from '@road-inspect/domain';
+import type { SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import type { Transaction } from '../../adapters/database/database';
+import type { Queries, Transaction } from '../../adapters/database/database';
+import type { Tables } from '../../adapters/database/tables';
+import type { MilestoneRow } from '../../adapters/database/tables/work-orders';
 import { cutPage, decodeCursor } from '../cursor';
 import { lockDefect } from '../defects/defect-writes';
 import { presentPhotos, requireOwnPhotos, storedPhotosOf } from '../media/photos';
@@ -26,27 +29,42 @@ import { lockOrder, saveOrderChange, updateOrderDefect, type OrderAuthor } from 
 
 type MilestoneRequest = ParsedInputOf<'addMilestone'>;
 
-async function loadMilestones(
-  services: Services,
-  where: { workOrderId: string; afterVersion: number; limit: number },
-): Promise<Milestone[]> {
-  const rows = await services.database.read
+type AuthoredMilestone = MilestoneRow & { authorName: string };
+
+export function selectMilestones(
+  db: Queries,
+): SelectQueryBuilder<Tables, 'milestones' | 'users', AuthoredMilestone> {
+  return db
     .selectFrom('milestones')
     .innerJoin('users', 'users.id', 'milestones.authorId')
     .selectAll('milestones')
-    .select('users.displayName as authorName')
-    .where('workOrderId', '=', where.workOrderId)
-    .where('orderVersion', '>', where.afterVersion)
-    .orderBy('orderVersion')
-    .limit(where.limit)
-    .execute();
-  return rows.map(({ requestHash: _requestHash, ...row }) => ({
+    .select('users.displayName as authorName');
+}
+
+export function presentMilestone(
+  services: Services,
+  { requestHash: _requestHash, ...row }: AuthoredMilestone,
+): Milestone {
+  return {
     ...row,
     ...presentPhotos(services, row.photos),
     arrivedAfterClosing: row.arrivedAfterClosing === 1,
     edits: JSON.parse(row.edits) as OrderEdit[],
     createdAt: toTimestamp(row.createdAt),
-  }));
+  };
+}
+
+async function loadMilestones(
+  services: Services,
+  where: { workOrderId: string; afterVersion: number; limit: number },
+): Promise<Milestone[]> {
+  const rows = await selectMilestones(services.database.read)
+    .where('workOrderId', '=', where.workOrderId)
+    .where('orderVersion', '>', where.afterVersion)
+    .orderBy('orderVersion')
+    .limit(where.limit)
+    .execute();
+  return rows.map((row) => presentMilestone(services, row));
 }
 
 export async function listMilestones(

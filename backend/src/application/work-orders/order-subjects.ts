@@ -1,4 +1,4 @@
-import type { NewWorkOrder, WorkOrder } from '@road-inspect/domain';
+import { problem, type NewWorkOrder, type WorkOrder } from '@road-inspect/domain';
 import type { Queries } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/tables/defects';
 import type { WorkOrderRow } from '../../adapters/database/tables/work-orders';
@@ -39,9 +39,18 @@ export async function loadOrderSubjects(
           .select(['id', 'name', 'orderCount'])
           .where('id', 'in', jobIds)
           .execute();
-  return ({ assetId, jobId }) => ({
+  const streetIds = idsOf('streetId');
+  const streets =
+    streetIds.length === 0
+      ? []
+      : await services.database.read
+          .selectFrom('streets')
+          .select(['id', 'name', 'lat', 'lng'])
+          .where('id', 'in', streetIds)
+          .execute();
+  return ({ assetId, streetId, jobId }) => ({
     asset: assets.find(({ id }) => id === assetId) ?? null,
-    street: null,
+    street: streets.find(({ id }) => id === streetId) ?? null,
     job: jobs.find(({ id }) => id === jobId) ?? null,
   });
 }
@@ -54,5 +63,12 @@ export async function subjectOfNewOrder(
   defect: Pick<DefectRow, 'assetId'> | null,
 ): Promise<Omit<SubjectIds, 'jobId'>> {
   if (assetId !== null) await requireAsset(db, orgId, assetId);
+  if (streetId !== null)
+    await db
+      .selectFrom('streets')
+      .select('id')
+      .where('id', '=', streetId)
+      .where('orgId', '=', orgId)
+      .executeTakeFirstOrThrow(() => problem('not_found', 'The street was not found'));
   return { assetId: assetId ?? defect?.assetId ?? null, streetId };
 }

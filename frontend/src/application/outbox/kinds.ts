@@ -1,14 +1,18 @@
 import {
+  assetCorrectionSchema,
   defectReportSchema,
   defectUpdateSchema,
   idSchema,
+  newAssetSchema,
   newInspectionSchema,
+  newJobMilestoneSchema,
   newMilestoneSchema,
   type InputOf,
   type OutputOf,
 } from '@road-inspect/domain';
 import { z } from 'zod';
 import type { Api } from '@/src/api/api';
+import { assetRecords } from '../assets/asset-records';
 import { defectRecords } from '../defects/defect-records';
 import { inspectionRecords } from '../inspections/inspection-records';
 import type { Session } from '../session/session';
@@ -21,6 +25,9 @@ interface UploadEndpoints {
   defect_update: 'addDefectUpdate';
   inspection: 'createInspection';
   milestone: 'addMilestone';
+  job_milestone: 'addJobMilestone';
+  asset: 'createAsset';
+  asset_correction: 'correctAsset';
 }
 
 export type UploadKind = keyof UploadEndpoints;
@@ -37,8 +44,18 @@ interface KindRules<Kind extends UploadKind> {
   send(api: Api, payload: PayloadOf<Kind>, photoKeys: string[]): Promise<RecordOf<Kind>>;
   /** Puts the server's record into the cache, without waiting for its event. */
   onSent(session: Session, record: RecordOf<Kind>): void;
-  /** Items that give the same answer are sent in the order in which they were saved. */
-  sequenceOf?(payload: PayloadOf<Kind>): string;
+  /** The records that it changes. Items that change one record go in the order in which they were saved. */
+  changes?(payload: PayloadOf<Kind>): string[];
+  /** A record that it refers to, whose own queued changes go first. */
+  needs?(payload: PayloadOf<Kind>): string | null | undefined;
+}
+
+function acceptMilestones(session: Session, replies: OutputOf<'addMilestone'>[]): void {
+  for (const { workOrder, ...milestone } of replies)
+    session.queryClient.setQueryData(timelineKey(workOrder.id), (held) =>
+      mergeTimelines(held, [milestone]),
+    );
+  orderRecords(session).accept(replies.map(({ workOrder }) => workOrder));
 }
 
 export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
@@ -47,6 +64,7 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
     minPhotos: 1,
     send: (api, payload, photoKeys) => api.createDefect({ ...payload, photoKeys }),
     onSent: (session, defect) => defectRecords(session).accept([defect]),
+    needs: ({ assetId }) => assetId,
   },
   defect_update: {
     schema: z
@@ -56,13 +74,14 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
     minPhotos: 0,
     send: (api, payload, photoKeys) => api.addDefectUpdate({ ...payload, photoKeys }),
     onSent: (session, defect) => defectRecords(session).accept([defect]),
-    sequenceOf: ({ defectId }) => defectId,
+    changes: ({ defectId }) => [defectId],
   },
   inspection: {
     schema: z.object(newInspectionSchema.shape).omit({ photoKeys: true }),
     minPhotos: 1,
     send: (api, payload, photoKeys) => api.createInspection({ ...payload, photoKeys }),
     onSent: (session, inspection) => inspectionRecords(session).accept([inspection]),
+    needs: ({ assetId }) => assetId,
   },
   milestone: {
     schema: z
@@ -71,13 +90,29 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
       .extend({ workOrderId: idSchema }),
     minPhotos: 0,
     send: (api, payload, photoKeys) => api.addMilestone({ ...payload, photoKeys }),
-    onSent(session, { workOrder, ...milestone }) {
-      session.queryClient.setQueryData(timelineKey(workOrder.id), (held) =>
-        mergeTimelines(held, [milestone]),
-      );
-      orderRecords(session).accept([workOrder]);
-    },
-    sequenceOf: ({ workOrderId }) => workOrderId,
+    onSent: (session, reply) => acceptMilestones(session, [reply]),
+    changes: ({ workOrderId }) => [workOrderId],
+  },
+  job_milestone: {
+    schema: newJobMilestoneSchema.omit({ photoKeys: true }).extend({ jobId: idSchema }),
+    minPhotos: 0,
+    send: (api, payload, photoKeys) => api.addJobMilestone({ ...payload, photoKeys }),
+    onSent: (session, { milestones }) => acceptMilestones(session, milestones),
+    changes: ({ milestones }) => milestones.map(({ workOrderId }) => workOrderId),
+  },
+  asset: {
+    schema: newAssetSchema,
+    minPhotos: 0,
+    send: (api, payload) => api.createAsset(payload),
+    onSent: (session, asset) => assetRecords(session).accept([asset]),
+    changes: ({ id }) => [id],
+  },
+  asset_correction: {
+    schema: assetCorrectionSchema.extend({ assetId: idSchema }),
+    minPhotos: 0,
+    send: (api, payload) => api.correctAsset(payload),
+    onSent: (session, asset) => assetRecords(session).accept([asset]),
+    changes: ({ assetId }) => [assetId],
   },
 };
 

@@ -15,24 +15,25 @@ export interface OutboxState {
 
 export type UploadStatus = 'waiting' | 'sending' | 'retrying' | 'held' | 'failed';
 
-function sequenceOf<Kind extends UploadKind>({
+function recordsOf<Kind extends UploadKind>({
   kind,
   payload,
-}: PendingUpload<Kind>): string | null {
-  const sequence = UPLOAD_KINDS[kind].sequenceOf?.(payload);
-  return sequence === undefined ? null : `${kind}/${sequence}`;
+}: PendingUpload<Kind>): { changed: string[]; needed: string | null | undefined } {
+  const rules = UPLOAD_KINDS[kind];
+  return { changed: rules.changes?.(payload) ?? [], needed: rules.needs?.(payload) };
 }
 
-/** An earlier item of the same sequence goes first, unless it can never be sent as it is. */
+/** An earlier change to a record that this item changes or needs goes first, unless it can never be sent as it is. */
 function isHeld(upload: PendingUpload, uploads: readonly PendingUpload[]): boolean {
-  const sequence = sequenceOf(upload);
+  const { changed, needed } = recordsOf(upload);
+  const own = new Set(needed ? [...changed, needed] : changed);
   return (
-    sequence !== null &&
+    own.size > 0 &&
     uploads.some(
       (other) =>
         other.position < upload.position &&
         (other.failure === null || other.failure.reason === 'exhausted') &&
-        sequenceOf(other) === sequence,
+        recordsOf(other).changed.some((id) => own.has(id)),
     )
   );
 }

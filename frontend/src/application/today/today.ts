@@ -5,7 +5,7 @@ import type { Session } from '../session/session';
 import { stopAll } from '../stop-all';
 
 export const todayKey = defineKey<Today>('today', 'essential');
-const TODAY_EVENTS: LiveEvent['type'][] = ['defect', 'inspection', 'work_order'];
+const TODAY_EVENTS: LiveEvent['type'][] = ['asset', 'defect', 'inspection', 'work_order'];
 /** The map loads first. */
 const PREFETCH_AFTER_MS = 5 * SECOND_MS;
 

@@ -1,20 +1,37 @@
-import { distanceM, type Asset, type LatLng } from '@road-inspect/domain';
+import { distanceM, isInspectionDue, type Asset, type LatLng } from '@road-inspect/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAsset } from '@/src/hooks/assets/use-asset';
+import { useAssetHistory } from '@/src/hooks/assets/use-asset-history';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
-import { useInspections } from '@/src/hooks/inspections/use-inspections';
+import { useUploads } from '@/src/hooks/outbox/use-field-work';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useRoughPosition } from '@/src/hooks/use-position';
-import { useMay } from '@/src/hooks/use-session';
+import { useAccount, useMay } from '@/src/hooks/use-session';
 import { roadBeside } from '../inspections/AssetRow';
-import { InspectionCard } from '../inspections/InspectionCard';
+import { CreateOrderButton } from '../inspections/CreateOrderButton';
 import { ResultTag } from '../inspections/ResultTag';
 import { AssetIcon } from '../map/MapIcon';
 import { MiniMap } from '../map/MiniMap';
-import { AppText, Button, Capitals, EmptyState, ListPage, Row, WaitingPage } from '../ui';
+import { UnsentNotice } from '../outbox/UnsentNotice';
+import {
+  AppText,
+  Button,
+  Capitals,
+  EmptyState,
+  IconButton,
+  ListPage,
+  Notice,
+  Row,
+  Tag,
+  WaitingPage,
+} from '../ui';
+import { AssetEventCard } from './AssetEventCard';
+import { AssetProperties } from './AssetProperties';
+import { RetireButton, RetiredNotice } from './Retirement';
 
 function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | null }): ReactNode {
   const { t } = useTranslation();
@@ -22,10 +39,25 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
   const now = useNow();
   const mayInspect = useMay('inspect_asset');
   const typeName = useAssetTypeName()(asset.type);
-  const { id, name, lat, lng, geometry } = asset;
-  const { query, items } = useInspections({ assetId: id });
+  const { id, name, lat, lng, geometry, retiredAt } = asset;
+  const { query, events, detail } = useAssetHistory(id);
+  const { intervals } = useAccount().organization;
+  const mayEdit = useMay('edit_asset');
+  const mayOrder = useMay('manage_work_order');
+  const unsent = useUploads().findLast(({ kind, payload }) =>
+    kind === 'asset' ? payload.id === id : kind === 'asset_correction' && payload.assetId === id,
+  );
   // The list also knows of an inspection that has not been sent.
-  const latest = items?.[0] ?? { result: asset.lastResult, createdAt: asset.lastInspectedAt };
+  const latest = events?.find((event) => event.kind === 'inspection')?.record ?? {
+    result: asset.lastResult,
+    createdAt: asset.lastInspectedAt,
+  };
+  const isDue = isInspectionDue({ ...asset, lastInspectedAt: latest.createdAt }, intervals, now);
+  const awaitsAction =
+    detail?.awaitsAction &&
+    latest.result !== 'pass' &&
+    !events?.some(({ kind, record }) => kind === 'defect' && record.version === 0);
+  const leadsToOrder = mayOrder && (awaitsAction || !mayInspect);
   const away =
     position && t('assets.away', { distance: format.distance(distanceM(position, asset)) });
 
@@ -39,19 +71,47 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
         trailing: <AssetIcon type={asset.type} size={48} />,
       }}
       query={query}
-      items={items}
-      keyOf={(inspection) => inspection.id}
-      renderItem={(inspection) => <InspectionCard inspection={inspection} />}
+      items={events}
+      keyOf={({ kind, record }) => `${kind}/${record.id}`}
+      renderItem={(event) => <AssetEventCard event={event} />}
+      barTrailing={
+        !retiredAt && (
+          <Row>
+            {asset.version > 0 && <RetireButton id={id} />}
+            {mayEdit && (
+              <IconButton
+                icon="edit-2"
+                label={t('assets.form.correct')}
+                onPress={() => router.push(`/assets/${id}/edit`)}
+                testID="asset-edit"
+              />
+            )}
+          </Row>
+        )
+      }
       controls={
         <>
+          {retiredAt ? <RetiredNotice id={id} retiredAt={retiredAt} /> : null}
+          {unsent && <UnsentNotice id={unsent.id} />}
           <Row wrap testID="asset-latest">
             {latest.result && <ResultTag result={latest.result} />}
+            {isDue && (
+              <Tag icon="calendar" tone="info" label={t('assets.due')} testID="asset-due" />
+            )}
             <AppText variant="small" tone="secondary">
               {latest.createdAt
                 ? t('assets.inspectedAgo', { ago: format.ago(latest.createdAt, now) })
                 : t('assets.neverInspected')}
             </AppText>
           </Row>
+          {awaitsAction && (
+            <Notice
+              tone="warning"
+              icon="alert-triangle"
+              message={t('assets.awaitsAction')}
+              testID="asset-awaits"
+            />
+          )}
           <MiniMap
             point={asset}
             geometry={geometry}
@@ -60,8 +120,9 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
               router.dismissTo({ pathname: '/map', params: { lat, lng, assetId: id } })
             }
           />
+          <AssetProperties asset={asset} properties={detail?.properties} />
           <Capitals role="heading" aria-level={2} style={{ paddingTop: 8 }}>
-            {t('assets.inspections')}
+            {t('assets.history')}
           </Capitals>
         </>
       }
@@ -73,13 +134,28 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
         />
       }
       footer={
-        mayInspect && (
-          <Button
-            icon="clipboard"
-            label={t('assets.inspect')}
-            onPress={() => router.push({ pathname: '/inspections/new', params: { assetId: id } })}
-            testID="asset-inspect"
-          />
+        !retiredAt && (
+          <Row style={styles.actions}>
+            {asset.version > 0 && (
+              <CreateOrderButton
+                assetId={id}
+                kind={leadsToOrder ? 'main' : 'tinted'}
+                style={styles.action}
+              />
+            )}
+            {mayInspect && (
+              <Button
+                kind={leadsToOrder ? 'tinted' : 'main'}
+                icon={mayOrder ? undefined : 'clipboard'}
+                label={t(mayOrder ? 'assets.inspectShort' : 'assets.inspect')}
+                onPress={() =>
+                  router.push({ pathname: '/inspections/new', params: { assetId: id } })
+                }
+                style={styles.action}
+                testID="asset-inspect"
+              />
+            )}
+          </Row>
         )
       }
     />
@@ -93,3 +169,5 @@ export function AssetScreen(): ReactNode {
   if (query.data) return <AssetDetail asset={query.data} position={position} />;
   return <WaitingPage query={query} />;
 }
+
+const styles = StyleSheet.create({ actions: { alignItems: 'stretch' }, action: { flex: 1 } });

@@ -1,9 +1,10 @@
 import type { Asset, LatLng } from '@road-inspect/domain';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFoundAssets } from '@/src/hooks/assets/use-asset';
 import { useDebounced } from '@/src/hooks/use-debounced';
-import { EmptyState, Card, Notice, QueryFallback, SearchField, Sheet } from '../ui';
+import { Card, EmptyState, LinkRow, Notice, QueryFallback, SearchField, Sheet } from '../ui';
 import { AssetRow } from './AssetRow';
 
 interface AssetSearchSheetProps {
@@ -24,6 +25,11 @@ export function AssetSearchSheet({
   const near = nearAtOpening ?? nearNow;
   const query = useFoundAssets({ q: useDebounced(text.trim()), near });
   const found = query.data;
+
+  function addAsset(): void {
+    onClose();
+    router.push('/assets/new');
+  }
 
   return (
     <Sheet
@@ -49,6 +55,15 @@ export function AssetSearchSheet({
           testID="asset-picker-partial"
         />
       )}
+      <Card padding="none">
+        <LinkRow
+          icon="plus"
+          title={t('assets.form.add')}
+          hint={t('assets.form.addHint')}
+          onPress={addAsset}
+          testID="asset-picker-add"
+        />
+      </Card>
       {!found ? (
         <QueryFallback query={query} />
       ) : found.items.length === 0 ? (

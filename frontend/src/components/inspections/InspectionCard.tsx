@@ -30,9 +30,12 @@ function SubjectRow({ inspection }: { inspection: Inspection }): ReactNode {
 export function InspectionCard({
   inspection,
   showsSubject,
+  children,
 }: {
   inspection: Inspection;
   showsSubject?: boolean;
+  /** Actions, at the bottom. */
+  children?: ReactNode;
 }): ReactNode {
   const format = useFormat();
   const { id, result, notes, photos, createdAt, createdByName } = inspection;
@@ -49,6 +52,7 @@ export function InspectionCard({
         <AppText variant="small" tone="muted">
           {`${createdByName} · ${format.dateTime(createdAt)}`}
         </AppText>
+        {children}
       </Column>
     </Card>
   );

@@ -29,6 +29,18 @@ export function InspectionsScreen(): ReactNode {
         title: t('assets.inspections'),
         subtitle: t('assets.inspectionsHint'),
       }}
+      barTrailing={
+        mayInspect && (
+          <Button
+            compact
+            kind="tinted"
+            icon="plus"
+            label={t('assets.form.add')}
+            onPress={() => router.push('/assets/new')}
+            testID="inspections-add-asset"
+          />
+        )
+      }
       query={query}
       items={items}
       keyOf={({ id }) => id}

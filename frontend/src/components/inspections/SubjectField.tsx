@@ -1,11 +1,15 @@
-import type { Asset, LatLng } from '@road-inspect/domain';
+import { networkSearchRules, type Asset, type LatLng } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { unsentAssets } from '@/src/application/assets/unsent-assets';
 import type { ChosenAsset } from '@/src/application/capture/capture-forms';
+import { newestById } from '@/src/application/live/versions';
 import { useFoundAssets } from '@/src/hooks/assets/use-asset';
+import { useUploads } from '@/src/hooks/outbox/use-field-work';
+import { useAccount } from '@/src/hooks/use-session';
+import { AppText, Button, Card, Field, LinkRow, Row } from '../ui';
 import { AssetRow } from './AssetRow';
 import { AssetSearchSheet } from './AssetSearchSheet';
-import { AppText, Button, Card, Field, LinkRow, Row } from '../ui';
 
 const SUGGESTED_ASSETS = 3;
 
@@ -23,8 +27,13 @@ function SubjectChoices({
   const { t } = useTranslation();
   const [isSearching, setSearching] = useState(false);
   const { data } = useFoundAssets({ q: '', near });
+  const added = unsentAssets(useUploads(), useAccount().user.orgId);
   // With no position, the first three by name would be no suggestion at all.
-  const nearest = near ? (data?.items.slice(0, SUGGESTED_ASSETS) ?? []) : [];
+  const nearest = near
+    ? [...newestById([...added, ...(data?.items ?? [])]).values()]
+        .sort(networkSearchRules(near).compare)
+        .slice(0, SUGGESTED_ASSETS)
+    : [];
   const choose = ({ geometry: _geometry, ...asset }: Asset): void => onChange(asset);
 
   return (

@@ -67,6 +67,32 @@ export const KIND_CARDS: { [Kind in UploadKind]: KindCard<Kind> } = {
       return { title: status && t(`terms.orderStatus.${status}`), note };
     },
   },
+  job_milestone: {
+    icon: 'layers',
+    useWords({ status, note, milestones }) {
+      const { t } = useTranslation();
+      const parts = [
+        status && t(`terms.orderStatus.${status}`),
+        t('jobs.orders', { count: milestones.length }),
+      ];
+      return { title: parts.filter(Boolean).join(' · '), note };
+    },
+  },
+  asset: {
+    icon: 'plus-square',
+    useWords({ type, name, note }) {
+      const typeName = useAssetTypeName();
+      return { title: name || typeName(type), note };
+    },
+  },
+  asset_correction: {
+    icon: 'edit-2',
+    useWords({ assetId, note }) {
+      const typeName = useAssetTypeName();
+      const { data: asset } = useAsset(assetId);
+      return { title: asset && (asset.name || typeName(asset.type)), note };
+    },
+  },
 };
 
 export function useCardWords<Kind extends UploadKind>({

@@ -1,68 +1,36 @@
 import type { BacklogDefect } from '@road-inspect/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormat } from '@/src/hooks/use-format';
 import { useBacklogDefects } from '@/src/hooks/planning/use-backlog';
-import { sizes, space, themedStyles } from '@/src/theme';
-import { AppText, Button, Icon, IconButton, QueryFallback, Row, Touchable } from '../ui';
-import { SiteHeadline } from '../work-orders/SiteHeadline';
-
-export interface SelectionProps {
-  selected: readonly BacklogDefect[];
-  onSelect: (defects: readonly BacklogDefect[], isOn: boolean) => void;
-}
-
-/** A checkbox that stands for one defect or for several. */
-function TickRow({
-  defects,
-  selected,
-  onSelect,
-  children,
-  testID,
-}: SelectionProps & {
-  defects: readonly BacklogDefect[];
-  children: ReactNode;
-  testID: string;
-}): ReactNode {
-  const styles = useStyles();
-  const isOn = defects.every((defect) => selected.some(({ id }) => id === defect.id));
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isOn}
-      onPress={() => onSelect(defects, !isOn)}
-      style={styles.tick}
-      testID={testID}
-    >
-      <Icon name={isOn ? 'check-square' : 'square'} tone={isOn ? 'action' : 'muted'} size={22} />
-      {children}
-    </Touchable>
-  );
-}
+import type { BacklogSelection } from '@/src/hooks/planning/use-backlog-selection';
+import { space, themedStyles } from '@/src/theme';
+import { AppText, Button, QueryFallback, Row } from '../ui';
+import { TickRow } from '../work-orders/TickRow';
+import { BacklogDefectRow } from './BacklogDefectRow';
 
 export function BacklogDefectRows({
-  roadId,
-  ...selection
-}: SelectionProps & { roadId: string | null }): ReactNode {
+  streetId,
+  selected,
+  onSelect,
+}: BacklogSelection & { streetId: string | null }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const styles = useStyles();
-  const query = useBacklogDefects(roadId);
+  const query = useBacklogDefects(streetId);
   const defects = query.data?.pages.flatMap(({ items }) => items);
   if (!defects) return <QueryFallback query={query} />;
 
-  const hintOf = ({ volumeL, firstSeenAt }: BacklogDefect): string =>
-    [
-      t('planning.since', { date: format.date(firstSeenAt) }),
-      ...(volumeL === null ? [] : [t('planning.scanned', { litres: format.number(volumeL, 1) })]),
-    ].join('\n');
+  const isSelected = (defect: BacklogDefect): boolean =>
+    selected.some(({ id }) => id === defect.id);
   return (
     <View style={styles.rows}>
       {defects.length > 1 && (
         <Row>
-          <TickRow defects={defects} {...selection} testID={`planning-all-${roadId ?? 'none'}`}>
+          <TickRow
+            isOn={defects.every(isSelected)}
+            onChange={(isOn) => onSelect(defects, isOn)}
+            testID={`planning-all-${streetId ?? 'none'}`}
+          >
             <AppText variant="label" tone="secondary">
               {t(query.hasNextPage ? 'planning.selectShown' : 'planning.selectAll')}
             </AppText>
@@ -70,17 +38,12 @@ export function BacklogDefectRows({
         </Row>
       )}
       {defects.map((defect) => (
-        <Row key={defect.id} gap={0}>
-          <TickRow defects={[defect]} {...selection} testID={`planning-defect-${defect.id}`}>
-            <SiteHeadline site={{ ...defect, roadName: null }} hint={hintOf(defect)} />
-          </TickRow>
-          <IconButton
-            kind="bare"
-            icon="chevron-right"
-            label={t('orders.openDefect')}
-            onPress={() => router.push(`/defects/${defect.id}`)}
-          />
-        </Row>
+        <BacklogDefectRow
+          key={defect.id}
+          defect={defect}
+          isOn={isSelected(defect)}
+          onChange={(isOn) => onSelect([defect], isOn)}
+        />
       ))}
       {query.hasNextPage && (
         <Button
@@ -99,13 +62,4 @@ export function BacklogDefectRows({
 
 const useStyles = themedStyles((theme) => ({
   rows: { paddingBottom: space.sm, borderTopWidth: 1, borderColor: theme.edge },
-  tick: {
-    flex: 1,
-    minHeight: sizes.fieldTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    paddingLeft: 20,
-    paddingVertical: space.sm,
-  },
 }));

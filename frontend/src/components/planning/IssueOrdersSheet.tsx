@@ -1,14 +1,14 @@
-import { proposeOrder, TERMS, type Assignment, type BacklogDefect } from '@road-inspect/domain';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { BacklogDefect, IssueResult } from '@road-inspect/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/hooks/use-format';
-import { useOrgDate } from '@/src/hooks/use-org-date';
+import { showToast } from '@/src/context/overlays';
+import { useLastingSave } from '@/src/hooks/planning/use-lasting-save';
+import { usePlannedOrders, type OrderPlan } from '@/src/hooks/planning/use-planned-orders';
 import { useAccount } from '@/src/hooks/use-session';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { newId } from '@/src/services/new-id';
-import { Button, DateField, ErrorNotice, Field, Sheet } from '../ui';
-import { AssignmentPicker } from '../work-orders/form/AssignmentPicker';
+import { Button, ErrorNotice, Sheet } from '../ui';
 import { IssueResults } from './IssueResults';
+import { OrderPlanFields } from './OrderPlanFields';
 
 interface IssueOrdersSheetProps {
   defects: readonly BacklogDefect[];
@@ -16,75 +16,63 @@ interface IssueOrdersSheetProps {
   onClose: () => void;
 }
 
-/** One assignee and one date for all, and then what became of each. */
+/** Who is to do them and when, and then what became of each. Closed during a save, it comes back with the answer. */
 export function IssueOrdersSheet({ defects, onIssued, onClose }: IssueOrdersSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { user } = useAccount();
-  const { language } = useFormat();
-  const today = useOrgDate();
+  const { teamId } = useAccount().user;
   const issue = useOrderChange('issueWorkOrders');
-  const [assignment, setAssignment] = useState<Assignment>({
-    teamId: user.teamId,
-    assigneeId: null,
+  const [plan, setPlan] = useState<OrderPlan>({ teamId, assigneeId: null, dueDate: null });
+  const [isPutAside, setPutAside] = useState(false);
+  const items = usePlannedOrders(defects, plan);
+  const titleOf = (results: IssueResult[]): string =>
+    t('planning.issued', {
+      issued: results.filter(({ workOrder }) => workOrder).length,
+      total: defects.length,
+    });
+  const send = useLastingSave(issue, {
+    onSaved: onIssued,
+    onSavedElsewhere: ({ results }) =>
+      showToast({
+        tone: results.some(({ problem }) => problem) ? 'warning' : 'live',
+        message: titleOf(results),
+      }),
   });
-  const [dueDate, setDueDate] = useState(
-    () =>
-      defects.map((defect) => proposeOrder(defect, TERMS[language], today).dueDate).sort()[0] ??
-      null,
-  );
-  // The ids last as long as the choices do, so that trying again after a lost reply doubles nothing.
-  const items = useMemo(
-    () =>
-      defects.map((defect) => ({
-        ...proposeOrder(defect, TERMS[language], today),
-        id: newId(),
-        defectId: defect.id,
-        ...assignment,
-        dueDate,
-      })),
-    [defects, language, today, assignment, dueDate],
-  );
 
-  if (issue.data) {
-    const count = issue.data.results.filter(({ workOrder }) => workOrder !== null).length;
+  if (issue.data)
     return (
       <Sheet
         isOpen
-        title={t('planning.issued', { issued: count, total: defects.length })}
+        title={titleOf(issue.data.results)}
         onClose={onClose}
         footer={<Button label={t('common.done')} onPress={onClose} testID="planning-done" />}
       >
         <IssueResults defects={defects} results={issue.data.results} onLeave={onClose} />
       </Sheet>
     );
+  function submit(): void {
+    setPutAside(false);
+    send({ items });
   }
-  const label = t('planning.issue', { count: defects.length });
   const footer = (
     <>
       <ErrorNotice error={issue.error} />
       <Button
         icon="send"
-        label={label}
+        label={t('planning.issue', { count: defects.length })}
         status={issue.status}
-        onPress={() => issue.mutate({ items }, { onSuccess: onIssued })}
+        onPress={submit}
         testID="planning-issue"
       />
     </>
   );
   return (
-    <Sheet isOpen title={t('planning.assign')} onClose={onClose} footer={footer}>
-      <DateField
-        label={t('orders.field.dueDate')}
-        hint={t('planning.dateHint')}
-        value={dueDate}
-        earliest={today}
-        onChange={setDueDate}
-        onClear={() => setDueDate(null)}
-        testID="planning-due"
-      />
-      <Field label={t('orders.field.assignee')}>
-        <AssignmentPicker value={assignment} onChange={setAssignment} />
-      </Field>
+    <Sheet
+      isOpen={!(isPutAside && issue.isPending)}
+      title={t('planning.assign')}
+      onClose={issue.isPending ? () => setPutAside(true) : onClose}
+      footer={footer}
+    >
+      <OrderPlanFields plan={plan} onChange={(patch) => setPlan({ ...plan, ...patch })} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { Role, Today } from '@road-inspect/domain';
 import type { ComponentType } from 'react';
+import { DueAssetsCard, FailedAssetsCard } from '../assets/AssetTodayCards';
 import { DashboardEntry } from '../dashboard/DashboardEntry';
 import {
   DoneTodayCard,
@@ -24,10 +25,12 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   inspector: [
     WaitingFindingsCard,
     MyOrdersDueCard,
+    DueAssetsCard,
     DoneTodayCard,
   ],
   engineer: [
     SevereFindingsCard,
+    FailedAssetsCard,
     BacklogCard,
     StrandedOrdersCards,
     OverdueOrdersCard,

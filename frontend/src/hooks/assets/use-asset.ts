@@ -1,5 +1,6 @@
 import type { Asset, LatLng } from '@road-inspect/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { assetRecords } from '@/src/application/assets/asset-records';
 import {
   assetLookup,
@@ -7,10 +8,12 @@ import {
   type AssetSearch,
   type FoundAssets,
 } from '@/src/application/assets/find-assets';
+import { unsentAssets, withUnsentCorrections } from '@/src/application/assets/unsent-assets';
 import { defineKey } from '@/src/application/cache/query-keys';
+import { useUploads } from '../outbox/use-field-work';
 import { useRecord } from '../use-records';
 import { useServerOrPhone } from '../use-server-or-phone';
-import { useSession } from '../use-session';
+import { useAccount, useSession } from '../use-session';
 
 const foundKey = defineKey<FoundAssets, [AssetSearch]>('assets-found');
 const inTilesKey = defineKey<Asset | null, [id: string | null, near: LatLng | null]>(
@@ -23,10 +26,12 @@ export function useFoundAssets(search: AssetSearch): UseQueryResult<FoundAssets>
 
 export type AssetQuery = Pick<UseQueryResult<Asset>, 'data' | 'error' | 'refetch'>;
 
-/** Shown at once from whatever the phone holds, and then as the server has it. */
+/** Shown at once from whatever the phone holds, and then as the server has it, with the user's unsent changes. */
 export function useAsset(id: string | null, near: LatLng | null = null): AssetQuery {
   const session = useSession();
   const { record, query } = useRecord(assetRecords, id);
+  const uploads = useUploads();
+  const { orgId } = useAccount().user;
   const inTiles = useQuery({
     queryKey: inTilesKey(id, near),
     enabled: id !== null && record === undefined,
@@ -35,5 +40,10 @@ export function useAsset(id: string | null, near: LatLng | null = null): AssetQu
     placeholderData: (earlier) => (earlier?.id === id ? earlier : undefined),
     gcTime: 0,
   });
-  return { data: record ?? inTiles.data ?? undefined, error: query.error, refetch: query.refetch };
+  const data = useMemo(() => {
+    const asset =
+      record ?? inTiles.data ?? unsentAssets(uploads, orgId).find((added) => added.id === id);
+    return asset && withUnsentCorrections(asset, uploads);
+  }, [record, inTiles.data, uploads, orgId, id]);
+  return { data, error: query.error, refetch: query.refetch };
 }

@@ -1,6 +1,6 @@
 import type { OutputOf, WorkOrder } from '@road-inspect/domain';
 import { defectKey } from '@/src/application/defects/defect-records';
-import { backlogDefectsKey, backlogRoadsKey } from '@/src/application/planning/backlog-keys';
+import { backlogDefectsKey, backlogStreetsKey } from '@/src/application/planning/backlog-keys';
 import { todayKey } from '@/src/application/today/today';
 import { orderKey, orderRecords, teamsKey } from '@/src/application/work-orders/order-records';
 import { haptics } from '@/src/services/haptics';
@@ -8,10 +8,19 @@ import { useApiMutation, type ApiMutation } from '../use-api-mutation';
 import { useSession } from '../use-session';
 
 type OrderChange =
-  'createWorkOrder' | 'updateWorkOrder' | 'addMilestone' | 'issueWorkOrders' | 'reassignWorkOrders';
+  | 'createWorkOrder'
+  | 'updateWorkOrder'
+  | 'addMilestone'
+  | 'issueWorkOrders'
+  | 'reassignWorkOrders'
+  | 'createJob'
+  | 'updateJob'
+  | 'addJobMilestone';
 
 function ordersIn(reply: OutputOf<OrderChange>): WorkOrder[] {
   if ('count' in reply) return [];
+  if ('orders' in reply) return reply.orders;
+  if ('milestones' in reply) return reply.milestones.map(({ workOrder }) => workOrder);
   if ('results' in reply) return reply.results.flatMap(({ workOrder }) => workOrder ?? []);
   return ['workOrder' in reply ? reply.workOrder : reply];
 }
@@ -24,7 +33,7 @@ export function useOrderChange<Name extends OrderChange>(name: Name): ApiMutatio
     orders.kind.listKey,
     ...(name === 'reassignWorkOrders' ? [orderKey] : []),
     teamsKey,
-    backlogRoadsKey,
+    backlogStreetsKey,
     backlogDefectsKey,
     todayKey,
     defectKey,

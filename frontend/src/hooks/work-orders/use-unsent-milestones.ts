@@ -1,6 +1,7 @@
 import { isOpenOrderStatus, type OrderStatus, type WorkOrder } from '@road-inspect/domain';
+import { milestonesIn } from '@/src/application/jobs/unsent-steps';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
-import { useUnsent } from '../outbox/use-field-work';
+import { useUploads } from '../outbox/use-field-work';
 
 export interface UnsentMilestones {
   /** Oldest first. */
@@ -9,14 +10,23 @@ export interface UnsentMilestones {
   status: OrderStatus;
 }
 
-export function useUnsentMilestones(order: WorkOrder): UnsentMilestones {
-  const unsent = useUnsent('milestone').filter(({ payload }) => payload.workOrderId === order.id);
-  const status = unsent
+/** `unsent` are the order's own, oldest first. */
+export function statusAfter(
+  order: WorkOrder,
+  unsent: readonly PendingUpload<'milestone'>[],
+): OrderStatus {
+  return unsent
     .filter(({ failure }) => failure?.reason !== 'refused')
     .reduce(
       (current, { payload }) =>
         isOpenOrderStatus(current) ? (payload.status ?? current) : current,
       order.status,
     );
-  return { unsent, status };
+}
+
+export function useUnsentMilestones(order: WorkOrder): UnsentMilestones {
+  const unsent = milestonesIn(useUploads()).filter(
+    ({ payload }) => payload.workOrderId === order.id,
+  );
+  return { unsent, status: statusAfter(order, unsent) };
 }

@@ -17,8 +17,7 @@ async function addJobs({ schema }: Queries, engine: Engine): Promise<void> {
   const orders = schema.alterTable('workOrders');
   await orders.addColumn('jobId', id, (column) => column.references('jobs.id')).execute();
   await orders.addColumn('assetId', id, (column) => column.references('assets.id')).execute();
-  // No foreign key, since a new road file may join a street to another.
-  await orders.addColumn('streetId', id).execute();
+  await orders.addColumn('streetId', id, (column) => column.references('streets.id')).execute();
   const indexes = {
     workOrdersByJob: 'jobId',
     workOrdersByAsset: 'assetId',

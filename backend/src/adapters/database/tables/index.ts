@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { AssetTables } from './assets';
 import type { CountTables } from './counts';
 import type { DefectTables } from './defects';
 import type { FleetTables } from './fleet';
@@ -12,6 +13,7 @@ import type { WorkOrderTables } from './work-orders';
 // prettier-ignore
 export type Tables =
   & AccountTables
+  & AssetTables
   & ReportTables
   & FleetTables
   & ImportTables

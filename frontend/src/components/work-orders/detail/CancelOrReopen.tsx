@@ -25,7 +25,7 @@ function moveFrom(status: OrderStatus): keyof typeof MOVES {
   return isOpenOrderStatus(status) ? 'cancel' : 'reopen';
 }
 
-const reasonSchema = z.object({ note: noteSchema.min(1) });
+export const reasonSchema = z.object({ note: noteSchema.min(1) });
 
 /** `order` is as it was when the sheet opened, so a colleague's change never turns Cancel into Reopen. */
 function ReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }): ReactNode {

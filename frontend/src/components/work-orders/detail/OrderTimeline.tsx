@@ -46,7 +46,14 @@ function EditLine({ edit: { field, from, to } }: { edit: OrderEdit }): ReactNode
   );
 }
 
-function SentEntry({ milestone }: { milestone: Milestone }): ReactNode {
+/** `about` names the orders, in a job's timeline. */
+export function SentEntry({
+  milestone,
+  about,
+}: {
+  milestone: Milestone;
+  about?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { edits, authorName, createdAt, note, photos, overtakenBy, intendedStatus } = milestone;
   function headline(): EntryHeadline {
@@ -64,6 +71,11 @@ function SentEntry({ milestone }: { milestone: Milestone }): ReactNode {
       note={note}
       photos={photos}
     >
+      {about ? (
+        <AppText variant="label" tone="secondary">
+          {about}
+        </AppText>
+      ) : null}
       {edits.map((edit) => (
         <EditLine key={edit.field} edit={edit} />
       ))}
@@ -76,7 +88,7 @@ function SentEntry({ milestone }: { milestone: Milestone }): ReactNode {
   );
 }
 
-function UnsentEntry({ upload }: { upload: PendingUpload<'milestone'> }): ReactNode {
+export function UnsentEntry({ upload }: { upload: PendingUpload<'milestone'> }): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useAccount().user;
   const photos = useLocalPhotos(upload.localPhotoPaths);
@@ -110,7 +122,7 @@ export function OrderTimeline({
 }: OrderTimelineProps): ReactNode {
   const { t } = useTranslation();
   // A milestone whose reply was lost is in both.
-  const waiting = unsent.filter((upload) => !milestones.some(({ id }) => id === upload.id));
+  const waiting = unsent.filter((upload) => !milestones.some(({ id }) => id === upload.payload.id));
   return (
     <Section title={t('orders.timeline.title')}>
       <View>

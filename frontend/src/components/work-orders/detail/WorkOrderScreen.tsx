@@ -15,6 +15,7 @@ import { UnsentNotice } from '../../outbox/UnsentNotice';
 import { DataAge, IconButton, Notice, Page, type ListQuery } from '../../ui';
 import { AssignSheet } from '../form/AssignSheet';
 import { OrderRoute } from '../OrderRoute';
+import { OrderJobCard, OrderSubjectCard } from '../OrderSubjects';
 import { ArrivalNotice } from './ArrivalNotice';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { CancelOrReopen } from './CancelOrReopen';
@@ -66,6 +67,8 @@ function OrderDetail({ order, query }: { order: WorkOrder; query: ListQuery }): 
         milestones={timeline.milestones}
         onAssign={() => assignWithin(order.teamId)}
       />
+      {order.job && <OrderJobCard job={order.job} />}
+      <OrderSubjectCard order={order} />
       {order.defect && <OrderSiteCard site={order.defect} isRepaired={status === 'done'} />}
       {place && isOpenOrderStatus(status) && (
         <NearestVehicles place={place} onAssignTo={assignWithin} />

@@ -1,85 +1,124 @@
-import { isProblem, proposeOrder, TERMS, type Defect } from '@road-inspect/domain';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import {
+  OPEN_ORDER_STATUSES,
+  PRIORITY_BY_RESULT,
+  proposeAtPriority,
+  proposeOrder,
+  TERMS,
+} from '@road-inspect/domain';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { orderRecords } from '@/src/application/work-orders/order-records';
+import { useAsset } from '@/src/hooks/assets/use-asset';
+import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useDefect } from '@/src/hooks/defects/use-defect';
+import { useInspections } from '@/src/hooks/inspections/use-inspections';
 import { useFormat } from '@/src/hooks/use-format';
-import { useLeaveQuestion } from '@/src/hooks/use-leave-question';
 import { useOrgDate } from '@/src/hooks/use-org-date';
-import { useAccount, useOnline } from '@/src/hooks/use-session';
-import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { newId } from '@/src/services/new-id';
-import { Button, Card, ErrorNotice, Notice, Page, WaitingPage } from '../../ui';
+import { useRecordList } from '@/src/hooks/use-records';
+import { useApi } from '@/src/hooks/use-session';
+import { streetText } from '@/src/i18n/place-text';
+import { Button, Card, Notice, WaitingPage } from '../../ui';
+import { openOrder } from '../OrderCard';
+import { OrderAssetRow, OrderStreetRow } from '../OrderSubjects';
 import { SiteHeadline } from '../SiteHeadline';
-import { OrderFormFields, useOrderForm } from './OrderFormFields';
+import { NewOrderForm } from './NewOrderForm';
 
-/** The order that a refusal points to: another person's, or this form's own when its first reply was lost. */
-function orderNamedBy(error: unknown, ownId: string): string | null {
-  if (isProblem(error, 'id_conflict')) return ownId;
-  return isProblem(error, 'open_order_exists') ? String(error.details?.workOrderId) : null;
-}
-
-function NewOrderForm({ defect }: { defect: Defect }): ReactNode {
+function ForDefect({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const { user } = useAccount();
-  const online = useOnline();
-  const [id] = useState(newId);
-  const form = useOrderForm(proposeOrder(defect, TERMS[useFormat().language], useOrgDate()));
-  const create = useOrderChange('createWorkOrder');
-
-  const hasTyped = 'title' in form.changes || 'description' in form.changes;
-  const isValidated = defect.status === 'validated';
-  // Someone else's order takes this form's place at once, unless that would lose typed text.
-  const rivalId = defect.openWorkOrderId === id ? null : defect.openWorkOrderId;
-  const landingId =
-    create.data?.id ?? orderNamedBy(create.error, id) ?? (hasTyped ? null : rivalId);
-  useLeaveQuestion(hasTyped && landingId === null);
-  useEffect(() => {
-    if (landingId !== null)
-      router.replace(
-        `/work-orders/${landingId}?arrival=${landingId === id ? 'issued' : 'existing'}`,
-      );
-  }, [landingId, id]);
-
-  const submit = (): void =>
-    form.submit((fields) => create.mutate({ id, defectId: defect.id, ...fields }));
-  const footer = (
-    <>
-      {online ? (
-        <ErrorNotice error={landingId === null && create.error} />
-      ) : (
-        <Notice tone="warning" icon="wifi-off" message={t('orders.needsConnection')} />
-      )}
-      {rivalId !== null && <Notice tone="warning" message={t('errors.open_order_exists')} />}
-      {!isValidated && <Notice tone="warning" message={t('errors.defect_not_validated')} />}
-      <Button
-        label={t(rivalId === null ? 'orders.form.create' : 'orders.view')}
-        icon="send"
-        status={create.status}
-        disabled={!isValidated}
-        onPress={submit}
-        testID="order-save"
-      />
-    </>
-  );
+  const { language } = useFormat();
+  const today = useOrgDate();
+  const { defect, query } = useDefect(id);
+  if (!defect) return <WaitingPage query={query} />;
   return (
-    <Page heading={{ title: t('orders.form.newTitle') }} footer={footer} testID="order-new">
+    <NewOrderForm
+      subject={{ defectId: id }}
+      proposal={proposeOrder(defect, TERMS[language], today)}
+      defect={defect}
+    >
       <Card padding="row">
         <SiteHeadline site={defect} hint={t('orders.form.linked')} />
       </Card>
-      <OrderFormFields form={form} teamId={user.teamId} isDateProposed />
-    </Page>
+    </NewOrderForm>
   );
 }
 
-function FromDefect({ defectId }: { defectId: string }): ReactNode {
-  const { defect, query } = useDefect(defectId);
-  if (defect) return <NewOrderForm defect={defect} />;
-  return <WaitingPage query={query} />;
+/** It starts from the fault that the last inspection found, if it found one. */
+function ForAsset({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const today = useOrgDate();
+  const typeName = useAssetTypeName();
+  const query = useAsset(id);
+  const inspections = useInspections({ assetId: id });
+  const [open] =
+    useRecordList(orderRecords, { assetId: id, status: [...OPEN_ORDER_STATUSES] }).items ?? [];
+  const asset = query.data;
+  if (!asset) return <WaitingPage query={query} />;
+  if (!inspections.items) return <WaitingPage query={inspections.query} />;
+
+  const [latest] = inspections.items;
+  const name = asset.name || typeName(asset.type);
+  const subject =
+    asset.roadName && !name.includes(asset.roadName) ? `${name} · ${asset.roadName}` : name;
+  const proposal = {
+    ...proposeAtPriority(
+      t('assets.repairTitle', { subject }),
+      PRIORITY_BY_RESULT[latest?.result ?? 'pass'],
+      today,
+    ),
+    description: latest && latest.result !== 'pass' ? latest.notes : '',
+  };
+  return (
+    <NewOrderForm subject={{ assetId: id }} proposal={proposal}>
+      <Card padding="none">
+        <OrderAssetRow asset={asset} />
+      </Card>
+      {open && (
+        <Notice
+          tone="warning"
+          message={t('assets.hasOpenOrder', { number: open.number })}
+          testID="asset-has-order"
+        >
+          <Button
+            compact
+            kind="tinted"
+            label={t('orders.view')}
+            onPress={() => openOrder(open.id)}
+          />
+        </Notice>
+      )}
+    </NewOrderForm>
+  );
 }
 
-/** An order starts from a defect, so a link that names none goes to the backlog. */
+function ForStreet({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const today = useOrgDate();
+  const api = useApi();
+  const query = useQuery({
+    queryKey: ['order-street', id],
+    queryFn: ({ signal }) => api.getStreet({ id }, { signal }),
+  });
+  if (!query.data) return <WaitingPage query={query} />;
+  const subject = streetText(t, query.data);
+  return (
+    <NewOrderForm
+      subject={{ streetId: id }}
+      proposal={proposeAtPriority(t('assets.repairTitle', { subject }), 'medium', today)}
+    >
+      <Card padding="none">
+        <OrderStreetRow id={id} name={subject} />
+      </Card>
+    </NewOrderForm>
+  );
+}
+
+/** An order starts from a defect, an asset or a street, so a link that names none goes to the backlog. */
 export function NewWorkOrderScreen(): ReactNode {
-  const { defectId } = useLocalSearchParams<{ defectId?: string }>();
-  return defectId ? <FromDefect defectId={defectId} /> : <Redirect href="/planning" />;
+  const { defectId, assetId, streetId } =
+    useLocalSearchParams<Partial<Record<'defectId' | 'assetId' | 'streetId', string>>>();
+  if (defectId) return <ForDefect id={defectId} />;
+  if (assetId) return <ForAsset id={assetId} />;
+  return streetId ? <ForStreet id={streetId} /> : <Redirect href="/planning" />;
 }

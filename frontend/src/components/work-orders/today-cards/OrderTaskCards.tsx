@@ -78,7 +78,7 @@ export function BacklogCard({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
   const { backlog } = today.orders;
   if (!backlog?.defectCount) return null;
-  const roads = t('planning.onRoads', { count: backlog.roadCount });
+  const streets = t('planning.onStreets', { count: backlog.streetCount ?? backlog.roadCount });
   return (
     <TaskCard
       icon="layers"
@@ -87,8 +87,8 @@ export function BacklogCard({ today }: { today: Today }): ReactNode {
       title={t('planning.awaiting', { count: backlog.defectCount })}
       hint={
         backlog.severeCount > 0
-          ? `${roads} · ${t('planning.severe', { count: backlog.severeCount })}`
-          : roads
+          ? `${streets} · ${t('planning.severe', { count: backlog.severeCount })}`
+          : streets
       }
       action={{ label: t('planning.open'), onPress: () => router.push('/planning') }}
       testID="today-backlog"

@@ -1,0 +1,115 @@
+import { distanceM, type FailedAsset, type Today } from '@road-inspect/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { useUnsent } from '@/src/hooks/outbox/use-field-work';
+import { useRoughPosition } from '@/src/hooks/use-position';
+import { space } from '@/src/theme';
+import { AssetRow, roadBeside } from '../inspections/AssetRow';
+import { ResultTag } from '../inspections/ResultTag';
+import { AssetIcon } from '../map/MapIcon';
+import { AppText, Column, Icon, Row, TaskCard, Touchable } from '../ui';
+
+function FailedAssetRow({ asset }: { asset: FailedAsset }): ReactNode {
+  const typeName = useAssetTypeName();
+  const { result, notes } = asset.inspection;
+  return (
+    <Touchable
+      onPress={() => router.push(`/assets/${asset.id}`)}
+      style={styles.failed}
+      testID={`today-failed-${asset.id}`}
+    >
+      <AssetIcon type={asset.type} size={40} />
+      <Column fill gap={4}>
+        <AppText variant="strong">
+          {[asset.name || typeName(asset.type), roadBeside(asset)].filter(Boolean).join(' · ')}
+        </AppText>
+        {notes ? (
+          <AppText variant="small" tone="secondary" numberOfLines={2}>
+            {notes}
+          </AppText>
+        ) : null}
+        <Row>
+          <ResultTag result={result} />
+        </Row>
+      </Column>
+      <Icon name="chevron-right" tone="muted" />
+    </Touchable>
+  );
+}
+
+// A briefing that 1.0.0 stored has no assets.
+
+export function FailedAssetsCard({ today }: { today: Partial<Today> }): ReactNode {
+  const { t } = useTranslation();
+  const failed = today.assets?.failed;
+  if (!failed?.count) return null;
+  const hasFailure = failed.items.some(({ lastResult }) => lastResult === 'fail');
+  return (
+    <TaskCard
+      icon="x-octagon"
+      tone={hasFailure ? 'danger' : 'warning'}
+      isPressing={hasFailure}
+      eyebrow={t('assets.today.failedEyebrow')}
+      title={t('assets.today.failed', { count: failed.count })}
+      action={{ label: t('planning.open'), onPress: () => router.push('/planning?view=assets') }}
+      testID="today-failed-assets"
+    >
+      <View>
+        {failed.items.map((asset) => (
+          <FailedAssetRow key={asset.id} asset={asset} />
+        ))}
+      </View>
+    </TaskCard>
+  );
+}
+
+export function DueAssetsCard({ today }: { today: Partial<Today> }): ReactNode {
+  const { t } = useTranslation();
+  const position = useRoughPosition(25);
+  const inspected = useUnsent('inspection').map(({ payload }) => payload.assetId);
+  const due = today.assets?.due;
+  if (!due?.count) return null;
+  const assets = due.items.filter(({ id }) => !inspected.includes(id));
+  if (position) assets.sort((a, b) => distanceM(position, a) - distanceM(position, b));
+  const [first] = assets;
+  return (
+    <TaskCard
+      icon="calendar"
+      tone="info"
+      eyebrow={t('assets.eyebrow')}
+      title={t('assets.today.due', { count: due.count - due.items.length + assets.length })}
+      hint={position ? t('assets.today.nearestFirst') : undefined}
+      action={
+        first && {
+          label: t('assets.today.showOnMap'),
+          onPress: () =>
+            router.navigate({
+              pathname: '/map',
+              params: { lat: first.lat, lng: first.lng, assetId: first.id },
+            }),
+        }
+      }
+      testID="today-due-assets"
+    >
+      <View style={styles.rows}>
+        {assets.map((asset) => (
+          <AssetRow
+            key={asset.id}
+            asset={asset}
+            from={position}
+            onPress={() => router.push(`/assets/${asset.id}`)}
+            testID={`today-due-${asset.id}`}
+          />
+        ))}
+      </View>
+    </TaskCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -space.md },
+  failed: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.sm },
+});

@@ -1,0 +1,37 @@
+import { isOverdue, type OrderJob } from '@road-inspect/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useJobOrders } from '@/src/hooks/jobs/use-job';
+import { AppText, Card, Column, IconDisc, Row } from '../../ui';
+import { JobSummary, useJobCrew } from './JobSummary';
+
+/** Stands in a list for all of a job's orders. */
+export function JobCard({ job, today }: { job: OrderJob; today: string }): ReactNode {
+  const { t } = useTranslation();
+  const { orders = [], unsent } = useJobOrders(job.id);
+  const crew = useJobCrew(orders);
+  return (
+    <Card
+      padding="row"
+      edge={orders.some((order) => isOverdue(order, today)) ? 'danger' : undefined}
+      onPress={() => router.push(`/jobs/${job.id}`)}
+      testID={`job-card-${job.id}`}
+    >
+      <Row gap={12}>
+        <IconDisc name="layers" tone="info" size={56} />
+        <Column fill gap={2}>
+          <AppText variant="caption" tone="muted" numberOfLines={1}>
+            {[t('jobs.job'), crew || t('jobs.orders', { count: job.orderCount })].join(' · ')}
+          </AppText>
+          <AppText variant="strong" numberOfLines={4}>
+            {job.name}
+          </AppText>
+        </Column>
+      </Row>
+      {orders.length > 0 && (
+        <JobSummary job={job} orders={orders} hasUnsent={unsent.length > 0} today={today} />
+      )}
+    </Card>
+  );
+}

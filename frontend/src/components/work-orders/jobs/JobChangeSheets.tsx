@@ -1,0 +1,145 @@
+import { LIMITS, type Assignment, type WorkOrder } from '@road-inspect/domain';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { stepsFor } from '@/src/application/jobs/job-step-form';
+import { useForm } from '@/src/hooks/use-form';
+import { useOrgDate } from '@/src/hooks/use-org-date';
+import { useAccount } from '@/src/hooks/use-session';
+import { useRequestId } from '@/src/hooks/use-stable';
+import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
+import { newId } from '@/src/services/new-id';
+import { Button, DateField, ErrorNotice, Field, Sheet, TextField } from '../../ui';
+import { reasonSchema } from '../detail/CancelOrReopen';
+import { AssignmentPicker } from '../form/AssignmentPicker';
+
+interface JobChangeProps {
+  jobId: string;
+  orders: readonly WorkOrder[];
+  onDone: (count: number) => void;
+  onClose: () => void;
+}
+
+/** Changes only what the user touches, so orders with different assignees or dates keep their own. */
+export function JobEditSheet({ jobId, orders, onDone, onClose }: JobChangeProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useOrgDate();
+  const { user } = useAccount();
+  const edit = useOrderChange('updateJob');
+  const [assignment, setAssignment] = useState<Assignment | null>(null);
+  const [dueDate, setDueDate] = useState<string | null>(null);
+  const [note, setNote] = useState('');
+  const { teamId, assigneeId } = orders[0] ?? { teamId: user.teamId, assigneeId: null };
+  const isShared = orders.every((order) => order.assigneeId === assigneeId);
+
+  const save = (): void =>
+    edit.mutate(
+      {
+        id: jobId,
+        orderIds: orders.map(({ id }) => id),
+        ...assignment,
+        ...(dueDate && { dueDate }),
+        note,
+      },
+      { onSuccess: (reply) => onDone(reply.orders.length) },
+    );
+  const footer = (
+    <>
+      <ErrorNotice error={edit.error} />
+      <Button
+        label={
+          assignment || dueDate
+            ? `${t('common.save')} · ${t('jobs.orders', { count: orders.length })}`
+            : t('jobs.nothingChanged')
+        }
+        disabled={!assignment && !dueDate}
+        status={edit.status}
+        onPress={save}
+        testID="job-edit-save"
+      />
+    </>
+  );
+  return (
+    <Sheet isOpen title={t('jobs.action.edit')} onClose={onClose} footer={footer}>
+      <Field label={t('orders.field.assignee')}>
+        <AssignmentPicker
+          value={assignment ?? { teamId, assigneeId: isShared ? assigneeId : undefined }}
+          onChange={setAssignment}
+        />
+      </Field>
+      <DateField
+        label={t('orders.field.dueDate')}
+        hint={t('jobs.keepDates')}
+        value={dueDate}
+        earliest={today}
+        onChange={setDueDate}
+        onClear={() => setDueDate(null)}
+        testID="job-due"
+      />
+      <TextField
+        multiline
+        label={t('orders.field.note')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={LIMITS.noteLength}
+        testID="job-edit-note"
+      />
+    </Sheet>
+  );
+}
+
+/** Cancelling and reopening need a reason, and the server's answer. */
+export function JobReasonSheet({
+  jobId,
+  orders,
+  status,
+  onDone,
+  onClose,
+}: JobChangeProps & { status: 'cancelled' | 'open' }): ReactNode {
+  const { t } = useTranslation();
+  const change = useOrderChange('addJobMilestone');
+  const form = useForm(
+    { note: '' },
+    { schema: reasonSchema, messages: { note: t('orders.fault.note_required') } },
+  );
+  const requestId = useRequestId(form.values);
+  // The ids last as long as the reason does, so that trying again after a lost reply doubles nothing.
+  const milestones = useMemo(() => (requestId ? stepsFor(orders, newId) : []), [orders, requestId]);
+  const label = t(`jobs.action.${status}`);
+
+  const submit = (): void =>
+    form.submit(({ note }) =>
+      change.mutate(
+        { jobId, status, note, milestones },
+        {
+          onSuccess: (reply) =>
+            onDone(reply.milestones.filter((step) => step.status !== step.previousStatus).length),
+        },
+      ),
+    );
+  const footer = (
+    <>
+      <ErrorNotice error={change.error} />
+      <Button
+        kind="tinted"
+        tone={status === 'open' ? 'warning' : 'danger'}
+        label={label}
+        status={change.status}
+        onPress={submit}
+        testID="job-reason-save"
+      />
+    </>
+  );
+  return (
+    <Sheet isOpen title={label} onClose={onClose} footer={footer}>
+      <TextField
+        {...form.text('note')}
+        multiline
+        autoFocus
+        label={t('orders.field.reason')}
+        hint={t('jobs.orders', { count: orders.length })}
+        maxLength={LIMITS.noteLength}
+        testID="job-reason"
+      />
+    </Sheet>
+  );
+}

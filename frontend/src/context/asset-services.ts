@@ -1,0 +1,25 @@
+import { assetKey, assetRecords } from '@/src/application/assets/asset-records';
+import { defectRecords } from '@/src/application/defects/defect-records';
+import { inspectionRecords } from '@/src/application/inspections/inspection-records';
+import { failedAssetsKey } from '@/src/application/planning/backlog-keys';
+import type { Session } from '@/src/application/session/session';
+import { stopAll, type Stop } from '@/src/application/stop-all';
+import { orderRecords } from '@/src/application/work-orders/order-records';
+
+/** An asset's page and the list of failed assets follow its defects, orders and inspections too. */
+export function keepAssetsLive(session: Session): Stop {
+  const { queryClient } = session;
+  function refetchAssetsOf(records: readonly { assetId: string | null }[]): void {
+    const ids = new Set(records.flatMap(({ assetId }) => assetId ?? []));
+    for (const id of ids) void queryClient.invalidateQueries({ queryKey: assetKey(id) });
+    if (ids.size > 0) void queryClient.invalidateQueries({ queryKey: failedAssetsKey.all });
+  }
+  return stopAll(
+    defectRecords(session).onChange(refetchAssetsOf),
+    orderRecords(session).onChange(refetchAssetsOf),
+    inspectionRecords(session).onChange(refetchAssetsOf),
+    assetRecords(session).onChange((changed) =>
+      refetchAssetsOf(changed.map(({ id }) => ({ assetId: id }))),
+    ),
+  );
+}
