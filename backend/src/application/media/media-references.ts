@@ -1,6 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
-import type { Database } from '../../adapters/database/database';
+import type { Database, Engine } from '../../adapters/database/database';
 import type { Tables } from '../../adapters/database/tables/index';
 import { thumbnailKeyOf } from '../../adapters/media/media-store';
 import type { StoredPhoto } from './photos';
@@ -30,20 +30,27 @@ function keysIn(column: MediaColumn, value: string | null): string[] {
   return (JSON.parse(value) as StoredPhoto[]).flatMap(({ key }) => [key, thumbnailKeyOf(key)]);
 }
 
+function rowKeyOf(engine: Engine, table: string): string[] {
+  // SQLite reads a table many times faster in the order in which it stores it.
+  if (engine === 'sqlite') return ['rowid'];
+  return table === 'defectHistory' ? ['defectId', 'version'] : ['id'];
+}
+
 /** The key of every file that a record uses, a page at a time. A key may come more than once. */
 export async function* usedMediaKeys({ engine, read }: Database): AsyncGenerator<string[]> {
-  // SQLite reads a table many times faster in the order in which it stores it.
-  const order = sql.ref(engine === 'sqlite' ? 'rowid' : 'id');
   for (const [table, column] of Object.entries(MEDIA_COLUMNS)) {
-    let after: string | number | undefined;
+    const rowKey = rowKeyOf(engine, table);
+    const order = sql.join(rowKey.map((name) => sql.ref(name)));
+    let last: Record<string, unknown> | undefined;
     do {
-      const { rows } = await sql<{ place: string | number; value: string | null }>`
-        select ${order} as place, ${sql.ref(column)} as value from ${sql.table(table)}
-        ${after === undefined ? sql`` : sql`where ${order} > ${after}`}
+      const after =
+        last && sql`where (${order}) > (${sql.join(rowKey.map((name) => last?.[name]))})`;
+      const { rows } = await sql<{ value: string | null }>`
+        select ${order}, ${sql.ref(column)} as value from ${sql.table(table)} ${after ?? sql``}
         order by ${order} limit ${ROWS_PER_READ}`.execute(read);
       yield rows.flatMap(({ value }) => keysIn(column, value));
       await yieldToRequests();
-      after = rows.at(-1)?.place;
-    } while (after !== undefined);
+      last = rows.at(-1);
+    } while (last);
   }
 }
