@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { SentRecord } from '@/src/application/outbox/delivery';
 import { FieldWork } from '@/src/application/outbox/field-work';
 import { UPLOAD_KINDS, type UploadKind } from '@/src/application/outbox/kinds';
+import { hrefOfDraft } from '@/src/application/outbox/stored-work';
 import { perSession, type Session } from '@/src/application/session/session';
 import { stopAll, type Stop } from '@/src/application/stop-all';
 import { deviceSignals } from '@/src/services/device-signals';
@@ -57,9 +58,13 @@ export function reopenInterruptedForm(session: Session): Stop {
     const { status, drafts } = store.getState();
     if (status === 'loading') return;
     stop();
-    const interrupted = drafts.find(({ isPicking }) => isPicking);
+    const interrupted = drafts.find(
+      ({ isPicking, waitingPhotos }) => isPicking || waitingPhotos?.length,
+    );
     // A browser reloads at the address that it had.
-    if (interrupted && Platform.OS !== 'web') router.push(interrupted.href as Href);
+    if (interrupted && Platform.OS !== 'web') router.push(hrefOfDraft(interrupted) as Href);
+    // A pick that is open as the screens start was made by screens that Android has destroyed.
+    photoPicker.giveUp();
   }
   reopen();
   return stop;

@@ -1,8 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { logged } from '@/src/application/log';
+import { keepOutOfCloudBackup } from './cloud-backup';
 import type { CacheFiles, FileFolder } from './file-folder';
 
 const ROOT = 'server-copies';
+void keepOutOfCloudBackup(ROOT).catch(logged('keep saved areas out of backups'));
 
 function folderAt(directory: Directory): FileFolder {
   const existing = (name: string): File | null => {
@@ -45,6 +48,7 @@ export const cacheFiles: CacheFiles = {
       const root = new Directory(parent, ROOT);
       if (root.exists) root.delete();
     }
+    await keepOutOfCloudBackup(ROOT);
     // Full-size photos are kept by the image library.
     await Image.clearDiskCache();
   },

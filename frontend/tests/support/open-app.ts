@@ -6,6 +6,7 @@ import { tapGuard } from '@/src/components/ui/tap-guard';
 import { runningApp } from '@/src/context/app-core';
 import { overlays } from '@/src/context/overlays';
 import { FAKE_ADDRESS, FAKE_PASSWORD } from '../fake/fake-backend';
+import { camera } from './test-camera';
 import { phone } from './test-phone';
 
 // The router's test library puts in Reanimated's own mock, which lacks this hook.
@@ -52,7 +53,7 @@ async function showScreens(url: string) {
   return app;
 }
 
-/** As Android does when the text size changes: the screens are made anew, and the JavaScript lives on. */
+/** As Android does when it is short of memory: the screens are made anew, and the JavaScript lives on. */
 export function rebuildScreens(url = '/') {
   screen.unmount();
   return showScreens(url);
@@ -63,6 +64,7 @@ export function killApp() {
   screen.unmount();
   jest.clearAllTimers();
   phone.backend.sockets.clear();
+  camera.endProcess();
 }
 
 export async function tap(testID: string) {

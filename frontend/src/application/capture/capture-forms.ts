@@ -112,9 +112,14 @@ export function inspectionForm({
   point,
   assetId,
 }: FormParams): DraftForm<'inspection', InspectionFields> {
+  const hrefOfAsset = (id: string | undefined): string =>
+    hrefOf('/inspections/new', { ...point, assetId: id });
   return {
     kind: 'inspection',
-    href: hrefOf('/inspections/new', { ...point, assetId }),
+    href: hrefOfAsset(assetId),
+    // One that was begun for an asset is filed under whatever it is about by now.
+    hrefFor: ({ subject }) =>
+      hrefOfAsset(assetId && subject ? (subject === 'free' ? undefined : subject.id) : assetId),
     schema: inspectionFieldsSchema,
     initial: { subject: null, result: null, notes: '', place: point ? placedByHand(point) : null },
     maxPhotos: LIMITS.inspectionPhotos,

@@ -2,10 +2,11 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { logged } from '../log';
 import { photoNameFor } from '../photos/photo-names';
-import type { PhotoPicker, PhotoSource } from '../photos/photo-ports';
-import { awaitPicked, keepPicked, type PhotoError } from '../photos/take-photos';
+import type { PhotoSource } from '../photos/photo-ports';
+import { openingState, photoCountOf, type DraftState } from './draft-state';
 import { UPLOAD_KINDS, type PayloadOf, type UploadKind } from './kinds';
 import type { Outbox } from './outbox';
+import { PhotoIntake } from './photo-intake';
 import type { StoredDraft } from './stored-work';
 import type { WorkPorts } from './work-ports';
 import type { WorkStorage } from './work-storage';
@@ -14,23 +15,11 @@ export interface DraftForm<Kind extends UploadKind, Fields> {
   kind: Kind;
   /** The route that opens the form. Each route has one draft. */
   href: string;
+  /** For a form whose subject can be changed: the route that the draft belongs to by now. */
+  hrefFor?(fields: Fields): string;
   schema: z.ZodType<Fields>;
   initial: Fields;
   maxPhotos: number;
-}
-
-export interface DraftState<Fields> {
-  fields: Fields;
-  photos: string[];
-  /** How many picked photos are still being resized and stored. */
-  preparing: number;
-  isPicking: boolean;
-  photoError: PhotoError | null;
-  /** A form that nobody has touched leaves no draft. */
-  isTouched: boolean;
-  /** False while the latest change is in memory alone, because storage refused it. */
-  isStored: boolean;
-  phase: 'editing' | 'saving' | 'saved' | 'discarded';
 }
 
 export interface DraftContext {
@@ -47,8 +36,7 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
   readonly store: StoreApi<DraftState<Fields>>;
   private saving: Promise<void> | null = null;
   private isEdited = false;
-  /** A double tap opens the picker twice, and the second comes back empty at once. */
-  private openPickers = 0;
+  private readonly intake: PhotoIntake;
 
   constructor(
     readonly form: DraftForm<Kind, Fields>,
@@ -56,22 +44,35 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     stored?: StoredDraft & { fields: Fields },
   ) {
     this.id = stored?.id ?? context.ports.newId();
-    this.store = createStore<DraftState<Fields>>(() => ({
-      fields: stored?.fields ?? form.initial,
-      photos: stored?.localPhotoPaths ?? [],
-      preparing: 0,
-      isPicking: false,
-      photoError: null,
-      isTouched: stored !== undefined,
-      isStored: true,
-      phase: 'editing',
-    }));
+    this.store = createStore(() => openingState(stored?.fields ?? form.initial, stored));
+    this.intake = new PhotoIntake(
+      {
+        id: this.id,
+        maxPhotos: form.maxPhotos,
+        state: () => this.state,
+        change: (patch) => this.change(patch),
+      },
+      context.ports,
+    );
   }
 
   /** A change by the user. */
   edit(patch: Partial<Fields>): void {
     this.isEdited = true;
-    void this.change({ fields: { ...this.state.fields, ...patch }, isTouched: true });
+    void this.change({
+      fields: { ...this.state.fields, ...patch },
+      isTouched: true,
+      ...(photoCountOf(this.state) === 0 && { seenAt: this.context.ports.clock.now() }),
+    });
+  }
+
+  /** When the user saw what the draft describes, which may be hours before they save it. */
+  seenAt(): number {
+    return this.state.seenAt ?? this.context.ports.clock.now();
+  }
+
+  dateAt(seenAt: number): void {
+    void this.change({ seenAt });
   }
 
   /** A change by the phone, such as a GPS fix, which alone is not worth a draft. */
@@ -81,17 +82,15 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
 
   async addPhotos(source: PhotoSource): Promise<void> {
     const { isTouched, phase } = this.state;
-    if (phase !== 'editing' || this.room <= 0) return;
-    // Stored first, since Android may kill the app while the camera is in front.
-    await this.change({ isPicking: true, isTouched: true, photoError: null });
-    await this.attach(this.context.ports.picker.pick(source, this.room));
+    if (phase !== 'editing' || this.intake.room === 0) return;
+    await this.intake.pick(source);
     if (!isTouched) await this.dropIfBlank();
   }
 
   /** Starts from copies of another record's photos. One that cannot be copied is left out. */
   async borrowPhotos(names: readonly string[]): Promise<void> {
     const { photos, newId } = this.context.ports;
-    for (const name of names.slice(0, this.room)) {
+    for (const name of names.slice(0, this.intake.room)) {
       const copyName = photoNameFor(this.id, newId());
       await photos
         .copy(name, copyName)
@@ -102,9 +101,13 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     }
   }
 
-  /** Attaches what the camera took while the app was dead. */
+  /** Attaches the photos that were on their way when the app was killed. */
   recoverPhotos(): Promise<void> {
-    return this.attach(this.context.ports.picker.recover());
+    return this.intake.resume();
+  }
+
+  retryPhotos(): Promise<void> {
+    return this.intake.retryUnstored();
   }
 
   async removePhoto(name: string): Promise<void> {
@@ -132,15 +135,11 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     return this.store.getState();
   }
 
-  private get room(): number {
-    return this.form.maxPhotos - this.state.photos.length - this.state.preparing;
-  }
-
   private async enqueue(payload: PayloadOf<Kind>): Promise<void> {
     const { kind } = this.form;
-    const { phase, photos, preparing } = this.state;
+    const { phase, photos, waitingPhotos } = this.state;
     const rules = UPLOAD_KINDS[kind];
-    if (phase !== 'editing' || preparing > 0 || photos.length < rules.minPhotos)
+    if (phase !== 'editing' || waitingPhotos.length > 0 || photos.length < rules.minPhotos)
       throw new Error('The draft is not ready to be saved');
     const upload = { id: this.id, kind, payload: rules.schema.parse(payload) };
     await this.finish('saved', () =>
@@ -160,31 +159,11 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     this.store.setState({ phase });
   }
 
-  private async attach(picking: ReturnType<PhotoPicker['pick']>): Promise<void> {
-    this.openPickers += 1;
-    const { uris, trouble } = await awaitPicked(picking);
-    this.openPickers -= 1;
-    const taken = uris.slice(0, Math.max(0, this.room));
-    void this.change({
-      isPicking: this.openPickers > 0,
-      preparing: this.state.preparing + taken.length,
-      photoError: taken.length < uris.length ? 'too_many' : trouble,
-    });
-    // One at a time: a decoded camera photo takes about 50 MB.
-    for (const uri of taken) {
-      const kept = await keepPicked(this.context.ports, this.id, uri);
-      const { photos, preparing } = this.state;
-      await this.change({
-        preparing: preparing - 1,
-        ...('name' in kept ? { photos: [...photos, kept.name] } : { photoError: kept.trouble }),
-      });
-    }
-  }
-
   /** Backing out of the camera on an untouched form leaves nothing to come back to. */
   private async dropIfBlank(): Promise<void> {
-    const { phase, photos, preparing, isPicking } = this.state;
-    if (phase !== 'editing' || photos.length + preparing > 0 || isPicking || this.isEdited) return;
+    const { phase, isPicking, photoError } = this.state;
+    const isBlank = photoCountOf(this.state) === 0 && !isPicking && !this.isEdited;
+    if (phase !== 'editing' || !isBlank || photoError === 'picker_stuck') return;
     this.store.setState({ isTouched: false });
     this.context.onChange(this.id, null);
     await this.context.storage
@@ -196,16 +175,22 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
   private async change(patch: Partial<DraftState<Fields>>): Promise<boolean> {
     if (this.state.phase !== 'editing') return false;
     this.store.setState(patch);
-    const { fields, photos, isPicking, isTouched } = this.state;
+    const { fields, photos, isPicking, photoError, isTouched } = this.state;
+    const { lastPick, waitingPhotos, firstPhoto, seenAt } = this.state;
     if (!isTouched) return false;
     const stored: StoredDraft = {
       stage: 'draft',
       id: this.id,
       kind: this.form.kind,
-      href: this.form.href,
+      href: this.form.hrefFor?.(fields) ?? this.form.href,
       fields,
       localPhotoPaths: photos,
-      isPicking,
+      // So that the restart which a stuck picker needs comes back to this form.
+      isPicking: isPicking || photoError === 'picker_stuck',
+      lastPick,
+      waitingPhotos,
+      firstPhoto,
+      seenAt,
       savedAt: this.context.ports.clock.now(),
     };
     this.context.onChange(this.id, stored);
@@ -220,7 +205,7 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
 /** What the parts that all forms share need of a draft, whatever its fields. */
 export interface DraftHandle<Fields = unknown> extends Pick<
   Draft,
-  'addPhotos' | 'removePhoto' | 'discard'
+  'addPhotos' | 'retryPhotos' | 'removePhoto' | 'dateAt' | 'discard'
 > {
   form: { maxPhotos: number };
   store: Pick<StoreApi<DraftState<Fields>>, 'getState' | 'getInitialState' | 'subscribe'>;

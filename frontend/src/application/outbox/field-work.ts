@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { logged } from '../log';
+import { photoNameFor } from '../photos/photo-names';
 import type { PhotoSource } from '../photos/photo-ports';
 import { awaitPicked, keepPicked, type PhotoError } from '../photos/take-photos';
 import { Draft, type DraftForm } from './draft';
@@ -50,9 +51,13 @@ export class FieldWork {
     }));
   }
 
-  /** The form's unfinished draft, or else a blank one. */
-  openDraft<Kind extends UploadKind, Fields>(form: DraftForm<Kind, Fields>): Draft<Kind, Fields> {
-    const stored = this.store.getState().drafts.find(({ href }) => href === form.href);
+  /** The form's unfinished draft, or else a blank one. `draftId` chooses where a route has come by two. */
+  openDraft<Kind extends UploadKind, Fields>(
+    form: DraftForm<Kind, Fields>,
+    draftId?: string,
+  ): Draft<Kind, Fields> {
+    const drafts = this.store.getState().drafts.filter(({ href }) => href === form.href);
+    const stored = drafts.find(({ id }) => id === draftId) ?? drafts[0];
     if (!stored) return this.startDraft(form);
     const open = this.openDrafts.get(stored.id);
     if (open) return open as Draft<Kind, Fields>;
@@ -64,7 +69,7 @@ export class FieldWork {
     }
     const draft = this.startDraft(form, { ...stored, fields: fields.data });
     this.openDrafts.set(draft.id, draft);
-    if (stored.isPicking) void draft.recoverPhotos();
+    void draft.recoverPhotos();
     return draft;
   }
 
@@ -84,12 +89,15 @@ export class FieldWork {
 
   /** Picks a photo to stand in for a queued item's faulty one. */
   async retakePhoto(uploadId: string, source: PhotoSource): Promise<PhotoError | null> {
-    const { uris, trouble } = await awaitPicked(this.ports.picker.pick(source, 1));
-    if (uris[0] === undefined) return trouble;
-    const kept = await keepPicked(this.ports, uploadId, uris[0]);
-    if ('trouble' in kept) return kept.trouble;
-    await this.outbox.replaceFaultyPhoto(uploadId, [kept.name]);
-    return null;
+    const {
+      picked: [photo],
+      trouble,
+    } = await awaitPicked(this.ports.picker.pick(source, 1));
+    if (!photo) return trouble;
+    const name = photoNameFor(uploadId, this.ports.newId());
+    const keepError = await keepPicked(this.ports.photos, { uri: photo.uri, name });
+    if (!keepError) await this.outbox.replaceFaultyPhoto(uploadId, [name]);
+    return keepError;
   }
 
   close(): void {

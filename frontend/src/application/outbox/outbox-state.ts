@@ -44,3 +44,15 @@ export function statusOf(upload: PendingUpload, state: OutboxState): UploadStatu
   if (state.backoffIds.includes(upload.id)) return 'retrying';
   return isHeld(upload, state.uploads) ? 'held' : 'waiting';
 }
+
+/**
+ * The record follows its photos at once, so from then on a lost reply may have left it on the server.
+ * A refusal rules that out, unless it is one that a repeat can meet and a first try need not.
+ */
+export function mayHaveArrived(upload: PendingUpload, state: OutboxState): boolean {
+  const { localPhotoPaths, uploadedKeys, failure } = upload;
+  if (statusOf(upload, state) === 'held') return false;
+  if (failure?.reason === 'refused')
+    return ['id_conflict', 'forbidden'].includes(failure.problem?.code ?? '');
+  return localPhotoPaths.every((name) => name in uploadedKeys);
+}

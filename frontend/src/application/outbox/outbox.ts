@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { logged } from '../log';
 import { deliver, type Outcome, type SentRecord } from './delivery';
 import type { PayloadOf, UploadKind } from './kinds';
-import { MAX_ATTEMPTS, statusOf, type OutboxState } from './outbox-state';
+import { MAX_ATTEMPTS, mayHaveArrived, statusOf, type OutboxState } from './outbox-state';
 import type { PendingUpload } from './stored-work';
 import type { Cancel, WorkPorts } from './work-ports';
 import type { WorkStorage } from './work-storage';
@@ -114,6 +114,13 @@ export class Outbox {
     this.replace(repaired);
     await this.storage.removePhotos([faulty]);
     this.wake();
+  }
+
+  /** `sent`: it has left the outbox. Only `unsent` work can be discarded without a trace. */
+  whereaboutsOf(id: string): 'unsent' | 'maybe_sent' | 'sent' {
+    const upload = this.find(id);
+    if (!upload) return 'sent';
+    return mayHaveArrived(upload, this.store.getState()) ? 'maybe_sent' : 'unsent';
   }
 
   async discard(id: string): Promise<void> {

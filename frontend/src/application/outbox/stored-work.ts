@@ -21,6 +21,25 @@ const commonShape = {
   savedAt: z.number(),
 };
 
+const photoSourceSchema = z.enum(['camera', 'library']);
+
+/** The photo that fixes a draft's place. Its times are by the phone's own clock, as a GPS fix's are. */
+const firstPhotoSchema = z.object({
+  source: photoSourceSchema,
+  pickerOpenedAt: z.number(),
+  pickedAt: z.number(),
+  takenAt: z.number().nullable(),
+  point: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+});
+export type FirstPhoto = z.infer<typeof firstPhotoSchema>;
+
+/** Picked, and not yet resized and stored under its name. */
+const waitingPhotoSchema = z.object({ uri: z.string(), name: z.string(), isRetry: z.boolean() });
+export type WaitingPhoto = z.infer<typeof waitingPhotoSchema>;
+
+const lastPickSchema = z.object({ source: photoSourceSchema, openedAt: z.number() });
+export type LastPick = z.infer<typeof lastPickSchema>;
+
 const draftSchema = z.object({
   ...commonShape,
   stage: z.literal('draft'),
@@ -29,6 +48,11 @@ const draftSchema = z.object({
   fields: z.unknown(),
   /** Set while the camera or library is open, when Android may kill the app. */
   isPicking: z.boolean(),
+  // Drafts of 1.0.0 lack the rest.
+  lastPick: lastPickSchema.nullable().optional(),
+  waitingPhotos: z.array(waitingPhotoSchema).optional(),
+  firstPhoto: firstPhotoSchema.nullable().optional(),
+  seenAt: z.number().nullable().optional(),
 });
 export type StoredDraft = z.infer<typeof draftSchema>;
 
@@ -75,4 +99,9 @@ export function parseStoredWork(text: string): StoredWork {
   if (work.stage === 'draft') return work;
   UPLOAD_KINDS[work.kind].schema.parse(work.payload);
   return work as PendingUpload;
+}
+
+/** The route that opens this very draft. */
+export function hrefOfDraft({ id, href }: StoredDraft): string {
+  return `${href}${href.includes('?') ? '&' : '?'}draftId=${id}`;
 }

@@ -1,3 +1,4 @@
+import type { LatLng } from '@road-inspect/domain';
 import type { LocalPhoto } from '@/src/api/api';
 
 /**
@@ -5,8 +6,11 @@ import type { LocalPhoto } from '@/src/api/api';
  * moves the documents folder when the app is updated.
  */
 export interface PhotoFiles {
-  /** Stores an upright JPEG copy within the size limit. Rejects if the phone has no room for it. */
-  keep(pickedUri: string, name: string): Promise<'kept' | 'unusable'>;
+  /**
+   * Stores an upright JPEG copy within the size limit. Rejects if the phone has no room for it, and
+   * may then be called again. `lost`: the picked file is gone.
+   */
+  keep(pickedUri: string, name: string): Promise<'kept' | 'unusable' | 'lost'>;
   copy(name: string, copyName: string): Promise<void>;
   /** Null when the file is gone or empty. */
   open(name: string): Promise<LocalPhoto | null>;
@@ -16,9 +20,24 @@ export interface PhotoFiles {
 
 export type PhotoSource = 'camera' | 'library';
 
+/** When, by the phone's own clock, and where a photo was taken, as far as its file says. */
+export interface PhotoOrigin {
+  takenAt: number | null;
+  point: LatLng | null;
+}
+
+export interface PickedPhoto extends PhotoOrigin {
+  uri: string;
+}
+
+/** `interrupted`: the system took the picker away. `picker_stuck`: it needs the app restarted. */
+export type PickResult = PickedPhoto[] | 'camera_denied' | 'interrupted' | 'picker_stuck';
+
 export interface PhotoPicker {
-  /** The addresses of the chosen files; none when the user backs out. */
-  pick(source: PhotoSource, limit: number): Promise<string[] | 'camera_denied'>;
-  /** What was chosen while Android had killed the app. A second call gives nothing. */
-  recover(): Promise<string[]>;
+  /** No photos when the user backs out. */
+  pick(source: PhotoSource, limit: number): Promise<PickResult>;
+  /** What a pick that began at `since` left behind when the app was killed. */
+  recover(source: PhotoSource, since: number): Promise<PickResult>;
+  /** Ends each pick that can no longer get its answer, with whatever it left behind. */
+  giveUp(): void;
 }

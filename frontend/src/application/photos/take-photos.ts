@@ -1,24 +1,23 @@
 import { logged } from '../log';
-import { photoNameFor } from './photo-names';
-import type { PhotoFiles } from './photo-ports';
+import type { PhotoFiles, PickedPhoto, PickResult } from './photo-ports';
 
-export type PhotoError = 'camera_denied' | 'not_picked' | 'unusable' | 'not_stored' | 'too_many';
+export type PhotoError =
+  Extract<PickResult, string> | 'not_picked' | 'unusable' | 'lost' | 'not_stored' | 'too_many';
 
 export async function awaitPicked(
-  picking: Promise<string[] | 'camera_denied'>,
-): Promise<{ uris: string[]; trouble: PhotoError | null }> {
-  const picked = await picking.catch(logged('pick a photo', 'not_picked'));
-  return typeof picked === 'string'
-    ? { uris: [], trouble: picked }
-    : { uris: picked, trouble: null };
+  picking: Promise<PickResult>,
+): Promise<{ picked: PickedPhoto[]; trouble: PhotoError | null }> {
+  const result = await picking.catch(logged('pick a photo', 'not_picked'));
+  return typeof result === 'string'
+    ? { picked: [], trouble: result }
+    : { picked: result, trouble: null };
 }
 
+/** Null once the photo is stored. */
 export async function keepPicked(
-  { photos, newId }: { photos: PhotoFiles; newId: () => string },
-  recordId: string,
-  pickedUri: string,
-): Promise<{ name: string } | { trouble: PhotoError }> {
-  const name = photoNameFor(recordId, newId());
-  const result = await photos.keep(pickedUri, name).catch(logged('store a photo', 'not_stored'));
-  return result === 'kept' ? { name } : { trouble: result };
+  photos: PhotoFiles,
+  { uri, name }: { uri: string; name: string },
+): Promise<PhotoError | null> {
+  const result = await photos.keep(uri, name).catch(logged('store a photo', 'not_stored'));
+  return result === 'kept' ? null : result;
 }

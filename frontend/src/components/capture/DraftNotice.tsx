@@ -20,6 +20,11 @@ export function DraftNotice({
   const isResumed = useMemo(() => draft.store.getState().isTouched, [draft]);
   const isStored = useStore(draft.store, (state) => state.isStored);
 
+  const hasLostPhoto = useStore(
+    draft.store,
+    ({ photoError }) => photoError === 'lost' || photoError === 'interrupted',
+  );
+
   // Leaving asks no question, since nothing is lost. It says where the draft went.
   useEffect(
     () => () => {
@@ -41,7 +46,11 @@ export function DraftNotice({
     );
   if (!isResumed || isPrefilled) return null;
   return (
-    <Notice icon="edit-3" message={t('capture.draft.resumed')} testID="draft-resumed">
+    <Notice
+      icon="edit-3"
+      message={t(hasLostPhoto ? 'capture.draft.resumedInPart' : 'capture.draft.resumed')}
+      testID="draft-resumed"
+    >
       <Button
         compact
         kind="tinted"

@@ -40,7 +40,7 @@ export function DraftPage<Values, Valid>({
   const scroller = useRef<ScrollView>(null);
   const isBusy = useStore(
     draft.store,
-    ({ phase, preparing }) => phase !== 'editing' || preparing > 0,
+    ({ phase, waitingPhotos }) => phase !== 'editing' || waitingPhotos.length > 0,
   );
   const missing = form.invalid.flatMap((name) => labels[name] ?? []).join(', ');
   const blocker = missing

@@ -1,6 +1,6 @@
 import { DEFECT_TYPES, LIMITS, toTimestamp } from '@road-inspect/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import {
@@ -12,8 +12,8 @@ import {
 } from '@/src/application/capture/capture-forms';
 import { recordedPlace } from '@/src/application/capture/place';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
+import { useDraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useLikelyDuplicate } from '@/src/hooks/capture/use-likely-duplicate';
-import { useSession } from '@/src/hooks/use-session';
 import { Page, TextField } from '../ui';
 import { ChoiceTiles } from './ChoiceTiles';
 import { DefectTypeGlyph } from './DefectTypeGlyph';
@@ -22,13 +22,14 @@ import { DuplicateWarning } from './DuplicateWarning';
 import { FormSwitch } from './FormSwitch';
 import { PhotoField } from './PhotoField';
 import { PlaceField } from './PlaceField';
+import { PinQuestion } from './PlaceQuestion';
+import { SeenAtNotice } from './SeenAtNotice';
 import { SeverityTiles } from './SeverityTiles';
 
 function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams }): ReactNode {
   const { t } = useTranslation();
-  const { now } = useSession();
-  const { isTouched, phase } = useStore(draft.store);
-  const [isResumed] = useState(isTouched);
+  const { phase } = useStore(draft.store);
+  const pin = useDraftPlace(draft);
   const form = useDraftForm(draft, {
     schema: completeDefectSchema,
     messages: {
@@ -54,7 +55,12 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
       heading={{ title: t('capture.defect.title') }}
       barTrailing={!params.inspectionId && <FormSwitch current="defect" point={params.point} />}
       isPrefilled={params.inspectionId !== undefined}
-      warning={duplicate && <DuplicateWarning duplicate={duplicate} />}
+      warning={
+        <>
+          <PinQuestion draft={draft} pin={pin} />
+          {duplicate && <DuplicateWarning duplicate={duplicate} />}
+        </>
+      }
       saveLabel={t(duplicate ? 'capture.duplicate.fileAnyway' : 'capture.defect.save')}
       onSave={({ type, severity, note, place }) =>
         form.save({
@@ -63,13 +69,14 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
           severity,
           note,
           ...recordedPlace(place),
-          capturedAt: toTimestamp(now()),
+          capturedAt: toTimestamp(draft.seenAt()),
         })
       }
       testID="new-defect"
       saveTestID="new-defect-save"
     >
       <PhotoField draft={draft} error={form.errorOf('photos')} />
+      <SeenAtNotice draft={draft} />
       <ChoiceTiles
         label={t('capture.defect.type')}
         tiles={DEFECT_TYPES.map((value) => ({
@@ -81,7 +88,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
         testID="new-defect-type"
       />
       <SeverityTiles {...form.field('severity')} testID="new-defect-severity" />
-      <PlaceField draft={draft} isResumed={isResumed} error={form.errorOf('place')} />
+      <PlaceField pin={pin} error={form.errorOf('place')} />
       <TextField
         multiline
         label={t('capture.defect.note')}

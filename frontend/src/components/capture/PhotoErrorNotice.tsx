@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PhotoError } from '@/src/application/photos/take-photos';
-import { Notice } from '../ui';
+import { showUnexpectedError } from '@/src/context/overlays';
+import { restartApp } from '@/src/services/restart-app';
+import { Button, Notice } from '../ui';
 import { SettingsButton } from './SettingsButton';
 
-export function PhotoErrorNotice({ trouble }: { trouble: PhotoError | null }): ReactNode {
+export function PhotoErrorNotice({
+  trouble,
+  onRetry,
+}: {
+  trouble: PhotoError | null;
+  /** Stores again what there was no room for. */
+  onRetry?: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   if (!trouble) return null;
   const isDenied = trouble === 'camera_denied';
@@ -16,6 +25,24 @@ export function PhotoErrorNotice({ trouble }: { trouble: PhotoError | null }): R
       testID="photo-trouble"
     >
       {isDenied && <SettingsButton />}
+      {trouble === 'not_stored' && onRetry && (
+        <Button
+          compact
+          kind="tinted"
+          label={t('common.retry')}
+          onPress={onRetry}
+          testID="photo-retry"
+        />
+      )}
+      {trouble === 'picker_stuck' && (
+        <Button
+          compact
+          kind="tinted"
+          label={t('capture.photos.restart')}
+          onPress={() => void restartApp().catch(showUnexpectedError)}
+          testID="photo-restart"
+        />
+      )}
     </Notice>
   );
 }

@@ -25,12 +25,12 @@ export function PhotoField({
   const { number } = useFormat();
   const styles = useStyles();
   const { tones } = useTheme();
-  const { photos: names, preparing, photoError } = useStore(draft.store);
+  const { photos: names, waitingPhotos, photoError } = useStore(draft.store);
   const photos = useLocalPhotos(names);
   const [viewed, setViewed] = useState<string | null>(null);
   const viewedIndex = photos.findIndex(({ key }) => key === viewed);
   const { maxPhotos } = draft.form;
-  const count = names.length + preparing;
+  const count = names.length + waitingPhotos.length;
   const label =
     count === 0
       ? t('capture.photos.label')
@@ -70,8 +70,8 @@ export function PhotoField({
               </Touchable>
             </View>
           ))}
-          {Array.from({ length: preparing }, (_, index) => (
-            <View key={index} style={[styles.tile, styles.preparing]} testID="photo-preparing">
+          {waitingPhotos.map(({ name }) => (
+            <View key={name} style={[styles.tile, styles.preparing]} testID="photo-preparing">
               <ActivityIndicator aria-label={t('capture.photos.preparing')} color={tones.muted} />
             </View>
           ))}
@@ -98,7 +98,7 @@ export function PhotoField({
           />
         </Row>
       )}
-      <PhotoErrorNotice trouble={photoError} />
+      <PhotoErrorNotice trouble={photoError} onRetry={() => void draft.retryPhotos()} />
       {viewedIndex >= 0 && (
         <PhotoViewer photos={photos} firstIndex={viewedIndex} onClose={() => setViewed(null)} />
       )}

@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ROUGH_ACCURACY_M } from '@/src/application/capture/place';
-import { useDraftPlace, type PlacedDraft } from '@/src/hooks/capture/use-draft-place';
+import { farApartM, ROUGH_ACCURACY_M } from '@/src/application/capture/place';
+import type { DraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useFormat } from '@/src/hooks/use-format';
 import { PinPicker } from '../map/PinPicker';
 import { AppText, Button, Field, Notice, Row, Tag } from '../ui';
 import { SettingsButton } from './SettingsButton';
 
 interface PlaceFieldProps {
-  draft: PlacedDraft;
-  isResumed: boolean;
+  pin: DraftPlace;
   error: string | undefined;
 }
 
 /** The pin, how good it is, and the ways to move it. */
-export function PlaceField({ draft, isResumed, error }: PlaceFieldProps): ReactNode {
+export function PlaceField({ pin, error }: PlaceFieldProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { place, wait, placeAt, moveToMe } = useDraftPlace(draft, { isResumed });
+  const { place, here, wait, placeAt, moveToMe } = pin;
   const accuracyM = place?.accuracyM ?? null;
   const isRough = accuracyM !== null && accuracyM > ROUGH_ACCURACY_M;
 
@@ -26,6 +25,15 @@ export function PlaceField({ draft, isResumed, error }: PlaceFieldProps): ReactN
       return wait === 'searching'
         ? { icon: 'loader', label: t('capture.place.searching') }
         : { icon: 'map-pin', tone: 'warning', label: t('capture.place.none') };
+    const awayM = farApartM(place, here);
+    if (place.isFromPhoto)
+      return { icon: 'image', tone: 'info', label: t('capture.place.fromPhoto') };
+    if (awayM !== null && !place.placedByHand)
+      return {
+        icon: 'map-pin',
+        tone: 'warning',
+        label: t('capture.place.away', { distance: format.distance(awayM) }),
+      };
     if (accuracyM === null)
       return {
         icon: 'map-pin',
@@ -45,7 +53,7 @@ export function PlaceField({ draft, isResumed, error }: PlaceFieldProps): ReactN
       trailing={<Tag {...status()} testID="place-status" />}
       error={error}
     >
-      {!place && (wait === 'slow' || wait === 'denied') && (
+      {!place && wait !== 'searching' && (
         <Notice
           tone="warning"
           icon="map-pin"
@@ -65,9 +73,9 @@ export function PlaceField({ draft, isResumed, error }: PlaceFieldProps): ReactN
       )}
       <PinPicker value={place} accuracyM={accuracyM} onChange={placeAt} height={220} />
       <Row spread wrap>
-        {(place !== null || wait === 'idle') && (
+        {place && (
           <AppText variant="small" tone="muted">
-            {t(place ? 'capture.place.dragHint' : 'capture.place.tapHint')}
+            {t('capture.place.dragHint')}
           </AppText>
         )}
         {moveToMe && (

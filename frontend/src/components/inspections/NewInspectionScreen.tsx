@@ -1,5 +1,5 @@
 import { INSPECTION_RESULTS, LIMITS, toTimestamp } from '@road-inspect/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -16,14 +16,16 @@ import { placeOfAsset, recordedPlace } from '@/src/application/capture/place';
 import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
+import { useDraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useFieldWork } from '@/src/hooks/outbox/use-field-work';
-import { usePosition, useRoughPosition } from '@/src/hooks/use-position';
-import { useSession } from '@/src/hooks/use-session';
+import { useRoughPosition } from '@/src/hooks/use-position';
 import { ChoiceTiles } from '../capture/ChoiceTiles';
 import { DraftPage } from '../capture/DraftPage';
 import { FormSwitch } from '../capture/FormSwitch';
 import { PhotoField } from '../capture/PhotoField';
 import { PlaceField } from '../capture/PlaceField';
+import { AssetQuestion, PinQuestion } from '../capture/PlaceQuestion';
+import { SeenAtNotice } from '../capture/SeenAtNotice';
 import { Icon, Page, TextField } from '../ui';
 import { InspectionSaved } from './InspectionSaved';
 import { RESULT_LOOKS } from './ResultTag';
@@ -51,19 +53,17 @@ function InspectionForm({
   params: FormParams;
 }): ReactNode {
   const { t } = useTranslation();
-  const { now } = useSession();
   const work = useFieldWork();
   const typeName = useAssetTypeName();
-  const { fields, photos, isTouched, phase } = useStore(draft.store);
+  const { fields, photos, phase } = useStore(draft.store);
   const { subject, result, notes } = fields;
   const asset = subject === 'free' ? null : subject;
   const place = asset ? placeOfAsset(asset) : fields.place;
-  const [isResumed] = useState(isTouched);
+  const pin = useDraftPlace(draft);
   const [offer, setOffer] = useState<DefectDraft | null>(null);
   const [isSent, setSent] = useState(false);
   const position = useRoughPosition(RESORT_AFTER_M);
   useLinkedAsset(draft, params.assetId);
-  usePosition({ ask: true });
   useEffect(() => work.outbox.onSent(({ id }) => id === draft.id && setSent(true)), [work, draft]);
   const form = useDraftForm(draft, {
     schema: completeInspectionSchema,
@@ -75,6 +75,13 @@ function InspectionForm({
     },
   });
 
+  // Opened from an asset, the route names the draft's subject, and so must change with it.
+  function choose(chosen: typeof subject): void {
+    form.set({ subject: chosen });
+    if (params.assetId && chosen)
+      router.setParams({ assetId: chosen === 'free' ? undefined : chosen.id, draftId: draft.id });
+  }
+
   async function submit(): Promise<void> {
     if (!result || !place) return;
     const { id } = draft;
@@ -84,7 +91,7 @@ function InspectionForm({
       result,
       notes,
       ...recordedPlace(place),
-      capturedAt: toTimestamp(now()),
+      capturedAt: toTimestamp(draft.seenAt()),
     };
     // The defect takes its copies first, since the inspection's photos are deleted once it is sent.
     await form.save(inspection, async () => {
@@ -94,6 +101,7 @@ function InspectionForm({
         .join(': ');
       const defect = work.openDraft(defectFormAfter({ id, asset, place, note }));
       await defect.borrowPhotos(photos);
+      defect.dateAt(draft.seenAt());
       setOffer(defect);
     });
   }
@@ -121,6 +129,13 @@ function InspectionForm({
       }}
       heading={{ title: t('capture.inspection.title') }}
       barTrailing={!params.assetId && <FormSwitch current="inspection" point={params.point} />}
+      warning={
+        asset ? (
+          <AssetQuestion draft={draft} pin={pin} asset={asset} onChange={() => choose(null)} />
+        ) : (
+          subject && <PinQuestion draft={draft} pin={pin} />
+        )
+      }
       saveLabel={t('capture.inspection.submit')}
       onSave={submit}
       testID="new-inspection"
@@ -129,7 +144,7 @@ function InspectionForm({
       <SubjectField
         subject={subject}
         near={params.point ?? position}
-        onChange={(chosen) => form.set({ subject: chosen })}
+        onChange={choose}
         error={form.errorOf('subject')}
       />
       <ChoiceTiles
@@ -146,9 +161,8 @@ function InspectionForm({
         testID="new-inspection-result"
       />
       <PhotoField draft={draft} error={form.errorOf('photos')} />
-      {subject === 'free' && (
-        <PlaceField draft={draft} isResumed={isResumed} error={form.errorOf('place')} />
-      )}
+      <SeenAtNotice draft={draft} />
+      {subject === 'free' && <PlaceField pin={pin} error={form.errorOf('place')} />}
       <TextField
         multiline
         label={t('capture.inspection.notes')}

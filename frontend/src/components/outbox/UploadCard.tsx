@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_ATTEMPTS } from '@/src/application/outbox/outbox-state';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
+import { showToast } from '@/src/context/overlays';
 import { useConfirmedDiscard } from '@/src/hooks/outbox/use-confirmed-discard';
 import { useFieldWork, useUploadStatus } from '@/src/hooks/outbox/use-field-work';
 import { AppText, Card } from '../ui';
@@ -17,6 +18,17 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactNode {
   const status = useUploadStatus(upload.id);
   const { note, ...heading } = useCardWords(upload);
 
+  function discard(): Promise<void> {
+    const asked = outbox.whereaboutsOf(upload.id);
+    return confirmDiscard(asked === 'unsent' ? 'upload' : 'maybeSent', async () => {
+      // Sending goes on while the question is open.
+      const whereabouts = outbox.whereaboutsOf(upload.id);
+      await outbox.discard(upload.id);
+      if (whereabouts !== 'unsent')
+        showToast({ tone: 'warning', message: t(`outbox.discarded.${whereabouts}`) });
+    });
+  }
+
   return (
     <Card
       padding="row"
@@ -24,11 +36,7 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactNode {
       style={{ gap: 12 }}
       testID="outbox-item"
     >
-      <WorkHeading
-        work={upload}
-        {...heading}
-        onDiscard={() => void confirmDiscard('upload', () => outbox.discard(upload.id))}
-      />
+      <WorkHeading work={upload} {...heading} onDiscard={() => void discard()} />
       {/* In full once it has failed, so that the words can be copied before it is discarded. */}
       {note ? (
         <AppText

@@ -1,14 +1,18 @@
 import { distanceM, SECOND_MS, type LatLng } from '@road-inspect/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { DraftHandle } from '@/src/application/outbox/draft';
 import {
+  farApartM,
   followFix,
   GPS_TIMEOUT_MS,
+  isFromElsewhere,
+  isPastPhoto,
   placedByHand,
   placeOfFreshFix,
+  placeOfPhoto,
   type Place,
 } from '@/src/application/capture/place';
+import type { DraftHandle } from '@/src/application/outbox/draft';
 import { useNow } from '../use-now';
 import { usePosition } from '../use-position';
 
@@ -21,51 +25,55 @@ export interface PlacedDraft extends DraftHandle<{ place: Place | null }> {
 
 export interface DraftPlace {
   place: Place | null;
-  /** Why there is no pin yet. `idle`: the form is not taking one from the GPS. */
-  wait: 'searching' | 'slow' | 'denied' | 'idle';
+  /** Where the user stands, while the GPS knows. */
+  here: Place | null;
+  /** Why there is no pin. `late`: no fix came in time for the photo. `elsewhere`: the photo is an old one. */
+  wait: 'searching' | 'slow' | 'denied' | 'late' | 'elsewhere';
   placeAt(point: LatLng): void;
   /** Null while there is no fresh fix, or the pin is already on it. */
   moveToMe: (() => void) | null;
+  /** Null unless the photo says where it was taken, and the pin is far from there. */
+  moveToPhoto: (() => void) | null;
 }
 
-/** Keeps a draft's pin in step with the GPS. Fixes are timed by the phone's own clock. */
-export function useDraftPlace(
-  draft: PlacedDraft,
-  { isResumed }: { isResumed: boolean },
-): DraftPlace {
+/** Keeps a draft's pin in step with the GPS and its first photo. Fixes are timed by the phone's own clock. */
+export function useDraftPlace(draft: PlacedDraft): DraftPlace {
   const { status, fix } = usePosition({ ask: true });
-  const place = useStore(draft.store, ({ fields }) => fields.place);
-  const hasPhoto = useStore(draft.store, ({ photos }) => photos.length > 0);
-  const isAtCamera = useStore(
-    draft.store,
-    ({ isPicking, preparing }) => isPicking || preparing > 0,
-  );
+  const {
+    fields: { place },
+    firstPhoto: photo,
+  } = useStore(draft.store);
   const [openedAt] = useState(Date.now);
-  const firstPhotoAt = useRef<number | null>(null);
   // Fixes grow old, and timeout runs out, with no event.
   useNow(SECOND_MS);
 
   useEffect(() => {
-    // A draft that is taken up again is about where it was begun, not where the user is now.
-    if (isResumed) return;
-    const now = Date.now();
-    firstPhotoAt.current = hasPhoto ? (firstPhotoAt.current ?? now) : null;
-    const held = draft.store.getState().fields.place;
-    const next = followFix(held, fix, {
-      now,
-      photoAt: firstPhotoAt.current ?? (isAtCamera ? now : null),
-    });
-    if (next !== held) draft.autofill({ place: next });
+    const { fields, firstPhoto, isPicking } = draft.store.getState();
+    const next = followFix(fields.place, fix, { now: Date.now(), photo: firstPhoto, isPicking });
+    if (next !== fields.place) draft.autofill({ place: next });
   });
 
-  const here = placeOfFreshFix(fix, Date.now());
+  const now = Date.now();
+  function wait(): DraftPlace['wait'] {
+    if (photo && isFromElsewhere(photo)) return 'elsewhere';
+    if (status === 'denied') return 'denied';
+    if (here && isPastPhoto(photo, now)) return 'late';
+    return now - openedAt < GPS_TIMEOUT_MS ? 'searching' : 'slow';
+  }
+  const here = placeOfFreshFix(fix, now);
   const isElsewhere =
-    here !== null && (!place || place.placedByHand || distanceM(place, here) > SAME_SPOT_M);
-  const searching = Date.now() - openedAt < GPS_TIMEOUT_MS ? 'searching' : 'slow';
+    here && (!place || place.placedByHand || distanceM(place, here) > SAME_SPOT_M);
+  const photoPlace = photo?.point ? placeOfPhoto(photo.point) : null;
   return {
     place,
-    wait: status === 'denied' ? 'denied' : isResumed ? 'idle' : searching,
+    here,
+    wait: wait(),
     placeAt: (point) => draft.edit({ place: placedByHand(point) }),
-    moveToMe: isElsewhere ? () => draft.edit({ place: here }) : null,
+    // Chosen after the photo, it is the user's word, and no longer the GPS's to move.
+    moveToMe: isElsewhere
+      ? () => draft.edit({ place: photo ? { ...here, fixedAt: null } : here })
+      : null,
+    moveToPhoto:
+      place && farApartM(place, photoPlace) ? () => draft.edit({ place: photoPlace }) : null,
   };
 }

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { logged } from '@/src/application/log';
@@ -13,8 +14,9 @@ export function useDraft<Kind extends UploadKind, Fields>(
 ): Draft<Kind, Fields> | null {
   const work = useFieldWork();
   const isLoading = useStore(work.store, ({ status }) => status === 'loading');
+  const { draftId } = useLocalSearchParams<{ draftId?: string }>();
   const [draft, setDraft] = useState<Draft<Kind, Fields> | null>(null);
-  const open = useEffectEvent(() => setDraft(work.openDraft(form)));
+  const open = useEffectEvent(() => setDraft(work.openDraft(form, draftId)));
 
   useEffect(() => {
     if (!isLoading) open();

@@ -1,36 +1,54 @@
 import { LIMITS } from '@road-inspect/domain';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { File } from 'expo-file-system';
+import { Image, type ImageRef } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { logged } from '@/src/application/log';
-import { isCutShort } from './is-cut-short';
+import { isCutShort, isJpeg } from './is-cut-short';
+import { JPEG_QUALITY } from './jpeg-quality';
+import { bmpOnWhite, hasTransparency } from './on-white';
 
-const JPEG_QUALITY = 0.8;
+const EDGE = { maxWidth: LIMITS.photoLongEdge, maxHeight: LIMITS.photoLongEdge };
+/** Enough to tell whether a picture has transparent parts, and quick to decode in JavaScript. */
+const SAMPLE_SIZE = { width: 128, height: 128 };
 
-async function render(
-  source: string | ImageRef,
-  size?: { width: number } | { height: number },
-): Promise<ImageRef> {
+async function save(
+  source: ImageRef | string,
+  format: SaveFormat,
+  size?: typeof SAMPLE_SIZE,
+): Promise<File> {
   const context = ImageManipulator.manipulate(source);
-  try {
-    return await (size ? context.resize(size) : context).renderAsync();
-  } finally {
-    context.release();
-  }
+  const image = await (size ? context.resize(size) : context)
+    .renderAsync()
+    .finally(() => context.release());
+  const { uri } = await image
+    .saveAsync({ format, compress: JPEG_QUALITY })
+    .finally(() => image.release());
+  return new File(uri);
 }
 
-/** The address of a temporary, upright JPEG within the size limit. Null if the file is no whole picture. */
-export async function toFieldJpeg(pickedUri: string, content: Uint8Array): Promise<string | null> {
+async function pngOf(image: ImageRef, size?: typeof SAMPLE_SIZE): Promise<Uint8Array> {
+  const file = await save(image, SaveFormat.PNG, size);
+  return file.bytes().finally(() => file.delete());
+}
+
+/** A JPEG has no transparency, and Android's encoder paints such parts black. */
+async function saveOnWhite(image: ImageRef, pickedUri: string): Promise<File> {
+  const flattened = new File(`${pickedUri}.bmp`);
+  flattened.write(bmpOnWhite(await pngOf(image)));
+  return save(flattened.uri, SaveFormat.JPEG).finally(() => flattened.delete());
+}
+
+/** A temporary, upright JPEG within the size limit. Null if the file is no whole picture. */
+export async function toFieldJpeg(picked: File): Promise<File | null> {
+  const content = await picked.bytes();
   if (isCutShort(content)) return null;
-  // Measured after decoding, which turns it upright: the picker's own figures may be sideways.
-  const upright = await render(pickedUri).catch(logged('decode a photo', null));
-  if (!upright) return null;
-  const edge = LIMITS.photoLongEdge;
-  let fitted = upright;
+  // This shrinks as it decodes. The manipulator would first decode it whole: 800 MB at 200 megapixels.
+  const image = await Image.loadAsync(picked.uri, EDGE).catch(logged('decode a photo', null));
+  if (!image) return null;
   try {
-    const { width, height } = upright;
-    if (Math.max(width, height) > edge)
-      fitted = await render(upright, width >= height ? { width: edge } : { height: edge });
-    return (await fitted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    const isOpaque = isJpeg(content) || !hasTransparency(await pngOf(image, SAMPLE_SIZE));
+    return await (isOpaque ? save(image, SaveFormat.JPEG) : saveOnWhite(image, picked.uri));
   } finally {
-    for (const image of new Set([upright, fitted])) image.release();
+    image.release();
   }
 }

@@ -13,13 +13,17 @@ function startOfPixels(jpeg: Uint8Array): number {
   return offset;
 }
 
+export function isJpeg(file: Uint8Array): boolean {
+  return file[0] === MARKER && file[1] === START_OF_IMAGE;
+}
+
 /**
  * True for an empty file, and for a JPEG that stops before its end. Decoders accept the latter and
  * paint the rest grey, which nobody notices until they have left the site.
  */
 export function isCutShort(file: Uint8Array): boolean {
   if (file.length === 0) return true;
-  if (file[0] !== MARKER || file[1] !== START_OF_IMAGE) return false;
+  if (!isJpeg(file)) return false;
   const start = startOfPixels(file);
   // The end need not be the last bytes: motion photos append a video.
   for (let offset = file.length - 2; offset > start; offset--) {

@@ -1,17 +1,20 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { PhotoFiles } from '@/src/application/photos/photo-ports';
-import { toFieldJpeg } from './field-jpeg';
+import { logged } from '@/src/application/log';
+import { toCanvasJpeg } from './canvas-jpeg.web';
 
 const store = createStore('unsent-photos', 'files');
 const objectUrls = new Map<string, string>();
 
 export const photoFiles: PhotoFiles = {
   async keep(pickedUri, name) {
-    const content = new Uint8Array(await (await fetch(pickedUri)).arrayBuffer());
-    const jpegUri = await toFieldJpeg(pickedUri, content);
-    if (jpegUri === null) return 'unusable';
-    await set(name, await (await fetch(jpegUri)).blob(), store);
-    objectUrls.set(name, jpegUri);
+    // A picked file's address ends with its page.
+    const reply = await fetch(pickedUri).catch(logged('read a picked photo', null));
+    if (!reply) return 'lost';
+    const jpeg = await toCanvasJpeg(await reply.blob());
+    if (!jpeg) return 'unusable';
+    await set(name, jpeg, store);
+    URL.revokeObjectURL(pickedUri);
     // Asks the browser not to evict this site's data when its disk runs low.
     void navigator.storage?.persist();
     return 'kept';

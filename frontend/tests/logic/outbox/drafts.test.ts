@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { formOf, noFault, phoneWithSignal, type SimulatedPhone } from './simulated-phone';
+import { formOf, noFault, noSignal, phoneWithSignal, type SimulatedPhone } from './simulated-phone';
 
 const FORM = formOf('defect');
 const REPORT = { type: 'crack', severity: 2, lat: 40.63, lng: 22.95 } as const;
@@ -144,4 +144,32 @@ test('a draft whose fields no longer fit its form is set aside, not overwritten'
     { id: draft.id, text: expect.stringContaining('By the bus stop') },
   ]);
   expect([phone.disk.size, phone.files.size]).toEqual([2, 1]);
+});
+
+test('killed at each step of adding a photo that the camera has handed over, the draft gets it once', async () => {
+  for (let killAt = 0; killAt < 6; killAt++) {
+    const { phone, draft } = await draftWithAPhoto();
+    phone.picks = ['second'];
+    phone.heldByAndroid = ['second'];
+    void draft.addPhotos('camera');
+    while (draft.store.getState().waitingPhotos.length === 0) await phone.step();
+    for (let step = 0; step < killAt; step++) await phone.step();
+
+    expect((await reopened(phone)).photos).toEqual(['first', 'second']);
+  }
+});
+
+test('work whose reply was lost is known to be perhaps on the server, also after a restart', async () => {
+  const phone = await phoneWithSignal();
+  phone.fault = (operation) => (operation === 'create' ? 'lost_reply' : undefined);
+  const unconfirmed = await phone.save('defect', 'Arrived');
+  await phone.settle();
+  phone.fault = noSignal;
+  const unsent = await phone.save('defect', 'Never left');
+  await phone.until(phone.launch());
+
+  expect([unconfirmed, unsent].map((id) => phone.work.outbox.whereaboutsOf(id))).toEqual([
+    'maybe_sent',
+    'unsent',
+  ]);
 });

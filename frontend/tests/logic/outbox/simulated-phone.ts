@@ -16,6 +16,8 @@ const ORDER_ID = '00000000-0000-4000-8000-00000000cafe';
 const PLACE = { lat: 40.63, lng: 22.95 };
 const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 
+const picked = (uri: string) => ({ uri, takenAt: null, point: null });
+
 function payloadOf(kind: UploadKind, id: string, note: string) {
   if (kind === 'defect') return { id, type: 'pothole' as const, severity: 3, note, ...PLACE };
   if (kind === 'inspection') return { id, result: 'pass' as const, notes: note, ...PLACE };
@@ -198,8 +200,12 @@ export class SimulatedPhone {
         remove: (name) => perform('file', name, () => void files.delete(name)),
       },
       picker: {
-        pick: () => perform('pick', 'camera', () => this.picks),
-        recover: () => perform('pick', 'recover', () => this.heldByAndroid.splice(0)),
+        pick: () =>
+          perform('pick', 'camera', () =>
+            typeof this.picks === 'string' ? this.picks : this.picks.map(picked),
+          ),
+        recover: () => perform('pick', 'recover', () => this.heldByAndroid.splice(0).map(picked)),
+        giveUp: () => undefined,
       },
       clock: {
         now: () => this.now,
