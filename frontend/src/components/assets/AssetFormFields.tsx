@@ -1,8 +1,8 @@
 import { LIMITS } from '@road-inspect/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssetFields } from '@/src/application/assets/asset-forms';
-import type { PlacedDraft } from '@/src/hooks/capture/use-draft-place';
+import type { DraftPlace } from '@/src/hooks/capture/use-draft-place';
 import type { Form } from '@/src/hooks/use-form';
 import { PlaceField } from '../capture/PlaceField';
 import { TextField } from '../ui';
@@ -20,14 +20,12 @@ export function useAssetFormWords(): { labels: FieldWords; messages: FieldWords 
 }
 
 interface AssetFormFieldsProps {
-  draft: PlacedDraft;
   form: Pick<Form<AssetFields>, 'values' | 'set' | 'text' | 'errorOf'>;
-  hasPin: boolean;
+  pin: DraftPlace | null;
 }
 
-export function AssetFormFields({ draft, form, hasPin }: AssetFormFieldsProps): ReactNode {
+export function AssetFormFields({ form, pin }: AssetFormFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const [isResumed] = useState(draft.store.getState().isTouched);
   return (
     <>
       <AssetTypeField
@@ -41,7 +39,7 @@ export function AssetFormFields({ draft, form, hasPin }: AssetFormFieldsProps): 
         {...form.text('name')}
         testID="asset-name"
       />
-      {hasPin && <PlaceField draft={draft} isResumed={isResumed} error={form.errorOf('place')} />}
+      {pin && <PlaceField pin={pin} error={form.errorOf('place')} />}
       <TextField
         multiline
         label={t('capture.defect.note')}

@@ -12,6 +12,7 @@ import type { Draft } from '@/src/application/outbox/draft';
 import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
+import { useDraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { useSession } from '@/src/hooks/use-session';
 import { DraftPage } from '../capture/DraftPage';
@@ -29,6 +30,7 @@ function CorrectionForm({
   const { now } = useSession();
   const typeName = useAssetTypeName();
   const { labels, messages } = useAssetFormWords();
+  const pin = useDraftPlace(draft);
   const form = useDraftForm(draft, {
     schema: completeCorrectionSchema,
     messages: { ...messages, seen: t('assets.form.unchanged') },
@@ -56,7 +58,7 @@ function CorrectionForm({
       testID="correct-asset"
       saveTestID="asset-save"
     >
-      <AssetFormFields draft={draft} form={form} hasPin={isMovable(asset)} />
+      <AssetFormFields form={form} pin={isMovable(asset) ? pin : null} />
     </DraftPage>
   );
 }

@@ -11,9 +11,11 @@ import {
 import type { Draft } from '@/src/application/outbox/draft';
 import { useFoundAssets } from '@/src/hooks/assets/use-asset';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
+import { useDraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useFormat } from '@/src/hooks/use-format';
 import { useSession } from '@/src/hooks/use-session';
 import { DraftPage } from '../capture/DraftPage';
+import { PinQuestion } from '../capture/PlaceQuestion';
 import { Button, Notice, Page } from '../ui';
 import { AssetFormFields, useAssetFormWords } from './AssetFormFields';
 
@@ -51,6 +53,7 @@ function NewAssetForm({ draft }: { draft: Draft<'asset', AssetFields> }): ReactN
   const { labels, messages } = useAssetFormWords();
   const form = useDraftForm(draft, { schema: completeAssetSchema, messages });
   const phase = useStore(draft.store, (state) => state.phase);
+  const pin = useDraftPlace(draft);
   const { type, place } = form.values;
 
   if (phase === 'saved') return <Redirect href={`/assets/${draft.id}`} />;
@@ -60,7 +63,12 @@ function NewAssetForm({ draft }: { draft: Draft<'asset', AssetFields> }): ReactN
       form={form}
       labels={labels}
       heading={{ title: t('assets.form.add') }}
-      warning={type && place ? <TwinWarning type={type} place={place} /> : null}
+      warning={
+        <>
+          <PinQuestion draft={draft} pin={pin} />
+          {type && place ? <TwinWarning type={type} place={place} /> : null}
+        </>
+      }
       saveLabel={t('common.save')}
       onSave={({ place: { lat, lng }, ...fields }) =>
         form.save({ id: draft.id, ...fields, lat, lng, capturedAt: toTimestamp(now()) })
@@ -68,7 +76,7 @@ function NewAssetForm({ draft }: { draft: Draft<'asset', AssetFields> }): ReactN
       testID="new-asset"
       saveTestID="asset-save"
     >
-      <AssetFormFields draft={draft} form={form} hasPin />
+      <AssetFormFields form={form} pin={pin} />
     </DraftPage>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newsOf } from '@/src/application/news/news';
 import { MAX_ATTEMPTS } from '@/src/application/outbox/outbox-state';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
-import { showToast } from '@/src/context/overlays';
 import { useConfirmedDiscard } from '@/src/hooks/outbox/use-confirmed-discard';
 import { useFieldWork, useUploadStatus } from '@/src/hooks/outbox/use-field-work';
+import { useSession } from '@/src/hooks/use-session';
 import { AppText, Card } from '../ui';
 import { FailureRemedy } from './FailureRemedy';
 import { useCardWords } from './kind-cards';
@@ -18,6 +19,9 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactNode {
   const status = useUploadStatus(upload.id);
   const { note, ...heading } = useCardWords(upload);
 
+  const name = heading.title ?? t(`outbox.kind.${upload.kind}`);
+  const session = useSession();
+
   function discard(): Promise<void> {
     const asked = outbox.whereaboutsOf(upload.id);
     return confirmDiscard(asked === 'unsent' ? 'upload' : 'maybeSent', async () => {
@@ -25,7 +29,10 @@ export function UploadCard({ upload }: { upload: PendingUpload }): ReactNode {
       const whereabouts = outbox.whereaboutsOf(upload.id);
       await outbox.discard(upload.id);
       if (whereabouts !== 'unsent')
-        showToast({ tone: 'warning', message: t(`outbox.discarded.${whereabouts}`) });
+        void newsOf(session).tell({
+          id: upload.id,
+          message: `${name}: ${t(`outbox.discarded.${whereabouts}`)}`,
+        });
     });
   }
 

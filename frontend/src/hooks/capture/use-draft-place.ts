@@ -42,12 +42,16 @@ export function useDraftPlace(draft: PlacedDraft): DraftPlace {
   const {
     fields: { place },
     firstPhoto: photo,
+    isTouched,
   } = useStore(draft.store);
   const [openedAt] = useState(Date.now);
+  // With no photo to say where the thing is, a draft that is taken up again is about where it was left.
+  const [staysPut] = useState(draft.form.maxPhotos === 0 && isTouched && place !== null);
   // Fixes grow old, and timeout runs out, with no event.
   useNow(SECOND_MS);
 
   useEffect(() => {
+    if (staysPut) return;
     const { fields, firstPhoto, isPicking } = draft.store.getState();
     const next = followFix(fields.place, fix, { now: Date.now(), photo: firstPhoto, isPicking });
     if (next !== fields.place) draft.autofill({ place: next });
