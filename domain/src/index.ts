@@ -45,6 +45,7 @@ export * from './rules/order-assignment';
 export * from './rules/order-edits';
 export * from './rules/order-filter';
 export * from './rules/order-place';
+export * from './rules/order-run';
 export * from './rules/order-schedule';
 export * from './rules/order-states';
 export * from './rules/defect-query';

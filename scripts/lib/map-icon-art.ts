@@ -133,6 +133,27 @@ function countCharacters(): [string, Art][] {
   );
 }
 
+const ORDER_LOOKS = {
+  mine: [THEMES.dark.gold, 'wrench'],
+  colleague: [tones.info, 'account-hard-hat'],
+  unassigned: [PAPER, 'help'],
+} as const;
+
+/** Square, so that an order is not taken for a vehicle or a cluster. */
+function orderPins(): [string, Art][] {
+  return Object.entries(ORDER_LOOKS).flatMap(([look, [fill, name]]): [string, Art][] => {
+    const pin =
+      `<rect x="7" y="7" width="24" height="24" rx="6" fill="${fill}" stroke="${INK}" stroke-width="1.5"/>` +
+      pictogram(name, 19, 19, 17, INK);
+    const alarm =
+      disc(30.5, 7.5, 6.5, tones.danger) + pictogram('exclamation-thick', 30.5, 7.5, 10, INK);
+    return [
+      [`order-${look}`, { width: 38, height: 38, shapes: pin }],
+      [`order-${look}-urgent`, { width: 38, height: 38, shapes: pin + alarm }],
+    ];
+  });
+}
+
 export const MAP_ICON_ART: [string, Art][] = [
   ...SEVERITIES.flatMap(defectPins),
   ...SEVERITIES.map((severity): [string, Art] => [
@@ -150,5 +171,6 @@ export const MAP_ICON_ART: [string, Art][] = [
   ['vehicle-moving', pictogramToken(32, tones.live, 'navigation')],
   ['vehicle-idle', pictogramToken(28, tones.warning, 'pause')],
   ['vehicle-offline', pictogramToken(28, ASH, 'signal-off')],
+  ...orderPins(),
   ['place', teardrop(THEMES.dark.gold, `<circle cx="21" cy="18" r="4.5" fill="${INK}"/>`)],
 ];

@@ -76,6 +76,8 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['inspections', '/inspections', 'inspection-card'],
       ['asset', `/assets/${assetId}`, 'inspection-card'],
       ['today-inspector', '/today', 'today-done'],
+      ['run', '/run', 'run-stop-1'],
+      ['orders-map', '/work-orders?view=map', 'orders-map'],
       ['outbox', '/outbox', 'outbox'],
       ['saved-areas', `/saved-areas?bounds=${lng},${lat},${lng + 0.01},${lat + 0.01}`, 'area-save'],
       ['profile', '/profile', 'profile-change-password'],

@@ -30,6 +30,7 @@ const orderSiteSchema = defectSchema.pick({
   roadName: true,
   streetId: true,
   nearName: true,
+  note: true,
   photos: true,
   scanId: true,
 });

@@ -1,4 +1,5 @@
 import type { Defect } from '../contract/defect';
+import type { LatLng } from '../geo/distance';
 import type { Terms } from '../terms';
 
 /** Where a defect, asset or order is, by the organization's own roads. */
@@ -13,4 +14,9 @@ export function wordPlace(
 ): string | null {
   if (!nearName) return roadName || null;
   return `${roadName || words.unnamedRoad}, ${words.near} ${nearName}`;
+}
+
+/** To about a metre, with points for decimals in every language, as maps apps read them. */
+export function coordinatesText({ lat, lng }: LatLng): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

@@ -61,12 +61,14 @@ interface ListViewOptions<Item> {
   unsent?: readonly Item[];
   /** Shows the last filter's rows while this one loads. */
   keepsPrevious?: boolean;
+  /** False asks nothing of the server. */
+  isWanted?: boolean;
 }
 
 export function useRecordList<Item extends Versioned, Filter, Detail extends Item>(
   recordsOf: RecordsOf<Item, Filter, Detail>,
   wanted: Filter,
-  { unsent, keepsPrevious }: ListViewOptions<Item> = {},
+  { unsent, keepsPrevious, isWanted = true }: ListViewOptions<Item> = {},
 ): RecordList<Item> {
   const records = recordsOf(useSession());
   const filter = useStable(wanted);
@@ -75,6 +77,7 @@ export function useRecordList<Item extends Versioned, Filter, Detail extends Ite
     ...records.listOptions(filter),
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
+    enabled: isWanted,
   });
   const pages = query.data?.pages;
   const isOnline = useOnline();

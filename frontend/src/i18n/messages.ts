@@ -4,6 +4,7 @@ import assets from './locales/assets.json';
 import auth from './locales/auth.json';
 import capture from './locales/capture.json';
 import common from './locales/common.json';
+import crew from './locales/crew.json';
 import dashboard from './locales/dashboard.json';
 import defects from './locales/defects.json';
 import devices from './locales/devices.json';
@@ -29,6 +30,7 @@ const FEATURES = {
   auth,
   capture,
   common,
+  crew,
   dashboard,
   defects,
   devices,

@@ -9,10 +9,11 @@ import { expect, it, vi } from 'vitest';
 import { countLabel } from '@/src/application/map/defect-drawing';
 import { assetIconName } from '@/src/application/map/network-drawings';
 import { trailLayers, vehicleLayers } from '@/src/components/fleet/fleet-layers';
-import * as pins from '@/src/components/map/layers/pin-layers';
 import { roadLayers, roadNameLayers } from '@/src/components/map/layers/road-layers';
 import { MAP_ICONS } from '@/src/components/map/map-icons';
+import { orderLayers, runLayers } from '@/src/components/work-orders/map/order-layers';
 import { THEMES } from '@/src/theme/themes';
+import * as pins from '@/src/components/map/layers/pin-layers';
 
 vi.mock('@/src/theme', () => import('@/src/theme/themes'));
 
@@ -33,6 +34,8 @@ it.each(Object.entries(THEMES))(
         ...vehicleLayers(theme),
         ...vehicleLayers(theme, { prefix: 'crowd', isCrowded: true }),
         ...trailLayers(theme, 'trail'),
+        ...orderLayers(theme),
+        ...runLayers(theme),
       ].map((layer) => ({ ...layer, source: 'any' }));
       const sources = { any: { type: 'geojson', data: 'any.json' } };
       expect(validateStyleMin({ version: 8, sources, layers } as never)).toEqual([]);
@@ -56,6 +59,10 @@ it('roads, pins, clusters and assets need no font, and every image that they nam
       [...DEFECT_STATUSES, 'ordered', 'waiting', 'severity'].map((look) => `${look}-${severity}`),
     ),
     ...[...KNOWN_ASSET_TYPES, 'Street lamp', 'weighbridge'].map(assetIconName),
+    ...['mine', 'colleague', 'unassigned'].flatMap((whose) => [
+      `order-${whose}`,
+      `order-${whose}-urgent`,
+    ]),
     ...INSPECTION_RESULTS.map((result) => `result-${result}`),
     ...Object.keys(THEMES).flatMap((theme) =>
       [...labels.join(''), ...'0123456789'].map((character) => `${theme}-${character}`),

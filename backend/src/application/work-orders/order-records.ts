@@ -12,9 +12,9 @@ async function loadSites(
   const defects = await loadDefects(services, orgId, defectIds);
   return new Map(
     defects.map(
-      ({ id, type, severity, lat, lng, roadName, streetId, nearName, photos, scanId }) => [
+      ({ id, type, severity, lat, lng, roadName, streetId, nearName, note, photos, scanId }) => [
         id,
-        { id, type, severity, lat, lng, roadName, streetId, nearName, photos, scanId },
+        { id, type, severity, lat, lng, roadName, streetId, nearName, note, photos, scanId },
       ],
     ),
   );

@@ -64,3 +64,13 @@ export function featuresAt(sources: readonly MapSource[], press: LatLng, zoom: n
     .sort((a, b) => isLine(a.feature) - isLine(b.feature) || a.distance - b.distance)
     .map(({ feature }) => feature);
 }
+
+/** The nearest of the things under a thumb or, when one of them is selected already, the next in turn. */
+export function nextUnderThumb(
+  nearestFirst: readonly string[],
+  selectedId: string | null | undefined,
+): string | undefined {
+  if (!selectedId || !nearestFirst.includes(selectedId)) return nearestFirst[0];
+  const inTurn = [...nearestFirst].sort();
+  return inTurn[(inTurn.indexOf(selectedId) + 1) % inTurn.length];
+}

@@ -12,6 +12,7 @@ const settingsSchema = z.object({
   camera: cameraSchema.nullable().default(null),
   mode: z.enum(MAP_MODES).default('defects'),
   filter: defectFilterSchema.default({}),
+  orders: z.enum(['none', 'mine', 'team']).default('none'),
   showsDefects: z.boolean().default(true),
   showsAssets: z.boolean().default(true),
   showsRoadNames: z.boolean().default(true),

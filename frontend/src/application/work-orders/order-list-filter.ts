@@ -21,13 +21,15 @@ export const orderListFilterSchema = orderFilterSchema
   .omit({ unassigned: true, notClosedOnTime: true, defectId: true })
   .extend({
     due: z.enum(DUE_CHOICES).optional(),
+    view: z.enum(['list', 'map']).optional(),
+    sort: z.enum(['due', 'nearest']).optional(),
     assigneeId: idSchema.or(z.literal(NOBODY)).optional(),
   });
 export type OrderListFilter = z.infer<typeof orderListFilterSchema>;
 
 /** The API's filter for the user's choices. */
 export function toOrderFilter(
-  { due, dueFrom, dueTo, assigneeId, ...filter }: OrderListFilter,
+  { due, dueFrom, dueTo, assigneeId, view, sort, ...filter }: OrderListFilter,
   today: string,
 ): OrderFilter {
   const dueRanges = {
@@ -39,6 +41,8 @@ export function toOrderFilter(
   return {
     // A finished order is neither overdue nor due, unless the user asks for it by status.
     ...(due && due !== 'dates' && { status: [...OPEN_ORDER_STATUSES] }),
+    // Nor is it anywhere to go.
+    ...((view === 'map' || sort === 'nearest') && { status: [...OPEN_ORDER_STATUSES] }),
     ...filter,
     ...(assigneeId === NOBODY ? { unassigned: true } : { assigneeId }),
     ...(due && dueRanges[due]),

@@ -16,6 +16,7 @@ import { CreateOrderButton } from '../inspections/CreateOrderButton';
 import { ResultTag } from '../inspections/ResultTag';
 import { AssetIcon } from '../map/MapIcon';
 import { MiniMap } from '../map/MiniMap';
+import { PlaceActions } from '../map/PlaceActions';
 import { UnsentNotice } from '../outbox/UnsentNotice';
 import {
   AppText,
@@ -119,6 +120,10 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
             onPress={() =>
               router.dismissTo({ pathname: '/map', params: { lat, lng, assetId: id } })
             }
+          />
+          <PlaceActions
+            place={asset}
+            title={[typeName, name, asset.externalId].filter(Boolean).join(' · ')}
           />
           <AssetProperties asset={asset} properties={detail?.properties} />
           <Capitals role="heading" aria-level={2} style={{ paddingTop: 8 }}>

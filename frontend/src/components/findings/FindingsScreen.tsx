@@ -21,7 +21,7 @@ import { activeFilters } from './active-filters';
 import { FindingsFilterSheet } from './FindingsFilterSheet';
 import { FindingsOverlay } from './FindingsOverlay';
 import { PartialListNotice } from './PartialListNotice';
-import { PositionNotice } from './PositionNotice';
+import { PositionNotice } from '../capture/PositionNotice';
 import { useListHold } from './use-list-hold';
 
 const DISTANCE_STEP_M = 20;

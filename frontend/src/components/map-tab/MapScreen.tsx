@@ -18,10 +18,11 @@ import { ZoomButtons } from '../map/ZoomButtons';
 import { LayersSheet } from './LayersSheet';
 import { MapPanel, SIDE_PANEL_WIDTH } from './MapPanel';
 import { MapTopBar } from './MapTopBar';
-import { useMyPositionSource, RecenterButton } from './MyPosition';
+import { RecenterButton, useMyPositionSource } from './MyPosition';
 import { useDefectsMode } from './use-defects-mode';
 import { useFleetMode } from './use-fleet-mode';
 import { useMapLink } from './use-map-link';
+import { useOrdersOver } from './use-orders-over';
 
 /** Room for the base map's logo, which must stay in sight. */
 const ATTRIBUTION_ROOM = Platform.OS === 'web' ? 6 : 32;
@@ -47,12 +48,12 @@ export function MapScreen(): ReactElement {
   const start = useStartCamera();
   const defects = useDefectsMode({ isActive: !isFleet, map, view, start, linked: link.pinned });
   const fleet = useFleetMode({ isActive: isFleet, map, vehicleId: link.vehicleId });
-  const mode = isFleet ? fleet : defects;
+  const mode = useOrdersOver(isFleet ? fleet : defects, map);
   const myPosition = useMyPositionSource();
   // The defect sources stay mounted, and empty, under the fleet: a phone draws what is added later on top.
   const sources = useMemo(
-    () => [myPosition, ...defects.sources, ...(isFleet ? fleet.sources : [])],
-    [myPosition, defects.sources, fleet.sources, isFleet],
+    () => [myPosition, ...defects.sources, mode.source, ...(isFleet ? fleet.sources : [])],
+    [myPosition, defects.sources, mode.source, fleet.sources, isFleet],
   );
   const rememberCamera = useCallback(
     ({ camera }: MapView) => changeSettings({ camera }),

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { nextUnderThumb } from '@/src/application/map/hit-test';
 import type { MapSource } from '@/src/application/map/map-source';
 import { cameraAbovePanel, isBehindPanel } from '@/src/application/map/selection';
 import { usePicked, useVehicles } from '@/src/hooks/fleet/use-live-list';
@@ -117,10 +118,7 @@ export function useFleetMode({ isActive, map, vehicleId }: FleetModeOptions): Ma
     legend: <FleetLegend />,
     onPress({ point, features }) {
       const ids: string[] = features.flatMap(({ properties }) => properties?.vehicleId ?? []);
-      // Vehicles parked together lie under one thumb, so each tap takes the next of them.
-      const id = ids.includes(selectedId ?? '')
-        ? ids.sort()[(ids.indexOf(selectedId ?? '') + 1) % ids.length]
-        : ids[0];
+      const id = nextUnderThumb(ids, selectedId);
       setSelection(id ? { id, isFollowing: false } : null);
       const view = map.current?.view();
       if (id && view && isBehindPanel(point, view))

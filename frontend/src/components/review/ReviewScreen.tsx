@@ -12,7 +12,7 @@ import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { haptics } from '@/src/services/haptics';
 import { space } from '@/src/theme';
 import { DecisionButtons } from '../defects/DecisionButtons';
-import { PositionNotice } from '../findings/PositionNotice';
+import { PositionNotice } from '../capture/PositionNotice';
 import {
   AppText,
   Button,

@@ -1,8 +1,16 @@
-import { isOpenOrderStatus, isOverdue, type WorkOrder } from '@road-inspect/domain';
+import {
+  isOpenOrderStatus,
+  isOverdue,
+  placeOfOrder,
+  type LatLng,
+  type WorkOrder,
+} from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { directionText } from '@/src/hooks/defects/use-defect-words';
+import { useFormat } from '@/src/hooks/use-format';
 import { useAccount } from '@/src/hooks/use-session';
 import { useDueText } from '@/src/hooks/work-orders/use-due-text';
 import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
@@ -77,8 +85,15 @@ export function OrderHeadline({
   );
 }
 
-export function OrderCard({ order, today }: OrderProps): ReactNode {
+/** With `origin`, an open order also says how far away it is. */
+export function OrderCard({
+  order,
+  today,
+  origin = null,
+}: OrderProps & { origin?: LatLng | null }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const place = placeOfOrder(order);
   const { unsent, status } = useUnsentMilestones(order);
   return (
     <Card
@@ -87,7 +102,13 @@ export function OrderCard({ order, today }: OrderProps): ReactNode {
       onPress={() => openOrder(order.id)}
       testID={`order-card-${order.number}`}
     >
-      <OrderHeadline order={order} />
+      <OrderHeadline order={order}>
+        {origin && place && isOpenOrderStatus(status) && (
+          <AppText variant="caption" tone="secondary" tabular>
+            {directionText(t, format, origin, place)}
+          </AppText>
+        )}
+      </OrderHeadline>
       <Row wrap spread>
         <Row wrap gap={6} style={styles.shrinks}>
           <OrderStatusTag status={status} />

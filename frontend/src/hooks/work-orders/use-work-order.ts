@@ -20,10 +20,10 @@ import { useRecordList, type RecordList } from '../use-records';
 import { useAccount, useSession } from '../use-session';
 
 /** While the server has not answered, the orders that the phone holds are shown, if any match. */
-export function useOrderList(filter: OrderFilter): RecordList<WorkOrder> {
+export function useOrderList(filter: OrderFilter, isWanted = true): RecordList<WorkOrder> {
   const records = orderRecords(useSession());
   const { user } = useAccount();
-  const list = useRecordList(orderRecords, filter);
+  const list = useRecordList(orderRecords, filter, { isWanted });
   const { data, isError } = list.query;
   // Selected again, since an order's exact number finds that order alone.
   const items = selectOrders(list.items ?? (isError ? [] : records.select(filter)), filter, user);

@@ -1,4 +1,4 @@
-import { bearingDegrees, type Defect } from '@road-inspect/domain';
+import { bearingDegrees, coordinatesText, type Defect } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { directionText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { MiniMap } from '../../map/MiniMap';
+import { PlaceActions } from '../../map/PlaceActions';
 import { AppText, Column, Icon, Row, Section } from '../../ui';
 
 const DISTANCE_STEP_M = 3;
@@ -46,9 +47,15 @@ export function DefectPlace({ defect }: { defect: Defect }): ReactNode {
       <Column gap={2}>
         <Direction defect={defect} />
         <AppText variant="small" tone="muted" tabular selectable>
-          {[`${lat.toFixed(5)}, ${lng.toFixed(5)}`, precision].filter(Boolean).join(' · ')}
+          {[coordinatesText(defect), precision].filter(Boolean).join(' · ')}
         </AppText>
       </Column>
+      <PlaceActions
+        place={defect}
+        title={[t(`terms.defectType.${defect.type}`), defect.number && `#${defect.number}`]
+          .filter(Boolean)
+          .join(' ')}
+      />
     </Section>
   );
 }

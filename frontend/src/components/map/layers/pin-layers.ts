@@ -46,11 +46,12 @@ export function teardropLayer(id: string, size = 1): MapLayer {
   };
 }
 
-function countCharacterLayer(theme: Theme, index: number): MapLayer {
-  return {
-    id: `cluster-count-${index}`,
+/** Spells each feature's `label` from images, which need no font. */
+export function countLayers(theme: Theme, prefix: string, filter: Expression): MapLayer[] {
+  return [0, 1, 2, 3].map((index) => ({
+    id: `${prefix}-${index}`,
     type: 'symbol',
-    filter: ['all', IS_CLUSTER, ['>', LABEL_LENGTH, index]],
+    filter: ['all', filter, ['>', LABEL_LENGTH, index]],
     layout: {
       ...ALWAYS_SHOWN,
       'icon-image': [
@@ -63,7 +64,7 @@ function countCharacterLayer(theme: Theme, index: number): MapLayer {
         [(index - (length - 1) / 2) * CHARACTER_WIDTH, 0],
       ]),
     },
-  };
+  }));
 }
 
 export function defectLayers(theme: Theme): MapLayer[] {
@@ -108,7 +109,7 @@ export function defectLayers(theme: Theme): MapLayer[] {
         'circle-stroke-width': theme.isDark ? 2 : 3.2,
       },
     },
-    ...[0, 1, 2, 3].map((index) => countCharacterLayer(theme, index)),
+    ...countLayers(theme, 'cluster-count', IS_CLUSTER),
     {
       id: 'cluster-severities',
       type: 'symbol',

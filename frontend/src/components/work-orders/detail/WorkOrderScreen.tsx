@@ -20,6 +20,7 @@ import { ArrivalNotice } from './ArrivalNotice';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { CancelOrReopen } from './CancelOrReopen';
 import { CrewActions } from './CrewActions';
+import { OrderDirections } from './OrderDirections';
 import { OrderFacts } from './OrderFacts';
 import { OrderSiteCard } from './OrderSiteCard';
 import { OrderTimeline } from './OrderTimeline';
@@ -61,6 +62,7 @@ function OrderDetail({ order, query }: { order: WorkOrder; query: ListQuery }): 
       {status === 'done' && (
         <BeforeAndAfter order={order} milestones={timeline.milestones} unsent={unsent} />
       )}
+      <OrderDirections order={order} />
       <OrderFacts
         order={order}
         status={status}

@@ -1,4 +1,4 @@
-import type { OrderScope, WorkOrder } from '@road-inspect/domain';
+import type { WorkOrder } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,31 +6,35 @@ import { StyleSheet } from 'react-native';
 import {
   groupOfOrder,
   orderListFilterSchema,
-  toOrderFilter,
   type OrderGroup,
   type OrderListFilter,
 } from '@/src/application/work-orders/order-list-filter';
 import { totalValues } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useOrgDate } from '@/src/hooks/use-org-date';
+import { useRoughPosition } from '@/src/hooks/use-position';
 import { useAccount, useMay } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
-import { useOrderList } from '@/src/hooks/work-orders/use-work-order';
+import { useListedOrders } from '@/src/hooks/work-orders/use-listed-orders';
+import { MOST_ORDERS_AT_ONCE } from '@/src/hooks/work-orders/use-whole-order-list';
 import { space } from '@/src/theme';
 import {
   Button,
   Capitals,
   Column,
+  DataAge,
   EmptyState,
-  FilterChips,
-  IconButton,
   ListPage,
-  Row,
-  SearchField,
-  Segmented,
+  Notice,
+  PageFrame,
+  PageHeading,
+  QueryFallback,
+  useColumn,
 } from '../../ui';
+import { OrdersMap } from '../map/OrdersMap';
 import { OrderCard } from '../OrderCard';
 import { OrderFilterSheet } from './OrderFilterSheet';
+import { OrderListControls } from './OrderListControls';
 import { useActiveOrderFilters } from './use-order-filters';
 
 type ListEntry = OrderGroup | WorkOrder;
@@ -44,11 +48,7 @@ function withHeadings(orders: readonly WorkOrder[], today: string): ListEntry[] 
   });
 }
 
-/** The whole organization is reached from the Dashboard, and shows as a filter. */
-const SEGMENTS = [
-  { value: 'mine', icon: 'user' },
-  { value: 'team', icon: 'users' },
-] as const;
+const DISTANCE_STEP_M = 20;
 
 // Rows change places as orders change, so the list holds its offset and not its first row.
 const LIST_PROPS = {
@@ -64,9 +64,11 @@ export function WorkOrdersScreen(): ReactNode {
   const today = useOrgDate();
   const { filter: linked, setFilter, change, search } = useUrlFilter(orderListFilterSchema);
   const filter: OrderListFilter = { scope: mayPlan ? 'team' : 'mine', ...linked };
-  const { scope, q } = filter;
+  const { scope, q, view, sort } = filter;
+  const origin = useRoughPosition(DISTANCE_STEP_M);
+  const column = useColumn();
   const [isFiltering, setFiltering] = useState(false);
-  const { query, items: orders, count } = useOrderList(toOrderFilter(filter, today));
+  const { query, items: orders, count, isCutShort, isByDistance } = useListedOrders(filter, today);
   const active = useActiveOrderFilters(filter);
   const filterCount = active.filter(({ id }) => id !== 'scope').length;
   const openPlanning = { label: t('planning.open'), onPress: () => router.push('/planning') };
@@ -78,7 +80,10 @@ export function WorkOrdersScreen(): ReactNode {
           icon="search"
           title={t('orders.empty.noMatch')}
           hint={t('orders.empty.noMatchHint')}
-          action={{ label: t('common.clearFilters'), onPress: () => setFilter({ scope }) }}
+          action={{
+            label: t('common.clearFilters'),
+            onPress: () => setFilter({ scope, view, sort }),
+          }}
           testID="orders-no-match"
         />
       );
@@ -113,77 +118,86 @@ export function WorkOrdersScreen(): ReactNode {
         {t(`orders.group.${entry}`)}
       </Capitals>
     ) : (
-      <OrderCard order={entry} today={today} />
+      <OrderCard order={entry} today={today} origin={origin} />
     );
 
+  const shortcut =
+    mayPlan && scope !== 'mine'
+      ? {
+          ...openPlanning,
+          icon: 'layers' as const,
+          label: t('planning.short'),
+          accessibilityLabel: openPlanning.label,
+          testID: 'orders-planning',
+        }
+      : {
+          icon: 'navigation' as const,
+          label: t('crew.run.short'),
+          onPress: () => router.push('/run'),
+          testID: 'orders-run',
+        };
+  const heading = {
+    eyebrow: user.teamName,
+    title: t('common.tabs.work-orders'),
+    subtitle: count ? t('orders.total', totalValues(format, count)) : '…',
+    trailing: <Button compact kind="tinted" tone="action" {...shortcut} />,
+  };
+  const controls = (
+    <>
+      <OrderListControls
+        {...{ filter, setFilter, change, search, active, filterCount }}
+        onOpenFilters={() => setFiltering(true)}
+      />
+      {isCutShort && (
+        <Notice
+          tone="warning"
+          icon="filter"
+          message={t('crew.cutShort', { total: format.number(MOST_ORDERS_AT_ONCE) })}
+        />
+      )}
+    </>
+  );
+  const sheet = isFiltering && (
+    <OrderFilterSheet
+      filter={filter}
+      onChange={change}
+      onClear={() => setFilter({ scope, q, view, sort })}
+      onClose={() => setFiltering(false)}
+    />
+  );
+
+  if (view === 'map')
+    return (
+      <PageFrame testID="orders">
+        <Column gap={space.md} style={[styles.mapHeader, column]}>
+          <PageHeading {...heading} />
+          {controls}
+          <DataAge query={query} />
+          {!orders ? <QueryFallback query={query} /> : orders.length === 0 && emptyList()}
+        </Column>
+        {orders && orders.length > 0 && (
+          <OrdersMap orders={orders} filterKey={JSON.stringify([filter, query.isSuccess])} />
+        )}
+        {sheet}
+      </PageFrame>
+    );
   return (
     <ListPage
       testID="orders"
-      heading={{
-        eyebrow: user.teamName,
-        title: t('common.tabs.work-orders'),
-        subtitle: count ? t('orders.total', totalValues(format, count)) : '…',
-        trailing: mayPlan && (
-          <Button
-            compact
-            kind="tinted"
-            tone="action"
-            icon="layers"
-            label={t('planning.short')}
-            accessibilityLabel={openPlanning.label}
-            onPress={openPlanning.onPress}
-            testID="orders-planning"
-          />
-        ),
-      }}
+      heading={heading}
       query={query}
-      items={orders && withHeadings(orders, today)}
+      items={orders && (isByDistance ? orders : withHeadings(orders, today))}
       keyOf={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       renderItem={renderEntry}
       listProps={LIST_PROPS}
       empty={emptyList()}
-      controls={
-        <Column gap={10}>
-          <Segmented<OrderScope>
-            label={t('orders.scope.label')}
-            choices={SEGMENTS.map((segment) => ({
-              ...segment,
-              label: t(`orders.scope.${segment.value}`),
-            }))}
-            value={scope ?? 'team'}
-            onChange={(chosen) =>
-              change({ scope: chosen, teamId: undefined, assigneeId: undefined })
-            }
-            testID="orders-scope"
-          />
-          <Row>
-            <Column fill>
-              <SearchField label={t('orders.search')} {...search} testID="orders-search" />
-            </Column>
-            <IconButton
-              icon="sliders"
-              label={t('common.filters')}
-              count={filterCount}
-              isActive={filterCount > 0}
-              onPress={() => setFiltering(true)}
-              testID="orders-filters"
-            />
-          </Row>
-          <FilterChips active={active} onChange={setFilter} testID="orders-chip" />
-        </Column>
-      }
-      overlay={
-        isFiltering && (
-          <OrderFilterSheet
-            filter={filter}
-            onChange={change}
-            onClear={() => setFilter({ scope, q })}
-            onClose={() => setFiltering(false)}
-          />
-        )
-      }
+      controls={controls}
+      overlay={sheet}
     />
   );
 }
 
-const styles = StyleSheet.create({ group: { paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  group: { paddingTop: space.sm },
+  mapHeader: { paddingTop: 12, paddingBottom: space.md, paddingHorizontal: space.lg },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePosition } from '@/src/hooks/use-position';
-import { SettingsButton } from '../capture/SettingsButton';
+import { SettingsButton } from './SettingsButton';
 import { Notice } from '../ui';
 
 /** Asks for the user's position, and says why distance is being left out until there is one. */

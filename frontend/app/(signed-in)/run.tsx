@@ -1,0 +1,1 @@
+export { RunScreen as default } from '@/src/components/work-orders/run/RunScreen';

@@ -1,0 +1,55 @@
+import { Linking, Platform, Share } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { FAKE_CENTRE } from '../fake/defect-records';
+import { at, seedStreet } from '../support/map-steps';
+import { openApp, tap, wait } from '../support/open-app';
+import { issue, listedNumbers, validated } from '../support/order-steps';
+import { phone } from '../support/test-phone';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
+
+test("Navigate opens the phone's maps app, or gives the coordinates, and Share names the thing", async () => {
+  const { stop } = seedStreet();
+  const openURL = jest
+    .spyOn(Linking, 'openURL')
+    .mockResolvedValueOnce(true)
+    .mockRejectedValueOnce(new Error('No app'));
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openApp({ as: 'inspector', url: `/assets/${stop.id}` });
+  await tap('place-navigate');
+  const point = `${stop.lat.toFixed(6)},${stop.lng.toFixed(6)}`;
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${point}` : `geo:${point}?q=${point}`,
+  );
+  await tap('place-navigate');
+  const coordinates = `${stop.lat.toFixed(5)}, ${stop.lng.toFixed(5)}`;
+  expect(
+    screen.getByText(`No maps app could be opened. The place is at ${coordinates}.`),
+  ).toBeOnTheScreen();
+  await tap('place-share');
+  expect(share.mock.lastCall![0].message).toMatch(
+    new RegExp(`^Bus stop · Kamara.*${coordinates}$`, 's'),
+  );
+});
+
+test('Share on a defect gives its number, street and coordinates', async () => {
+  const { id, number } = validated({ lat: 40.5, lng: 22.25, nearName: 'Aristotelous' });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openApp({ as: 'operations', url: `/defects/${id}` });
+  await tap('place-share');
+  expect(share.mock.lastCall![0].message).toMatch(
+    new RegExp(`${number}.*\nEgnatia, near Aristotelous\n40.50000, 22.25000$`),
+  );
+});
+
+test('Nearest finds an order that lies beyond the first page', async () => {
+  phone.gps.moveTo(FAKE_CENTRE);
+  for (let index = 0; index < 205; index++)
+    issue({ defectId: validated(at(5000 - 20 * index, 0)).id });
+  await openApp({ as: 'engineer', url: '/work-orders' });
+  await tap('orders-nearest');
+  await wait();
+  await wait();
+  expect(listedNumbers().slice(0, 2)).toEqual([205, 204]);
+});
