@@ -13,6 +13,11 @@ export const defectHandlers: Handlers<typeof defectEndpoints> = {
   getDefect: (services, { orgId }, { id }) => loadDefectDetail(services, orgId, id),
   listNearbyDefects,
   addDefectUpdate,
+  async createDefectRecord(...call) {
+    // The PDF library is large, and most runs of the server never need it.
+    const { makeDefectRecord } = await import('../application/defects/record/make-record');
+    return makeDefectRecord(...call);
+  },
   validateDefect: (services, caller, { id, ...correction }) =>
     reviewDefect(services, caller, id, { action: 'validated', ...correction }),
   rejectDefect: (services, caller, { id, reason }) =>

@@ -3,6 +3,7 @@ import {
   defectComparator,
   defectMatcher,
   defectScopeOf,
+  intervalsSchema,
   offsetByMetres,
   toTimestamp,
   type Defect,
@@ -19,6 +20,11 @@ import { networkOf } from '../support/network';
 import { startTestServer, TOWN_CENTRE } from '../support/test-server';
 
 const NOON = Date.parse('2026-08-27T09:00:00Z');
+const intervals = intervalsSchema.parse({
+  responseDays: { 5: 1, 3: Math.floor((Date.now() - NOON) / DAY_MS) + 30 },
+});
+const organization = { timeZone: 'Europe/Athens', intervals };
+const NOTES = ['Deep hole by the kerb', 'Λακκούβα στη στάση', ''];
 const at = (eastM: number, northM: number) => offsetByMetres(TOWN_CENTRE, eastM, northM);
 
 async function idsOf(client: TestClient, query: DefectQuery, pages = 1, limit = 50) {
@@ -38,11 +44,11 @@ test(
   { timeout: 180_000 },
   async () => {
     const server = await startTestServer();
-    const org = await server.organization();
+    const org = await server.organization('roads.test', { intervals });
     // Enough rows that broad queries take the routes made for a large organization.
     const dice = fc.sample(fc.noBias(fc.nat(9999)), { seed: 7, numRuns: 16_000 * 7 });
     const roll = (sides: number) => dice.pop()! % sides;
-    const [roadId] = await networkOf(server, org).saveRoads({});
+    const [roadId] = await networkOf(server, org).saveRoads({ name: 'Kerb Lane 77' });
     const [repairId] = await org.seedDefects({ lat: -33.9, lng: 151.2 });
     const ids = await org.seedDefects(
       ...Array.from({ length: 16_000 }, (_, index) => ({
@@ -55,6 +61,10 @@ test(
         firstSeenAt: NOON - roll(60) * DAY_MS,
         roadId: index % 100 === 0 ? roadId : null,
         failedRepairOf: index % 70 === 0 ? repairId : null,
+        worsenedTo: index % 90 === 0 ? 5 : null,
+        note: index % 40 === 0 ? 'Cyclist fell, deep rut' : NOTES[index % 3],
+        reference: index % 50 === 0 ? `SR-${index / 50}` : null,
+        ...(index % 61 === 0 && { status: 'validated' as const, withdrawn: 'gone' as const }),
       })),
     );
     ids.push(repairId!);
@@ -80,6 +90,17 @@ test(
       { bounds: [0, 0, 1, 1], radiusM: 100 },
       { roadId },
       { failedRepair: true, status: ['pending'] },
+      { worsened: true, type: ['crack'] },
+      { withdrawn: true },
+      { pastResponse: true },
+      { pastResponse: true, severity: [1, 3], radiusM: 2000 },
+      { q: 'D-77' },
+      { q: '77' },
+      { q: 'deep CYCL', status: ['pending'] },
+      { q: 'lane' },
+      { q: 'kerb', severity: [2, 4] },
+      { q: 'λακκουβα', radiusM: 1500 },
+      { q: '%' },
     ];
     const far = [
       { lat: 37.98, lng: 23.72 },
@@ -99,15 +120,16 @@ test(
 
     for (const query of queries) {
       const expected = everything
-        .filter(defectMatcher(query, 'Europe/Athens'))
+        .filter(defectMatcher(query, organization, Date.now))
         .sort(defectComparator(query));
       const label = JSON.stringify(query);
       expect(await idsOf(org.inspector, query, 3, 40), label).toEqual(
         expected.slice(0, 120).map(({ id }) => id),
       );
+      const most = ['kerb', 'λακκουβα'].includes(query.q!) ? 100 : 10_000;
       expect(await org.inspector.call('listDefects', { ...query, limit: 1 }), label).toMatchObject({
-        total: Math.min(expected.length, 10_000),
-        totalIsExact: expected.length <= 10_000,
+        total: Math.min(expected.length, most),
+        totalIsExact: expected.length <= most,
       });
     }
 
@@ -120,9 +142,11 @@ test(
       orgId: org.id,
       query: dated,
       limits: [],
+      text: null,
+      lateBefore: null,
       ...defectScopeOf(dated, 'Europe/Athens'),
     };
-    const count = everything.filter(defectMatcher(dated, 'Europe/Athens')).length;
+    const count = everything.filter(defectMatcher(dated, organization, Date.now)).length;
     expect(await totalOf(search, 'place')).toBe(count);
     expect(await rowsOf(search, matches(search, 'place'))).toHaveLength(count);
   },

@@ -68,6 +68,14 @@ test('the demo is seeded once, is current a week later, and starts afresh when i
       JSON.stringify(filter),
     ).toBeGreaterThan(20);
 
+  for (const query of [{ worsened: true }, { pastResponse: true }, { q: 'CS-4' }])
+    expect((await engineer.call('listDefects', query)).total).toBeGreaterThan(0);
+  const { items: withdrawn } = await engineer.call('listDefects', { withdrawn: true });
+  expect(withdrawn.map((defect) => defect.withdrawn?.reason).sort()).toEqual([
+    'duplicate',
+    'gone',
+    'mistake',
+  ]);
   const [failed] = (await engineer.call('listDefects', { failedRepair: true, status: ['pending'] }))
     .items;
   const repaired = await engineer.call('getDefect', { id: failed!.failedRepairOf! });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { languageSchema } from './accounts';
 import {
   defectDetailSchema,
   defectFilterSchema,
@@ -19,6 +20,7 @@ import {
   noteSchema,
   pageOf,
   pageQuerySchema,
+  searchSchema,
   timestampSchema,
 } from './fields';
 import { ingestBatchOf, ingestReplySchema } from './ingest';
@@ -44,12 +46,20 @@ export const defectQuerySchema = defectFilterSchema.extend({
   streetId: idSchema.optional(),
   /** True keeps only defects seen again after a repair. */
   failedRepair: z.boolean().optional(),
+  /** A number, or the beginnings of words in the reference and note, or part of the street's name. */
+  q: searchSchema.optional(),
+  /** True keeps only defects that have `worsenedTo`. */
+  worsened: z.boolean().optional(),
+  /** True keeps only open defects that are past the organization's response time. */
+  pastResponse: z.boolean().optional(),
+  /** True keeps only withdrawn defects, and false none. When absent, asking for a status leaves them out. */
+  withdrawn: z.boolean().optional(),
   sort: z.enum(DEFECT_SORTS).optional(),
 });
 export type DefectQuery = z.infer<typeof defectQuerySchema>;
 
 const defectPageSchema = pageOf(defectSchema).extend({
-  /** Counted up to 10,000. Past that, `totalIsExact` is false. */
+  /** Counted up to 10,000, or to 100 in a very broad search. Past that, `totalIsExact` is false. */
   total: z.int(),
   totalIsExact: z.boolean(),
 });
@@ -91,6 +101,9 @@ export const findingsTodaySchema = z.object({
   /** For engineers. */
   severe: findingsPreviewSchema.nullable(),
   failedRepairs: findingsPreviewSchema.nullable(),
+  pastResponse: findingsPreviewSchema.nullish(),
+  /** For both. */
+  worsened: findingsPreviewSchema.nullish(),
   /** The caller's own work since midnight in the organization's time zone. */
   done: z.object({ validated: z.int(), rejected: z.int(), reported: z.int(), inspected: z.int() }),
 });
@@ -172,6 +185,15 @@ export const defectEndpoints = {
     params: z.object({ defectId: idSchema }),
     body: defectUpdateSchema,
     response: defectSchema,
+  },
+  createDefectRecord: {
+    method: 'POST',
+    path: '/defects/:id/record',
+    summary: 'All that is known of a defect as a PDF, to answer a claim',
+    access: 'use_reports',
+    params: byIdSchema,
+    body: z.object({ language: languageSchema.optional() }),
+    response: z.object({ fileUrl: z.string(), fileName: z.string() }),
   },
   ingestDetections: {
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defectFilterSchema, defectSchema } from './defect';
+import { defectFilterSchema, defectSchema, severitySchema } from './defect';
 import type { EndpointTable } from './endpoint';
 import { idSchema, latSchema, lngSchema } from './fields';
 import { assetSchema, roadClassSchema } from './network';
@@ -31,7 +31,7 @@ const defectPinSchema = defectSchema
     source: true,
     version: true,
   })
-  .extend({ hasOpenOrder: z.boolean() });
+  .extend({ hasOpenOrder: z.boolean(), worsenedTo: severitySchema.optional() });
 export type DefectPin = z.infer<typeof defectPinSchema>;
 
 const defectCountsSchema = z.object({

@@ -36,7 +36,8 @@ export function asMapFilter(filter: DefectFilter): DefectFilter {
 }
 
 export function pinOf(
-  defect: Omit<DefectPin, 'hasOpenOrder'> & Pick<Defect, 'openWorkOrderId'>,
+  defect: Omit<DefectPin, 'hasOpenOrder' | 'worsenedTo'> &
+    Pick<Defect, 'openWorkOrderId' | 'worsenedTo'>,
 ): DefectPin {
   const { id, lat, lng, type, severity, status, source, version, openWorkOrderId } = defect;
   return {
@@ -49,6 +50,7 @@ export function pinOf(
     source,
     version,
     hasOpenOrder: openWorkOrderId !== null,
+    ...(defect.worsenedTo && { worsenedTo: defect.worsenedTo }),
   };
 }
 

@@ -1,9 +1,12 @@
+import type { Organization } from '../contract/accounts';
 import { OPEN_DEFECT_STATUSES, type Defect } from '../contract/defect';
 import type { DefectQuery } from '../contract/defect-endpoints';
 import { problem } from '../contract/problem';
 import { distanceM, isWithinBounds, type Bounds, type LatLng } from '../geo/distance';
 import { addDays, startOfDateInZone } from '../time';
 import { matchesDefectFilter } from './defect-filter';
+import { defectSearchOf, matchesDefectSearch } from './defect-search';
+import { isPastResponse } from './response-times';
 
 export const NEARBY_RADIUS_M = 25;
 export const WAITING_RADIUS_M = 2000;
@@ -13,6 +16,8 @@ export const TODAY_QUERIES = {
   pending: { status: ['pending'], source: ['ai'], sort: 'severity' },
   severe: { status: ['pending'], source: ['ai'], severity: [4, 5], sort: 'severity' },
   failedRepairs: { status: [...OPEN_DEFECT_STATUSES], failedRepair: true },
+  worsened: { worsened: true },
+  pastResponse: { pastResponse: true, sort: 'severity' },
 } satisfies Record<string, DefectQuery>;
 
 /** A query's limits in time and space, in the form in which they are compared. */
@@ -60,8 +65,13 @@ export function defectScopeOf(query: DefectQuery, timeZone: string): DefectScope
 }
 
 /** The test that the server applies in SQL, for records that are already loaded. */
-export function defectMatcher(query: DefectQuery, timeZone: string): (defect: Defect) => boolean {
+export function defectMatcher(
+  query: DefectQuery,
+  { timeZone, intervals }: Pick<Organization, 'timeZone' | 'intervals'>,
+  now: () => number,
+): (defect: Defect) => boolean {
   const { seenFrom, seenTo, circle, bounds } = defectScopeOf(query, timeZone);
+  const search = defectSearchOf(query.q);
 
   return (defect) => {
     const seenAt = Date.parse(defect.lastSeenAt);
@@ -70,6 +80,9 @@ export function defectMatcher(query: DefectQuery, timeZone: string): (defect: De
       (query.roadId === undefined || defect.roadId === query.roadId) &&
       (query.streetId === undefined || defect.streetId === query.streetId) &&
       (!query.failedRepair || defect.failedRepairOf !== null) &&
+      (!query.worsened || defect.worsenedTo !== null) &&
+      (!query.pastResponse || isPastResponse(defect, intervals, now())) &&
+      (!search || matchesDefectSearch(defect, search)) &&
       seenAt >= (seenFrom ?? seenAt) &&
       seenAt <= (seenTo ?? seenAt) &&
       (!bounds || isWithinBounds(defect, bounds)) &&

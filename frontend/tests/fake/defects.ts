@@ -25,7 +25,7 @@ function list(
 ): DefectPage {
   const order = defectComparator(query);
   const all = [...defectsOf(backend).values()]
-    .filter(defectMatcher(query, backend.organization.timeZone))
+    .filter(defectMatcher(query, backend.organization, () => backend.now()))
     .sort(order);
   const rest = cursor ? all.filter((defect) => order(defect, JSON.parse(cursor)) > 0) : all;
   const items = rest.slice(0, limit);

@@ -58,7 +58,7 @@ test('whatever happens, a patched list is the top of what the server would list,
           isTotalKnown &&= !patched.needsRecount;
         }
         const truth = [...defectsOf(backend).values()]
-          .filter(defectMatcher(query, 'UTC'))
+          .filter(defectMatcher(query, backend.organization, Date.now))
           .sort(defectComparator(query));
         if (isTotalKnown) expect(pages[0]!.total).toBe(truth.length);
         // Paging on from here misses nothing.

@@ -10,7 +10,15 @@ const CHART_GAP = 24;
 
 // Each part draws from the height it is given and returns where it ends.
 
-function drawHeading(paper: Paper, { organization, title, period, scope }: ReportSheet): number {
+export function drawHeading(
+  paper: Paper,
+  {
+    organization,
+    title,
+    period,
+    scope,
+  }: Pick<ReportSheet, 'organization' | 'title' | 'period' | 'scope'>,
+): number {
   paper.rect(LEFT, TOP, 28, 3).fill(INK.accent);
   const box = { width: WIDTH };
   pen(paper, 'strong', 10, INK.muted).text(organization, LEFT, TOP + 14, box);
@@ -56,11 +64,11 @@ function drawCharts(paper: Paper, { charts, formatNumber }: ReportSheet, y: numb
   return Math.max(...charts.map((chart, at) => drawChart(chart, LEFT + at * step)));
 }
 
-function drawFooter(paper: Paper, sheet: ReportSheet, page: number, pages: number): void {
+export function drawFooter(paper: Paper, title: string, pageLabel: string): void {
   const y = BOTTOM + 20;
   pen(paper, 'regular', 8, INK.muted)
-    .text(`${sheet.title} · ${sheet.period}`, LEFT, y, { lineBreak: false })
-    .text(sheet.pageLabel(page, pages), LEFT, y, { width: WIDTH, align: 'right' });
+    .text(title, LEFT, y, { lineBreak: false })
+    .text(pageLabel, LEFT, y, { width: WIDTH, align: 'right' });
 }
 
 /** An A4 PDF. `giveWay` is awaited every few milliseconds of work. */
@@ -79,7 +87,7 @@ export async function renderReport(
   const pages = paper.bufferedPageRange().count;
   for (let page = 1; page <= pages; page += 1) {
     paper.switchToPage(page - 1);
-    drawFooter(paper, sheet, page, pages);
+    drawFooter(paper, `${sheet.title} · ${sheet.period}`, sheet.pageLabel(page, pages));
     await giveWay();
   }
   paper.end();

@@ -8,10 +8,10 @@ import {
   type DefectUpdate,
   type ParsedInputOf,
   type UpdateEffect,
+  type User,
 } from '@road-inspect/domain';
 import type { Transaction } from '../../adapters/database/database';
 import type { DefectRow } from '../../adapters/database/tables/defects';
-import type { Caller } from '../accounts/callers';
 import { requireOwnPhotos, storedPhotosOf } from '../media/photos';
 import { loadRoadLocator } from '../network/road-locator';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
@@ -103,7 +103,7 @@ async function amend(
 
 export async function addDefectUpdate(
   services: Services,
-  { orgId, user }: Caller,
+  { orgId, user }: { orgId: string; user: Pick<User, 'id' | 'role'> },
   request: ParsedInputOf<'addDefectUpdate'>,
 ): Promise<Defect> {
   const { defectId, ...update } = request;

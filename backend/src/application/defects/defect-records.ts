@@ -29,6 +29,7 @@ export async function loadDefects(
       facet: _facet,
       requestHash: _requestHash,
       resolvedAt: _resolvedAt,
+      searchWords: _searchWords,
       ratedAt: _ratedAt,
       reportedAt: _reportedAt,
       withdrawnBy: _withdrawnBy,

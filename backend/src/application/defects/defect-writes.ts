@@ -1,4 +1,4 @@
-import { mortonOf, NEW_DEFECT, type LatLng } from '@road-inspect/domain';
+import { mortonOf, NEW_DEFECT, searchWordsOf, type LatLng } from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
@@ -8,6 +8,7 @@ import { takeNumbers } from '../counters';
 import { announceDefects } from './announce-defects';
 import { updateCounts, type CountedDefect } from './counts';
 import { facetOf } from './facets';
+import { updateSearchWords } from './search-words';
 
 // Every write to the defects table goes through this file, which also updates the counts and announces the change.
 
@@ -40,6 +41,7 @@ export function toDefectRow(
     ...defect,
     orgId,
     number,
+    searchWords: searchWordsOf(defect),
     morton: mortonOf(defect),
     facet: facetOf(defect),
     version: 1,
@@ -67,6 +69,7 @@ export async function insertDefects(
   let next = unnumbered > 0 ? await takeDefectNumbers(transaction, orgId, unnumbered) : 0;
   const rows = defects.map((defect) => toDefectRow(orgId, defect, defect.number || next++, now));
   await insertMany(transaction.db, 'defects', rows);
+  await updateSearchWords(transaction.db, [], rows);
   await transaction.lock(orgId);
   await updateCounts(transaction.db, orgId, [], rows);
   await announceDefects(transaction, orgId, rows);
@@ -98,6 +101,7 @@ export async function updateDefect(
     .updateTable('defects')
     .set({
       ...patch,
+      searchWords: searchWordsOf({ ...before, ...patch }),
       morton: mortonOf({ ...before, ...patch }),
       facet: facetOf({ ...before, ...patch }),
       updatedAt: now,
@@ -107,6 +111,7 @@ export async function updateDefect(
     .where('version', '=', before.version)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await updateSearchWords(transaction.db, [before], [after]);
   await updateCounts(transaction.db, before.orgId, [before], [after]);
   await announceDefects(transaction, before.orgId, [after], [before]);
   return after;
@@ -185,6 +190,7 @@ export async function deleteDefects(
     await db.deleteFrom('defectHistory').where('defectId', 'in', ownIds).execute();
     await db.deleteFrom('sightings').where('defectId', 'in', ownIds).execute();
     await db.deleteFrom('defects').where('id', 'in', ownIds).execute();
+    await updateSearchWords(db, own, []);
     await updateCounts(transaction.db, orgId, own, []);
   }
 }

@@ -43,6 +43,8 @@ export function facetOf({ status, severity, type, source, withdrawn }: DefectTra
   );
 }
 
+export const SEVERITY_OF_FACET = '((facet >> 7) & 7)';
+
 /** Only an open defect can be withdrawn, and its status then stays as it is. */
 const STATES = [
   ...DEFECT_STATUSES.map((status) => ({ status })),

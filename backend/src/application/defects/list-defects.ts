@@ -6,7 +6,6 @@ import {
   type ParsedInputOf,
 } from '@road-inspect/domain';
 import type { Caller } from '../accounts/callers';
-import { cappedTotal } from '../cursor';
 import type { Services } from '../services';
 import { loadDefect, loadDefects } from './defect-records';
 import { findDefects } from './search';
@@ -19,13 +18,15 @@ export async function listDefects(
   request: ParsedInputOf<'listDefects'>,
   exceptId?: string,
 ): Promise<DefectPage> {
-  const found = await findDefects(services.database, organization, request, exceptId);
+  const found = await findDefects(
+    services.database,
+    organization,
+    request,
+    services.now(),
+    exceptId,
+  );
   const ids = found.items.map(({ id }) => id);
-  return {
-    items: await loadDefects(services, orgId, ids),
-    nextCursor: found.nextCursor,
-    ...cappedTotal(found.total),
-  };
+  return { ...found, items: await loadDefects(services, orgId, ids) };
 }
 
 export async function listNearbyDefects(

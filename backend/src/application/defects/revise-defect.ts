@@ -77,8 +77,9 @@ export async function changeDefect(
   now: number,
 ): Promise<DefectRow> {
   const after = await reviseDefect(transaction, before, patch, now);
+  const at = (entry.action === 'resolved' && after.resolvedAt) || now;
   await insertDefectHistory(transaction, [
-    { at: now, ...entry, defectId: after.id, version: after.version },
+    { at, ...entry, defectId: after.id, version: after.version },
   ]);
   return after;
 }

@@ -33,6 +33,7 @@ async function readPins(
       'source',
       'version',
       'openWorkOrderId',
+      'worsenedTo',
     ])
     .where('orgId', '=', orgId)
     .where('facet', 'in', facets)

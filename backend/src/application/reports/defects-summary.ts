@@ -32,6 +32,7 @@ function firstSeenAfter(
     .select(['defects.id', 'roads.name as roadName'])
     .select(COLUMNS.map((column) => `defects.${column}` as const))
     .where('defects.orgId', '=', orgId)
+    .where('withdrawn', 'is', null)
     .where(
       last
         ? sql<boolean>`(first_seen_at, defects.id) > (${last.firstSeenAt}, ${last.id})`

@@ -88,11 +88,13 @@ export async function findingsToday(
 ): Promise<FindingsToday | null> {
   if (!may(caller.user.role, 'review_defect')) return null;
   const isEngineer = caller.user.role === 'engineer';
-  const [waiting, severe, failedRepairs, done] = await Promise.all([
+  const [waiting, severe, failedRepairs, pastResponse, worsened, done] = await Promise.all([
     isEngineer ? null : waitingFor(services, caller, position),
     isEngineer ? preview(services, caller, TODAY_QUERIES.severe) : null,
     isEngineer ? preview(services, caller, TODAY_QUERIES.failedRepairs) : null,
+    isEngineer ? preview(services, caller, TODAY_QUERIES.pastResponse) : null,
+    preview(services, caller, TODAY_QUERIES.worsened),
     doneToday(services, caller),
   ]);
-  return { waiting, severe, failedRepairs, done };
+  return { waiting, severe, failedRepairs, pastResponse, worsened, done };
 }

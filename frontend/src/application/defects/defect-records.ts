@@ -17,13 +17,16 @@ export const defectRecords = defineRecords<Defect, DefectQuery, DefectDetail>({
   // A drive leaves many lists around the user behind.
   listKey: defineKey('defects', ({ lat }) => (lat === undefined ? 'essential' : 'recent')),
   list: (api, query, options) => api.listDefects(query, options),
-  rules: (query, { organization }) => ({
-    matches: defectMatcher(query, organization.timeZone),
+  rules: (query, { organization }, now) => ({
+    matches: defectMatcher(query, organization, now),
     compare: defectComparator(query),
     isFixed: !(
       query.status?.length ||
       query.type?.length ||
       query.severity?.length ||
+      query.worsened ||
+      query.pastResponse ||
+      query.withdrawn !== undefined ||
       query.from ||
       query.to
     ),
@@ -34,8 +37,11 @@ export const defectRecords = defineRecords<Defect, DefectQuery, DefectDetail>({
     hasMore: true,
   },
   otherCopies(client) {
-    const { waiting, severe, failedRepairs } = client.getQueryData(todayKey())?.findings ?? {};
+    const { waiting, severe, failedRepairs, worsened, pastResponse } =
+      client.getQueryData(todayKey())?.findings ?? {};
     const ofMyOrders = client.getQueryData(mySitesKey())?.map(({ defect }) => defect) ?? [];
-    return [waiting, severe, failedRepairs].flatMap((card) => card?.items ?? []).concat(ofMyOrders);
+    return [waiting, severe, failedRepairs, worsened, pastResponse]
+      .flatMap((card) => card?.items ?? [])
+      .concat(ofMyOrders);
   },
 });

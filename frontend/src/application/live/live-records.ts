@@ -42,7 +42,7 @@ export interface RecordKind<Item, Filter, Detail = Item> {
     query: Filter & { cursor?: string | undefined; limit?: number },
     options?: CallOptions,
   ): Promise<CountedPage<Item>>;
-  rules(filter: Filter, account: Account): ListRules<Item>;
+  rules(filter: Filter, account: Account, now: () => number): ListRules<Item>;
   detail?: {
     key: KeyFactory<Detail, [id: string]>;
     get(api: Api, id: string, options: CallOptions): Promise<Detail>;
@@ -131,7 +131,7 @@ export class LiveRecords<Item extends Versioned, Filter, Detail extends Item = I
   }
 
   rulesOf(filter: Filter): ListRules<Item> {
-    return this.kind.rules(filter, this.session.account.getState());
+    return this.kind.rules(filter, this.session.account.getState(), this.session.now);
   }
 
   /**

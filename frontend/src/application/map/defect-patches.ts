@@ -42,6 +42,8 @@ export function cellPatch(recount: Recount, filter: DefectFilter): TilePatch<Def
     traits && matchesDefectFilter(traits, filter) ? traits : null;
   const [leaving, joining] = [ifShown(recount.before), ifShown(recount.after)];
   return (content, tile) => {
+    // The defect's own event reaches only the tile that its pin has moved to.
+    if (leaving && !recount.after && content.pins.length > 0) return null;
     if (revision <= (content.revision ?? Infinity) || !(leaving || joining)) return content;
     const index = cellIndexOf(tile, toWorld(recount));
     const at = content.cells.findIndex((cell) => cell.index === index);

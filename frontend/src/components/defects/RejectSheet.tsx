@@ -59,7 +59,7 @@ export function RejectSheet({ isOpen, onReject, onClose }: RejectSheetProps): Re
           <LinkRow
             key={preset}
             icon={PRESET_ICONS[preset]}
-            title={t(`defects.reason.${preset}`)}
+            title={t(`terms.rejectReason.${preset}`)}
             trailing={null}
             onPress={() => onReject(preset)}
             testID={`reject-${preset}`}

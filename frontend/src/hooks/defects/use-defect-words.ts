@@ -24,7 +24,7 @@ export function roadText(
 
 export function reasonText(t: TFunction, reason: string): string {
   const preset = REJECT_PRESETS.find((code) => code === reason);
-  return preset ? t(`defects.reason.${preset}`) : reason;
+  return preset ? t(`terms.rejectReason.${preset}`) : reason;
 }
 
 /** Such as "120 m north-east". */

@@ -1,5 +1,8 @@
+import { searchWordsOf } from '@road-inspect/domain';
 import { sql, type ColumnDataType } from 'kysely';
+import { batchesOf } from '../batches';
 import type { Engine, Queries } from '../database';
+import { insertMany } from '../insert-many';
 import { idType, primary, required } from './columns';
 
 async function addColumns(db: Queries, engine: Engine): Promise<void> {
@@ -8,6 +11,7 @@ async function addColumns(db: Queries, engine: Engine): Promise<void> {
     defects: {
       number: 'integer',
       reference: 'text',
+      searchWords: 'text',
       worsenedTo: 'integer',
       ratedAt: 'bigint',
       reportedAt: 'bigint',
@@ -53,10 +57,52 @@ async function listUnderratedDefects(db: Queries, engine: Engine): Promise<void>
   );
 }
 
+/** It uses the product's `searchWordsOf`, since stored words must agree with how searches split theirs. */
+async function indexNotes(db: Queries, engine: Engine): Promise<void> {
+  const word = sql.raw(engine === 'postgres' ? 'text collate "C"' : 'text');
+  await sql`create table defect_words (org_id ${sql.raw(idType(engine))} not null, word ${word} not null,
+    number integer not null, primary key (org_id, word, number))
+    ${sql.raw(engine === 'sqlite' ? 'without rowid' : '')}`.execute(db);
+  const noted = await db
+    .selectFrom('defects')
+    .select(['orgId', 'number', 'note'])
+    .where('note', '<>', '')
+    .execute();
+  for (const batch of batchesOf(noted)) {
+    const rows = batch.map((row) => ({ ...row, searchWords: searchWordsOf(row) }));
+    const values = rows.map(
+      ({ orgId, number, searchWords }) =>
+        sql`(cast(${orgId} as ${sql.raw(idType(engine))}), cast(${number} as integer), ${searchWords})`,
+    );
+    await sql`update defects set search_words = given.column3 from (values ${sql.join(values)}) as given
+      where org_id = given.column1 and number = given.column2`.execute(db);
+    await insertMany(
+      db,
+      'defectWords',
+      rows.flatMap(({ orgId, number, searchWords }) =>
+        (searchWords?.match(/\S+/g) ?? []).map((word) => ({ orgId, word, number })),
+      ),
+    );
+  }
+}
+
+async function indexNewFilters(db: Queries): Promise<void> {
+  const byTime = 'org_id, facet, last_seen_at, id, lat, lng';
+  for (const statement of [
+    'drop index defects_by_facet_and_time',
+    `create index defects_by_facet_and_time on defects (${byTime}, first_seen_at)`,
+    `create index defects_worsened on defects (${byTime}, worsened_to) where worsened_to is not null`,
+    'create index defects_to_search on defects (org_id, last_seen_at, id, facet, road_id, search_words)',
+  ])
+    await sql.raw(statement).execute(db);
+}
+
 export async function addDefectUpdates(db: Queries, engine: Engine): Promise<void> {
   await addColumns(db, engine);
   await numberDefects(db, engine);
   await listUnderratedDefects(db, engine);
+  await indexNotes(db, engine);
+  await indexNewFilters(db);
   await sql`create unique index defect_updates_by_id on defect_history (id) where id is not null`.execute(
     db,
   );

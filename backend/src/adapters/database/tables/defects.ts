@@ -15,6 +15,8 @@ export interface DefectRow {
   type: DefectType;
   severity: number;
   worsenedTo: number | null;
+  /** From `searchWordsOf`. */
+  searchWords: string | null;
   /** The time up to which a person's severity takes the sightings into account. */
   ratedAt: number | null;
   /** When it was reported or imported, kept once sightings may move `firstSeenAt`. */
@@ -111,6 +113,8 @@ export interface DefectTables {
   /** A defect's `scanId` names its newest scan; the earlier ones stay here. */
   scans: ScanRow;
   defects: DefectRow;
+  /** Each of a defect's search words. */
+  defectWords: { orgId: string; word: string; number: number };
   underratedDefects: { id: string };
   defectCounters: { orgId: string; lastNumber: number };
   defectHistory: DefectHistoryRow;

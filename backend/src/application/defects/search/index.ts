@@ -1,10 +1,14 @@
 import {
+  DAY_MS,
   DEFAULT_PAGE_ROWS,
   defectScopeOf,
+  defectSearchOf,
   distanceM,
   idSchema,
   mortonRangesCovering,
   severitySchema,
+  type DefectPage,
+  type Intervals,
   type LatLng,
   type Organization,
   type Page,
@@ -20,7 +24,8 @@ import { boundsOfCircle } from './great-circle';
 import { nearestFirst } from './nearest-first';
 import { newestFirst, worstFirst } from './newest-first';
 import { chooseIndex, matches, rowsOf, type IndexChoice, type Search } from './planner';
-import { totalOf } from './total';
+import { matchText } from './text';
+import { exactUpTo, totalOf } from './total';
 
 // The only way into this folder, which plans the queries behind lists of defects.
 //
@@ -28,7 +33,8 @@ import { totalOf } from './total';
 // million defects. Left to itself, each engine sometimes scans the whole table: SQLite has no
 // statistics, and PostgreSQL's cannot see how the filters go together. So `planner.ts` picks the
 // index and writes SQL that suits only that one, `newest-first.ts` and `nearest-first.ts` read just
-// enough of it for a page, and `total.ts` counts from the map's rollups where it can.
+// enough of it for a page, and `total.ts` counts from the map's rollups where it can. `text.ts` turns a
+// search text into a few defects to look up, or else into a test.
 
 const timePosition = z.object({ lastSeenAt: z.int(), id: idSchema });
 const severityPosition = timePosition.extend({ severity: severitySchema });
@@ -59,20 +65,34 @@ async function findPage(
 
 type ListRequest = ParsedInputOf<'listDefects'>;
 
-/** A page of ids in the order asked for, and the total, which is exact up to `LIMITS.exactTotal`. */
+function lateBeforeOf({ responseDays }: Intervals, now: number): Map<number, number> {
+  return new Map(
+    Object.entries(responseDays).map(([severity, days]) => [Number(severity), now - days * DAY_MS]),
+  );
+}
+
+/** A page of ids in the order asked for, and the total. */
 export async function findDefects(
   { read: db, engine }: Database,
-  { id: orgId, timeZone }: Pick<Organization, 'id' | 'timeZone'>,
+  { id: orgId, timeZone, intervals }: Pick<Organization, 'id' | 'timeZone' | 'intervals'>,
   query: ListRequest,
+  now: number,
   exceptId?: string,
-): Promise<Page<{ id: string }> & { total: number }> {
-  const limits = exceptId ? [() => sql`id <> ${exceptId}`] : [];
-  const search = { db, engine, orgId, query, limits, ...defectScopeOf(query, timeZone) };
+): Promise<Page<{ id: string }> & Pick<DefectPage, 'total' | 'totalIsExact'>> {
+  const wanted = defectSearchOf(query.q);
+  const search: Search = {
+    ...{ db, engine, orgId, query },
+    ...defectScopeOf(query, timeZone),
+    text: wanted && (await matchText(db, orgId, wanted)),
+    lateBefore: query.pastResponse ? lateBeforeOf(intervals, now) : null,
+    limits: exceptId ? [() => sql`id <> ${exceptId}`] : [],
+  };
   const index = await chooseIndex(search);
+  const most = exactUpTo(index);
   // PostgreSQL counts on one connection while it finds the page on another.
-  const counting = totalOf(search, index);
+  const counting = totalOf(search, index).then((count) => (count > most ? Infinity : count));
   const [total, page] = await Promise.all([counting, findPage(search, index, counting, query)]);
-  return { ...page, total };
+  return { ...page, total: Math.min(total, most), totalIsExact: total <= most };
 }
 
 /** The rows of the defects within a few metres of any of the points. */
@@ -83,7 +103,16 @@ export async function defectsAround(
   radiusM: number,
 ): Promise<DefectRow[]> {
   const engine: Engine = db.introspection instanceof PostgresIntrospector ? 'postgres' : 'sqlite';
-  const search = { db, engine, orgId, query: {}, limits: [], ...defectScopeOf({}, 'UTC') };
+  const search = {
+    db,
+    engine,
+    orgId,
+    query: {},
+    text: null,
+    lateBefore: null,
+    limits: [],
+    ...defectScopeOf({}, 'UTC'),
+  };
   const ranges = points.flatMap((point) => mortonRangesCovering(boundsOfCircle(point, radiusM)));
   const distinct = [...new Map(ranges.map((range) => [range.join(), range])).values()];
   const close = await rowsOf<LatLng & { id: string }>(search, matches(search, 'spot', distinct));

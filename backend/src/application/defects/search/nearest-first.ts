@@ -20,6 +20,7 @@ import {
 } from './great-circle';
 import {
   areaOf,
+  markOf,
   matches,
   rangeTable,
   rowsOf,
@@ -111,7 +112,12 @@ export async function nearestFirst(
   const area = areaOf(search);
   const isShort = async (): Promise<boolean> => (await total) <= LIMITS.exactTotal;
   // Counting a large area is slow, so there the walk sets out before it is known to be needed.
-  if (index === 'road' || search.query.failedRepair || (index !== 'place' && (await isShort())))
+  if (
+    index === 'road' ||
+    index === 'number' ||
+    markOf(search) ||
+    (index !== 'place' && (await isShort()))
+  )
     return nearestOf(matches(search, index));
 
   let page: DistancePosition[] = [];

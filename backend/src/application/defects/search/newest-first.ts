@@ -1,8 +1,8 @@
 import { SEVERITIES } from '@road-inspect/domain';
 import { sql } from 'kysely';
-import { facetsMatching } from '../facets';
 import {
   areaOf,
+  facetsOf,
   matches,
   rowsOf,
   rowsOn,
@@ -45,7 +45,7 @@ function newestOf<Row = TimePosition>(
 
 /** No page reaches back past the point where one facet alone would fill it. */
 async function floorByFacet(search: Search, count: number): Promise<TimePosition | undefined> {
-  const facets = facetsMatching(search.query).map((facet) => `(${facet})`);
+  const facets = facetsOf(search).map((facet) => `(${facet})`);
   const wanted = sql.raw(`(values ${facets.join(', ')}) as wanted`);
   const lastOfPage = sql`from ${rowsOn(search, 'time')} and facet = wanted.column1
     order by last_seen_at desc, id desc limit 1 offset ${sql.lit(count - 1)}`;
@@ -55,6 +55,14 @@ async function floorByFacet(search: Search, count: number): Promise<TimePosition
       ? sql`select last.* from ${wanted}, lateral (select id, last_seen_at ${lastOfPage}) as last`
       : sql`select id, last_seen_at from defects where id in (select (select id ${lastOfPage}) from ${wanted})`;
   return (await newestOf(search, lastOfEach, 1))[0];
+}
+
+/** The severity with the least time allowed is the likeliest to be late, so it gives a floor soonest. */
+async function floorOf(search: Search, count: number): Promise<TimePosition | undefined> {
+  const [strictest] = [...(search.lateBefore ?? [])].sort(([, a], [, b]) => b - a);
+  const early =
+    strictest && (await floorByFacet({ ...search, lateBefore: new Map([strictest]) }, count));
+  return early ?? floorByFacet(search, count);
 }
 
 async function newestByPlace(search: Search, count: number): Promise<TimePosition[]> {
@@ -79,7 +87,7 @@ export async function newestFirst(
 ): Promise<TimePosition[]> {
   const search = limited(whole, '<', after);
   if (index === 'place') return newestByPlace(search, count);
-  const floor = index === 'time' && !areaOf(search) ? await floorByFacet(search, count) : undefined;
+  const floor = index === 'time' && !areaOf(search) ? await floorOf(search, count) : undefined;
   return newestOf(search, matches(limited(search, '>=', floor), index), count);
 }
 

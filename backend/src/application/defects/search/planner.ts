@@ -1,6 +1,8 @@
 import {
+  isOpenDefect,
   mortonRangeOfTile,
   mortonRangesOfTiles,
+  SEVERITIES,
   tilesAround,
   type Bounds,
   type DefectQuery,
@@ -9,7 +11,8 @@ import {
 } from '@road-inspect/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Engine, Queries } from '../../../adapters/database/database';
-import { facetsMatching } from '../facets';
+import { isOneOf } from '../../../adapters/database/one-of';
+import { SEVERITY_OF_FACET, traitsByFacet } from '../facets';
 import {
   boundsOfCircle,
   haversineFrom,
@@ -18,6 +21,7 @@ import {
   reachOf,
   SLACK_M,
 } from './great-circle';
+import { isNumberIn, type TextMatch } from './text';
 
 /** Reading this many index entries takes a few milliseconds. */
 const FEW_ROWS = 25_000;
@@ -33,23 +37,53 @@ export interface Search extends DefectScope {
   engine: Engine;
   orgId: string;
   query: DefectQuery;
+  text: TextMatch | null;
+  /** For `pastResponse`: by severity, the time before which a defect was first seen if it is late. */
+  lateBefore: Map<number, number> | null;
   /** Further conditions, such as where a page starts. Each is given the expression for `lastSeenAt`. */
   limits: ((seenAt: Sql) => Sql)[];
 }
 
 /** The index that a search reads. */
-export type IndexChoice = 'road' | 'time' | 'place' | 'spot';
+export type IndexChoice = 'road' | 'time' | 'place' | 'spot' | 'number' | 'text';
 
 const INDEXES = {
   road: 'defects_by_road',
   time: 'defects_by_facet_and_time',
   place: 'defects_by_facet_and_place',
   spot: 'defects_by_place',
-  timeAfterRepair: 'defects_after_repair',
+  number: 'defects_by_number',
+  text: 'defects_to_search',
+  failedRepair: 'defects_after_repair',
+  worsened: 'defects_worsened',
 };
 
 export async function rowsOf<Row>({ db }: Search, statement: Sql): Promise<Row[]> {
   return (await statement.execute(db)).rows as Row[];
+}
+
+/** Few defects have either mark, and each has a time index of its own. */
+export function markOf({ query }: Pick<Search, 'query'>): 'worsened' | 'failedRepair' | null {
+  return query.worsened ? 'worsened' : query.failedRepair ? 'failedRepair' : null;
+}
+
+export function facetsOf({ query, lateBefore }: Search): number[] {
+  const facets = [...traitsByFacet(query)]
+    .filter(
+      ([, traits]) =>
+        !lateBefore ||
+        (lateBefore.has(traits.severity) && isOpenDefect({ withdrawn: null, ...traits })),
+    )
+    .map(([facet]) => facet);
+  // A list of values needs at least one, and no defect has this.
+  return facets.length > 0 ? facets : [0];
+}
+
+function isLate(lateBefore: Map<number, number>): Sql {
+  const cases = SEVERITIES.map(
+    (severity) => `when ${severity} then ${lateBefore.get(severity) ?? 0}`,
+  );
+  return sql.raw(`first_seen_at < case ${SEVERITY_OF_FACET} ${cases.join(' ')} end`);
 }
 
 export function isDated({ seenFrom, seenTo }: Search): boolean {
@@ -70,18 +104,23 @@ export function areaOf({ circle, bounds }: Search): Bounds | null {
 
 /** The `from` and `where` of an index scan, with every condition but those on facet and area. */
 export function rowsOn(
-  { engine, orgId, query, seenFrom, seenTo, limits }: Search,
+  { engine, orgId, query, seenFrom, seenTo, text, lateBefore, limits }: Search,
   index: IndexChoice,
 ): Sql {
-  const name = INDEXES[index === 'time' && query.failedRepair ? 'timeAfterRepair' : index];
+  const name = INDEXES[(index === 'time' && markOf({ query })) || index];
   // PostgreSQL takes no hints, but leaves the time index alone when it cannot seek by time, or by facet.
-  const seenAt = index === 'time' || index === 'spot' ? sql`last_seen_at` : sql`(last_seen_at + 0)`;
+  const seenAt = ['time', 'spot', 'text'].includes(index)
+    ? sql`last_seen_at`
+    : sql`(last_seen_at + 0)`;
   const conditions = [
     sql`org_id = ${orgId}`,
     query.roadId !== undefined && sql`road_id = ${query.roadId}`,
     query.streetId !== undefined &&
       sql`road_id in (select id from roads where street_id = ${query.streetId})`,
     query.failedRepair && sql`failed_repair_of is not null`,
+    query.worsened && sql`worsened_to is not null`,
+    lateBefore && isLate(lateBefore),
+    text?.isBroad && text.condition,
     seenFrom !== null && sql`${seenAt} >= ${seenFrom}`,
     seenTo !== null && sql`${seenAt} <= ${seenTo}`,
     ...limits.map((limit) => limit(seenAt)),
@@ -135,13 +174,21 @@ export function rangeTable(ranges: MortonRange[]): Sql {
  */
 export function matches(search: Search, index: IndexChoice, ranges?: MortonRange[]): Sql {
   const isPostgres = search.engine === 'postgres';
-  const wanted = facetsMatching(search.query);
+  const wanted = facetsOf(search);
   // Only by `spot` does PostgreSQL test dates in the index, before it looks up a row's visibility.
   if (isPostgres && index === 'place' && isDated(search) && wanted.length > FEW_FACETS)
     return matches(search, 'spot', ranges);
   const facets = sql.raw(wanted.join(', '));
   const select = sql`select id, last_seen_at, lat, lng from`;
   const rows = sql`${rowsOn(search, index)} ${inArea(search)}`;
+  const { db, text } = search;
+  if (index === 'number' && text?.isBroad === false) {
+    const numbered = sql`${select} ${rows} and facet + 0 in (${facets}) and ${isNumberIn(text.numbers)}`;
+    if (text.roadIds.length === 0) return numbered;
+    return sql`${numbered} union ${select} ${rowsOn(search, 'road')} ${inArea(search)}
+      and facet + 0 in (${facets}) and ${isOneOf(db, 'roadId', text.roadIds)}`;
+  }
+  if (index === 'text') return sql`${select} ${rows} and facet + 0 in (${facets})`;
   if (index === 'time' && isPostgres) {
     return sql`select found.* from unnest(array[${facets}]) as wanted,
       lateral (${select} ${rows} and facet = wanted offset 0) as found`;
@@ -167,11 +214,14 @@ async function hasMoreThan(search: Search, index: IndexChoice, most: number): Pr
 
 /** A large area together with dates leaves a real choice, which goes to the dates when they leave few. */
 export async function chooseIndex(search: Search): Promise<IndexChoice> {
-  const { query } = search;
+  const { query, text } = search;
+  if (text?.isBroad === false) return 'number';
   if ((query.roadId ?? query.streetId) !== undefined) return 'road';
   const area = areaOf(search);
-  if (query.failedRepair || !area) return 'time';
-  if (Math.max(area[2] - area[0], area[3] - area[1]) < SMALL_AREA_DEGREES) return 'spot';
+  if (markOf(search)) return 'time';
+  if (area && Math.max(area[2] - area[0], area[3] - area[1]) < SMALL_AREA_DEGREES) return 'spot';
+  if (text) return 'text';
+  if (!area) return 'time';
   if (!isDated(search)) return 'place';
   const anywhere = { ...search, circle: null, bounds: null };
   return (await hasMoreThan(anywhere, 'time', FEW_ROWS)) ? 'place' : 'time';

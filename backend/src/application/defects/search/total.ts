@@ -9,12 +9,21 @@ import {
 import { sql } from 'kysely';
 import { countDefects } from '../../map/defect-counts';
 import { forEachTally, ROLLUP_LEVELS, rollupKey, type Tallies } from '../../map/rollup-squares';
-import { facetsMatching } from '../facets';
 import { farthestWithinM, reachOf, SLACK_M } from './great-circle';
-import { areaOf, isDated, matches, rowsOf, type IndexChoice, type Search } from './planner';
+import {
+  areaOf,
+  facetsOf,
+  isDated,
+  markOf,
+  matches,
+  rowsOf,
+  type IndexChoice,
+  type Search,
+} from './planner';
 
 /** The finest level of the rollup is read at which an area is fewer squares across than this. */
 const MAX_SQUARES_ACROSS = 12;
+const BROAD_TOTAL = 100;
 /** In an area with this share of the defects, those within some dates are soon found by date. */
 const LARGE_SHARE = 0.2;
 
@@ -45,7 +54,7 @@ async function countInside(search: Search, area: Bounds): Promise<number> {
     .where('orgId', '=', search.orgId)
     .where('square', 'in', keys)
     .execute();
-  const wanted = new Set(facetsMatching(search.query));
+  const wanted = new Set(facetsOf(search));
   let total = 0;
   for (const { tallies } of rows)
     forEachTally(JSON.parse(tallies) as Tallies, (facet, count) => {
@@ -54,11 +63,15 @@ async function countInside(search: Search, area: Bounds): Promise<number> {
   return total;
 }
 
-async function countRows(search: Search, index: IndexChoice): Promise<number> {
+async function countRows(
+  search: Search,
+  index: IndexChoice,
+  most: number = LIMITS.exactTotal,
+): Promise<number> {
   const [row] = await rowsOf<{ count: number }>(
     search,
     sql`select count(*) as count from (select 1 from (${matches(search, index)}) as matches
-      limit ${sql.lit(LIMITS.exactTotal + 1)}) as found`,
+      limit ${sql.lit(most + 1)}) as found`,
   );
   return row?.count ?? 0;
 }
@@ -67,14 +80,31 @@ async function countEverywhere({ db, orgId, query }: Search): Promise<number> {
   return (await countDefects(db, orgId, query)).total;
 }
 
-/** Exact up to the limit of an exact total. Past that, it is only sure to be past it. */
+/** The matches of a broad search lie far apart in its index, so fewer are counted. */
+export function exactUpTo(index: IndexChoice): number {
+  return index === 'text' ? BROAD_TOTAL : LIMITS.exactTotal;
+}
+
+/** Whatever was last seen before the earliest of the limits is late, and is found without passing the others. */
+async function countLate(
+  search: Search,
+  index: IndexChoice,
+  lateBefore: Map<number, number>,
+): Promise<number> {
+  const seenTo = Math.min(search.seenTo ?? Number.MAX_SAFE_INTEGER, ...lateBefore.values());
+  const longLate = await countRows({ ...search, seenTo }, index);
+  return longLate > LIMITS.exactTotal ? longLate : countRows(search, index);
+}
+
+/** Exact up to `exactUpTo`. Past that, it is only sure to be past it. */
 export async function totalOf(search: Search, index: IndexChoice): Promise<number> {
-  const { query, limits } = search;
+  const { text, lateBefore, limits } = search;
+  if (text) return countRows(search, index, exactUpTo(index));
+  if (lateBefore) return countLate(search, index, lateBefore);
   // The rollup knows each defect's facet and square, and nothing else.
   const isFacetsOnly = !isDated(search) && limits.length === 0;
   const area = areaOf(search);
-  if (index === 'time' && !area && isFacetsOnly && !query.failedRepair)
-    return countEverywhere(search);
+  if (index === 'time' && !area && isFacetsOnly && !markOf(search)) return countEverywhere(search);
   if (index !== 'place' || !area) return countRows(search, index);
 
   const inside = await countInside(search, area);

@@ -76,15 +76,15 @@ function Step({ entry, isLast }: { entry: Entry; isLast: boolean }): ReactNode {
   const { action, reason, note, other, photos = [], superseded, uploadId } = entry;
   const withdrawal = action === 'withdrawn' && WITHDRAW_REASONS.find((code) => code === reason);
   const remarks = [
-    withdrawal ? t(`defects.withdrawn.${withdrawal}`) : reason && reasonText(t, reason),
+    withdrawal ? t(`terms.withdrawReason.${withdrawal}`) : reason && reasonText(t, reason),
     ...correctionsOf(t, format, entry),
     note,
-    superseded && t('defects.history.superseded'),
+    superseded && t('terms.defectAction.superseded'),
   ].filter(Boolean);
   return (
     <TimelineStep {...LOOKS[action]} isLast={isLast} gap={2}>
       <Row wrap>
-        <AppText variant="label">{t(`defects.history.${action}`)}</AppText>
+        <AppText variant="label">{t(`terms.defectAction.${action}`)}</AppText>
         {uploadId && <UnsentBadge id={uploadId} />}
       </Row>
       {remarks.length > 0 && (

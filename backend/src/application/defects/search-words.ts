@@ -1,0 +1,36 @@
+import { batchesOf } from '../../adapters/database/batches';
+import type { Queries } from '../../adapters/database/database';
+import { insertMany } from '../../adapters/database/insert-many';
+import type { Tables } from '../../adapters/database/tables';
+import type { DefectRow } from '../../adapters/database/tables/defects';
+
+type Worded = Pick<DefectRow, 'orgId' | 'number' | 'searchWords'>;
+
+function entriesOf({ orgId, number, searchWords }: Worded): Tables['defectWords'][] {
+  return (searchWords?.match(/\S+/g) ?? []).map((word) => ({ orgId, word, number }));
+}
+
+/** Updates the index of words for one organization's defects that were `before` and are now `after`. */
+export async function updateSearchWords(
+  db: Queries,
+  before: readonly Worded[],
+  after: readonly Worded[],
+): Promise<void> {
+  const differingFrom = (others: readonly Worded[]): ((row: Worded) => boolean) => {
+    const words = new Map(others.map(({ number, searchWords }) => [number, searchWords]));
+    return ({ number, searchWords }) => words.get(number) !== searchWords;
+  };
+  for (const row of before.filter(differingFrom(after)))
+    for (const batch of batchesOf(entriesOf(row)))
+      await db
+        .deleteFrom('defectWords')
+        .where('orgId', '=', row.orgId)
+        .where(
+          'word',
+          'in',
+          batch.map(({ word }) => word),
+        )
+        .where('number', '=', row.number)
+        .execute();
+  await insertMany(db, 'defectWords', after.filter(differingFrom(before)).flatMap(entriesOf));
+}
