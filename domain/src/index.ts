@@ -26,6 +26,7 @@ export * from './contract/planning';
 export * from './contract/reports';
 export * from './contract/work-order';
 export * from './contract/work-orders';
+export * from './geo/coordinates';
 export * from './geo/distance';
 export * from './geo/mesh';
 export * from './geo/geometry';

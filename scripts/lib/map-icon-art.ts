@@ -154,20 +154,42 @@ function orderPins(): [string, Art][] {
   });
 }
 
+/** Behind the count of a cluster's severe defects, with room for `length` characters after its sign. */
+function severeTag(length: number): Art {
+  const width = 21 + length * 8;
+  const pill = `<rect x="0.75" y="0.75" width="${width - 1.5}" height="16.5" rx="8.25" fill="${severityColour(5)}" stroke="${INK}" stroke-width="1.5"/>`;
+  return { width, height: 18, shapes: pill + pictogram('alert', 10, 8.7, 11.5, INK) };
+}
+
+const RESULT_TOKENS = {
+  'result-pass': pictogramToken(16, tones.live, 'check-bold'),
+  'result-needs_repair': pictogramToken(16, tones.warning, 'exclamation-thick'),
+  'result-fail': pictogramToken(16, tones.danger, 'close-thick'),
+};
+
+/** One image, so that the map shows or hides the two together. The chip stays in the middle. */
+function withBadge(chip: Art, badge: Art): Art {
+  const margin = 7;
+  const side = chip.width + 2 * margin;
+  return {
+    width: side,
+    height: side,
+    shapes: `<g transform="translate(${margin} ${margin})">${chip.shapes}</g><g transform="translate(${side - badge.width} 0)">${badge.shapes}</g>`,
+  };
+}
+
 export const MAP_ICON_ART: [string, Art][] = [
   ...SEVERITIES.flatMap(defectPins),
-  ...SEVERITIES.map((severity): [string, Art] => [
-    `severity-${severity}`,
-    token(18, severityColour(severity), (centre) => character(severity, centre, centre, 12, INK)),
-  ]),
+  ...[1, 2, 3, 4].map((length): [string, Art] => [`severe-${length}`, severeTag(length)]),
   ...countCharacters(),
-  ...Object.entries(ASSET_PICTOGRAMS).map(([type, name]): [string, Art] => [
-    `asset-${type}`,
-    assetChip(name),
+  ...Object.entries(RESULT_TOKENS),
+  ...Object.entries(ASSET_PICTOGRAMS).flatMap(([type, name]): [string, Art][] => [
+    [`asset-${type}`, assetChip(name)],
+    ...Object.entries(RESULT_TOKENS).map(([result, badge]): [string, Art] => [
+      `asset-${type}-${result}`,
+      withBadge(assetChip(name), badge),
+    ]),
   ]),
-  ['result-pass', pictogramToken(16, tones.live, 'check-bold')],
-  ['result-needs_repair', pictogramToken(16, tones.warning, 'exclamation-thick')],
-  ['result-fail', pictogramToken(16, tones.danger, 'close-thick')],
   ['vehicle-moving', pictogramToken(32, tones.live, 'navigation')],
   ['vehicle-idle', pictogramToken(28, tones.warning, 'pause')],
   ['vehicle-offline', pictogramToken(28, ASH, 'signal-off')],

@@ -93,6 +93,8 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['edit-work-order', `/work-orders/${order.id}/edit`, 'assignee-'],
       ['milestone', `/work-orders/${order.id}/milestone`, 'milestone-save'],
       ['planning', '/planning', 'planning-defect-', 'planning-street-'],
+      ['streets', '/streets', 'street-row-'],
+      ['street', `/streets/${finding.streetId}`, 'street-defects'],
       ['scan', `/scans/${scanId}`, 'scan-mesh'],
       ['dashboard', '/dashboard', 'dashboard-defects'],
       ['reports', '/reports', `report-${report.id}`],

@@ -95,7 +95,12 @@ test('a street imported again as fifty lines keeps its id, and is rated as it wa
         lengthM({ type: 'MultiLineString', coordinates: decodeTilePath(path, scale) }) / 100,
       ) * 100,
     ]);
-    return { id: street!.id, others, sections, drawnM: Object.fromEntries(drawnM) };
+    return {
+      id: street!.id,
+      others,
+      sections: sections.map(({ geometry: _lines, ...figures }) => figures),
+      drawnM: Object.fromEntries(drawnM),
+    };
   }
 
   const whole = await look();

@@ -1,8 +1,9 @@
-import { distanceM, geometrySchema, partsOf } from '@road-inspect/domain';
+import { distanceM, boundsOf, geometrySchema, partsOf } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
 import { wearOn } from '../../src/demo/defects/wear';
 import { Random } from '../../src/demo/random';
 import { RoadGraph } from '../../src/demo/road-graph';
+import { groupIntoStreets } from '../../src/application/streets/grouping';
 import { generateTown } from '../../src/demo/town/town';
 
 const town = generateTown({ lat: 40, lng: 22 });
@@ -30,6 +31,20 @@ test('every street of the town is named, and joined to the rest at a shared vert
   expect(apart).toEqual([]);
   expect(new Set(town.roads.map(({ name }) => name)).size).toBeGreaterThan(600);
   expect(new Set(town.roads.map(({ roadClass }) => roadClass)).size).toBe(5);
+});
+
+test('it has streets of many lines, and a pair of namesakes', () => {
+  const streets = groupIntoStreets(
+    town.roads.map(({ name, geometry }) => ({
+      name,
+      ref: null,
+      bounds: boundsOf(geometry),
+      lines: partsOf(geometry).map((line) => line.flat()),
+    })),
+  );
+  const named = (name: string) => streets.filter(([road]) => road!.name === name);
+  expect(named('Ring Road')[0]!.length).toBeGreaterThan(30);
+  expect(named('Station Road')).toHaveLength(2);
 });
 
 test('its assets are valid points, lines and areas', () => {

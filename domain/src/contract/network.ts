@@ -124,4 +124,11 @@ export const networkEndpoints = {
     query: networkQuerySchema,
     response: pageOf(assetSchema),
   },
+  listAssetTypes: {
+    method: 'GET',
+    path: '/asset-types',
+    summary: "The types of the organization's assets, the commonest first",
+    access: 'view',
+    response: z.object({ items: z.array(z.string()) }),
+  },
 } as const satisfies EndpointTable;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boundsSchema } from '../geo/geometry';
+import { boundsSchema, roadGeometrySchema } from '../geo/geometry';
 import { defectTypeSchema } from './defect';
 import type { EndpointTable } from './endpoint';
 import {
@@ -41,18 +41,22 @@ const streetSchema = z.object({
 });
 export type Street = z.infer<typeof streetSchema>;
 
-const streetSectionSchema = streetSchema.pick({
-  lat: true,
-  lng: true,
-  nearName: true,
-  lengthM: true,
-  openBySeverity: true,
-  condition: true,
-});
+const streetSectionSchema = streetSchema
+  .pick({
+    lat: true,
+    lng: true,
+    nearName: true,
+    lengthM: true,
+    openBySeverity: true,
+    condition: true,
+  })
+  .extend({ geometry: roadGeometrySchema });
 export type StreetSection = z.infer<typeof streetSectionSchema>;
 
 const streetDetailSchema = streetSchema.extend({
-  roads: z.array(roadSchema.omit({ orgId: true, name: true, streetId: true })),
+  /** The most important among its roads. */
+  roadClass: roadSchema.shape.roadClass,
+  roads: z.array(roadSchema.omit({ orgId: true, name: true, streetId: true, geometry: true })),
   /** Pieces of about 200 m, from one end to the other. */
   sections: z.array(streetSectionSchema),
   /** The commonest first. */

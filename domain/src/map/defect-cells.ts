@@ -114,3 +114,13 @@ export class CellGrid {
     });
   }
 }
+
+export const SEVERE_FROM = 4;
+
+export function sumOfCounts(bySeverity: readonly number[]): number {
+  return bySeverity.reduce((sum, count) => sum + count, 0);
+}
+
+export function severeCount(bySeverity: readonly number[]): number {
+  return sumOfCounts(bySeverity.slice(SEVERE_FROM - 1));
+}

@@ -23,6 +23,8 @@ export interface Formats {
   weekdayAndDate(instant: Instant): string;
   /** A YYYY-MM-DD date, which no time zone may shift. */
   calendarDate(date: string): string;
+  /** The short name of a YYYY-MM month. */
+  month(month: string): string;
   /** `now` is the server's time. */
   ago(instant: Instant, now: number): string;
   duration(milliseconds: number): string;
@@ -61,6 +63,7 @@ function createFormats(language: Language, timeZone: string): Formats {
     dateTime: dates({ ...dayParts, ...clockParts }),
     weekdayAndDate: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
     calendarDate: dates(dayParts, 'UTC'),
+    month: dates({ month: 'short' }, 'UTC'),
     ago: (instant, now) =>
       now - dayjs(instant).valueOf() < JUST_NOW_MS
         ? t('common.justNow')

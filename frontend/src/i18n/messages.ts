@@ -21,6 +21,7 @@ import planning from './locales/planning.json';
 import reports from './locales/reports.json';
 import review from './locales/review.json';
 import scans from './locales/scans.json';
+import streets from './locales/streets.json';
 import today from './locales/today.json';
 
 /** Each file holds one feature's texts in every language. */
@@ -47,6 +48,7 @@ const FEATURES = {
   reports,
   review,
   scans,
+  streets,
   today,
 };
 

@@ -66,4 +66,7 @@ export const networkHandlers: FakeHandlers = {
   listRoads: (backend, _user, query) => search(roadsOf(backend), query),
   getRoad: (backend, _user, { id }) => found(networkOf(backend).roads.get(id)),
   listAssets: (backend, _user, query) => search(networkOf(backend).assets.values(), query),
+  listAssetTypes: (backend) => ({
+    items: [...new Set([...networkOf(backend).assets.values()].map(({ type }) => type))],
+  }),
 };

@@ -32,7 +32,7 @@ export function conditionOfRoads(roads: Road[], now: number) {
 function streetsOf(backend: FakeBackend): StreetDetail[] {
   return [...new Set(roadsOf(backend).map(({ streetId }) => streetId!))].map((id) => {
     const roads = roadsOf(backend).filter(({ streetId }) => streetId === id);
-    const { orgId, name, lastSurveyedAt } = roads[0]!;
+    const { orgId, name, roadClass, lastSurveyedAt } = roads[0]!;
     const geometry = {
       type: 'MultiLineString' as const,
       coordinates: roads.flatMap((road) => partsOf(road.geometry)),
@@ -55,7 +55,8 @@ function streetsOf(backend: FakeBackend): StreetDetail[] {
         roads,
         ...whole,
         bounds: boundsOf(geometry),
-        sections: [whole],
+        sections: [{ ...whole, geometry }],
+        roadClass,
       },
       ...{ openChange: 0, pendingCount: 0, backlogCount: 0, openOrderCount: 0 },
       ...{ openByType: [], months: [], openOrders: [], assetsByType: [] },

@@ -71,7 +71,8 @@ function openMap(server: ReturnType<typeof serverWith>, filter: DefectFilter = {
       feed.features
         .getState()
         .features.map(
-          ({ properties }) => properties!.icon ?? `${properties!.label} worst ${properties!.worst}`,
+          ({ properties }) =>
+            properties!.icon ?? `${properties!.label} severe ${properties!.severe || 0}`,
         )
         .sort(),
     total: () => countsWithin(feed.features.getState(), [-180, -90, 180, 90]).total,
@@ -83,7 +84,7 @@ const crowd = (count: number) =>
     defectAt((index % 30) * 9, Math.floor(index / 30) * 9),
   );
 
-it('clusters crowded pins with their count and worst severity, and parts them closer in', async () => {
+it('clusters crowded pins with their count and how many are severe, and parts them closer in', async () => {
   const map = openMap(
     serverWith([
       defectAt(0, 0),
@@ -92,7 +93,7 @@ it('clusters crowded pins with their count and worst severity, and parts them cl
     ]),
   );
   await map.lookAt(12);
-  expect(map.shown()).toEqual(['2 worst 5']);
+  expect(map.shown()).toEqual(['2 severe 1']);
   await map.lookAt(17);
   expect(map.shown()).toEqual(['pending-3', 'validated-5']);
 });
@@ -201,7 +202,7 @@ it('counts a change once, whether its recount comes before or after the tile', a
   map.tiles.defectsRecounted([alreadyInTile, overtaking]);
   await vi.advanceTimersByTimeAsync(10_000);
 
-  expect(map.shown()).toEqual(['301 worst 3', 'pending-5']);
+  expect(map.shown()).toEqual(['301 severe 0', 'pending-5']);
   expect(server.getDefectTile).not.toHaveBeenCalled();
 });
 

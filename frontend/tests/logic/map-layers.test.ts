@@ -9,7 +9,14 @@ import { expect, it, vi } from 'vitest';
 import { countLabel } from '@/src/application/map/defect-drawing';
 import { assetIconName } from '@/src/application/map/network-drawings';
 import { trailLayers, vehicleLayers } from '@/src/components/fleet/fleet-layers';
-import { roadLayers, roadNameLayers } from '@/src/components/map/layers/road-layers';
+import { assetLayers } from '@/src/components/map/layers/asset-layers';
+import {
+  conditionPaint,
+  ratedStreetLayers,
+  roadLayers,
+  roadNameLayers,
+  selectedStreetLayers,
+} from '@/src/components/map/layers/road-layers';
 import { MAP_ICONS } from '@/src/components/map/map-icons';
 import { orderLayers, runLayers } from '@/src/components/work-orders/map/order-layers';
 import { THEMES } from '@/src/theme/themes';
@@ -20,14 +27,15 @@ vi.mock('@/src/theme', () => import('@/src/theme/themes'));
 it.each(Object.entries(THEMES))(
   'the layers are valid style specification in the %s theme',
   (_name, theme) => {
-    for (const showsCondition of [false, true]) {
+    for (const paint of [undefined, conditionPaint(theme)]) {
       const layers = [
-        ...roadLayers(theme, showsCondition),
+        ...roadLayers(theme, paint),
         ...roadNameLayers(theme),
         ...[
-          pins.assetLayers,
+          assetLayers,
           pins.defectLayers,
-          pins.selectedRoadLayers,
+          selectedStreetLayers,
+          ratedStreetLayers,
           pins.selectedPinLayers,
           pins.positionLayers,
         ].flatMap((build) => build(theme)),
@@ -46,9 +54,9 @@ it.each(Object.entries(THEMES))(
 it('roads, pins, clusters and assets need no font, and every image that they name is bundled', () => {
   expect(
     JSON.stringify([
-      roadLayers(THEMES.dark, true),
+      roadLayers(THEMES.dark, conditionPaint(THEMES.dark)),
       pins.defectLayers(THEMES.dark),
-      pins.assetLayers(THEMES.dark),
+      assetLayers(THEMES.dark),
     ]),
   ).not.toContain('text-field');
   const labels = [7, 9999, 10_000, 999_999, 1_234_567_890].map(countLabel);
@@ -56,7 +64,7 @@ it('roads, pins, clusters and assets need no font, and every image that they nam
 
   const named = [
     ...SEVERITIES.flatMap((severity) =>
-      [...DEFECT_STATUSES, 'ordered', 'waiting', 'severity'].map((look) => `${look}-${severity}`),
+      [...DEFECT_STATUSES, 'ordered', 'waiting'].map((look) => `${look}-${severity}`),
     ),
     ...[...KNOWN_ASSET_TYPES, 'Street lamp', 'weighbridge'].map(assetIconName),
     ...['mine', 'colleague', 'unassigned'].flatMap((whose) => [
@@ -64,6 +72,10 @@ it('roads, pins, clusters and assets need no font, and every image that they nam
       `order-${whose}-urgent`,
     ]),
     ...INSPECTION_RESULTS.map((result) => `result-${result}`),
+    ...INSPECTION_RESULTS.flatMap((result) =>
+      KNOWN_ASSET_TYPES.map((type) => `asset-${type}-result-${result}`),
+    ),
+    ...[1, 2, 3, 4].map((length) => `severe-${length}`),
     ...Object.keys(THEMES).flatMap((theme) =>
       [...labels.join(''), ...'0123456789'].map((character) => `${theme}-${character}`),
     ),

@@ -22,7 +22,7 @@ export function seedStreet() {
     geometry: { type: 'LineString', coordinates: [at(-400, 0), at(400, 0)].map(toPosition) },
     openBySeverity: [0, 1, 0, 0, 1],
   });
-  const onRoad = { roadId: road.id, roadName: road.name };
+  const onRoad = { roadId: road.id, roadName: road.name, streetId: road.streetId };
   return {
     road,
     pothole: seedDefect(backend, {

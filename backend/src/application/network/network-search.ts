@@ -7,10 +7,11 @@ import {
   type Road,
 } from '@road-inspect/domain';
 import { z } from 'zod';
-import { cutPage, decodeCursor } from '../cursor';
-import type { Services } from '../services';
 import { loadAssetIndex } from '../assets/asset-index';
 import { loadAssets } from '../assets/asset-records';
+import { cutPage, decodeCursor } from '../cursor';
+import type { Services } from '../services';
+import { groupBy } from '../streets/grouping';
 import type { Place, PlaceIndex } from './place-index';
 import { loadRoadIndex } from './road-index';
 import { loadRoads } from './road-records';
@@ -74,4 +75,13 @@ export async function listAssets(
     query,
   );
   return { items: await loadAssets(services, orgId, items), nextCursor };
+}
+
+export async function listAssetTypes(
+  { database }: Services,
+  orgId: string,
+): Promise<{ items: string[] }> {
+  const { items } = await loadAssetIndex(database.read, orgId);
+  const byType = [...groupBy(items, ({ assetType = '' }) => assetType)];
+  return { items: byType.sort((a, b) => b[1].length - a[1].length).map(([type]) => type) };
 }

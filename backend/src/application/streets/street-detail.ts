@@ -6,6 +6,7 @@ import {
   isSurveyValid,
   lastSurveyOfRoads,
   OPEN_ORDER_STATUSES,
+  ROAD_CLASSES,
   SEVERITIES,
   startOfDateInZone,
   toLatLng,
@@ -73,21 +74,22 @@ function sectionsOf(
   const { lengthsM, piecesOf } = index.sectionsOf(street);
   const defectsIn = groupBy(open, (defect) => sectionAt(street.middles, defect));
   const pieces = [...piecesOf].flatMap(([id, own]) =>
-    own.map(({ section, lengthM }) => ({
-      section,
-      lengthM,
-      lastSurveyedAt: surveyedAt.get(id) ?? null,
-    })),
+    own.map((piece) => ({ ...piece, lastSurveyedAt: surveyedAt.get(id) ?? null })),
   );
   const piecesIn = groupBy(pieces, ({ section }) => section);
   return street.middles.map(toLatLng).map((middle, section) => {
     const lengthM = lengthsM[section] ?? 0;
+    const own = piecesIn.get(section) ?? [];
     const openBySeverity = countBySeverity(defectsIn.get(section));
-    const isSurveyed = isSurveyValid(lastSurveyOfRoads(piecesIn.get(section) ?? []), now);
+    const isSurveyed = isSurveyValid(lastSurveyOfRoads(own), now);
     return {
       ...middle,
       nearName: index.crossStreetAt(street, middle),
       lengthM: Math.round(lengthM),
+      geometry: {
+        type: 'MultiLineString',
+        coordinates: own.map(({ line }) => batchesOf(line, 2) as Position[]),
+      },
       openBySeverity,
       condition: conditionOfWear(wearOf(openBySeverity), lengthM, isSurveyed),
     };
@@ -159,12 +161,11 @@ async function detailOf(
   const openOn = groupBy(open, ({ roadId }) => roadId);
   const surveyedAt = new Map(surveys.map(({ id, lastSurveyedAt }) => [id, lastSurveyedAt]));
   return {
-    roads: street.roads.map(({ id, roadClass, lengthM, lines }) => ({
+    roadClass:
+      ROAD_CLASSES.find((each) => street.roads.some(({ roadClass }) => roadClass === each)) ??
+      'local',
+    roads: street.roads.map(({ id, roadClass, lengthM }) => ({
       ...{ id, roadClass, lengthM },
-      geometry: {
-        type: 'MultiLineString',
-        coordinates: lines.map((line) => batchesOf(line, 2) as Position[]),
-      },
       openBySeverity: countBySeverity(openOn.get(id)),
       lastSurveyedAt: toTimestamp(surveyedAt.get(id) ?? null),
     })),

@@ -1,5 +1,7 @@
 import {
   DEFECT_STATUSES,
+  SEVERE_FROM,
+  severeCount,
   TILE_POINTS,
   toWorld,
   worstSeverity,
@@ -18,6 +20,7 @@ export interface Mark extends LatLng {
   y: number;
   total: number;
   pending: number;
+  severe: number;
   worst: number;
   /** Fewer than `total` where the server sent counts in place of pins. */
   pins: DefectPin[];
@@ -34,6 +37,7 @@ export function markOfPin(pin: DefectPin): Mark {
     y,
     total: 1,
     pending: pin.status === 'pending' ? 1 : 0,
+    severe: pin.severity >= SEVERE_FROM ? 1 : 0,
     worst: pin.severity,
     pins: [pin],
   };
@@ -47,6 +51,7 @@ export function markOfCell(cell: DefectCell): Mark {
     ...toWorld(cell),
     total,
     pending: byStatus.pending,
+    severe: severeCount(bySeverity),
     worst: worstSeverity(bySeverity),
     pins: [],
     loneStatus: total === 1 ? DEFECT_STATUSES.find((status) => byStatus[status] === 1) : undefined,
@@ -78,6 +83,7 @@ function join(gathering: Cluster, other: Mark): void {
   const { mark } = gathering;
   mark.total += other.total;
   mark.pending += other.pending;
+  mark.severe += other.severe;
   mark.worst = Math.max(mark.worst, other.worst);
   for (const pin of other.pins) mark.pins.push(pin);
 }

@@ -1,4 +1,5 @@
 import {
+  isWithinBounds,
   pinOf,
   type Bounds,
   type Defect,
@@ -7,10 +8,10 @@ import {
   type Tile,
 } from '@road-inspect/domain';
 import type { Feature, FeatureCollection } from 'geojson';
+import { memoize } from '../memoize';
 import { largestFirst, markOfCell, markOfPin, mergeCrowded, reachAt, type Mark } from './clusters';
 import { PIN_LIFT } from './hit-test';
 import { pointFeature } from './map-source';
-import { memoize } from '../memoize';
 import type { Drawing, ShownTile } from './tile-feed';
 
 export type PinLook = Defect['status'] | 'ordered' | 'waiting';
@@ -57,7 +58,12 @@ function drawMark(mark: Mark, look?: PinLook): Feature {
   if (total === 1 && pin) return pinFeature(pin, look ?? lookOf(pin));
   if (total === 1 && loneStatus)
     return pointFeature(mark, { kind: 'defect', icon: `${loneStatus}-${worst}`, lift: PIN_LIFT });
-  return pointFeature(mark, { kind: 'cluster', label: countLabel(total), worst });
+  return pointFeature(mark, {
+    kind: 'cluster',
+    label: countLabel(total),
+    severe: mark.severe > 0 ? countLabel(mark.severe) : '',
+    severeShare: mark.severe / total,
+  });
 }
 
 function featureOf(mark: Mark, look?: PinLook): Feature {
@@ -126,17 +132,20 @@ export interface ViewCounts {
   pending: number;
 }
 
-/** What the marks inside the bounds add up to. */
-export function countsWithin(
-  { features }: FeatureCollection,
-  [west, south, east, north]: Bounds,
-): ViewCounts {
+/** What the marks inside the bounds add up to. A cluster on the edge counts pin by pin, where its pins are known. */
+export function countsWithin({ features }: FeatureCollection, bounds: Bounds): ViewCounts {
   const counts = { total: 0, pending: 0 };
   for (const mark of features.map(markOf)) {
-    if (!mark || mark.lng < west || mark.lng > east || mark.lat < south || mark.lat > north)
-      continue;
-    counts.total += mark.total;
-    counts.pending += mark.pending;
+    if (mark && mark.pins.length === mark.total) {
+      for (const pin of mark.pins) {
+        if (!isWithinBounds(pin, bounds)) continue;
+        counts.total += 1;
+        if (pin.status === 'pending') counts.pending += 1;
+      }
+    } else if (mark && isWithinBounds(mark, bounds)) {
+      counts.total += mark.total;
+      counts.pending += mark.pending;
+    }
   }
   return counts;
 }

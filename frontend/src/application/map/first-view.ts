@@ -14,7 +14,11 @@ function wantView<Content>(cache: TileCache<Content>, camera: Camera, size: View
 
 function wantRoads(session: Session, camera: Camera, size: ViewSize): void {
   const { roads, condition } = mapTilesOf(session);
-  wantView(mapSettingsOf(session).getState().showsCondition ? condition : roads, camera, size);
+  wantView(
+    mapSettingsOf(session).getState().view === 'condition' ? condition : roads,
+    camera,
+    size,
+  );
 }
 
 /** The camera that fits the network, or null when there is none. Its defects come with it. */

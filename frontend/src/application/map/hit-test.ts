@@ -13,6 +13,8 @@ import { currentFeatures, type MapSource } from './map-source';
 
 /** Half of the smallest target for a thumb. */
 const REACH_POINTS = 24;
+/** A defect wins a tap unless an asset is nearer by this much. */
+const ASSET_HANDICAP_POINTS = 8;
 /** A teardrop's head is this far above the place that it marks. Such a feature has `lift` in its properties. */
 export const PIN_LIFT = 20;
 
@@ -37,10 +39,14 @@ export function movedOnScreen(origin: LatLng, offset: WorldPoint, zoom: number):
   return fromWorld({ x: x + offset.x / scale, y: y + offset.y / scale });
 }
 
-function distanceOnScreen(feature: Feature, press: LatLng, zoom: number): number {
-  const lift = Number(feature.properties?.lift ?? 0);
+export function distanceOnScreen(
+  geometry: Geometry,
+  press: LatLng,
+  zoom: number,
+  lift = 0,
+): number {
   let nearest = Infinity;
-  for (const part of partsOf(feature.geometry as Geometry)) {
+  for (const part of partsOf(geometry)) {
     let previous: WorldPoint | undefined;
     for (const position of part) {
       const point = screenOffset(toLatLng(position), press, zoom);
@@ -55,13 +61,27 @@ function distanceOnScreen(feature: Feature, press: LatLng, zoom: number): number
 /** Worked out here, not by the renderers, so that a tap finds the same things on every platform. */
 export function featuresAt(sources: readonly MapSource[], press: LatLng, zoom: number): Feature[] {
   const isLine = (feature: Feature): number => Number(feature.geometry.type !== 'Point');
+  const handicapOf = ({ properties }: Feature): number =>
+    properties?.kind === 'asset' ? ASSET_HANDICAP_POINTS : 0;
   return sources
     .filter(({ isPressable }) => isPressable)
     .reverse()
     .flatMap((source) => currentFeatures(source).features)
-    .map((feature) => ({ feature, distance: distanceOnScreen(feature, press, zoom) }))
+    .map((feature) => ({
+      feature,
+      distance: distanceOnScreen(
+        feature.geometry as Geometry,
+        press,
+        zoom,
+        Number(feature.properties?.lift ?? 0),
+      ),
+    }))
     .filter(({ distance }) => distance <= REACH_POINTS)
-    .sort((a, b) => isLine(a.feature) - isLine(b.feature) || a.distance - b.distance)
+    .sort(
+      (a, b) =>
+        isLine(a.feature) - isLine(b.feature) ||
+        a.distance + handicapOf(a.feature) - b.distance - handicapOf(b.feature),
+    )
     .map(({ feature }) => feature);
 }
 

@@ -8,7 +8,11 @@ const STORE_EVERY_MS = 400;
 
 export const MAP_MODES = ['defects', 'fleet'] as const;
 
-const settingsSchema = z.object({
+/** What the Defects layer is about: the defects themselves, or one way of colouring the roads. */
+export const MAP_VIEWS = ['defects', 'condition'] as const;
+export type MapViewName = (typeof MAP_VIEWS)[number];
+
+const fieldsSchema = z.object({
   camera: cameraSchema.nullable().default(null),
   mode: z.enum(MAP_MODES).default('defects'),
   filter: defectFilterSchema.default({}),
@@ -16,8 +20,16 @@ const settingsSchema = z.object({
   showsDefects: z.boolean().default(true),
   showsAssets: z.boolean().default(true),
   showsRoadNames: z.boolean().default(true),
-  showsCondition: z.boolean().default(false),
+  view: z.enum(MAP_VIEWS).optional(),
+  /** Empty shows every type. */
+  assetTypes: z.array(z.string()).default([]),
+  /** How 1.0.0 stored the view. */
+  showsCondition: z.boolean().optional(),
 });
+const settingsSchema = fieldsSchema.transform(({ view, showsCondition, ...settings }) => ({
+  ...settings,
+  view: view ?? (showsCondition ? 'condition' : 'defects'),
+}));
 export type MapSettings = z.infer<typeof settingsSchema>;
 
 /** How this user left the map on this server. */

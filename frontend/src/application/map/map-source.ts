@@ -21,6 +21,8 @@ export interface MapSource {
   features: FeatureCollection | StoreApi<FeatureCollection>;
   layers: MapLayer[];
   isPressable?: boolean;
+  /** Left out, it is drawn over the roads and their names. */
+  under?: 'roads' | 'names';
   /** Holds only points, of which few change at a time. */
   hasLivePoints?: boolean;
 }

@@ -1,4 +1,5 @@
 import {
+  admits,
   decodeTilePath,
   KNOWN_ASSET_TYPES,
   ROAD_CLASSES,
@@ -8,8 +9,8 @@ import {
   type RoadTile,
 } from '@road-inspect/domain';
 import type { Feature } from 'geojson';
-import { pointFeature } from './map-source';
 import { memoize } from '../memoize';
+import { pointFeature } from './map-source';
 import type { Drawing } from './tile-feed';
 
 /** Street zoom: from here the assets show. */
@@ -20,7 +21,7 @@ const ROAD_NAMES_FROM_ZOOM = 11;
 const UNCLASSIFIED_RANK = ROAD_CLASSES.indexOf('secondary');
 
 const roadFeatures = memoize((content: RoadTile) =>
-  content.roads.map(({ id, name, roadClass, condition, path }): Feature => ({
+  content.roads.map(({ id, streetId, name, roadClass, condition, path }): Feature => ({
     type: 'Feature',
     geometry: {
       type: 'MultiLineString',
@@ -29,6 +30,7 @@ const roadFeatures = memoize((content: RoadTile) =>
     properties: {
       kind: 'road',
       id,
+      streetId,
       name,
       rank: content.isUnclassified ? UNCLASSIFIED_RANK : ROAD_CLASSES.indexOf(roadClass),
       condition,
@@ -84,13 +86,16 @@ function assetFeatures(asset: Asset): Feature[] {
   return features;
 }
 
-export const ASSET_DRAWING: Drawing<AssetTile> = {
-  refetchEveryMs: 3000,
-  levelAt: (zoom) => (zoom >= ASSETS_FROM_ZOOM ? 0 : null),
-  draw(tiles) {
-    const assets = new Map(
-      tiles.flatMap(({ held }) => held.content.assets).map((asset) => [asset.id, asset]),
-    );
-    return [...assets.values()].flatMap(assetFeatures);
-  },
-};
+/** With no types, it draws every asset. */
+export function assetDrawing(types: readonly string[]): Drawing<AssetTile> {
+  return {
+    refetchEveryMs: 3000,
+    levelAt: (zoom) => (zoom >= ASSETS_FROM_ZOOM ? 0 : null),
+    draw(tiles) {
+      const assets = new Map(
+        tiles.flatMap(({ held }) => held.content.assets).map((asset) => [asset.id, asset]),
+      );
+      return [...assets.values()].filter(({ type }) => admits(types, type)).flatMap(assetFeatures);
+    },
+  };
+}

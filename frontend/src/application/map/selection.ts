@@ -25,8 +25,18 @@ export type Pinned =
 export type Selection =
   | Pinned
   | { kind: 'spot'; point: LatLng; pins: DefectPin[]; assets: Asset[] }
-  /** An overview does not tell its roads apart, so there the id is null and the point finds the road. */
-  | { kind: 'road'; id: string | null; name: string; point: LatLng };
+  | { kind: 'coordinates'; point: LatLng }
+  | StreetSelection;
+
+export interface StreetSelection {
+  kind: 'street';
+  /** An overview does not tell its roads apart, so there this is null and the point finds the street. */
+  id: string | null;
+  /** Shown until the street itself has come. */
+  name: string;
+  /** Where it was tapped. Null when it was chosen as a whole. */
+  point: LatLng | null;
+}
 
 export type PressOutcome = { select: Selection | null } | { zoomTo: Camera };
 
@@ -60,8 +70,8 @@ export function outcomeOf({ point, features }: MapPress, view: MapView): PressOu
   const mark = markOf(nearest);
   const place = mark ?? assetOf(nearest);
   if (!place) {
-    const { id, name } = nearest.properties as { id: string | null; name: string };
-    return { select: { kind: 'road', id, name, point } };
+    const { streetId, name } = nearest.properties as { streetId?: string; name: string };
+    return { select: { kind: 'street', id: streetId ?? null, name, point } };
   }
   if (mark && !cannotBeParted(mark, view.camera.zoom)) return { zoomTo: cameraInto(mark, view) };
 

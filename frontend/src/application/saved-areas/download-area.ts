@@ -8,6 +8,7 @@ import {
   type Bounds,
   type Defect,
   type DefectQuery,
+  type StreetDetail,
   type Tile,
 } from '@road-inspect/domain';
 import type { Api } from '@/src/api/api';
@@ -48,6 +49,10 @@ export function openFindingsIn(bounds: Bounds): DefectQuery {
   return { bounds, status: [...OPEN_DEFECT_STATUSES], sort: 'distance', ...centreOf(bounds) };
 }
 
+export function streetsFileName(bounds: Bounds): string {
+  return `streets_${bounds.map((edge) => edge.toFixed(4)).join('_')}`;
+}
+
 /** Fetches an area's open findings, and stores its tiles and thumbnails. */
 export class AreaDownload {
   private readonly contents: AreaContents = {
@@ -76,6 +81,7 @@ export class AreaDownload {
       (tile) => tile.assets,
     );
     this.contents.assetCount = new Set(assets.map(({ id }) => id)).size;
+    await this.saveStreets(0.3);
     await this.saveThumbnails([0.3, 1]);
     return this.contents;
   }
@@ -115,6 +121,21 @@ export class AreaDownload {
       this.report(span, this.contents.defects.length, page.total);
       cursor = page.nextCursor ?? undefined;
     } while (cursor !== undefined);
+  }
+
+  private async saveStreets(progress: number): Promise<void> {
+    const { api, tiles } = this.ports;
+    const streets: StreetDetail[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await api.listStreetDetails({ bounds: this.bounds, cursor });
+      streets.push(...page.items);
+      this.report([progress, progress], 1, 1);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor !== undefined);
+    const name = streetsFileName(this.bounds);
+    this.contents.bytes += await tiles.writeText(name, JSON.stringify(streets));
+    this.contents.tiles.push(name);
   }
 
   /** Goes in zoom by zoom, skipping the tiles inside one that holds all its defects already. */

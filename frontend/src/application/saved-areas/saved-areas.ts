@@ -54,12 +54,13 @@ export class SavedAreas {
   );
   private downloading = new AbortController();
   private readonly limit = pLimit(1);
+  private readonly firstRead: Promise<void>;
   private hasEnded = false;
 
   constructor(private readonly session: Session) {
     this.folder = session.cacheFiles.folder('saved-areas', 'durable');
     this.tiles = savedTilesFolder(session);
-    void this.inOrder(() => this.read());
+    this.firstRead = this.inOrder(() => this.read());
     session.onEnd(defectRecords(session).onChange((records) => this.follow(records)));
     session.onEnd(() => {
       this.hasEnded = true;
@@ -82,6 +83,12 @@ export class SavedAreas {
       this.store.setState({ download: null, failure });
       await this.removeUnusedFiles();
     });
+  }
+
+  /** The areas, once they have been read at launch. */
+  async list(): Promise<SavedArea[]> {
+    await this.firstRead;
+    return this.areas;
   }
 
   cancel(): void {

@@ -10,10 +10,12 @@ import {
 } from '@/src/application/findings/findings-filter';
 import { totalValues } from '@/src/hooks/defects/use-defect-words';
 import { useFindings } from '@/src/hooks/findings/use-findings';
+import { useStreet } from '@/src/hooks/streets/use-street';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { useAccount } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
+import { streetText } from '@/src/i18n/place-text';
 import { sizes } from '@/src/theme';
 import { DefectCard } from '../defects/DefectCard';
 import { EmptyState, FilterChips, IconButton, ListPage, Segmented } from '../ui';
@@ -38,7 +40,13 @@ export function FindingsScreen(): ReactNode {
   const origin = useRoughPosition(DISTANCE_STEP_M);
   const list = useRef<FlashListRef<Defect>>(null);
   const [isFiltering, setFiltering] = useState(false);
-  const active = activeFilters(t, format, filter, rows?.[0]?.roadName);
+  const { street } = useStreet(filter.streetId ?? null);
+  const active = activeFilters(
+    t,
+    format,
+    filter,
+    street ? streetText(t, street) : rows?.[0]?.roadName,
+  );
   const result = count && t('findings.total', totalValues(format, count));
 
   function goToTop(): void {

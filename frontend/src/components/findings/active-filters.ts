@@ -21,9 +21,10 @@ export function activeFilters(
         without: { ...filter, [name]: values.filter((other) => other !== value) },
       }));
   });
-  const { from, to, radiusM, roadId, bounds, failedRepair } = filter;
+  const { from, to, radiusM, roadId, streetId, bounds, failedRepair } = filter;
   const labels = {
     roadId: roadId && (roadName ?? t('findings.filter.oneRoad')),
+    streetId: streetId && (roadName ?? t('streets.street')),
     bounds: bounds && t('findings.filter.mapView'),
     failedRepair: failedRepair && t('defects.failedRepair.title'),
     radiusM: radiusM && t('findings.filter.within', { distance: format.distance(radiusM) }),

@@ -10,6 +10,7 @@ import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useMay } from '@/src/hooks/use-session';
+import { placeText } from '@/src/i18n/place-text';
 import { AssetIcon } from '../map/MapIcon';
 import { PanelHeading } from '../map/PanelHeading';
 import { useDistanceAway } from './use-distance-away';
@@ -21,13 +22,16 @@ export function AssetPanel({ asset }: { asset: Asset }): ReactElement {
   const typeName = useAssetTypeName()(asset.type);
   const away = useDistanceAway(asset);
   const mayInspect = useMay('inspect_asset');
-  const { id, name, roadName, lastResult, lastInspectedAt } = asset;
+  const { id, name, lastResult, lastInspectedAt } = asset;
   return (
     <>
       <PanelHeading
         leading={<AssetIcon type={asset.type} size={48} />}
         title={name || typeName}
-        lines={[[name && typeName, roadName].filter(Boolean).join(' · '), away]}
+        lines={[
+          placeText(t, asset),
+          [name && typeName, asset.externalId, away].filter(Boolean).join(' · '),
+        ]}
       />
       <Row wrap>
         <UnsentInspectionBadge assetId={id} />

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Column, Row, Section, SeverityBadge } from '@/src/components/ui';
-import { severityColour, space, themedStyles, useTheme } from '@/src/theme';
+import { SEVERITY_INK, severityColour, space, themedStyles, useTheme } from '@/src/theme';
 import { mapPalette } from '../map/layers/map-palette';
 import { CONDITION_WIDENING } from '../map/layers/road-layers';
 import { LegendEntry } from '../map/LegendEntry';
@@ -54,8 +54,11 @@ function SampleCluster(): ReactElement {
       <AppText variant="caption" allowFontScaling={false}>
         12
       </AppText>
-      <View style={styles.worst}>
-        <MapIcon name="severity-4" />
+      <View style={styles.severe}>
+        <MapIcon name="severe-1" />
+        <AppText variant="caption" allowFontScaling={false} style={styles.severeCount}>
+          3
+        </AppText>
       </View>
     </View>
   );
@@ -142,5 +145,6 @@ const useStyles = themedStyles((theme) => ({
     borderWidth: 2,
     borderColor: theme.tones.warning,
   },
-  worst: { position: 'absolute', top: -9, right: -8 },
+  severe: { position: 'absolute', top: -12, right: -10 },
+  severeCount: { position: 'absolute', top: 1, right: 5, color: SEVERITY_INK },
 }));

@@ -7,6 +7,7 @@ import { DefectStatusTag } from '@/src/components/defects/DefectStatusTag';
 import { Button, Row, SeverityBadge, Tag, Thumbnail } from '@/src/components/ui';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
+import { placeText } from '@/src/i18n/place-text';
 import { space } from '@/src/theme';
 import { PanelHeading } from '../map/PanelHeading';
 import { useDistanceAway } from './use-distance-away';
@@ -35,7 +36,7 @@ export function DefectPanel({ pin, defect }: DefectPanelProps): ReactElement {
         }
         title={t(`terms.defectType.${pin.type}`)}
         lines={[
-          defect?.roadName,
+          defect && placeText(t, defect),
           defect && t('map.panel.lastSeen', { ago: format.ago(defect.lastSeenAt, now) }),
           away,
         ]}

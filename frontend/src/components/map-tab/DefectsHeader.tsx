@@ -14,8 +14,9 @@ import type { ViewStore } from '@/src/hooks/map/use-tile-feed';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useLiveState, useMay, useOnline } from '@/src/hooks/use-session';
-import { radii, space, themedStyles, useTheme } from '@/src/theme';
-import { ConditionScale } from './DefectLegend';
+import { radii, themedStyles, useTheme } from '@/src/theme';
+import { reviewLink } from '../findings/review-link';
+import { ViewScale } from './map-views';
 
 interface ViewProps {
   feed: Pick<TileFeed<unknown>, 'features' | 'status' | 'retry'>;
@@ -114,11 +115,7 @@ export function DefectsHeader(props: DefectsHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <>
-      {useMapSetting('showsCondition') && (
-        <View pointerEvents="none" style={styles.scale}>
-          <ConditionScale />
-        </View>
-      )}
+      <ViewScale />
       <Row wrap pointerEvents="box-none" style={styles.centred}>
         <Status {...props} />
         <View style={styles.backing}>
@@ -129,16 +126,19 @@ export function DefectsHeader(props: DefectsHeaderProps): ReactElement {
   );
 }
 
-/** Leads to Review, for the pending findings in view. */
+/** Leads to Review, for the pending findings in view that the map's filters let through. */
 export function ReviewShortcut(props: ViewProps): ReactNode {
   const { t } = useTranslation();
   const total = useViewCount(props, ({ pending }) => pending);
+  const { severity, type } = useMapSetting('filter');
   if (!useMay('review_defect') || total === 0) return null;
   function review(): void {
     const current = props.view.getState();
-    const bounds =
-      current && boundsInView(current.camera, current.size).map((degrees) => degrees.toFixed(6));
-    if (bounds) router.push({ pathname: '/review', params: { bounds: bounds.join() } });
+    if (!current) return;
+    const bounds = boundsInView(current.camera, current.size).map((edge) =>
+      Number(edge.toFixed(6)),
+    );
+    router.push(reviewLink({ bounds, severity, type }, 'worst'));
   }
   return (
     <Chip
@@ -166,12 +166,4 @@ const useStyles = themedStyles((theme) => ({
   },
   backing: { borderRadius: radii.md, backgroundColor: theme.surface },
   live: { width: 8, height: 8, borderRadius: 4, backgroundColor: theme.tones.live },
-  scale: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: theme.edge,
-    backgroundColor: theme.surface,
-  },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chip, Row, Sheet, type IconName } from '@/src/components/ui';
 import { useChangeMapSettings, useMapSetting } from '@/src/hooks/map/use-map-settings';
 
-type Toggle = 'showsCondition' | 'showsDefects' | 'showsAssets' | 'showsRoadNames';
+type Toggle = 'showsDefects' | 'showsAssets' | 'showsRoadNames';
 
 function LayerChip({ name, icon }: { name: Toggle; icon: IconName }): ReactElement {
   const { t } = useTranslation();
@@ -57,7 +57,6 @@ export function LayersSheet({
           <>
             <LayerChip name="showsDefects" icon="alert-triangle" />
             <LayerChip name="showsAssets" icon="box" />
-            <LayerChip name="showsCondition" icon="activity" />
           </>
         )}
         <LayerChip name="showsRoadNames" icon="type" />

@@ -15,7 +15,9 @@ import { haptics } from '@/src/services/haptics';
 import { faded, sizes, space, useTheme } from '@/src/theme';
 import { MapCanvas, useViewStore, type MapHandle } from '../map/MapCanvas';
 import { ZoomButtons } from '../map/ZoomButtons';
+import { reportAt } from './CoordinatesPanel';
 import { LayersSheet } from './LayersSheet';
+import { ROAD_VIEWS, ViewSwitch } from './map-views';
 import { MapPanel, SIDE_PANEL_WIDTH } from './MapPanel';
 import { MapTopBar } from './MapTopBar';
 import { RecenterButton, useMyPositionSource } from './MyPosition';
@@ -41,7 +43,7 @@ export function MapScreen(): ReactElement {
   const [isLayersOpen, setLayersOpen] = useState(false);
   const changeSettings = useChangeMapSettings();
   const isFleet = useMapSetting('mode') === 'fleet';
-  const showsCondition = useMapSetting('showsCondition');
+  const roadView = ROAD_VIEWS[useMapSetting('view')]?.roads;
   const showsRoadNames = useMapSetting('showsRoadNames');
 
   const link = useMapLink(map);
@@ -60,9 +62,9 @@ export function MapScreen(): ReactElement {
     [changeSettings],
   );
 
-  function reportAt({ lat, lng }: LatLng): void {
+  function onLongPress(point: LatLng): void {
     haptics.tap();
-    router.push({ pathname: '/defects/new', params: { lat: lat.toFixed(6), lng: lng.toFixed(6) } });
+    reportAt(point);
   }
 
   function saveArea(): void {
@@ -80,11 +82,11 @@ export function MapScreen(): ReactElement {
         initialCamera={start.camera}
         sources={sources}
         showsRoadNames={showsRoadNames}
-        showsCondition={showsCondition && !isFleet}
+        roadView={isFleet ? undefined : roadView}
         bottomInset={bottom - space.sm}
         viewStore={view}
         onPress={mode.onPress}
-        onLongPress={mayReport ? reportAt : undefined}
+        onLongPress={mayReport ? onLongPress : undefined}
         onUserMove={mode.onUserMove}
         onViewChange={rememberCamera}
       />
@@ -111,7 +113,12 @@ export function MapScreen(): ReactElement {
           style={[styles.bottom, { bottom: bottom + space.xs, right: insets.right + space.md }]}
         >
           <View pointerEvents="box-none" style={styles.lead}>
-            {!isFleet && !mode.panel && defects.shortcut}
+            {!isFleet && !mode.panel && (
+              <>
+                {defects.shortcut}
+                <ViewSwitch />
+              </>
+            )}
           </View>
           <Column gap={12} pointerEvents="box-none" style={styles.actions}>
             {isWide && <ZoomButtons map={map} />}
@@ -155,6 +162,6 @@ const styles = StyleSheet.create({
   top: { position: 'absolute', right: space.md },
   topWide: { width: SIDE_PANEL_WIDTH },
   bottom: { position: 'absolute', left: space.md, alignItems: 'flex-end' },
-  lead: { flexShrink: 1, paddingBottom: ATTRIBUTION_ROOM },
+  lead: { flexShrink: 1, alignItems: 'flex-start', gap: space.sm, paddingBottom: ATTRIBUTION_ROOM },
   actions: { alignItems: 'center' },
 });

@@ -1,11 +1,12 @@
-import type { Asset, LatLng } from '@road-inspect/domain';
+import { distanceM, parseCoordinates, type Asset, type LatLng } from '@road-inspect/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import type { FoundStreet } from '@/src/application/map/network-search';
 import {
-  EmptyState,
   Card,
   Column,
+  EmptyState,
   LinkRow,
   Notice,
   QueryFallback,
@@ -13,13 +14,20 @@ import {
   Section,
   Sheet,
 } from '@/src/components/ui';
-import type { FoundRoad } from '@/src/application/map/network-search';
 import { useNetworkSearch } from '@/src/hooks/map/use-network-search';
+import { useFormat } from '@/src/hooks/use-format';
+import { useRoughPosition } from '@/src/hooks/use-position';
+import { streetText } from '@/src/i18n/place-text';
+import { streetSummary } from '../streets/street-words';
+import { coordinatesText } from './CoordinatesPanel';
 import { AssetRow } from './SpotPanel';
+
+const DISTANCE_STEP_M = 20;
 
 interface SearchSheetProps {
   near: LatLng | null;
-  onRoad(road: FoundRoad): void;
+  onStreet(street: FoundStreet): void;
+  onCoordinates(point: LatLng): void;
   onAsset(asset: Asset): void;
   onWholeNetwork(): void;
   onClose(): void;
@@ -27,15 +35,23 @@ interface SearchSheetProps {
 
 export function SearchSheet({
   near,
-  onRoad,
+  onStreet,
+  onCoordinates,
   onAsset,
   onWholeNetwork,
   onClose,
 }: SearchSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const point = parseCoordinates(text);
   const query = useNetworkSearch(text, near);
-  const { roads = [], assets = [] } = query.data ?? {};
+  const format = useFormat();
+  const position = useRoughPosition(DISTANCE_STEP_M);
+  const awayFrom = (place: LatLng): string | null =>
+    position
+      ? t('map.panel.away', { distance: format.distance(distanceM(position, place)) })
+      : near && t('map.search.fromCentre', { distance: format.distance(distanceM(near, place)) });
+  const { streets = [], assets = [] } = query.data ?? {};
   const isBrowsing = text.trim() === '';
   // At its full height from the start, so that the field does not move as results come and go.
   const minHeight = useWindowDimensions().height * 0.72;
@@ -65,24 +81,35 @@ export function SearchSheet({
             />
           </Card>
         )}
-        {query.data?.isPartial && (
+        {point && (
+          <Card padding="none">
+            <LinkRow
+              icon="crosshair"
+              title={coordinatesText(point)}
+              hint={[t('map.search.coordinates'), awayFrom(point)].filter(Boolean).join(' · ')}
+              onPress={() => onCoordinates(point)}
+              testID="map-coordinates"
+            />
+          </Card>
+        )}
+        {!point && query.data?.isPartial && (
           <Notice tone="warning" icon="wifi-off" message={t('map.search.partial')} />
         )}
-        {!query.data && <QueryFallback query={query} />}
-        {query.data && !isBrowsing && roads.length + assets.length === 0 && (
+        {!point && !query.data && <QueryFallback query={query} />}
+        {query.data && !isBrowsing && !point && streets.length + assets.length === 0 && (
           <EmptyState icon="search" title={t('map.search.none')} hint={t('map.search.noneHint')} />
         )}
-        {roads.length > 0 && (
-          <Section title={t(isBrowsing ? 'map.search.nearby' : 'map.roads')}>
+        {streets.length > 0 && (
+          <Section title={t(isBrowsing ? 'map.search.nearby' : 'streets.title')}>
             <Card padding="none">
-              {roads.map((road) => (
+              {streets.map((street) => (
                 <LinkRow
-                  key={road.name}
+                  key={street.id ?? street.name}
                   icon="map-pin"
-                  title={road.name}
-                  hint={t(`map.roadClass.${road.roadClass}`)}
-                  onPress={() => onRoad(road)}
-                  testID={`map-road-${road.id}`}
+                  title={streetText(t, street)}
+                  hint={streetSummary(t, format, street)}
+                  onPress={() => onStreet(street)}
+                  testID={`map-street-${street.id}`}
                 />
               ))}
             </Card>
@@ -92,7 +119,12 @@ export function SearchSheet({
           <Section title={t('map.assets')}>
             <Card padding="none">
               {assets.map((asset) => (
-                <AssetRow key={asset.id} asset={asset} onPress={() => onAsset(asset)} />
+                <AssetRow
+                  key={asset.id}
+                  asset={asset}
+                  away={awayFrom(asset)}
+                  onPress={() => onAsset(asset)}
+                />
               ))}
             </Card>
           </Section>

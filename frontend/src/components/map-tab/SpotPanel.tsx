@@ -6,15 +6,30 @@ import { lookOf } from '@/src/application/map/defect-drawing';
 import type { Pinned } from '@/src/application/map/selection';
 import { Button, LinkRow } from '@/src/components/ui';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { placeText } from '@/src/i18n/place-text';
 import { space } from '@/src/theme';
 import { AssetIcon, MapIcon } from '../map/MapIcon';
 import { PanelHeading } from '../map/PanelHeading';
 
 const ROWS_AT_A_TIME = 25;
 
-export function AssetRow({ asset, onPress }: { asset: Asset; onPress(): void }): ReactElement {
+export function AssetRow({
+  asset,
+  away,
+  onPress,
+}: {
+  asset: Asset;
+  away?: string | null;
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation();
   const typeName = useAssetTypeName()(asset.type);
-  const hint = [asset.name && typeName, asset.roadName].filter(Boolean).join(' · ');
+  const hint = [
+    [asset.name && typeName, asset.externalId, away].filter(Boolean).join(' · '),
+    placeText(t, asset),
+  ]
+    .filter(Boolean)
+    .join('\n');
   return (
     <LinkRow
       leading={<AssetIcon type={asset.type} size={40} />}

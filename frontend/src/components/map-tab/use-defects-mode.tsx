@@ -1,11 +1,4 @@
-import {
-  anchorOf,
-  asMapFilter,
-  boundsOf,
-  cameraFitting,
-  type Asset,
-  type LatLng,
-} from '@road-inspect/domain';
+import type { Asset, LatLng } from '@road-inspect/domain';
 import { useCallback, useEffect, useMemo, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -17,16 +10,16 @@ import {
   type MapPress,
   type MapSource,
 } from '@/src/application/map/map-source';
-import { ASSET_DRAWING, ASSETS_FROM_ZOOM } from '@/src/application/map/network-drawings';
-import type { FoundRoad } from '@/src/application/map/network-search';
+import { assetDrawing, ASSETS_FROM_ZOOM } from '@/src/application/map/network-drawings';
+import type { FoundStreet } from '@/src/application/map/network-search';
 import {
   cameraAbovePanel,
   isBehindPanel,
   outcomeOf,
-  type Pinned,
   type Selection,
 } from '@/src/application/map/selection';
 import { narrowingCount } from '@/src/application/map/tile-sets';
+import { cameraOnStreet } from '@/src/application/streets/street-shapes';
 import { useUnsentInspectionRings } from '@/src/components/outbox/use-unsent-inspection-rings';
 import { IconButton } from '@/src/components/ui';
 import { showToast } from '@/src/context/overlays';
@@ -37,13 +30,13 @@ import { useMapTiles, useTileFeed, type ViewStore } from '@/src/hooks/map/use-ti
 import { useErrorText } from '@/src/hooks/use-error-text';
 import { haptics } from '@/src/services/haptics';
 import { useTheme } from '@/src/theme';
-import { DefectFilterFields } from '../defects/DefectFilterFields';
-import { assetLayers, defectLayers, teardropLayer } from '../map/layers/pin-layers';
+import { assetLayers } from '../map/layers/asset-layers';
+import { defectLayers, teardropLayer } from '../map/layers/pin-layers';
 import type { MapHandle } from '../map/MapCanvas';
-import { FilterSheet } from '../ui';
 import { DefectLegend } from './DefectLegend';
 import { DefectsHeader, ReviewShortcut } from './DefectsHeader';
 import type { MapModeParts } from './map-mode';
+import { MapFilterSheet } from './MapFilterSheet';
 import { SearchSheet } from './SearchSheet';
 import { useShownSelection } from './use-shown-selection';
 
@@ -55,7 +48,7 @@ interface DefectsModeOptions {
   view: ViewStore;
   start: StartCamera;
   /** From the link that opened the map. */
-  linked: Pinned | null;
+  linked: Selection | null;
 }
 
 export interface DefectsModeParts extends MapModeParts {
@@ -83,14 +76,16 @@ export function useDefectsMode({
   const [sheet, setSheet] = useState<'search' | 'filter' | null>(null);
   useEffect(() => setSelection(linked), [linked]);
 
-  // Clusters would hide the colours of the Condition view, so there the defects wait for street zoom.
+  // Clusters would hide the colours of the roads in the other views, so there the defects wait for street zoom.
   const isStreetZoom = useStore(view, (current) => (current?.camera.zoom ?? 0) >= ASSETS_FROM_ZOOM);
-  const isCovered = useMapSetting('showsCondition') && !isStreetZoom;
+  const isCovered = useMapSetting('view') !== 'defects' && !isStreetZoom;
   const showsDefects = useMapSetting('showsDefects') && isActive && !isCovered;
   const showsAssets = useMapSetting('showsAssets') && isActive;
   const defectTiles = useMemo(() => tiles.defects(filter), [tiles, filter]);
   const feed = useTileFeed(DEFECT_DRAWING, showsDefects ? defectTiles : null, view);
-  const assets = useTileFeed(ASSET_DRAWING, showsAssets ? tiles.assets : null, view);
+  const assetTypes = useMapSetting('assetTypes');
+  const drawing = useMemo(() => assetDrawing(assetTypes), [assetTypes]);
+  const assets = useTileFeed(drawing, showsAssets ? tiles.assets : null, view);
   const { panel, roadSource, pinSource } = useShownSelection(
     isActive ? selection : null,
     setSelection,
@@ -109,7 +104,13 @@ export function useDefectsMode({
     (): MapSource[] => [
       roadSource,
       isActive ? rings : { ...rings, features: NO_FEATURES },
-      { id: 'assets', features: assets.features, layers: layers.assets, isPressable: true },
+      {
+        id: 'assets',
+        features: assets.features,
+        layers: layers.assets,
+        isPressable: true,
+        under: 'names',
+      },
       {
         id: 'defects',
         features: feed.features,
@@ -139,24 +140,18 @@ export function useDefectsMode({
     }
     // In a town nearly every tap is near a road, so with a pin's panel open such a tap only closes it.
     const { select } = outcome;
-    if (!select || (select.kind === 'road' && selection && selection.kind !== 'road'))
+    if (!select || (select.kind === 'street' && selection && selection.kind !== 'street'))
       return setSelection(null);
     haptics.tap();
     if (isBehindPanel(press.point, current)) selectAt(select, press.point, current.camera.zoom);
     else setSelection(select);
   }
 
-  function showRoad({ id, name, geometry }: FoundRoad): void {
+  function showStreet({ id, name, lat, lng, bounds }: FoundStreet): void {
     const size = map.current?.view()?.size;
-    const point = anchorOf(geometry);
-    const fitted =
-      size &&
-      cameraFitting(boundsOf(geometry), { width: size.width * 0.8, height: size.height * 0.4 });
-    selectAt(
-      { kind: 'road', id, name, point },
-      fitted ?? point,
-      Math.min(fitted?.zoom ?? Infinity, ASSETS_FROM_ZOOM),
-    );
+    setSheet(null);
+    setSelection({ kind: 'street', id: id ?? null, name, point: id ? null : { lat, lng } });
+    if (size) map.current?.moveTo(cameraOnStreet(bounds, size));
   }
 
   function showWholeNetwork(): void {
@@ -172,7 +167,7 @@ export function useDefectsMode({
   const showAsset = (asset: Asset): void =>
     selectAt({ kind: 'asset', id: asset.id, asset }, asset, STREET_ZOOM + 1);
   const closeSheet = (): void => setSheet(null);
-  const filterCount = narrowingCount(filter);
+  const filterCount = narrowingCount(filter) + Math.sign(assetTypes.length);
   return {
     sources,
     panel,
@@ -181,7 +176,7 @@ export function useDefectsMode({
         feed={feed}
         view={view}
         start={start}
-        isFiltered={filterCount > 0}
+        isFiltered={narrowingCount(filter) > 0}
         isDrawn={showsDefects}
       />
     ),
@@ -203,24 +198,14 @@ export function useDefectsMode({
         {sheet === 'search' && (
           <SearchSheet
             near={view.getState()?.camera ?? null}
-            onRoad={showRoad}
+            onStreet={showStreet}
+            onCoordinates={(point) => selectAt({ kind: 'coordinates', point }, point, STREET_ZOOM)}
             onAsset={showAsset}
             onWholeNetwork={showWholeNetwork}
             onClose={closeSheet}
           />
         )}
-        {sheet === 'filter' && (
-          <FilterSheet
-            onClear={() => changeSettings({ filter: {} })}
-            onClose={closeSheet}
-            testID="map-filters"
-          >
-            <DefectFilterFields
-              filter={asMapFilter(filter)}
-              onChange={(changed) => changeSettings({ filter: changed })}
-            />
-          </FilterSheet>
-        )}
+        {sheet === 'filter' && <MapFilterSheet onClose={closeSheet} />}
       </>
     ),
     onPress,

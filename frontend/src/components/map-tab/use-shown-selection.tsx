@@ -1,19 +1,22 @@
-import { pinOf, ROAD_CLASSES } from '@road-inspect/domain';
-import type { Feature } from 'geojson';
+import { pinOf } from '@road-inspect/domain';
 import { useMemo, type ReactNode } from 'react';
 import { lookOf, pinFeature } from '@/src/application/map/defect-drawing';
 import { collectionOf, pointFeature, type MapSource } from '@/src/application/map/map-source';
+import { assetIconName } from '@/src/application/map/network-drawings';
 import type { Selection } from '@/src/application/map/selection';
-import { useRoad } from '@/src/hooks/map/use-road';
+import { nearestTo, sectionFeatures } from '@/src/application/streets/street-shapes';
 import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useDefect } from '@/src/hooks/defects/use-defect';
+import { useStreet } from '@/src/hooks/streets/use-street';
 import { useTheme } from '@/src/theme';
-import { selectedPinLayers, selectedRoadLayers } from '../map/layers/pin-layers';
+import { selectedPinLayers } from '../map/layers/pin-layers';
+import { selectedStreetLayers } from '../map/layers/road-layers';
 import { AssetPanel } from './AssetPanel';
+import { CoordinatesPanel } from './CoordinatesPanel';
 import { DefectPanel } from './DefectPanel';
 import { PanelFallback } from './PanelFallback';
-import { RoadPanel } from './RoadPanel';
 import { SpotPanel } from './SpotPanel';
+import { StreetPanel } from './StreetPanel';
 
 export interface ShownSelection {
   panel: ReactNode;
@@ -33,40 +36,46 @@ export function useShownSelection(
     isUnsent,
   } = useDefect(selection?.kind === 'defect' ? selection.id : null);
   const assetQuery = useAsset(selection?.kind === 'asset' ? selection.id : null);
-  const roadQuery = useRoad(selection?.kind === 'road' ? selection : null);
+  const chosenStreet = selection?.kind === 'street' ? selection : null;
+  const tapped = chosenStreet?.point ?? null;
+  const { street, query: streetQuery } = useStreet(chosenStreet?.id ?? null, tapped);
 
   const pin = useMemo(
     () => (selection?.kind === 'defect' ? (defect ? pinOf(defect) : selection.pin) : undefined),
     [selection, defect],
   );
   const asset = selection?.kind === 'asset' ? (assetQuery.data ?? selection.asset) : undefined;
-  const road = selection?.kind === 'road' ? roadQuery.data : undefined;
-  const ringed = selection?.kind === 'spot' ? selection.point : asset;
+  const stretch = useMemo(
+    () =>
+      street && tapped && street.sections.length > 1
+        ? nearestTo(tapped, street.sections)
+        : undefined,
+    [street, tapped],
+  );
+  const ringed =
+    selection?.kind === 'spot' || selection?.kind === 'coordinates' ? selection.point : asset;
 
   const layers = useMemo(
-    () => ({ road: selectedRoadLayers(theme), pin: selectedPinLayers(theme) }),
+    () => ({ road: selectedStreetLayers(theme), pin: selectedPinLayers(theme) }),
     [theme],
   );
-  const roadSource = useMemo((): MapSource => {
-    const features: Feature[] = road
-      ? [
-          {
-            type: 'Feature',
-            geometry: road.geometry,
-            properties: { rank: ROAD_CLASSES.indexOf(road.roadClass) },
-          },
-        ]
-      : [];
-    return { id: 'selected-road', features: collectionOf(features), layers: layers.road };
-  }, [road, layers]);
+  const roadSource = useMemo(
+    (): MapSource => ({
+      id: 'selected-street',
+      features: collectionOf(street ? sectionFeatures(street, stretch) : []),
+      layers: layers.road,
+      under: 'roads',
+    }),
+    [street, stretch, layers],
+  );
   const pinSource = useMemo((): MapSource => {
     const features = pin
       ? [pinFeature(pin, isUnsent ? 'waiting' : lookOf(pin))]
       : ringed
-        ? [pointFeature(ringed)]
+        ? [pointFeature(ringed, asset && { assetIcon: assetIconName(asset.type) })]
         : [];
     return { id: 'selected-pin', features: collectionOf(features), layers: layers.pin };
-  }, [pin, isUnsent, ringed, layers]);
+  }, [pin, isUnsent, ringed, asset, layers]);
 
   function panel(): ReactNode {
     switch (selection?.kind) {
@@ -78,8 +87,17 @@ export function useShownSelection(
         );
       case 'asset':
         return asset ? <AssetPanel asset={asset} /> : <PanelFallback query={assetQuery} />;
-      case 'road':
-        return <RoadPanel name={selection.name} query={roadQuery} />;
+      case 'street':
+        return (
+          <StreetPanel
+            name={selection.name}
+            street={street}
+            stretch={stretch}
+            query={streetQuery}
+          />
+        );
+      case 'coordinates':
+        return <CoordinatesPanel point={selection.point} />;
       case 'spot':
         return <SpotPanel pins={selection.pins} assets={selection.assets} onChoose={select} />;
       case undefined:

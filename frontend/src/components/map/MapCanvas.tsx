@@ -3,6 +3,7 @@ import {
   type Bounds,
   type Camera,
   type LatLng,
+  type RoadTile,
   type ViewSize,
 } from '@road-inspect/domain';
 import debounce from 'lodash.debounce';
@@ -20,11 +21,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
 import { featuresAt } from '@/src/application/map/hit-test';
 import type { MapPress, MapSource, MapView } from '@/src/application/map/map-source';
+import type { MapTiles } from '@/src/application/map/map-tiles';
 import { ROAD_DRAWING, ROAD_NAME_DRAWING } from '@/src/application/map/network-drawings';
+import type { TileCache } from '@/src/application/map/tile-cache';
 import { useMapTiles, useTileFeed, type ViewStore } from '@/src/hooks/map/use-tile-feed';
-import { durations, useTheme } from '@/src/theme';
+import { durations, useTheme, type Theme } from '@/src/theme';
 import { mapPalette } from './layers/map-palette';
-import { roadLayers, roadNameLayers } from './layers/road-layers';
+import { roadLayers, roadNameLayers, type RoadPaint } from './layers/road-layers';
 import { MapRenderer } from './MapRenderer';
 import { ZOOM_RANGE, type RendererHandle, type RendererProps } from './renderer';
 
@@ -42,16 +45,22 @@ export interface MapHandle {
   view(): MapView | null;
 }
 
+/** A way of colouring the roads, and the tiles that carry what it needs. */
+export interface RoadView {
+  tilesOf(tiles: MapTiles): TileCache<RoadTile>;
+  paintOf(theme: Theme): RoadPaint;
+}
+
 export interface MapCanvasProps {
   ref?: Ref<MapHandle>;
   label: string;
   /** May be null at first; the map then goes to the first one that it is given. */
   initialCamera: Camera | null;
-  /** Drawn over the organization's roads, from first to last. */
+  /** Drawn with the organization's roads, from first to last. */
   sources: MapSource[];
   gestures?: RendererProps['gestures'];
   showsRoadNames?: boolean;
-  showsCondition?: boolean;
+  roadView?: RoadView | undefined;
   bottomInset?: number;
   /** Given by a parent whose own feeds follow the view. */
   viewStore?: ViewStore;
@@ -68,7 +77,7 @@ export function useViewStore(): ViewStore {
 
 /** Every map in the app: the organization's roads by tile, and whatever is laid over them. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { initialCamera, showsRoadNames = true, showsCondition = false, onViewChange } = props;
+  const { initialCamera, showsRoadNames = true, roadView, onViewChange } = props;
   const theme = useTheme();
   const tiles = useMapTiles();
   const renderer = useRef<RendererHandle>(null);
@@ -131,22 +140,26 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     view: () => camera.current && size.current && { camera: camera.current, size: size.current },
   }));
 
-  const roadTiles = showsCondition ? tiles.condition : tiles.roads;
+  const roadTiles = roadView?.tilesOf(tiles) ?? tiles.roads;
   const roads = useTileFeed(ROAD_DRAWING, roadTiles, view);
   const names = useTileFeed(ROAD_NAME_DRAWING, showsRoadNames ? roadTiles : null, view);
   const network = useMemo(
-    (): MapSource[] => [
+    (): [MapSource, MapSource] => [
       {
         id: 'roads',
         features: roads.features,
-        layers: roadLayers(theme, showsCondition),
+        layers: roadLayers(theme, roadView?.paintOf(theme)),
         isPressable: true,
       },
       { id: 'road-names', features: names.features, layers: roadNameLayers(theme) },
     ],
-    [roads, names, theme, showsCondition],
+    [roads, names, theme, roadView],
   );
-  const sources = useMemo(() => [...network, ...props.sources], [network, props.sources]);
+  const sources = useMemo(() => {
+    const under = (what: MapSource['under']): MapSource[] =>
+      props.sources.filter((source) => source.under === what);
+    return [...under('roads'), network[0], ...under('names'), network[1], ...under(undefined)];
+  }, [network, props.sources]);
 
   return (
     <View

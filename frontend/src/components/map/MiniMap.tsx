@@ -12,7 +12,8 @@ import { StyleSheet, View } from 'react-native';
 import { collectionOf, pointFeature, type MapSource } from '@/src/application/map/map-source';
 import { IconButton } from '@/src/components/ui';
 import { radii, space, themedStyles, useTheme } from '@/src/theme';
-import { assetLayers, teardropLayer } from './layers/pin-layers';
+import { assetLayers } from './layers/asset-layers';
+import { teardropLayer } from './layers/pin-layers';
 import { MapCanvas, type MapHandle } from './MapCanvas';
 
 const BLOCK_ZOOM = 16;

@@ -13,13 +13,13 @@ export function warmUpMap(theme: Theme): void {
   const road = { type: 'LineString' as const, coordinates: [[0, 0], toPosition(PLACE)] };
   const defects = [
     pinFeature({ ...PLACE, id: '', severity: 1 }, 'pending'),
-    pointFeature(PLACE, { kind: 'cluster', label: '1000', worst: 1 }),
+    pointFeature(PLACE, { kind: 'cluster', label: '1000', severe: '1000', severeShare: 1 }),
   ];
   warmUpRenderer(PLACE, [
     {
       id: 'roads',
       features: collectionOf([{ type: 'Feature', geometry: road, properties: { rank: 0 } }]),
-      layers: roadLayers(theme, false),
+      layers: roadLayers(theme),
     },
     { id: 'defects', features: collectionOf(defects), layers: defectLayers(theme) },
   ]);

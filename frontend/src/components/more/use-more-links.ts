@@ -44,6 +44,14 @@ export function useMoreLinks(): MoreLink[] {
       hint: t('assets.inspectionsHint'),
     },
     {
+      name: 'streets',
+      section: 'tools',
+      icon: 'map',
+      title: t('streets.title'),
+      hint: t('streets.hint'),
+      action: 'view_dashboard',
+    },
+    {
       name: 'planning',
       section: 'tools',
       icon: 'layers',

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { MapView } from '@/src/application/map/map-source';
 import type { MapTiles } from '@/src/application/map/map-tiles';
@@ -20,7 +20,7 @@ export function useTileFeed<Content>(
   cache: TileCache<Content> | null,
   view: ViewStore,
 ): TileFeed<Content> {
-  const [feed] = useState(() => new TileFeed(drawing));
+  const feed = useMemo(() => new TileFeed(drawing), [drawing]);
   useFocusEffect(
     useCallback(() => {
       const follow = (current: MapView | null): void => {

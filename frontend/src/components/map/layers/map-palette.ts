@@ -15,6 +15,10 @@ export interface MapPalette {
   label: string;
   labelHalo: string;
   asset: string;
+  /** The ring of a cluster that has few severe defects. */
+  cluster: string;
+  /** Around a chosen street. It is no condition's colour. */
+  selection: string;
   condition: Record<RoadCondition, string>;
 }
 
@@ -26,6 +30,8 @@ const DARK: MapPalette = {
   label: '#C7D0DC',
   labelHalo: '#09111E',
   asset: '#8FB0E6',
+  cluster: '#8494AE',
+  selection: '#74A6F0',
   condition: {
     good: '#3FA873',
     fair: '#F6DC6B',
@@ -43,6 +49,8 @@ const DAYLIGHT: MapPalette = {
   label: '#1F2A3C',
   labelHalo: '#FFFFFF',
   asset: '#12408A',
+  cluster: '#BCC6D5',
+  selection: '#1F66D1',
   condition: {
     good: '#2A9560',
     fair: '#C99A00',

@@ -2,7 +2,6 @@ import type { ExpressionSpecification as Expression } from 'maplibre-gl';
 import type { MapLayer } from '@/src/application/map/map-source';
 import { severityColour, type Theme } from '@/src/theme';
 import { mapPalette } from './map-palette';
-import { roadWidth, ROUND_LINES } from './road-layers';
 
 const CHARACTER_WIDTH = 8.4;
 /** For a count of one, two, three and four characters. */
@@ -67,18 +66,60 @@ export function countLayers(theme: Theme, prefix: string, filter: Expression): M
   }));
 }
 
+const SEVERE_TEXT: Expression = ['to-string', ['get', 'severe']];
+const SEVERE_LENGTH: Expression = ['length', SEVERE_TEXT];
+const SEVERE_SIZE = 0.92;
+const SEVERE_CHARACTER_WIDTH = 8;
+
+/** The tag sits on a cluster's upper right. `eastOfCentre` places a part of it, for each length of its count. */
+function severeOffset(size: number, eastOfCentre: (length: number) => number): Expression {
+  return byLabelLength((_, radius) => {
+    const at = (length: number): Expression => [
+      'literal',
+      [(radius * 0.6 + eastOfCentre(length)) / size, (-radius - 1) / size],
+    ];
+    return ['match', SEVERE_LENGTH, 1, at(1), 2, at(2), 3, at(3), at(4)];
+  });
+}
+
+/** How many of a cluster's defects are severe, in dark characters on a red tag. */
+function severeLayers(): MapLayer[] {
+  const characters = [0, 1, 2, 3].map((index): MapLayer => ({
+    id: `cluster-severe-${index}`,
+    type: 'symbol',
+    filter: ['all', IS_CLUSTER, ['>', SEVERE_LENGTH, index]],
+    layout: {
+      ...ALWAYS_SHOWN,
+      'icon-image': ['concat', 'daylight-', ['slice', SEVERE_TEXT, index, index + 1]],
+      'icon-size': SEVERE_SIZE,
+      'icon-offset': severeOffset(
+        SEVERE_SIZE,
+        (length) => 5.5 + (index - (length - 1) / 2) * SEVERE_CHARACTER_WIDTH,
+      ),
+    },
+  }));
+  const tag: MapLayer = {
+    id: 'cluster-severe',
+    type: 'symbol',
+    filter: ['all', IS_CLUSTER, ['>', SEVERE_LENGTH, 0]],
+    layout: {
+      ...ALWAYS_SHOWN,
+      'icon-image': ['concat', 'severe-', ['to-string', SEVERE_LENGTH]],
+      'icon-offset': severeOffset(1, () => 0),
+    },
+  };
+  return [tag, ...characters];
+}
+
 export function defectLayers(theme: Theme): MapLayer[] {
-  const worstColour: Expression = [
-    'match',
-    ['get', 'worst'],
-    1,
-    severityColour(1),
-    2,
-    severityColour(2),
-    3,
-    severityColour(3),
-    4,
+  // The ring warms with the share that is severe, so that the worst districts stand out.
+  const ringColour: Expression = [
+    'step',
+    ['get', 'severeShare'],
+    mapPalette(theme).cluster,
+    0.25,
     severityColour(4),
+    0.4,
     severityColour(5),
   ];
   return [
@@ -90,7 +131,7 @@ export function defectLayers(theme: Theme): MapLayer[] {
       paint: theme.isDark
         ? {
             'circle-radius': byLabelLength((_, radius) => radius + 6),
-            'circle-color': worstColour,
+            'circle-color': ringColour,
             'circle-opacity': 0.16,
           }
         : {
@@ -105,74 +146,17 @@ export function defectLayers(theme: Theme): MapLayer[] {
       paint: {
         'circle-radius': byLabelLength((_, radius) => radius - 1),
         'circle-color': theme.surface,
-        'circle-stroke-color': worstColour,
+        'circle-stroke-color': ringColour,
         'circle-stroke-width': theme.isDark ? 2 : 3.2,
       },
     },
     ...countLayers(theme, 'cluster-count', IS_CLUSTER),
-    {
-      id: 'cluster-severities',
-      type: 'symbol',
-      filter: IS_CLUSTER,
-      layout: {
-        ...ALWAYS_SHOWN,
-        'icon-image': ['concat', 'severity-', ['to-string', ['get', 'worst']]],
-        'icon-offset': byLabelLength((_, radius) => ['literal', [radius * 0.8, radius * -0.85]]),
-      },
-    },
+    ...severeLayers(),
     teardropLayer('defect-pins'),
   ];
 }
 
-export function assetLayers(theme: Theme): MapLayer[] {
-  const colour = mapPalette(theme).asset;
-  const size: Expression = ['interpolate', ['linear'], ['zoom'], 16, 0.9, 18, 1.15];
-  return [
-    {
-      id: 'asset-areas',
-      type: 'fill',
-      filter: ['==', ['geometry-type'], 'Polygon'],
-      paint: { 'fill-color': colour, 'fill-opacity': 0.16 },
-    },
-    {
-      id: 'asset-lines',
-      type: 'line',
-      filter: ['!', IS_POINT],
-      paint: { 'line-color': colour, 'line-width': 2.5, 'line-dasharray': [2, 1] },
-    },
-    {
-      id: 'asset-icons',
-      type: 'symbol',
-      filter: ['has', 'icon'],
-      layout: { ...ALWAYS_SHOWN, 'icon-image': ['get', 'icon'], 'icon-size': size },
-    },
-    {
-      id: 'asset-results',
-      type: 'symbol',
-      filter: ['has', 'badge'],
-      layout: {
-        ...ALWAYS_SHOWN,
-        'icon-image': ['get', 'badge'],
-        'icon-size': size,
-        'icon-offset': [11, -11],
-      },
-    },
-  ];
-}
-
-/** An outline, and not in gold, which the Condition view would take for a rating. */
-export function selectedRoadLayers(theme: Theme): MapLayer[] {
-  return [
-    {
-      id: 'selected-road',
-      type: 'line',
-      layout: ROUND_LINES,
-      paint: { 'line-color': theme.tones.text, 'line-gap-width': roadWidth(), 'line-width': 2.5 },
-    },
-  ];
-}
-
-/** A ring where the selected thing is, and a selected defect's pin enlarged. */
+/** A ring where the selected thing is, with its pin or icon enlarged. */
 export function selectedPinLayers(theme: Theme): MapLayer[] {
   return [
     {
@@ -187,6 +171,12 @@ export function selectedPinLayers(theme: Theme): MapLayer[] {
       },
     },
     teardropLayer('selected-pin', 1.35),
+    {
+      id: 'selected-asset',
+      type: 'symbol',
+      filter: ['has', 'assetIcon'],
+      layout: { ...ALWAYS_SHOWN, 'icon-image': ['get', 'assetIcon'], 'icon-size': 1.15 },
+    },
   ];
 }
 

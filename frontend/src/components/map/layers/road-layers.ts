@@ -74,10 +74,24 @@ const fadeIn = (from: number, to: number, opacity = 1): Expression => [
 
 export const ROUND_LINES = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
-export function roadLayers(theme: Theme, showsCondition: boolean): MapLayer[] {
+/** How a view paints the roads, in place of the colours of their classes. */
+export interface RoadPaint {
+  colour: Expression;
+  /** Points added to each road's width. */
+  widening: Expression | number;
+}
+
+export function conditionPaint(theme: Theme): RoadPaint {
+  const { condition, roadLines } = mapPalette(theme);
+  return {
+    colour: byCondition(condition, byClass(roadLines)),
+    widening: byCondition(CONDITION_WIDENING, 0),
+  };
+}
+
+export function roadLayers(theme: Theme, paint?: RoadPaint): MapLayer[] {
   const palette = mapPalette(theme);
   const layout = { ...ROUND_LINES, 'line-sort-key': ['-', 0, ['get', 'rank']] as Expression };
-  const widening = showsCondition ? byCondition(CONDITION_WIDENING, 0) : 0;
   return [
     {
       id: 'road-districts',
@@ -96,10 +110,8 @@ export function roadLayers(theme: Theme, showsCondition: boolean): MapLayer[] {
       type: 'line',
       layout,
       paint: {
-        'line-color': showsCondition
-          ? byCondition(palette.condition, byClass(palette.roadLines))
-          : byClass(palette.roadLines),
-        'line-width': roadWidth(widening),
+        'line-color': paint?.colour ?? byClass(palette.roadLines),
+        'line-width': roadWidth(paint?.widening),
       },
     },
     {
@@ -110,7 +122,7 @@ export function roadLayers(theme: Theme, showsCondition: boolean): MapLayer[] {
       paint: {
         'line-color': byClass(palette.roadFills),
         'line-width': roadWidth(-2),
-        'line-opacity': fadeIn(14.2, 15.2, showsCondition ? 0 : 1),
+        'line-opacity': fadeIn(14.2, 15.2, paint ? 0 : 1),
       },
     },
   ];
@@ -135,6 +147,47 @@ export function roadNameLayers(theme: Theme): MapLayer[] {
         'text-color': palette.label,
         'text-halo-color': palette.labelHalo,
         'text-halo-width': 1.4,
+      },
+    },
+  ];
+}
+
+/** Drawn under the roads, so that however many lines a street has, it gets one clean outline. */
+export function selectedStreetLayers(theme: Theme): MapLayer[] {
+  return [
+    {
+      id: 'selected-street',
+      type: 'line',
+      layout: ROUND_LINES,
+      paint: { 'line-color': mapPalette(theme).selection, 'line-width': roadWidth(7) },
+    },
+    {
+      id: 'selected-stretch',
+      type: 'line',
+      filter: ['==', ['get', 'isChosen'], true],
+      layout: ROUND_LINES,
+      paint: { 'line-color': theme.tones.text, 'line-width': roadWidth(11) },
+    },
+  ];
+}
+
+/** One street in the colours of its sections, over the plain network. */
+export function ratedStreetLayers(theme: Theme): MapLayer[] {
+  const { condition } = mapPalette(theme);
+  return [
+    {
+      id: 'street-edge',
+      type: 'line',
+      layout: ROUND_LINES,
+      paint: { 'line-color': theme.tones.text, 'line-width': roadWidth(5.5) },
+    },
+    {
+      id: 'street-sections',
+      type: 'line',
+      layout: ROUND_LINES,
+      paint: {
+        'line-color': byCondition(condition, condition.unknown),
+        'line-width': roadWidth(3),
       },
     },
   ];
