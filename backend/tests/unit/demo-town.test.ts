@@ -44,7 +44,7 @@ test('it has streets of many lines, and a pair of namesakes', () => {
   );
   const named = (name: string) => streets.filter(([road]) => road!.name === name);
   expect(named('Ring Road')[0]!.length).toBeGreaterThan(30);
-  expect(named('Station Road')).toHaveLength(2);
+  expect(named('Victory Road')).toHaveLength(2);
 });
 
 test('its assets are valid points, lines and areas', () => {
