@@ -1,9 +1,12 @@
 import { LIMITS, problem } from '@road-inspect/domain';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type JpegOptions } from 'sharp';
 import { withoutMetadata } from './jpeg-metadata';
 
 const THUMBNAIL_EDGE = 320;
+const THUMBNAIL_JPEG = { quality: 72 };
+/** Optimised coding holds the whole picture, and each worker thread then keeps that memory. */
+const PHOTO_JPEG = { quality: 85, optimiseCoding: false };
 
 // Decoding shares Node's four worker threads with tokens, files and gzip, so it leaves one free.
 // A large progressive file takes 300 MB, and a phone's photo should not queue behind it.
@@ -17,11 +20,11 @@ export interface PreparedJpeg {
   thumbnail: Uint8Array;
 }
 
-function uprightWithin(content: Uint8Array, edge: number, quality: number): Promise<Buffer> {
+function uprightWithin(content: Uint8Array, edge: number, options: JpegOptions): Promise<Buffer> {
   return sharp(content)
     .autoOrient()
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality })
+    .jpeg(options)
     .toBuffer();
 }
 
@@ -49,8 +52,8 @@ export async function prepareJpeg(content: Uint8Array): Promise<PreparedJpeg> {
     const upright =
       isSmall && orientation === 1
         ? Buffer.from(content)
-        : await uprightWithin(content, LIMITS.photoLongEdge, 85);
-    const thumbnail = await uprightWithin(upright, THUMBNAIL_EDGE, 72);
+        : await uprightWithin(content, LIMITS.photoLongEdge, PHOTO_JPEG);
+    const thumbnail = await uprightWithin(upright, THUMBNAIL_EDGE, THUMBNAIL_JPEG);
     return { photo: withoutMetadata(upright), thumbnail };
   }).catch(refuse);
 }
