@@ -1,9 +1,9 @@
-import { Linking, Platform, Share } from 'react-native';
 import { screen } from '@testing-library/react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { FAKE_CENTRE } from '../fake/defect-records';
 import { at, seedStreet } from '../support/map-steps';
 import { openApp, tap, wait } from '../support/open-app';
-import { issue, listedNumbers, validated } from '../support/order-steps';
+import { issue, listedNumbers, search, validated } from '../support/order-steps';
 import { phone } from '../support/test-phone';
 
 beforeEach(() => jest.useFakeTimers());
@@ -52,4 +52,25 @@ test('Nearest finds an order that lies beyond the first page', async () => {
   await wait();
   await wait();
   expect(listedNumbers().slice(0, 2)).toEqual([205, 204]);
+});
+
+test('a job is one card in the list, and a search finds its orders', async () => {
+  const { backend } = phone;
+  const orders = ['Patch east end', 'Patch west end'].map((title) => ({
+    id: backend.newId(),
+    title,
+    priority: 'medium' as const,
+    defectId: validated().id,
+  }));
+  const { job } = backend.callAs(backend.users.engineer, 'createJob', {
+    id: backend.newId(),
+    name: 'Resurface Egnatia',
+    orders,
+  });
+  issue({ title: 'Sweep' });
+  await openApp({ as: 'engineer', url: '/work-orders' });
+  expect(screen.getByTestId(`job-card-${job.id}`)).toHaveTextContent(/Resurface Egnatia/);
+  expect(listedNumbers()).toEqual([3]);
+  await search('west');
+  expect(listedNumbers()).toEqual([2]);
 });

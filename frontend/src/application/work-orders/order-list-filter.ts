@@ -59,3 +59,9 @@ export function groupOfOrder(order: WorkOrder, today: string): OrderGroup {
   if (days === 0) return 'today';
   return days <= DUE_SOON_DAYS ? 'week' : 'later';
 }
+
+/** A job is one card, which stands where the first of its orders would. */
+export function oneOrderPerJob(orders: readonly WorkOrder[]): WorkOrder[] {
+  const seen = new Set<string>();
+  return orders.filter(({ job }) => !job || (!seen.has(job.id) && seen.add(job.id)));
+}

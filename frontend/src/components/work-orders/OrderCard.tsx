@@ -1,20 +1,13 @@
-import {
-  isOpenOrderStatus,
-  isOverdue,
-  placeOfOrder,
-  type LatLng,
-  type WorkOrder,
-} from '@road-inspect/domain';
+import { isOpenOrderStatus, isOverdue, type LatLng, type WorkOrder } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { directionText } from '@/src/hooks/defects/use-defect-words';
-import { useFormat } from '@/src/hooks/use-format';
 import { useAccount } from '@/src/hooks/use-session';
 import { useDueText } from '@/src/hooks/work-orders/use-due-text';
 import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
 import { AppText, Card, Column, Icon, IconDisc, Row, Tag, Thumbnail } from '../ui';
+import { OrderDistance } from './OrderDistance';
 import { OrderStatusTag, PriorityTag } from './OrderTags';
 
 interface OrderProps {
@@ -89,11 +82,9 @@ export function OrderHeadline({
 export function OrderCard({
   order,
   today,
-  origin = null,
+  origin,
 }: OrderProps & { origin?: LatLng | null }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const place = placeOfOrder(order);
   const { unsent, status } = useUnsentMilestones(order);
   return (
     <Card
@@ -103,11 +94,7 @@ export function OrderCard({
       testID={`order-card-${order.number}`}
     >
       <OrderHeadline order={order}>
-        {origin && place && isOpenOrderStatus(status) && (
-          <AppText variant="caption" tone="secondary" tabular>
-            {directionText(t, format, origin, place)}
-          </AppText>
-        )}
+        <OrderDistance order={order} origin={origin} />
       </OrderHeadline>
       <Row wrap spread>
         <Row wrap gap={6} style={styles.shrinks}>

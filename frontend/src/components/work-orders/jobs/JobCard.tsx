@@ -7,7 +7,15 @@ import { AppText, Card, Column, IconDisc, Row } from '../../ui';
 import { JobSummary, useJobCrew } from './JobSummary';
 
 /** Stands in a list for all of a job's orders. */
-export function JobCard({ job, today }: { job: OrderJob; today: string }): ReactNode {
+export function JobCard({
+  job,
+  today,
+  children,
+}: {
+  job: OrderJob;
+  today: string;
+  children?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const { orders = [], unsent } = useJobOrders(job.id);
   const crew = useJobCrew(orders);
@@ -27,6 +35,7 @@ export function JobCard({ job, today }: { job: OrderJob; today: string }): React
           <AppText variant="strong" numberOfLines={4}>
             {job.name}
           </AppText>
+          {children}
         </Column>
       </Row>
       {orders.length > 0 && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   groupOfOrder,
+  oneOrderPerJob,
   orderListFilterSchema,
   type OrderGroup,
   type OrderListFilter,
@@ -31,8 +32,10 @@ import {
   QueryFallback,
   useColumn,
 } from '../../ui';
+import { JobCard } from '../jobs/JobCard';
 import { OrdersMap } from '../map/OrdersMap';
 import { OrderCard } from '../OrderCard';
+import { OrderDistance } from '../OrderDistance';
 import { OrderFilterSheet } from './OrderFilterSheet';
 import { OrderListControls } from './OrderListControls';
 import { useActiveOrderFilters } from './use-order-filters';
@@ -69,6 +72,9 @@ export function WorkOrdersScreen(): ReactNode {
   const column = useColumn();
   const [isFiltering, setFiltering] = useState(false);
   const { query, items: orders, count, isCutShort, isByDistance } = useListedOrders(filter, today);
+  // A search is for the orders themselves.
+  const foldsJobs = q === undefined && !filter.jobId;
+  const rows = foldsJobs ? orders && oneOrderPerJob(orders) : orders;
   const active = useActiveOrderFilters(filter);
   const filterCount = active.filter(({ id }) => id !== 'scope').length;
   const openPlanning = { label: t('planning.open'), onPress: () => router.push('/planning') };
@@ -117,6 +123,10 @@ export function WorkOrdersScreen(): ReactNode {
       >
         {t(`orders.group.${entry}`)}
       </Capitals>
+    ) : foldsJobs && entry.job ? (
+      <JobCard job={entry.job} today={today}>
+        <OrderDistance order={entry} origin={origin} />
+      </JobCard>
     ) : (
       <OrderCard order={entry} today={today} origin={origin} />
     );
@@ -186,7 +196,7 @@ export function WorkOrdersScreen(): ReactNode {
       testID="orders"
       heading={heading}
       query={query}
-      items={orders && (isByDistance ? orders : withHeadings(orders, today))}
+      items={rows && (isByDistance ? rows : withHeadings(rows, today))}
       keyOf={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       renderItem={renderEntry}
       listProps={LIST_PROPS}

@@ -2,14 +2,13 @@ import { placeOfOrder, type WorkOrder } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { directionText } from '@/src/hooks/defects/use-defect-words';
-import { useFormat } from '@/src/hooks/use-format';
 import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { sizes, space } from '@/src/theme';
 import { NavigateButton } from '../../map/PlaceActions';
-import { AppText, Button, Row } from '../../ui';
+import { Button, Row } from '../../ui';
 import { DueLine, openOrder, OrderHeadline } from '../OrderCard';
+import { OrderDistance } from '../OrderDistance';
 import { OrderStatusTag, PriorityTag } from '../OrderTags';
 
 const DISTANCE_STEP_M = 20;
@@ -23,7 +22,6 @@ export function OrderBrief({
   besideClose?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = useOrgDate();
   const origin = useRoughPosition(DISTANCE_STEP_M);
   const place = placeOfOrder(order);
@@ -31,11 +29,7 @@ export function OrderBrief({
     <>
       <Row style={besideClose && styles.besideClose}>
         <OrderHeadline order={order}>
-          {origin && place && (
-            <AppText variant="small" tone="secondary" tabular>
-              {t('defects.fromYou', { direction: directionText(t, format, origin, place) })}
-            </AppText>
-          )}
+          <OrderDistance order={order} origin={origin} />
         </OrderHeadline>
       </Row>
       <Row wrap gap={6}>

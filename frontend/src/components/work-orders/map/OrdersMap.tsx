@@ -19,6 +19,8 @@ import { OrderBrief } from './OrderBrief';
 import { orderIdOf, useOrderPins } from './use-order-pins';
 import { usePositionDot } from './use-position-dot';
 
+const NOTICE_HEIGHT = 56;
+
 /** The list's orders as pins. It fits them again whenever `filterKey` changes. */
 export function OrdersMap({
   orders,
@@ -38,7 +40,11 @@ export function OrdersMap({
   const places = orders.flatMap((order) => placeOfOrder(order) ?? []);
   const placeless = orders.length - places.length;
 
-  const fit = (): void => fitPlaces(map.current, places, { top: 0, bottom });
+  const fit = (): void =>
+    fitPlaces(map.current, places, {
+      top: 0,
+      bottom: bottom + (placeless > 0 ? NOTICE_HEIGHT : 0),
+    });
   const fitOnce = useEffectEvent(fit);
   const [isLaidOut, setLaidOut] = useState(false);
   const hasPlaces = places.length > 0;
