@@ -64,6 +64,7 @@ test.each(OUTAGES)(
     await goTo(`/defects/${site.id}`);
     expect(shown('defect')).toHaveTextContent(/Beside the school gate.*61/);
     await goTo('/review');
+    if (outage === 'hanging') await wait(4000);
     expect(shown('review')).toHaveTextContent(/1 of 1.*Pothole/);
 
     await walkTo(at(-35, 0));

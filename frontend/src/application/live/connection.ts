@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isNoAnswer, Unreachable } from '../unreachable';
 
 /** After this long, a call makes the phone ask whether the server is there at all. */
-const SLOW_CALL_MS = 4 * SECOND_MS;
+export const SLOW_CALL_MS = 4 * SECOND_MS;
 
 export interface ConnectionState {
   /** Decided by the server's real replies, never by the phone's connectivity flag. */

@@ -7,48 +7,18 @@ import {
 } from '@road-inspect/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { defectRecords } from '../defects/defect-records';
-import { PHONE_COPY_AFTER_MS } from '../live/server-or-phone';
+import { SLOW_CALL_MS } from '../live/connection';
 import { newerOf } from '../live/versions';
 import type { Session } from '../session/session';
 import { stopAll } from '../stop-all';
 import { isNoAnswer } from '../unreachable';
+import type { Decision, ReviewState } from './review-state';
 import { sendReviewStep } from './send-review-step';
 
 const PAGE_ROWS = 30;
 const REFILL_BELOW = 12;
 /** After a colleague's decision swaps the photo, a tap already on its way was meant for the old one. */
 const SWAP_GUARD_MS = 700;
-
-export interface Decision {
-  defect: Defect;
-  verdict: Verdict;
-  /** By the server's clock. */
-  at: number;
-}
-
-export type ReviewNews =
-  | { kind: 'decided'; decision: Decision }
-  | { kind: 'passedOver'; defect: Defect }
-  /** `decision` is absent when it was an undo that failed. */
-  | { kind: 'failed'; error: unknown; decision?: Decision };
-
-export interface ReviewState {
-  /** The first is on screen. */
-  upcoming: Defect[];
-  skipped: Defect[];
-  validated: number;
-  rejected: number;
-  /** Decisions on their way to the server. */
-  sending: number;
-  /** Findings that the server holds beyond those loaded. Null before the first page. */
-  unloaded: number | null;
-  isCountExact: boolean;
-  hasMore: boolean;
-  loadError: unknown;
-  news: ReviewNews | null;
-  /** The user's last decision, whatever has been in the news since. */
-  undoable: Decision | null;
-}
 
 /** Pending findings one after another. A decision is sent at once, and the next shows without waiting for it. */
 export class ReviewQueue {
@@ -261,7 +231,8 @@ export class ReviewQueue {
     const fallBack = (): void => {
       if (!cursor && !request.signal.aborted) this.showPhoneCopies();
     };
-    const patience = setTimeout(fallBack, PHONE_COPY_AFTER_MS);
+    // Longer than a list waits, since the finding that is shown first stays when the server answers.
+    const patience = setTimeout(fallBack, this.session.connection.online ? SLOW_CALL_MS : 0);
     this.store.setState({ loadError: null });
     try {
       const page = await this.session.api.listDefects(

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { findingsFilterSchema, needsPosition } from '@/src/application/findings/findings-filter';
-import type { ReviewState } from '@/src/application/review/review-queue';
+import type { ReviewState } from '@/src/application/review/review-state';
 import { totalValues } from '@/src/hooks/defects/use-defect-words';
 import { useReviewQueue, type ReviewOrder } from '@/src/hooks/review/use-review-queue';
 import { useFormat } from '@/src/hooks/use-format';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReviewState } from '@/src/application/review/review-queue';
+import type { ReviewState } from '@/src/application/review/review-state';
 import { useFormat } from '@/src/hooks/use-format';
 import { EmptyState, Card, FigureStrip } from '../ui';
 

@@ -141,6 +141,6 @@ export function RunScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  number: { minWidth: 56, alignItems: 'center' },
+  number: { minWidth: 66, alignItems: 'center' },
   group: { paddingTop: space.sm },
 });
