@@ -119,7 +119,7 @@ export const networkEndpoints = {
     method: 'GET',
     path: '/assets',
     summary:
-      "Assets by name or nearest first. `q` also matches the road's name, and the type in any of the app's languages",
+      "Assets by name or nearest first. `q` also matches the imported id, the road's name, and the type in any of the app's languages",
     access: 'view',
     query: networkQuerySchema,
     response: pageOf(assetSchema),

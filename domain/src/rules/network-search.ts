@@ -6,7 +6,8 @@ import { foldForSearch } from '../text/fold';
 // On a phone, `localeCompare` builds one of these for every pair that it compares.
 const collator = new Intl.Collator();
 
-type Named = Pick<Asset, 'name' | 'lat' | 'lng'> & Partial<Pick<Asset, 'type' | 'roadName'>>;
+type Named = Pick<Asset, 'name' | 'lat' | 'lng'> &
+  Partial<Pick<Asset, 'type' | 'roadName' | 'externalId'>>;
 
 /** The server's search of roads and assets, for those that are already loaded. */
 export function networkSearchRules({ q = '', lat, lng }: NetworkQuery): {
@@ -18,8 +19,8 @@ export function networkSearchRules({ q = '', lat, lng }: NetworkQuery): {
     .map((word) => ({ word, types: assetTypesNamedBy(word) }));
   const near = lat !== undefined && lng !== undefined && { lat, lng };
   return {
-    matches({ name, type = '', roadName }) {
-      const text = foldForSearch(`${name} ${type} ${roadName ?? ''}`);
+    matches({ name, type = '', roadName, externalId }) {
+      const text = foldForSearch(`${name} ${type} ${roadName ?? ''} ${externalId ?? ''}`);
       return words.every(({ word, types }) => text.includes(word) || types.includes(type));
     },
     compare: (a, b) =>

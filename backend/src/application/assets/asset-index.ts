@@ -18,10 +18,12 @@ export const loadAssetIndex = cachedUntilRevised(['roads', 'assets'], async (db,
       .execute(),
   );
   for await (const rows of pages) {
-    for (const { id, name, type, roadName, geometry } of rows) {
+    for (const { id, externalId, name, type, roadName, geometry } of rows) {
       assets.push({
         id,
-        searchText: foldForSearch(`${name} ${type} ${roadName ?? ''}`),
+        searchText: foldForSearch(
+          `${name} ${type} ${roadName ?? ''} ${externalId === id ? '' : externalId}`,
+        ),
         assetType: type,
         bounds: boundsOf(JSON.parse(geometry) as Geometry),
       });

@@ -68,7 +68,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
       heading={{
         eyebrow: name ? typeName : t('capture.inspection.subject'),
         title: name || typeName,
-        subtitle: [roadBeside(asset), away].filter(Boolean).join(' · '),
+        subtitle: [roadBeside(t, asset), away].filter(Boolean).join(' · '),
         trailing: <AssetIcon type={asset.type} size={48} />,
       }}
       query={query}

@@ -13,6 +13,7 @@ import { AssetIcon } from '../map/MapIcon';
 import { AppText, Column, Icon, Row, TaskCard, Touchable } from '../ui';
 
 function FailedAssetRow({ asset }: { asset: FailedAsset }): ReactNode {
+  const { t } = useTranslation();
   const typeName = useAssetTypeName();
   const { result, notes } = asset.inspection;
   return (
@@ -24,7 +25,7 @@ function FailedAssetRow({ asset }: { asset: FailedAsset }): ReactNode {
       <AssetIcon type={asset.type} size={40} />
       <Column fill gap={4}>
         <AppText variant="strong">
-          {[asset.name || typeName(asset.type), roadBeside(asset)].filter(Boolean).join(' · ')}
+          {[asset.name || typeName(asset.type), roadBeside(t, asset)].filter(Boolean).join(' · ')}
         </AppText>
         {notes ? (
           <AppText variant="small" tone="secondary" numberOfLines={2}>

@@ -49,7 +49,7 @@ function DefectSummary({ defect, origin, when, photoSize = 72 }: DefectSummaryPr
             </AppText>
           )}
         </Row>
-        <AppText variant="small" tone="secondary" numberOfLines={1}>
+        <AppText variant="small" tone="secondary" numberOfLines={3}>
           {roadText(t, defect)}
         </AppText>
         <Row wrap style={styles.state}>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/src/hooks/use-error-text';
+import { placeText } from '@/src/i18n/place-text';
 import { Card, LinkRow } from '../ui';
 import { openOrder } from '../work-orders/OrderCard';
 
@@ -34,7 +35,9 @@ export function IssueResults({ defects, results, onLeave }: IssueResultsProps): 
             tone={workOrder ? 'live' : 'warning'}
             title={
               workOrder?.title ??
-              [t(`terms.defectType.${defect.type}`), defect.roadName].filter(Boolean).join(' · ')
+              [t(`terms.defectType.${defect.type}`), placeText(t, defect)]
+                .filter(Boolean)
+                .join(' · ')
             }
             hint={
               workOrder

@@ -86,7 +86,7 @@ export function ReviewStage({
             <AppText variant="subheading" aria-live="polite" maxFontSizeMultiplier={1.5}>
               {t(`terms.defectType.${defect.type}`)}
             </AppText>
-            <AppText variant="small" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            <AppText variant="small" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {roadText(t, defect)}
             </AppText>
             <AppText variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>

@@ -2,6 +2,7 @@ import type { OrderSite } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { placeText } from '@/src/i18n/place-text';
 import { AppText, Column, Row, SeverityBadge, Thumbnail } from '../ui';
 
 /** What is to be repaired, and on which road. */
@@ -22,7 +23,7 @@ export function SiteHeadline({
         </View>
       </Thumbnail>
       <Column fill gap={2}>
-        <AppText variant="strong">{site.roadName ? `${type} · ${site.roadName}` : type}</AppText>
+        <AppText variant="strong">{[type, placeText(t, site)].filter(Boolean).join(' · ')}</AppText>
         {hint ? (
           <AppText variant="small" tone="muted">
             {hint}

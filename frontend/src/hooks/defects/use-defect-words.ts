@@ -11,15 +11,18 @@ import {
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Formats } from '@/src/i18n/formats';
+import { placeText } from '@/src/i18n/place-text';
 import { useErrorText } from '../use-error-text';
 
 export function roadText(
   t: TFunction,
-  { roadId, roadName, version }: Pick<Defect, 'roadId' | 'roadName' | 'version'>,
+  defect: Pick<Defect, 'roadId' | 'roadName' | 'nearName' | 'version'>,
 ): string {
   // The server finds the road, so an unsent report has none yet.
-  if (version === 0) return t('defects.roadOnceSent');
-  return roadName ?? t(roadId === null ? 'defects.offNetwork' : 'common.unnamedRoad');
+  if (defect.version === 0) return t('defects.roadOnceSent');
+  return (
+    placeText(t, defect) ?? t(defect.roadId === null ? 'defects.offNetwork' : 'common.unnamedRoad')
+  );
 }
 
 export function reasonText(t: TFunction, reason: string): string {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useScan } from '@/src/hooks/scans/use-scan';
+import { placeText } from '@/src/i18n/place-text';
 import { space } from '@/src/theme';
 import { MiniMap } from '../../map/MiniMap';
 import { PhotoStrip } from '../../photos/PhotoStrip';
@@ -37,7 +38,7 @@ export function OrderSiteCard({
         <LinkRow
           leading={<SeverityBadge severity={severity} size={36} />}
           title={t(`terms.defectType.${site.type}`)}
-          hint={site.roadName ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+          hint={placeText(t, site) ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`}
           onPress={() => router.push(`/defects/${id}`)}
           testID="order-defect"
         />
