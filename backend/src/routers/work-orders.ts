@@ -10,16 +10,16 @@ import { addMilestone, listMilestones } from '../application/work-orders/milesto
 import { todayFor } from '../application/work-orders/order-counts';
 import { loadWorkOrder } from '../application/work-orders/order-records';
 import { listWorkOrders } from '../application/work-orders/order-search';
-import { listTeams } from '../application/work-orders/team-load';
+import { listTeamLoads } from '../application/work-orders/team-load';
 import type { Handlers } from './handler';
 
 export const workOrderHandlers: Handlers<typeof workOrderEndpoints & typeof planningEndpoints> = {
   async listTeam(services, { orgId, user, organization }, { teamId = user.teamId }) {
-    const teams = await listTeams(services, orgId, todayFor(services, organization));
+    const teams = await listTeamLoads(services, orgId, todayFor(services, organization));
     return { items: teams.find(({ id }) => id === teamId)?.members ?? [], nextCursor: null };
   },
   listTeams: async (services, { orgId, organization }) => ({
-    items: await listTeams(services, orgId, todayFor(services, organization)),
+    items: await listTeamLoads(services, orgId, todayFor(services, organization)),
     nextCursor: null,
   }),
   listWorkOrders: (services, { user }, query) => listWorkOrders(services, user, query),

@@ -82,6 +82,21 @@ test("1.0.0's passwords, key and files work, and each reply holds all that it di
   await clientOf(server.url, RELEASED.apiKey).call('ingestPings', { items: [] });
 });
 
+test("1.0.0's closed orders get their closing date, and its late milestones their cause", async () => {
+  const server = await serveReleased(
+    await releasedInstall(`
+      update organizations set time_zone = 'Europe/Athens';
+      update work_orders set closed_at = ${Date.parse('2026-12-31T22:30:00Z')} where status = 'done';
+      update milestones set arrived_after_closing = 1 where status = 'done';
+    `),
+  );
+  const engineer = await signIn(server, 'engineer');
+  const [order] = (await engineer.call('listWorkOrders', { status: ['done'] })).items;
+  expect(order!.closedOn).toBe('2027-01-01');
+  const { items } = await engineer.call('listMilestones', { workOrderId: order!.id });
+  expect(items.at(-1)).toMatchObject({ overtakenBy: 'closing', intendedStatus: null });
+});
+
 test("1.0.0's backup restores, and the first migration still builds its schema", async () => {
   const { backup, schema } = await releasedInstall();
   expect(await restore(backup, await scratchFolder())).toBe(6);

@@ -1,5 +1,6 @@
 import { DAY_MS, LANGUAGES, TERMS } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
+import { line, networkOf } from '../support/network';
 import { generatedPages } from '../support/reports';
 import { addMilestone, startDepot } from '../support/work-orders';
 
@@ -25,6 +26,73 @@ test("a defects summary counts its period's first and last minute in the organiz
   expect(page).toMatch(/Aug 31, 2025 Pothole .* Aug 1, 2025 Crack .* Aug 15, 2025 Pothole/);
 });
 
+test("a defects summary gives the backlog at its period's end by whole street, and leaves withdrawn defects out", async () => {
+  const depot = await startDepot();
+  const { server, engineer, seedDefects } = depot;
+  const [west, east] = await networkOf(server, depot).saveRoads(
+    {},
+    { geometry: line([100, 0], [300, 0]) },
+  );
+  const [july, august, september] = ['07', '08', '09'].map((month) =>
+    Date.parse(`2025-${month}-15`),
+  );
+  const old = { firstSeenAt: july!, roadId: west! };
+  const [reopened] = await seedDefects(
+    { ...old, severity: 1 },
+    { ...old, severity: 5 },
+    { ...old, status: 'resolved', resolvedAt: september },
+    { ...old, status: 'resolved', resolvedAt: august },
+    { ...old, withdrawn: 'gone', withdrawnAt: september },
+    { ...old, withdrawn: 'gone', withdrawnAt: august },
+    { firstSeenAt: august!, withdrawn: 'mistake', withdrawnAt: september },
+    { firstSeenAt: august!, roadId: east!, severity: 4 },
+    { firstSeenAt: september! },
+  );
+  server.clock.offsetMs = august! - Date.now();
+  await engineer.call('rejectDefect', { id: reopened!, reason: 'Shadow' });
+  server.clock.offsetMs = 0;
+  await engineer.call('reopenDefect', { id: reopened! });
+
+  const [page] = await generatedPages(server.url, engineer, AUGUST);
+  expect(page).toContain(
+    'Backlog on Aug 31, 2025 Open 4 5 · Critical 1 4 · High 1 3 · Moderate 2 2 · Low 0',
+  );
+  expect(page).toMatch(
+    /most open defects Egnatia 4 First seen in the period \(withdrawn and left out: 1\) Total 1 Pending 1/,
+  );
+  const [everything] = await generatedPages(server.url, engineer, { periodFrom: '1960-01-01' });
+  expect(everything).toContain('Total 6');
+});
+
+test('a work order report goes by the milestones, and shows each order as it stood at the end', async () => {
+  const { server, engineer, issue, inDays } = await startDepot();
+  const period = { periodFrom: inDays(-30), periodTo: inDays(-10) };
+  const daysAgo = (days: number) => (server.clock.offsetMs = -days * DAY_MS);
+  daysAgo(50);
+  const closedThroughout = await issue({ title: 'Closed throughout' });
+  const closedWithin = await issue({ title: 'Closed within' });
+  const finishedSince = await issue({ title: 'Finished since', dueDate: inDays(25) });
+  await addMilestone(engineer, closedThroughout, { status: 'done' });
+  daysAgo(20);
+  await addMilestone(engineer, closedWithin, { status: 'done' });
+  daysAgo(0);
+  for (const order of [closedThroughout, closedWithin])
+    await addMilestone(engineer, order, { status: 'open', note: 'Sunk' });
+  await engineer.call('updateWorkOrder', {
+    id: finishedSince.id,
+    dueDate: inDays(5),
+    priority: 'urgent',
+  });
+  await addMilestone(engineer, finishedSince, { status: 'done' });
+
+  const [page] = await generatedPages(server.url, engineer, {
+    template: 'work_order_status',
+    ...period,
+  });
+  expect(page).toContain('Total 2 Still open 1 Overdue 1 Done 1 Cancelled 0');
+  expect(page).toMatch(/Finished since Open Medium – North .*\(overdue\) 2 Closed within Done/);
+});
+
 test('a long table is paged under repeated headings, with every row once', async () => {
   const { server, engineer, seedDefects } = await startDepot();
   const firstSeenAt = Date.now() - DAY_MS;
@@ -37,7 +105,7 @@ test('a long table is paged under repeated headings, with every row once', async
   const latitudes = pages.join(' ').match(/40\.0\d{4}/g)!;
   expect([latitudes.length, new Set(latitudes).size]).toEqual([620, 620]);
   pages.forEach((page, at) => {
-    expect(page).toContain('First seen Type Severity Status Road Position');
+    expect(page).toContain('First seen Type Severity Status Street Position');
     expect(page).toContain(`Page ${at + 1} of ${pages.length}`);
   });
 });

@@ -56,14 +56,22 @@ test('changes to a user reach a phone that is signed in', async () => {
   expect((await signIn('καινούριο 2027')).user.id).toBe(inspector.id);
 });
 
-test('a user with open orders does not change team', async () => {
-  const { cli, inspector, issue, otherTeam } = await startAdministering();
-  await otherTeam();
+test('suspending or moving a user says how many orders need an assignee, and a vehicle joins a team', async () => {
+  const { cli, inspector, operations, issue, otherTeam } = await startAdministering();
+  const { teamId } = await otherTeam();
   await issue({ assigneeId: inspector.id });
-  expect(await cli.attempt(['user', 'set', inspector.email, '--team', 'South'])).toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining('(#1)'),
-  });
+  await issue({ assigneeId: inspector.id });
+  const warning = '2 open work orders now need an assignee';
+  expect(await cli.run('user', 'suspend', inspector.email)).toContain(warning);
+  expect(await cli.run('user', 'resume', inspector.email)).not.toContain('assignee');
+  expect(await cli.run('user', 'set', inspector.email, '--team', 'South')).toContain(warning);
+
+  await cli.run('vehicle', 'add', 'Van', '--team', 'south');
+  expect((await operations.call('listVehicles')).items).toMatchObject([
+    { teamId, teamName: 'South' },
+  ]);
+  await cli.run('vehicle', 'set', 'Van', '--no-team');
+  expect((await operations.call('listVehicles')).items).toMatchObject([{ teamId: null }]);
 });
 
 test("access lasts through its last day in the organization's time zone", async () => {

@@ -16,9 +16,12 @@ export type ReportTemplate = (typeof REPORT_TEMPLATES)[number];
 const REPORT_STATUSES = ['queued', 'ready', 'failed'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
+export const PERIOD_YEARS = { first: 1900, last: 2999 } as const;
+export const PERIOD_BACKWARDS = 'The period may not end before it starts';
+
 const periodDateSchema = dateSchema.refine(
-  (date) => date >= '1970-01-01' && date <= '2999-12-31',
-  'Must lie between the years 1970 and 2999',
+  (date) => date >= `${PERIOD_YEARS.first}` && date <= `${PERIOD_YEARS.last}-12-31`,
+  `Must lie between the years ${PERIOD_YEARS.first} and ${PERIOD_YEARS.last}`,
 );
 
 const reportSchema = z.object({
@@ -50,7 +53,7 @@ export const newReportSchema = z
   })
   .refine(({ periodFrom, periodTo }) => periodFrom <= periodTo, {
     path: ['periodTo'],
-    message: 'The period may not end before it starts',
+    message: PERIOD_BACKWARDS,
   });
 export type NewReport = z.infer<typeof newReportSchema>;
 

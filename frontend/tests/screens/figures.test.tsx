@@ -123,6 +123,7 @@ test('past reports refresh after a restart, and one that was opened opens again 
   killApp();
   await openApp({ url: '/reports' });
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
+  expect(screen.getByText('English')).toBeOnTheScreen();
 
   act(() => backend.goOffline());
   await tap(`report-${[...reportsOf(backend).keys()][0]}`);

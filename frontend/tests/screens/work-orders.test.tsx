@@ -168,6 +168,7 @@ describe('working an order', () => {
     await tap('order-save');
     for (const move of ['cancel', 'reopen']) {
       await tap(`order-${move}`);
+      expect(shown('order-reason').props.value).toBe('');
       await tap('order-reason-save');
       await type('order-reason', `Why to ${move}`);
       await tap('order-reason-save');

@@ -1,11 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 import { BOTTOM, LEFT, openPaper, pen, TOP, WIDTH, type Paper } from './paper';
-import { INK, type Chart, type ReportSheet } from './report-sheet';
+import { INK, type Chart, type Figure, type ReportSheet } from './report-sheet';
 import { drawTable } from './report-table';
 
 const SECTION_GAP = 22;
 const TILE = { height: 54, gap: 8, padding: 10 };
-const BAR = { step: 18, thickness: 9, labelWidth: 102, figureWidth: 44 };
+const BAR = { step: 18, thickness: 9, labelShare: 0.43, figureWidth: 44 };
 const CHART_GAP = 24;
 
 // Each part draws from the height it is given and returns where it ends.
@@ -28,7 +28,12 @@ export function drawHeading(
   return paper.y;
 }
 
-function drawTotals(paper: Paper, { totals, formatNumber }: ReportSheet, y: number): number {
+function drawTotals(
+  paper: Paper,
+  { formatNumber }: ReportSheet,
+  totals: Figure[],
+  y: number,
+): number {
   const step = (WIDTH + TILE.gap) / totals.length;
   totals.forEach(({ label, value, colour }, at) => {
     const x = LEFT + at * step;
@@ -40,17 +45,27 @@ function drawTotals(paper: Paper, { totals, formatNumber }: ReportSheet, y: numb
   return y + TILE.height;
 }
 
-function drawCharts(paper: Paper, { charts, formatNumber }: ReportSheet, y: number): number {
+function drawCharts(
+  paper: Paper,
+  { formatNumber }: ReportSheet,
+  charts: Chart[],
+  y: number,
+): number {
   const step = (WIDTH + CHART_GAP) / charts.length;
-  const track = step - CHART_GAP - BAR.labelWidth - BAR.figureWidth;
+  const labelWidth = (step - CHART_GAP) * BAR.labelShare;
+  const track = step - CHART_GAP - labelWidth - BAR.figureWidth;
   function drawChart({ title, bars }: Chart, x: number): number {
     pen(paper, 'strong', 11).text(title, x, y);
     const longest = Math.max(1, ...bars.map(({ value }) => value));
     let top = y + SECTION_GAP;
     for (const { label, value, colour = INK.bar } of bars) {
-      const start = x + BAR.labelWidth;
+      const start = x + labelWidth;
       const length = value === 0 ? 0 : Math.max(1, (track * value) / longest);
-      pen(paper, 'regular', 8.5).text(label, x, top, { lineBreak: false });
+      pen(paper, 'regular', 8.5).text(label, x, top, {
+        width: labelWidth,
+        height: BAR.step,
+        ellipsis: true,
+      });
       paper.rect(start, top + 1, track, BAR.thickness).fill(INK.wash);
       paper.rect(start, top + 1, length, BAR.thickness).fill(colour);
       pen(paper, 'strong', 8.5).text(formatNumber(value), start + track, top, {
@@ -61,7 +76,7 @@ function drawCharts(paper: Paper, { charts, formatNumber }: ReportSheet, y: numb
     }
     return top;
   }
-  return Math.max(...charts.map((chart, at) => drawChart(chart, LEFT + at * step)));
+  return Math.max(y, ...charts.map((chart, at) => drawChart(chart, LEFT + at * step)));
 }
 
 export function drawFooter(paper: Paper, title: string, pageLabel: string): void {
@@ -79,8 +94,11 @@ export async function renderReport(
   const paper = openPaper(sheet.title, sheet.organization, sheet.language);
   let y = drawHeading(paper, sheet) + SECTION_GAP;
   await giveWay();
-  y = drawTotals(paper, sheet, y) + SECTION_GAP;
-  y = drawCharts(paper, sheet, y) + SECTION_GAP / 2;
+  for (const { title, totals, charts } of sheet.summaries) {
+    if (title) y = pen(paper, 'strong', 13).text(title, LEFT, y, { width: WIDTH }).y + TILE.gap;
+    y = drawTotals(paper, sheet, totals, y) + SECTION_GAP / 2;
+    y = drawCharts(paper, sheet, charts, y) + SECTION_GAP / 2;
+  }
   pen(paper, 'regular', 9, INK.muted).text(sheet.tableNote, LEFT, y, { width: WIDTH });
   if (sheet.table.rowCount > 0) await drawTable(paper, sheet.table, paper.y + 8, giveWay);
 

@@ -29,6 +29,13 @@ export interface Table {
   rows(): Iterable<string[]>;
 }
 
+/** A row of totals with the charts that break them down. */
+export interface Summary {
+  title?: string;
+  totals: Figure[];
+  charts: Chart[];
+}
+
 /** All that a report says, already in its language. */
 export interface ReportSheet {
   language: string;
@@ -36,8 +43,7 @@ export interface ReportSheet {
   title: string;
   period: string;
   scope: string;
-  totals: Figure[];
-  charts: Chart[];
+  summaries: Summary[];
   tableNote: string;
   table: Table;
   formatNumber(value: number): string;

@@ -6,10 +6,10 @@ import {
   problem,
   type Role,
 } from '@road-inspect/domain';
-import type { Queries } from '../../adapters/database/database';
 import type { AccountTables } from '../../adapters/database/tables/accounts';
 import { hashPassword } from '../accounts/passwords';
 import type { Services } from '../services';
+import { needingAssignee } from '../work-orders/team';
 
 export type UserRow = AccountTables['users'];
 export type UserChanges = Partial<
@@ -56,22 +56,15 @@ export function findUser({ database }: Services, email: string): Promise<UserRow
     .executeTakeFirstOrThrow(() => problem('not_found', `No user has the email ${email}`));
 }
 
-/** Only an order's own team may work on it, so a move would strand the user's orders. */
-async function refuseMoveWithOpenOrders(db: Queries, user: UserRow): Promise<void> {
-  const orders = await db
+/** How many open orders the user holds and cannot work on, being suspended or in another team. */
+export async function countStrandedOrders({ database }: Services, userId: string): Promise<number> {
+  const { count } = await database.read
     .selectFrom('workOrders')
-    .select('number')
-    .where('assigneeId', '=', user.id)
-    .where('closedAt', 'is', null)
-    .orderBy('number')
-    .limit(20)
-    .execute();
-  if (orders.length === 0) return;
-  const numbers = orders.map(({ number }) => `#${number}`).join(', ');
-  throw problem(
-    'not_allowed_now',
-    `${user.email} has open work orders (${numbers}). Reassign them before changing the team.`,
-  );
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('assigneeId', '=', userId)
+    .where(needingAssignee)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 /** Takes effect at once, also for a user who is signed in. */
@@ -81,7 +74,6 @@ export async function changeUser(
   changes: UserChanges,
 ): Promise<void> {
   await database.write(async ({ db, announce }) => {
-    if (changes.teamId && changes.teamId !== user.teamId) await refuseMoveWithOpenOrders(db, user);
     const holder = await db
       .selectFrom('users')
       .select('id')
@@ -91,6 +83,8 @@ export async function changeUser(
       throw problem('id_conflict', `A user with the email ${changes.email} already exists`);
     await db.updateTable('users').set(changes).where('id', '=', user.id).execute();
     announce({ kind: 'accounts', orgId: user.orgId });
+    // Teams and orders show the user's name and standing, so phones fetch them again.
+    announce({ kind: 'bulk', orgId: user.orgId });
   });
 }
 

@@ -3,16 +3,34 @@ import {
   DEFECT_STATUSES,
   DEFECT_TYPES,
   SEVERITIES,
+  wordPlace,
   type DefectStatus,
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
 import type { DefectRow } from '../../adapters/database/tables/defects';
-import { INK } from '../../adapters/pdf/report-sheet';
+import { INK, type Figure, type Summary } from '../../adapters/pdf/report-sheet';
+import { loadStreetIndex, type StreetIndex } from '../streets/street-index';
+import { idsOpenAt, STANDING_COLUMNS } from './past-backlog';
 import type { ReportBody, ReportScope } from './report-scope';
+import { fillIn } from './report-words';
 import { tallyRows } from './tally';
 
-const COLUMNS = ['type', 'severity', 'status', 'lat', 'lng', 'firstSeenAt'] as const;
-type Row = Pick<DefectRow, 'id' | (typeof COLUMNS)[number]> & { roadName: string | null };
+const COLUMNS = [
+  ...STANDING_COLUMNS,
+  'type',
+  'severity',
+  'lat',
+  'lng',
+  'roadId',
+  'firstSeenAt',
+] as const;
+type Row = Pick<DefectRow, (typeof COLUMNS)[number]> & {
+  streetId: string | null;
+  isOpenAtEnd: boolean;
+};
+
+const WORST_STREETS = 5;
+const ON_STREET = 'open on ';
 
 const STATUS_RANK: Record<DefectStatus, number> = {
   pending: 0,
@@ -21,47 +39,94 @@ const STATUS_RANK: Record<DefectStatus, number> = {
   rejected: 2,
 };
 
-function firstSeenAfter(
-  { services, orgId, start, end }: ReportScope,
+/** Reads from the first defect ever, since any of them may still have been open at the period's end. */
+async function firstSeenAfter(
+  { services, orgId, end }: ReportScope,
   last: Row | undefined,
   limit: number,
 ): Promise<Row[]> {
-  return services.database.read
+  const { read } = services.database;
+  let query = read
     .selectFrom('defects')
     .leftJoin('roads', 'roads.id', 'defects.roadId')
-    .select(['defects.id', 'roads.name as roadName'])
     .select(COLUMNS.map((column) => `defects.${column}` as const))
+    .select('roads.streetId')
     .where('defects.orgId', '=', orgId)
-    .where('withdrawn', 'is', null)
-    .where(
-      last
-        ? sql<boolean>`(first_seen_at, defects.id) > (${last.firstSeenAt}, ${last.id})`
-        : sql<boolean>`first_seen_at >= ${start}`,
-    )
-    .where('firstSeenAt', '<', end)
-    .orderBy('firstSeenAt')
-    .orderBy('defects.id')
-    .limit(limit)
-    .execute();
+    .where('firstSeenAt', '<', end);
+  if (last)
+    query = query.where(
+      sql<boolean>`(first_seen_at, defects.id) > (${last.firstSeenAt}, ${last.id})`,
+    );
+  const rows = await query.orderBy('firstSeenAt').orderBy('defects.id').limit(limit).execute();
+  const open = await idsOpenAt(read, rows, end);
+  return rows.map((row) => ({ ...row, isOpenAtEnd: open.has(row.id) }));
 }
 
-/** The defects first seen in the period, as they stand now. */
+function labelsOf(defect: Row, start: number): string[] {
+  const { status, type, severity, streetId } = defect;
+  const found = defect.withdrawn ? ['withdrawn'] : [status, type, `severity ${severity}`];
+  const standing = ['open', `open ${severity}`, ...(streetId ? [ON_STREET + streetId] : [])];
+  return [...(defect.firstSeenAt >= start ? found : []), ...(defect.isOpenAtEnd ? standing : [])];
+}
+
+function worstStreets(
+  { terms }: ReportScope,
+  streets: StreetIndex,
+  counts: ReadonlyMap<string, number>,
+): Figure[] {
+  return [...counts]
+    .flatMap(([label, value]) => {
+      const street = label.startsWith(ON_STREET) && streets.get(label.slice(ON_STREET.length));
+      return street ? { street, value } : [];
+    })
+    .sort((first, second) => second.value - first.value)
+    .slice(0, WORST_STREETS)
+    .map(({ street, value }) => ({
+      label:
+        wordPlace({ roadName: street.name, nearName: streets.nearNameOf(street) }, terms.place) ??
+        terms.place.unnamedRoad,
+      value,
+    }));
+}
+
+/** The backlog at the period's end, and the defects first seen in the period as they stand now. */
 export async function summarizeDefects(scope: ReportScope): Promise<ReportBody> {
-  const { words, terms, timeZone, formatDate, giveWay } = scope;
-  const { total, countOf, listed } = await tallyRows<Row>({
+  const { services, orgId, start, words, terms, timeZone, formatDate, giveWay } = scope;
+  const { total, counts, countOf, listed } = await tallyRows<Row>({
     readAfter: (last, limit) => firstSeenAfter(scope, last, limit),
-    labelsOf: ({ status, type, severity }) => [status, type, `severity ${severity}`],
+    labelsOf: (defect) => labelsOf(defect, start),
+    belongsInTable: ({ firstSeenAt, withdrawn }) => firstSeenAt >= start && !withdrawn,
     tableOrder: (first, second) =>
       STATUS_RANK[first.status] - STATUS_RANK[second.status] ||
       second.severity - first.severity ||
       first.firstSeenAt - second.firstSeenAt,
     giveWay,
   });
+  const streets = await loadStreetIndex(services.database.read, orgId);
   const severityNames: Record<number, string> = terms.severity;
   const severityLabel = (severity: number): string => `${severity} · ${severityNames[severity]}`;
+  const bySeverity = (prefix: string): Figure[] =>
+    SEVERITIES.toReversed().map((severity) => ({
+      label: severityLabel(severity),
+      value: countOf(`${prefix} ${severity}`),
+      colour: INK.severity[severity],
+    }));
+  const streetBars = worstStreets(scope, streets, counts);
+  const withdrawn = countOf('withdrawn');
 
-  return {
-    recordCount: total,
+  const backlog: Summary = {
+    title: fillIn(words.backlog, { date: formatDate(scope.lastDate) }),
+    totals: [
+      { label: words.open, value: countOf('open') },
+      ...bySeverity('open').map(({ label, value }) => ({ label, value })),
+    ],
+    charts: streetBars.length > 0 ? [{ title: words.worstStreets, bars: streetBars }] : [],
+  };
+  const found: Summary = {
+    title:
+      withdrawn > 0
+        ? `${words.found} ${fillIn(words.withdrawn, { count: `${withdrawn}` })}`
+        : words.found,
     totals: [
       { label: words.total, value: total },
       ...DEFECT_STATUSES.map((status) => ({
@@ -70,26 +135,24 @@ export async function summarizeDefects(scope: ReportScope): Promise<ReportBody> 
       })),
     ],
     charts: [
-      {
-        title: words.bySeverity,
-        bars: SEVERITIES.toReversed().map((severity) => ({
-          label: severityLabel(severity),
-          value: countOf(`severity ${severity}`),
-          colour: INK.severity[severity],
-        })),
-      },
+      { title: words.bySeverity, bars: bySeverity('severity') },
       {
         title: words.byType,
         bars: DEFECT_TYPES.map((type) => ({ label: terms.defectType[type], value: countOf(type) })),
       },
     ],
+  };
+  return {
+    recordCount: total,
+    asOf: scope.today,
+    summaries: [backlog, found],
     table: {
       columns: [
         { title: words.firstSeen, width: 15.5 },
-        { title: words.type, width: 19 },
+        { title: words.type, width: 17 },
         { title: words.severity, width: 13 },
         { title: words.status, width: 14 },
-        { title: words.road, width: 22 },
+        { title: words.street, width: 26 },
         { title: words.position, width: 20 },
       ],
       rowCount: listed.length,
@@ -100,7 +163,7 @@ export async function summarizeDefects(scope: ReportScope): Promise<ReportBody> 
             terms.defectType[defect.type],
             severityLabel(defect.severity),
             terms.defectStatus[defect.status],
-            defect.roadName || '–',
+            wordPlace(streets.placeOf(defect), terms.place) ?? '–',
             `${defect.lat.toFixed(5)}, ${defect.lng.toFixed(5)}`,
           ];
         }

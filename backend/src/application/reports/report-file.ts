@@ -37,12 +37,16 @@ export async function makeReportFile(
   const longDates = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
   const formatDate = (date: string): string => dates.format(Date.parse(date));
 
-  const { recordCount, ...body } = await TEMPLATES[template]({
+  const today = dateInZone(services.now(), timeZone);
+
+  const { recordCount, asOf, ...body } = await TEMPLATES[template]({
     services,
     orgId,
     timeZone,
     start: startOfDateInZone(periodFrom, timeZone),
     end: startOfDateInZone(addDays(periodTo, 1), timeZone),
+    lastDate: periodTo < today ? periodTo : today,
+    today,
     words,
     terms,
     formatDate,
@@ -54,7 +58,6 @@ export async function makeReportFile(
     total: numbers.format(recordCount),
   });
   const tableNote = body.table.rowCount < recordCount ? `${order} ${cut}` : order;
-  const date = formatDate(dateInZone(services.now(), timeZone));
 
   const content = await renderReport(
     {
@@ -63,7 +66,7 @@ export async function makeReportFile(
       organization: simulated === 1 ? `${name} · ${words.simulated}` : name,
       title: terms.reportTemplate[template],
       period: longDates.formatRange(Date.parse(periodFrom), Date.parse(periodTo)),
-      scope: `${scope} ${fillIn(words.asOf, { date, timeZone })}`,
+      scope: `${scope} ${fillIn(words.asOf, { date: formatDate(asOf), timeZone })}`,
       tableNote: recordCount === 0 ? words.nothing : tableNote,
       formatNumber: (value) => numbers.format(value),
       pageLabel: (page, pages) => fillIn(words.page, { page: `${page}`, pages: `${pages}` }),

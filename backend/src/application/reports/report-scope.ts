@@ -11,6 +11,9 @@ export interface ReportScope {
   /** The period's first instant, and the first one after it. */
   start: number;
   end: number;
+  /** The period's last date, or today while it is still running. */
+  lastDate: string;
+  today: string;
   words: ReportWords;
   terms: Terms;
   /** A YYYY-MM-DD date as the report's language writes it. */
@@ -19,7 +22,9 @@ export interface ReportScope {
   giveWay(): Promise<void>;
 }
 
-export interface ReportBody extends Pick<ReportSheet, 'totals' | 'charts' | 'table'> {
+export interface ReportBody extends Pick<ReportSheet, 'summaries' | 'table'> {
+  /** The date whose state the table shows. */
+  asOf: string;
   /** How many records the figures cover, which may be more than the table lists. */
   recordCount: number;
 }

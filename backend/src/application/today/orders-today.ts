@@ -16,7 +16,7 @@ import type { Services } from '../services';
 import { todayFor } from '../work-orders/order-counts';
 import { loadWorkOrders } from '../work-orders/order-records';
 import { needingAssignee, teamIdsOf } from '../work-orders/team';
-import { listTeams } from '../work-orders/team-load';
+import { listTeamLoads } from '../work-orders/team-load';
 
 const ORDERS_ON_A_CARD = 3;
 
@@ -71,7 +71,7 @@ export async function ordersToday(
     countOf(mine(FIRST_CLOSED_RANK)),
     isManager ? digest(watched(firstRankDueOn(today))) : null,
     user.role === 'engineer' ? totalBacklog(services, user.orgId) : null,
-    isManager ? listTeams(services, user.orgId, today) : [],
+    isManager ? listTeamLoads(services, user.orgId, today) : [],
     isDispatcher
       ? digest(urgentOrders.where(needingAssignee), otherOrders.where(needingAssignee))
       : null,

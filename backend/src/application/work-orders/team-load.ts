@@ -12,7 +12,11 @@ function sumOf(loads: readonly Load[]): Load {
 }
 
 /** Every team by name, with who holds how many of its open orders. */
-export async function listTeams(services: Services, orgId: string, today: string): Promise<Team[]> {
+export async function listTeamLoads(
+  services: Services,
+  orgId: string,
+  today: string,
+): Promise<Team[]> {
   const { read } = services.database;
   const [teams, users, loads] = await Promise.all([
     read.selectFrom('teams').select(['id', 'name']).where('orgId', '=', orgId).execute(),

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { pickByName } from '../../application/administration/organizations';
+import { listTeams, pickByName } from '../../application/administration/organizations';
 import { loadDevices, loadVehicles } from '../../application/fleet/fleet-records';
 import {
   addDevice,
@@ -8,6 +8,7 @@ import {
   removeVehicle,
   updateDevice,
   updateVehicle,
+  type VehicleDetails,
 } from '../../application/fleet/provisioning';
 import type { Services } from '../../application/services';
 import { requireChange } from '../arguments';
@@ -19,6 +20,7 @@ interface FleetOptions extends OrgOptions {
   name?: string;
   plate?: string;
   device?: string | false;
+  team?: string | false;
   streamUrl?: string | false;
 }
 
@@ -39,26 +41,42 @@ interface FleetKind<Details> {
   remove(services: Services, orgId: string, id: string): Promise<void>;
 }
 
-const VEHICLES: FleetKind<{ plate?: string; deviceId?: string | null }> = {
+/** The id of what a flag names. Null clears the value, and undefined leaves it. */
+function idNamedBy(
+  flag: string | false | undefined,
+  items: { id: string; name: string }[],
+  noun: string,
+): string | null | undefined {
+  if (flag === undefined) return undefined;
+  return flag === false ? null : pickByName(items, flag, noun).id;
+}
+
+const VEHICLES: FleetKind<Omit<VehicleDetails, 'name'>> = {
   noun: 'vehicle',
   description: 'vehicles, which report their positions',
   addOptions: (command) =>
     command
       .option('--plate <plate>', 'the number plate')
       .option('--device <device>', 'the device on board')
-      .option('--no-device', 'no device on board'),
-  async detailsOf(services, orgId, { plate, device }) {
-    if (typeof device !== 'string') return { plate, deviceId: device === false ? null : undefined };
-    return { plate, deviceId: pickByName(await loadDevices(services, orgId), device, 'device').id };
-  },
+      .option('--no-device', 'no device on board')
+      .option('--team <team>', 'the team that drives it')
+      .option('--no-team', 'no team'),
+  detailsOf: async (services, orgId, { plate, device, team }) => ({
+    plate,
+    deviceId: idNamedBy(device, await loadDevices(services, orgId), 'device'),
+    teamId: idNamedBy(team, await listTeams(services, orgId), 'team'),
+  }),
   list: async (services, orgId) =>
-    (await loadVehicles(services, orgId)).map(({ id, name, plate, deviceId, lastPing }) => ({
-      id,
-      name,
-      plate,
-      deviceId,
-      lastPingAt: lastPing?.recordedAt ?? null,
-    })),
+    (await loadVehicles(services, orgId)).map(
+      ({ id, name, plate, deviceId, teamName, lastPing }) => ({
+        id,
+        name,
+        plate,
+        team: teamName,
+        deviceId,
+        lastPingAt: lastPing?.recordedAt ?? null,
+      }),
+    ),
   add: addVehicle,
   update: updateVehicle,
   remove: removeVehicle,

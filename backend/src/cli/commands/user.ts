@@ -17,6 +17,7 @@ import {
 } from '../../application/administration/organizations';
 import {
   changeUser,
+  countStrandedOrders,
   findUser,
   generatePassword,
   listUsers,
@@ -122,6 +123,15 @@ function add(email: string, options: UserOptions & { role: Role }): Promise<void
   });
 }
 
+async function warnOfStrandedOrders(services: Services, user: UserRow): Promise<void> {
+  const count = await countStrandedOrders(services, user.id);
+  if (count === 0) return;
+  const orders = count === 1 ? '1 open work order now needs' : `${count} open work orders now need`;
+  console.log(
+    `${orders} an assignee. An engineer or operations can reassign in one step, from Today.`,
+  );
+}
+
 function set(current: string, options: UserOptions): Promise<void> {
   return withUser(current, options, async (services, user) => {
     const { name: displayName, email, role, team } = options;
@@ -130,6 +140,7 @@ function set(current: string, options: UserOptions): Promise<void> {
     requireChange(changes);
     await changeUser(services, user, changes);
     console.log(`Changed ${email ?? user.email}.`);
+    if (teamId) await warnOfStrandedOrders(services, user);
   });
 }
 
@@ -151,6 +162,7 @@ function setSuspended(suspended: boolean): (email: string, options: OrgOptions) 
     withUser(email, options, async (services, user) => {
       await changeUser(services, user, { suspended: suspended ? 1 : 0 });
       console.log(`${user.email} ${suspended ? 'is suspended' : 'can sign in again'}.`);
+      await warnOfStrandedOrders(services, user);
     });
 }
 

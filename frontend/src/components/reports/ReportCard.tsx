@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/hooks/use-format';
 import type { Formats } from '@/src/i18n/formats';
+import { LANGUAGE_NAMES } from '@/src/i18n/i18n';
 import type { Tone } from '@/src/theme';
 import { AppText, Card, Column, Icon, IconDisc, Row, Tag, type IconName } from '../ui';
 
@@ -43,6 +44,7 @@ export function ReportCard({ report }: { report: Report }): ReactNode {
       </Row>
       <Row wrap>
         <Tag label={t(`reports.status.${report.status}`)} {...STATUS_LOOKS[report.status]} />
+        <Tag label={LANGUAGE_NAMES[report.language]} icon="globe" />
         <AppText variant="caption" tone="muted">
           {`${report.requestedByName} · ${format.dateTime(report.createdAt)}`}
         </AppText>

@@ -11,11 +11,11 @@ interface ReportFormProps {
   request: NewReport;
   /** In the organization's time zone. */
   today: string;
-  periodError: string | undefined;
+  errorOf(date: 'periodFrom' | 'periodTo'): string | undefined;
   onChange(change: Partial<NewReport>): void;
 }
 
-export function ReportForm({ request, today, periodError, onChange }: ReportFormProps): ReactNode {
+export function ReportForm({ request, today, errorOf, onChange }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
   const quickPeriod = QUICK_PERIODS.find((choice) => {
     const { periodFrom, periodTo } = periodOf(choice, today);
@@ -59,6 +59,7 @@ export function ReportForm({ request, today, periodError, onChange }: ReportForm
             <DateField
               label={t('reports.from')}
               value={request.periodFrom}
+              error={errorOf('periodFrom')}
               onChange={(periodFrom) => onChange({ periodFrom })}
               testID="report-from"
             />
@@ -67,7 +68,7 @@ export function ReportForm({ request, today, periodError, onChange }: ReportForm
             <DateField
               label={t('reports.to')}
               value={request.periodTo}
-              error={periodError}
+              error={errorOf('periodTo')}
               onChange={(periodTo) => onChange({ periodTo })}
               testID="report-to"
             />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
+import { LANGUAGE_NAMES } from '@/src/i18n/i18n';
 import { space } from '@/src/theme';
 import { PageFrame, PageHeading, useColumn, type PageFrameProps } from '../ui';
 import { periodText } from './ReportCard';
@@ -21,7 +22,7 @@ export function ReportFrame({
         <View style={styles.heading}>
           <PageHeading
             title={t(`terms.reportTemplate.${report.template}`)}
-            subtitle={periodText(report, format)}
+            subtitle={`${periodText(report, format)} · ${LANGUAGE_NAMES[report.language]}`}
           />
         </View>
         {children}

@@ -1,4 +1,11 @@
-import { dateInZone, newReportSchema, type NewReport, type Report } from '@road-inspect/domain';
+import {
+  dateInZone,
+  newReportSchema,
+  PERIOD_BACKWARDS,
+  PERIOD_YEARS,
+  type NewReport,
+  type Report,
+} from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +27,14 @@ export function ReportsScreen(): ReactNode {
   const today = dateInZone(useNow(), useAccount().organization.timeZone);
   const query = useReports();
   const generating = useQueueReport('createReport');
+  const periodFault = (fault: string): string =>
+    fault === PERIOD_BACKWARDS ? t('reports.backwards') : t('reports.outOfRange', PERIOD_YEARS);
   const form = useForm<NewReport, NewReport>(
     { id: newId(), template: 'defects_summary', ...periodOf('month', today) },
     {
       schema: newReportSchema,
       isEager: true,
-      messages: { periodTo: t('reports.backwards'), periodFrom: t('reports.backwards') },
+      messages: { periodFrom: periodFault, periodTo: periodFault },
     },
   );
 
@@ -48,7 +57,7 @@ export function ReportsScreen(): ReactNode {
           <ReportForm
             request={form.values}
             today={today}
-            periodError={form.errorOf('periodTo') ?? form.errorOf('periodFrom')}
+            errorOf={form.errorOf}
             onChange={startAnother}
           />
           <Capitals role="heading" aria-level={2}>
