@@ -113,7 +113,7 @@ export async function summarizeWorkOrders(scope: ReportScope): Promise<ReportBod
     table: {
       columns: [
         { title: words.number, width: 8 },
-        { title: words.title, width: 32 },
+        { title: words.title, width: 42 },
         { title: words.status, width: 15 },
         { title: words.priority, width: 16 },
         { title: words.assignee, width: 19 },
