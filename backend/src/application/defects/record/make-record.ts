@@ -43,7 +43,7 @@ async function summarySection(scope: RecordScope): Promise<RecordSection> {
   return {
     title: words.summary,
     rows: [
-      fact(labels.road, wordPlace(defect, terms.place)),
+      fact(labels.street, wordPlace(defect, terms.place)),
       fact(labels.position, positionText(defect)),
       fact(words.reference, defect.reference),
       fact(
