@@ -19,7 +19,7 @@ export interface Column {
 }
 
 export function wordsOf(text: string): string[] {
-  return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return foldForSearch(text.normalize('NFKC')).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 /** With the words of "dateCreated" apart. */

@@ -8,7 +8,7 @@ import { markReader, stateReader } from './inference/status-columns';
 import { placeRows, type PlacedRow } from './positions';
 import type { Reading } from './reading';
 import { DateReader, EARLIEST_DATE, findDateOrder } from './values/dates';
-import { defectTypeOf, severityOf } from './values/defect-words';
+import { defectTypeOf, isStageOfWork, severityOf } from './values/defect-words';
 
 const USUAL_SEVERITY = 3;
 /** Beside words that are known to mean closed, this share of rows may have an unknown status and be taken as open. */
@@ -73,7 +73,8 @@ export function readDefectRows(
     if (!severity)
       throw new RowFault(`has the severity ${quoted(severityText)}, which is not 1 to 5`);
     const reportedAt = readDate(columns.reported, row);
-    const closedAt = state === 'open' ? null : readDate(columns.closed, row);
+    const closedAt =
+      state === 'open' && !isStageOfWork(statusText) ? null : readDate(columns.closed, row);
     const typeText = valueIn(columns.type, row);
     const type = typeText === '' ? usualType : defectTypeOf(typeText);
     const noteLines = [

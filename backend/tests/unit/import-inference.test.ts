@@ -72,6 +72,16 @@ describe('a column with one reading is used, whatever its name', () => {
       [{ type: 'pothole' }, { type: 'other', note: 'Oil' }],
     ],
     ['severity words', ['Risk', 'High', 'medium'], [{ severity: 4 }, { severity: 3 }]],
+    [
+      'a stage of work, and a closing date',
+      ['state,status,closed', 'New York,Inspected,2024-06-23', 'New York,Inspected,'],
+      CLOSED_THEN_OPEN,
+    ],
+    [
+      'a closing date beside the state of an address',
+      ['state,closed', 'New York,2024-06-23', 'New York,'],
+      CLOSED_THEN_OPEN,
+    ],
     ['a reference', ['Ref', 'R1'], [{ reference: 'R1' }]],
     [
       'nothing, in postcodes, counts and addresses',
@@ -163,6 +173,18 @@ describe('any other doubt stops the import, and the flag that is named settles i
       CLOSED_THEN_OPEN,
     ],
     [['A,B', 'Pothole,Signs'], /--map type=COLUMN/, { map: { type: 'A' } }, [{ type: 'pothole' }]],
+    [
+      ['WO_STATUS', 'CMP'],
+      /"WO_STATUS".*--status/,
+      { status: { CMP: 'closed' } },
+      [{ isClosed: true }],
+    ],
+    [
+      ['intake_date', '2024-W20-5'],
+      /--map reported="intake_date"/,
+      { map: { reported: '' } },
+      [{}],
+    ],
     [['priority', '1'], /--map severity="priority"/, { severity: 2 }, [{ severity: 2 }]],
   ])('%j', async (rows, message, flags, expected) => {
     await expect(defects(rows)).rejects.toThrow(message);

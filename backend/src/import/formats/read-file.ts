@@ -10,6 +10,7 @@ import { decodeText, encodingRefusal } from './text';
 export async function readSourceTable(file: string, options: ReadOptions): Promise<SourceTable> {
   const found = await stat(file).catch(() => undefined);
   if (!found || found.isDirectory()) throw refusal(`There is no file at ${file}.`);
+  if (found.size === 0) throw refusal('The file is empty.');
   if (found.size > LIMITS.importBytes) throw sizeRefusal();
   if (/\.(shp|dbf|shx)$/i.test(file))
     throw refusal('Zip the .shp together with its .dbf, .prj and .cpg, and import the zip.');

@@ -15,6 +15,7 @@ const ROLES = {
   reported: /creat|enter|entry|open|receiv|report|request|submit|logg|rais|init|\badd|found|regist|record|discover|alta|inicio|ingres|recep|solicit|apert|ricev|segnal|створ|реєстр|надход|καταχωρ|υποβολ|αναφορ|δημιουργ/,
 };
 const DATE_WORD = /date|time|\b(ts|dt|day|when)\b|fecha|data|дата|ημ/;
+const YEAR_AND_MORE = /(19|20)\d\d.{4}|.{4}(19|20)\d\d|\d\d?[-/.]\w+[-/.]\d\d/;
 const ROLE_NAMES = Object.keys(ROLES) as (keyof typeof ROLES)[];
 const READERS = [new DateReader('dmy', 'UTC'), new DateReader('mdy', 'UTC')];
 
@@ -57,7 +58,14 @@ export function inferReported(reading: Reading): Column | undefined {
     const found =
       soleReading(reading, 'reported', withRole('reported'), what) ??
       soleReading(reading, 'reported', withRole(undefined), what);
-    if (!found && withRole('other').length > 0) throw question('reported', withRole('other'), what);
+    // With none, every report would be dated today. So any other date is worth a question, even one that cannot be read.
+    const doubtful = unused.filter((column) =>
+      dates.includes(column)
+        ? roleOf(column) === 'other'
+        : DATE_WORD.test(foldedName(column)) &&
+          reading.finder.shareOf(column, (text) => YEAR_AND_MORE.test(text)) >= LEAST_SHARE,
+    );
+    if (!found && doubtful.length > 0) throw question('reported', doubtful, what);
     return found;
   });
 }

@@ -10,6 +10,9 @@ import { askAboutFlags, inferStatus, type StateReader } from './status-columns';
 
 /** A city's list of all complaints has many that are no road defect. */
 const LEAST_SHARE_OF_TYPES = 0.25;
+/** "State" is as often a part of the address, so only its values can tell. */
+const ADDRESS_PART = /^state$/i;
+const STATUS_NAME = /status|estado|\bstato|статус|^стан$|κατάσταση/i;
 const RANKING = /sever|priorit|prioridad|urgen|rating|grade|grav|пріоритет|προτεραι/i;
 
 export type DefectColumns = Record<
@@ -56,10 +59,14 @@ export function findDefectColumns(reading: Reading, stateOf: StateReader): Defec
   const { finder, options } = reading;
   const understood = (field: Field, test: (text: string) => unknown): Column | undefined =>
     finder.find(field, (named) => finder.mostUnderstood(named, test));
-  const filled = (field: Field, passOver?: RegExp): Column | undefined =>
+  const filled = (field: Field, isLikely?: (column: Column) => boolean): Column | undefined =>
     finder.find(field, (named) =>
-      named.find((column) => finder.unused().includes(column) && !passOver?.test(column.name)),
+      finder.unused().find((column) => (isLikely ? isLikely(column) : named.includes(column))),
     );
+  const mayBeStatus = (column: Column): boolean =>
+    ADDRESS_PART.test(column.name)
+      ? finder.shareOf(column, (text) => /^(open|new)$/i.test(text)) > 0
+      : STATUS_NAME.test(column.name) && finder.shareOf(column, isDate) === 0;
 
   const id = finder.find('id');
   const columns: DefectColumns = {
@@ -68,7 +75,11 @@ export function findDefectColumns(reading: Reading, stateOf: StateReader): Defec
     type: understood('type', (text) => !options.type && defectTypeOf(text)),
     severity: finder.find('severity', (named) => finder.mostUnderstood(named, Boolean)),
     status: finder.find('status', (named) =>
-      named.find((column) => finder.shareOf(column, (text) => stateOf(text, column)) > 0),
+      named.find(
+        (column) =>
+          !ADDRESS_PART.test(column.name) &&
+          finder.shareOf(column, (text) => stateOf(text, column)) > 0,
+      ),
     ),
     reported: understood('reported', isDate),
     closed: understood('closed', isDate),
@@ -78,8 +89,8 @@ export function findDefectColumns(reading: Reading, stateOf: StateReader): Defec
 
   if (!options.type) columns.type ??= inferType(reading, columns.note) ?? filled('type');
   if (!options.severity) columns.severity ??= inferSeverity(reading);
-  // "State" is as often a part of the address.
-  const status = (columns.status ??= inferStatus(reading, stateOf) ?? filled('status', /^state$/i));
+  const status = (columns.status ??=
+    inferStatus(reading, stateOf) ?? filled('status', mayBeStatus));
   columns.reported ??= inferReported(reading) ?? filled('reported');
   const isClosed = status && ((row: SourceRow) => stateOf(status.read(row), status) === 'closed');
   // An empty column of closing dates says that nothing is closed yet.

@@ -57,10 +57,25 @@ export const flagOf = vocabulary([
 
 /** In order of precedence: "Open - Dup" is a duplicate, and "not fixed" is open. */
 // prettier-ignore
-export const reportStateOf = vocabulary<ReportState>([
+const statedStateOf = vocabulary<ReportState>([
   ['open', ['not closed', 'not fixed', 'not repaired', 'not resolved', 'not complete*', 'not done', 'not finished', 'not filled', 'not patched', 'not yet', 'awaiting', 'no atendid*', 'to be', 'partially', 'no resuelt*', 'no reparad*', 'non risolt*', 'non riparat*', 'не', 'δεν', 'μη']],
   ['duplicate', ['dup', 'dupe', 'duplica*', 'дубл*', 'διπλότυπ*', 'διπλοεγγραφ*']],
   ['dismissed', ['reject*', 'cancel*', 'invalid', 'void', 'withdrawn', 'rechazad*', 'anulad*', 'annullat*', 'respint*', 'rifiutat*', 'відхилен*', 'скасован*', 'απορρίφθηκε', 'απορριφθ*', 'ακυρ*', ...termsFor((terms) => terms.defectStatus.rejected)]],
   ['closed', ['closed', 'complete', 'completed', 'resolved', 'fixed', 'repaired', 'patched', 'done', 'finished', 'filled', 'atendid*', 'solucionad*', 'terminad*', 'conclu*', 'cerrad*', 'resuelt*', 'reparad*', 'finalizad*', 'completad*', 'chius*', 'risolt*', 'riparat*', 'completat*', 'закрит*', 'виконан*', 'усунен*', 'усунут*', 'вирішен*', 'κλειστ*', 'έκλεισε', 'ολοκληρώθηκε', 'ολοκληρωμέν*', 'επιλύθηκε', 'αποκαταστάθηκε', ...termsFor((terms) => terms.defectStatus.resolved)]],
-  ['open', ['open*', 'reopened', 'new', 'in progress', 'assigned', 'reported', 'unresolved', 'active', 'outstanding', 'received', 'submitted', 'logged', 'acknowledged', 'accepted', 'scheduled', 'planned', 'dispatched', 'started', 'ongoing', 'on hold', 'overdue', 'review', 'investigat*', 'inspect*', 'incomplete', 'en proceso', 'nuev*', 'nuov*', 'в роботі', 'abiert*', 'en curso', 'apert*', 'in corso', 'in lavorazione', 'відкрит*', 'нова', 'новий', 'ανοικτ*', 'ανοιχτ*', 'εκκρεμ*', 'σε εξέλιξη', ...termsFor((terms) => terms.defectStatus.pending), ...termsFor((terms) => terms.defectStatus.validated)]],
+  ['open', ['open*', 'reopened', 'new', 'in progress', 'assigned', 'reported', 'unresolved', 'outstanding', 'incomplete', 'abiert*', 'en curso', 'apert*', 'in corso', 'in lavorazione', 'відкрит*', 'нова', 'новий', 'ανοικτ*', 'ανοιχτ*', 'εκκρεμ*', 'σε εξέλιξη', ...termsFor((terms) => terms.defectStatus.pending), ...termsFor((terms) => terms.defectStatus.validated)]],
 ]);
+
+// prettier-ignore
+const namesStage = vocabulary([[true, [
+  'active', 'received', 'submitted', 'logged', 'acknowledged', 'accepted', 'scheduled', 'planned', 'dispatched', 'started',
+  'ongoing', 'on hold', 'overdue', 'review', 'investigat*', 'inspect*', 'en proceso', 'nuev*', 'nuov*', 'в роботі',
+]]]);
+
+/** "Inspected" is open, unless the report has a closing date. */
+export function isStageOfWork(text: string): boolean {
+  return !statedStateOf(text) && namesStage(text) === true;
+}
+
+export function reportStateOf(text: string): ReportState | undefined {
+  return statedStateOf(text) ?? (namesStage(text) ? 'open' : undefined);
+}
