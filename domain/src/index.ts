@@ -1,5 +1,6 @@
 export * from './contract/accounts';
 export * from './contract/assets';
+export * from './contract/coverage';
 export * from './contract/dashboard';
 export * from './contract/defect';
 export * from './contract/defect-endpoints';
@@ -62,6 +63,7 @@ export * from './rules/new-records';
 export * from './rules/passwords';
 export * from './rules/permissions';
 export * from './rules/reported-times';
+export * from './rules/surveys';
 export * from './rules/tracking';
 export * from './rules/trail';
 export * from './terms';

@@ -1,6 +1,10 @@
 import { LIMITS, problem, type Page } from '@road-inspect/domain';
 import type { z } from 'zod';
 
+export function encodeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
 export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Position>): Position {
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -17,8 +21,7 @@ export function cutPage<Row>(
 ): Page<Row> {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
-  const nextCursor =
-    last === undefined ? null : Buffer.from(JSON.stringify(positionOf(last))).toString('base64url');
+  const nextCursor = last === undefined ? null : encodeCursor(positionOf(last));
   return { items, nextCursor };
 }
 

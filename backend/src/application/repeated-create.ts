@@ -17,6 +17,7 @@ export async function isRepeatedCreate(
     | 'inspections'
     | 'jobs'
     | 'milestones'
+    | 'patrols'
     | 'reports'
     | 'scans'
     | 'workOrders',

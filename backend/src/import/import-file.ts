@@ -60,7 +60,10 @@ interface Importer<Content> {
   store: Store<Content>;
 }
 
-async function areaOfRoads({ database }: Services, orgId: string): Promise<Bounds | undefined> {
+export async function areaOfRoads(
+  { database }: Services,
+  orgId: string,
+): Promise<Bounds | undefined> {
   const { items } = await loadRoadIndex(database.read, orgId);
   const corners = items.flatMap(({ bounds: [west, south, east, north] }): Position[] => [
     [west, south],

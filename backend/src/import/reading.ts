@@ -30,8 +30,9 @@ export async function startReading(
   file: string,
   options: ReadOptions,
   area?: Bounds,
+  readTable = readSourceTable,
 ): Promise<Reading> {
-  const table = await readSourceTable(file, options);
+  const table = await readTable(file, options);
   const finder = new ColumnFinder(table, options.map ?? {});
   const project = await loadProjection((options.crs ?? table.crs)?.trim());
   const notices = table.layer ? [`Read ${quoted(table.layer)}. Choose another with --layer.`] : [];

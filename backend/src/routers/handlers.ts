@@ -1,6 +1,7 @@
 import type { Endpoints } from '@road-inspect/domain';
 import { accountHandlers } from './accounts';
 import { assetHandlers } from './assets';
+import { coverageHandlers } from './coverage';
 import { dashboardHandlers } from './dashboard';
 import { defectHandlers } from './defects';
 import { fleetHandlers } from './fleet';
@@ -26,6 +27,7 @@ export const HANDLERS: Handlers<Endpoints> = {
   ...scanHandlers,
   ...defectHandlers,
   ...reportHandlers,
+  ...coverageHandlers,
   ...dashboardHandlers,
   ...todayHandlers,
   ...workOrderHandlers,

@@ -131,6 +131,7 @@ export async function furnishedOrganization(server: TestServer) {
       width: 390,
       height: 844,
       health: 'ok',
+      fixes: [],
     },
     ...{ photoKey, photoKeys: [photoKey], meshKey, recordedAt: toTimestamp(Date.now()) },
   };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { coverageSchema } from './coverage';
 import type { EndpointTable } from './endpoint';
 import { timestampSchema } from './fields';
 import { fleetCountsSchema } from './fleet';
@@ -8,6 +9,7 @@ const dashboardSchema = z.object({
   /** Pending or validated. `bySeverity` starts with severity 1. */
   openDefects: z.object({ total: z.int(), bySeverity: z.array(z.int()).length(5) }),
   workOrders: z.object({ open: z.int(), overdue: z.int() }),
+  coverage: coverageSchema,
   ...fleetCountsSchema.shape,
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;

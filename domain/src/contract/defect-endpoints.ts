@@ -50,6 +50,8 @@ export const defectQuerySchema = defectFilterSchema.extend({
   q: searchSchema.optional(),
   /** True keeps only defects that have `worsenedTo`. */
   worsened: z.boolean().optional(),
+  /** True for only those that cameras have passed on three later days without seeing. */
+  notSeenLately: z.boolean().optional(),
   /** True keeps only open defects that are past the organization's response time. */
   pastResponse: z.boolean().optional(),
   /** True keeps only withdrawn defects, and false none. When absent, asking for a status leaves them out. */

@@ -89,6 +89,8 @@ export const defectSchema = z.object({
   aiSeverity: severitySchema.nullable(),
   /** The resolved defect on this spot whose repair may have failed. */
   failedRepairOf: idSchema.nullable(),
+  /** Cameras have passed this open AI defect on three later days without seeing it again. */
+  notSeenLately: z.boolean(),
   /** Who validated or rejected an AI finding, and when. Null while it is pending. */
   decidedBy: idSchema.nullable(),
   decidedByName: z.string().nullable(),

@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts';
 import { assetEndpoints } from './assets';
+import { coverageEndpoints } from './coverage';
 import { dashboardEndpoints } from './dashboard';
 import { defectEndpoints } from './defect-endpoints';
 import type { EndpointInput, EndpointOutput, ParsedEndpointInput } from './endpoint';
@@ -27,6 +28,7 @@ export const ENDPOINTS = {
   ...scanEndpoints,
   ...defectEndpoints,
   ...reportEndpoints,
+  ...coverageEndpoints,
   ...dashboardEndpoints,
   ...todayEndpoints,
   ...workOrderEndpoints,

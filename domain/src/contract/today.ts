@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assetsTodaySchema } from './assets';
+import { coverageTodaySchema } from './coverage';
 import { findingsTodaySchema } from './defect-endpoints';
 import type { EndpointTable } from './endpoint';
 import { latSchema, lngSchema, timestampSchema } from './fields';
@@ -10,6 +11,7 @@ import { ordersTodaySchema } from './orders-today';
 const todaySchema = z.object({
   asOf: timestampSchema,
   findings: findingsTodaySchema.nullable(),
+  coverage: coverageTodaySchema.nullable(),
   fleet: fleetTodaySchema.nullable(),
   orders: ordersTodaySchema,
   assets: assetsTodaySchema,

@@ -5,7 +5,7 @@ import { DAY_MS } from '../time';
 export const SECTION_M = 200;
 /** How long a survey stands as evidence that a road is good. */
 export const SURVEY_VALID_MS = 365 * DAY_MS;
-const SURVEYED_SHARE = 0.8;
+export const SURVEYED_SHARE = 0.8;
 
 /** The score from which a road is in each condition. */
 export const CONDITION_FROM = { good: 0, fair: 10, poor: 30, bad: 75 } as const;

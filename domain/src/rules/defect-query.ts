@@ -80,6 +80,7 @@ export function defectMatcher(
       (query.roadId === undefined || defect.roadId === query.roadId) &&
       (query.streetId === undefined || defect.streetId === query.streetId) &&
       (!query.failedRepair || defect.failedRepairOf !== null) &&
+      (!query.notSeenLately || defect.notSeenLately) &&
       (!query.worsened || defect.worsenedTo !== null) &&
       (!query.pastResponse || isPastResponse(defect, intervals, now())) &&
       (!search || matchesDefectSearch(defect, search)) &&

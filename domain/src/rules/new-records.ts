@@ -47,6 +47,7 @@ export function reportedDefect(
     photos,
     orgId: author.orgId,
     number: null,
+    notSeenLately: false,
     source: 'manual',
     status: 'validated',
     reportedBy: author.id,

@@ -5,6 +5,7 @@ const ROLES_BY_ACTION = {
   view: ROLES,
   review_defect: ['inspector', 'engineer'],
   report_defect: ['inspector', 'engineer'],
+  patrol: ['inspector', 'engineer'],
   inspect_asset: ['inspector', 'engineer'],
   edit_asset: ['inspector', 'engineer'],
   retire_asset: ['engineer'],

@@ -33,6 +33,7 @@ export const cannedHandlers: FakeHandlers = {
     asOf: toTimestamp(backend.now()),
     findings: may(role, 'review_defect') ? NO_FINDINGS : null,
     fleet: may(role, 'monitor_fleet') ? fleetTodayOf([], [], backend.now()) : null,
+    coverage: null,
     orders: NO_ORDERS,
     assets: { failed: null, due: null },
   }),
@@ -40,11 +41,14 @@ export const cannedHandlers: FakeHandlers = {
     asOf: toTimestamp(backend.now()),
     openDefects: { total: 0, bySeverity: [0, 0, 0, 0, 0] },
     workOrders: { open: 0, overdue: 0 },
+    coverage: { networkM: 0, seenIn30DaysM: 0, seenTodayM: 0, overdueM: 0 },
     ...fleetCountsOf([], [], backend.now()),
   }),
   listBacklogStreets: () => ({
     ...pageFrom([]),
     totals: { roadCount: 0, streetCount: 0, defectCount: 0, severeCount: 0 },
   }),
+  listPasses: () => pageFrom([]),
+  createPatrol: (_backend, _user, { id }) => ({ id }),
   listBacklogDefects: () => pageFrom([]),
 };

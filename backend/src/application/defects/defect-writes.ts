@@ -1,4 +1,10 @@
-import { mortonOf, NEW_DEFECT, searchWordsOf, type LatLng } from '@road-inspect/domain';
+import {
+  isOpenDefect,
+  mortonOf,
+  NEW_DEFECT,
+  searchWordsOf,
+  type LatLng,
+} from '@road-inspect/domain';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
@@ -30,6 +36,7 @@ export function toDefectRow(
     placedByHand: 0,
     lastSeenAt: defect.firstSeenAt,
     resolvedAt: null,
+    missedAt: null,
     ratedAt: null,
     reportedAt: null,
     withdrawnBy: null,
@@ -90,6 +97,12 @@ export async function lockDefect(
     .executeTakeFirst();
 }
 
+function standingMiss({ missedAt, ...defect }: DefectRow): number | null {
+  return missedAt !== null && defect.lastSeenAt < missedAt && isOpenDefect(defect)
+    ? missedAt
+    : null;
+}
+
 /** `before` is the row as read under the organization's lock. A new status or rating goes through `reviseDefect`. */
 export async function updateDefect(
   transaction: Transaction,
@@ -102,6 +115,7 @@ export async function updateDefect(
     .set({
       ...patch,
       searchWords: searchWordsOf({ ...before, ...patch }),
+      missedAt: standingMiss({ ...before, ...patch }),
       morton: mortonOf({ ...before, ...patch }),
       facet: facetOf({ ...before, ...patch }),
       updatedAt: now,
@@ -128,8 +142,14 @@ export async function updateDefects(
     const after = { ...before, ...patch, version: before.version + 1 };
     after.morton = mortonOf(after);
     after.facet = facetOf(after);
+    after.missedAt = standingMiss(after);
     // An index is rewritten for any column that is set, changed or not.
-    for (const column of [...Object.keys(patch), 'morton', 'facet'] as (keyof DefectRow)[])
+    for (const column of [
+      ...Object.keys(patch),
+      'morton',
+      'facet',
+      'missedAt',
+    ] as (keyof DefectRow)[])
       if (after[column] !== before[column]) columns.add(column);
     return after;
   });

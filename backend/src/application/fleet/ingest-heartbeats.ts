@@ -2,6 +2,7 @@ import { clockFault, heartbeatRowSchema, type IngestReply } from '@road-inspect/
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
 import type { DeviceRow } from '../../adapters/database/tables/fleet';
+import { noteCameraHealth } from '../coverage/ping-queue';
 import { refuse, screenRows } from '../ingest/screening';
 import type { Services } from '../services';
 import { fleetLockOf } from './provisioning';
@@ -42,11 +43,11 @@ async function saveVitals(db: Queries, devices: DeviceRow[]): Promise<void> {
 
 /** A device keeps only its newest heartbeat, so an older one counts as a duplicate. */
 export async function ingestHeartbeats(
-  { database, now }: Services,
+  services: Services,
   orgId: string,
   items: readonly unknown[],
 ): Promise<IngestReply> {
-  const arrivedAt = now();
+  const arrivedAt = services.now();
   const { results, accepted } = screenRows(items, heartbeatRowSchema, (row) => {
     const lastHeartbeatAt = row.recordedAt ? Date.parse(row.recordedAt) : arrivedAt;
     return (
@@ -60,7 +61,7 @@ export async function ingestHeartbeats(
     );
   });
 
-  await database.write(async ({ db, lock, announce }) => {
+  await services.database.write(async ({ db, lock, announce }) => {
     await lock(fleetLockOf(orgId));
     const devices = await loadDeviceRows(
       db,
@@ -70,8 +71,12 @@ export async function ingestHeartbeats(
     const changed = new Set<DeviceRow>();
     for (const { row, result } of accepted) {
       const device = devices.get(row.id);
-      if (!device) refuse(result, 'deviceId: no such device');
-      else if (row.lastHeartbeatAt >= (device.lastHeartbeatAt ?? 0)) {
+      if (!device) {
+        refuse(result, 'deviceId: no such device');
+        continue;
+      }
+      await noteCameraHealth(db, device, row, services);
+      if (row.lastHeartbeatAt >= (device.lastHeartbeatAt ?? 0)) {
         changed.add(Object.assign(device, row));
         result.outcome = 'updated';
       }

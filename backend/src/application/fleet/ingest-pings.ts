@@ -11,6 +11,7 @@ import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
 import type { PositionRow, StoredPing } from '../../adapters/database/tables/fleet';
+import { queueForMatching } from '../coverage/ping-queue';
 import { refuse, screenRows, type Screened } from '../ingest/screening';
 import type { Services } from '../services';
 import { fleetLockOf } from './provisioning';
@@ -43,21 +44,24 @@ function toStoredPing(row: PingRow, now: number, retentionDays: number): StoredP
   );
 }
 
-/** A tracker for each of these vehicles that belongs to the organization. */
+/** A tracker for each of these vehicles that belongs to the organization, and which of them carry a camera. */
 async function loadTrackers(
   db: Queries,
   orgId: string,
   ids: string[],
-): Promise<Map<string, Tracker>> {
+): Promise<{ trackers: Map<string, Tracker>; withCamera: Set<string> }> {
+  const withCamera = new Set<string>();
   const trackers = new Map<string, Tracker>();
   for (const batch of batchesOf(ids)) {
     const vehicles = await db
       .selectFrom('vehicles')
-      .select(['id', 'orgId'])
+      .select(['id', 'orgId', 'deviceId'])
       .where('id', 'in', batch)
       .execute();
-    for (const vehicle of vehicles)
+    for (const vehicle of vehicles) {
       if (vehicle.orgId === orgId) trackers.set(vehicle.id, new Tracker());
+      if (vehicle.deviceId) withCamera.add(vehicle.id);
+    }
     const positions = await db
       .selectFrom('positions')
       .selectAll()
@@ -71,7 +75,7 @@ async function loadTrackers(
       );
     }
   }
-  return trackers;
+  return { trackers, withCamera };
 }
 
 /** Stores the pings that are not stored yet, marks their results, and returns them. */
@@ -128,7 +132,7 @@ export async function ingestPings(
 
   await database.write(async ({ db, lock, announce }) => {
     await lock(fleetLockOf(orgId));
-    const trackers = await loadTrackers(db, orgId, [
+    const { trackers, withCamera } = await loadTrackers(db, orgId, [
       ...new Set(accepted.map(({ row }) => row.vehicleId)),
     ]);
     const ownPings = accepted.filter(({ row, result }) => {
@@ -137,7 +141,12 @@ export async function ingestPings(
     });
 
     const moved = new Set<string>();
-    for (const ping of await storeNewPings(db, ownPings)) {
+    const stored = await storeNewPings(db, ownPings);
+    await queueForMatching(
+      db,
+      stored.filter(({ vehicleId }) => withCamera.has(vehicleId)),
+    );
+    for (const ping of stored) {
       if (trackers.get(ping.vehicleId)?.follow(ping).length) moved.add(ping.vehicleId);
     }
     const positions = [...trackers].flatMap(([vehicleId, { latest, doubted }]) =>

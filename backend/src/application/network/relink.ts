@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Transaction } from '../../adapters/database/database';
+import { rematchTracks } from '../coverage/rematch';
 import { COUNTED_COLUMNS } from '../defects/counts';
 import { moveDefectsToRoads } from '../defects/defect-writes';
 import type { Services } from '../services';
@@ -75,4 +76,5 @@ export async function relinkToRoads(services: Services, orgId: string): Promise<
     );
     await yieldToRequests();
   }
+  await rematchTracks(services, orgId);
 }

@@ -80,6 +80,10 @@ export class StreetIndex extends PlaceIndex<IndexedStreet> {
     return this.byId.get(id);
   }
 
+  roadOf(id: string | null): IndexedRoad | undefined {
+    return this.roadsById.get(id);
+  }
+
   crossStreetAt(street: IndexedStreet, point: LatLng): string | null {
     return this.finderOf(street)(point);
   }

@@ -1,13 +1,14 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { ImportKind } from '../../adapters/database/tables/imports';
-import { COLUMN_NAMES, type Field } from '../../import/column-names';
 import type { ImportRequest, ImportResult } from '../../import/import-file';
 import { READ_FORMATS, REPORT_STATES, type ReadOptions } from '../../import/options';
-import { wholeNumber } from '../arguments';
-import { jsonOption, orgCommand, withOrganization, type OrgOptions } from '../data-command';
-import { counted, oneLine, printResult } from '../output';
-import { addImportUndo } from './import-undo';
 import type { Unmentioned } from '../../import/plans/plan';
+import { wholeNumber } from '../arguments';
+import { jsonOption, withOrganization, type OrgOptions } from '../data-command';
+import { dateOrderOption, fileCommand, printReading } from '../import-options';
+import { counted, oneLine, printResult } from '../output';
+import { addImportTrack } from './import-track';
+import { addImportUndo } from './import-undo';
 
 interface ImportOptions extends OrgOptions, ReadOptions {
   dryRun?: boolean;
@@ -19,24 +20,8 @@ const KINDS: Record<ImportKind, string> = {
   assets: 'import signs, lamps and other assets',
   defects: 'import past defects',
 };
-const FIELDS = Object.keys(COLUMN_NAMES) as Field[];
-const OTHER_SPELLINGS: Record<string, Field> = {
-  latitude: 'lat',
-  lon: 'lng',
-  longitude: 'lng',
-  geometry: 'position',
-  date: 'reported',
-};
 const NAMES_SHOWN = 20;
 const ROWS_WORTH_PROGRESS = 20_000;
-
-function parseMapping(text: string, earlier: ReadOptions['map']): ReadOptions['map'] {
-  const [, name = '', column = ''] = /^(\w+)=(.*)$/s.exec(text) ?? [];
-  const field = FIELDS.find((known) => known === name || known === OTHER_SPELLINGS[name]);
-  if (!field)
-    throw new InvalidArgumentError(`Give FIELD=COLUMN, with one of ${FIELDS.join(', ')}.`);
-  return { ...earlier, [field]: column };
-}
 
 function parseStatus(text: string, earlier: ReadOptions['status']): ReadOptions['status'] {
   const [, word = '', name] = /^(.+)=(\w+)$/s.exec(text) ?? [];
@@ -64,9 +49,7 @@ function terminalControls(): Pick<ImportRequest, 'onRead' | 'onProgress' | 'sign
     signal: stopping.signal,
     onProgress: progressPrinter(),
     onRead(columns, notices) {
-      const used = [...columns].map(([field, column]) => `${field}=${column}`).join(', ');
-      for (const line of [`Columns used: ${used || 'none'}`, ...notices])
-        console.error(oneLine(line));
+      printReading(columns, notices);
       for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
         process.on(signal, () =>
           stopping.abort(new Error('The import was stopped, and nothing was imported.')),
@@ -129,28 +112,13 @@ function optionsFor(kind: ImportKind): Option[] {
       '--status <word=state>',
       `what one of the file's statuses means; repeatable. States: ${REPORT_STATES.join(', ')}`,
     ).argParser(parseStatus),
-    new Option('--date-order <order>', 'how to read dates such as 03/04/2026').choices([
-      'dmy',
-      'mdy',
-    ]),
+    dateOrderOption(),
   ];
 }
 
 function addFileImport(group: Command, kind: ImportKind): void {
   const noun = kind.slice(0, -1);
-  const command = orgCommand(group, kind, KINDS[kind])
-    .argument('<file>', READ_FORMATS)
-    .option('--dry-run', 'say what would happen, and write nothing')
-    .option(
-      '--map <field=column>',
-      `take a field from this column, or from none if it is left empty; repeatable. Fields: ${FIELDS.join(', ')}`,
-      parseMapping,
-    )
-    .option('--layer <name>', 'the sheet, layer or KML folder to read, in a file of several')
-    .option('--crs <crs>', 'the coordinate system, such as EPSG:2100, or a PROJ definition')
-    .option('--swap', 'exchange latitude and longitude')
-    .option('--no-swap', 'take latitude and longitude as they are, even if they look swapped')
-    .option('--encoding <name>', 'the encoding of a file that is not UTF-8, such as windows-1253');
+  const command = fileCommand(group, kind, KINDS[kind], READ_FORMATS);
   for (const option of [...optionsFor(kind), jsonOption()]) command.addOption(option);
   command.action((file: string, options: ImportOptions) =>
     withOrganization(options, async (services, organization) => {
@@ -171,7 +139,8 @@ function addFileImport(group: Command, kind: ImportKind): void {
 export function addImportCommand(program: Command): void {
   const group = program
     .command('import')
-    .description('import roads, assets or past defects, or undo an import');
+    .description('import roads, assets, past defects or a track, or undo an import');
   for (const kind of Object.keys(KINDS) as ImportKind[]) addFileImport(group, kind);
+  addImportTrack(group);
   addImportUndo(group);
 }

@@ -7,11 +7,15 @@ import { readGeoJson } from './geojson';
 import type { SourceTable } from './source-table';
 import { decodeText, encodingRefusal } from './text';
 
-export async function readSourceTable(file: string, options: ReadOptions): Promise<SourceTable> {
+export async function requireReadable(file: string): Promise<void> {
   const found = await stat(file).catch(() => undefined);
   if (!found || found.isDirectory()) throw refusal(`There is no file at ${file}.`);
   if (found.size === 0) throw refusal('The file is empty.');
   if (found.size > LIMITS.importBytes) throw sizeRefusal();
+}
+
+export async function readSourceTable(file: string, options: ReadOptions): Promise<SourceTable> {
+  await requireReadable(file);
   if (/\.(shp|dbf|shx)$/i.test(file))
     throw refusal('Zip the .shp together with its .dbf, .prj and .cpg, and import the zip.');
   if (/\.(xls|xlsb|ods|numbers)$/i.test(file))

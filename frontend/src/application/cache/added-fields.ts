@@ -8,6 +8,7 @@ const ADDED_TO_DEFECTS = {
   number: null,
   reference: null,
   worsenedTo: null,
+  notSeenLately: false,
   withdrawn: null,
   assetId: null,
 } satisfies Partial<Defect>;

@@ -43,6 +43,8 @@ export interface DefectRow {
   aiType: DefectType | null;
   aiSeverity: number | null;
   failedRepairOf: string | null;
+  /** Set while it is not seen lately. A sighting at or after this time clears it. */
+  missedAt: number | null;
   resolvedAt: number | null;
   decidedBy: string | null;
   decidedAt: number | null;

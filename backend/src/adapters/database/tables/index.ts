@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { AssetTables } from './assets';
 import type { CountTables } from './counts';
+import type { CoverageTables } from './coverage';
 import type { DefectTables } from './defects';
 import type { FleetTables } from './fleet';
 import type { ImportTables } from './imports';
@@ -19,6 +20,7 @@ export type Tables =
   & ImportTables
   & WorkOrderTables
   & CountTables
+  & CoverageTables
   & NetworkTables
   & StreetTables
   & InspectionTables

@@ -21,6 +21,7 @@ import type { Services } from '../../services';
 import { loadDefect, loadDefects } from '../defect-records';
 import { defectsAround } from '../search';
 import { eventsSection } from './events-section';
+import { passesSection } from './passes-section';
 import { positionText, severityText, statusText, type RecordScope } from './record-scope';
 import WORDS from './words.json';
 
@@ -111,6 +112,7 @@ async function nearbySection(scope: RecordScope): Promise<RecordSection> {
 const SECTIONS: ((scope: RecordScope) => Promise<RecordSection>)[] = [
   summarySection,
   eventsSection,
+  passesSection,
   nearbySection,
 ];
 

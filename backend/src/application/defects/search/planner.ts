@@ -56,15 +56,18 @@ const INDEXES = {
   text: 'defects_to_search',
   failedRepair: 'defects_after_repair',
   worsened: 'defects_worsened',
+  notSeenLately: 'defects_not_seen_lately',
 };
 
 export async function rowsOf<Row>({ db }: Search, statement: Sql): Promise<Row[]> {
   return (await statement.execute(db)).rows as Row[];
 }
 
-/** Few defects have either mark, and each has a time index of its own. */
-export function markOf({ query }: Pick<Search, 'query'>): 'worsened' | 'failedRepair' | null {
-  return query.worsened ? 'worsened' : query.failedRepair ? 'failedRepair' : null;
+/** Few defects have any of these marks, and each has a time index of its own. */
+const MARKS = ['worsened', 'failedRepair', 'notSeenLately'] as const;
+
+export function markOf({ query }: Pick<Search, 'query'>): (typeof MARKS)[number] | null {
+  return MARKS.find((mark) => query[mark]) ?? null;
 }
 
 export function facetsOf({ query, lateBefore }: Search): number[] {
@@ -119,6 +122,7 @@ export function rowsOn(
       sql`road_id in (select id from roads where street_id = ${query.streetId})`,
     query.failedRepair && sql`failed_repair_of is not null`,
     query.worsened && sql`worsened_to is not null`,
+    query.notSeenLately && sql`missed_at is not null`,
     lateBefore && isLate(lateBefore),
     text?.isBroad && text.condition,
     seenFrom !== null && sql`${seenAt} >= ${seenFrom}`,
