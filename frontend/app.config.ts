@@ -8,6 +8,14 @@ const GROUND = '#050A12';
 const appId = process.env.APP_ID || 'org.roadinspect.app';
 const buildNumber = Number(process.env.APP_BUILD_NUMBER || 1);
 
+// Gradle and Xcode both run this command for the JavaScript of a release build.
+const isReleaseBuild =
+  process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
+if (isReleaseBuild && !process.env.EXPO_PUBLIC_MAPBOX_TOKEN?.startsWith('pk.'))
+  throw new Error(
+    'This build would have no map. Set EXPO_PUBLIC_MAPBOX_TOKEN to a public Mapbox token (pk.…): see docs/phone-builds.md.',
+  );
+
 const config: ExpoConfig = {
   name: 'Road Inspect',
   slug: 'road-inspect',
@@ -25,6 +33,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      RCTAsyncStorageExcludeFromBackup: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: prompts.NSLocalNetworkUsageDescription,
     },
@@ -47,6 +56,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    './config-plugins/android.ts',
     'expo-router',
     'expo-font',
     'expo-video',

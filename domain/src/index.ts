@@ -68,6 +68,7 @@ export * from './rules/tracking';
 export * from './rules/trail';
 export * from './terms';
 export * from './text/asset-type-words';
+export * from './text/blank';
 export * from './text/defect-number';
 export * from './text/fold';
 export * from './text/place';

@@ -161,3 +161,36 @@ test('A8, A9: all eight EXIF orientations arrive upright and no larger; an empty
     expect([...quarters].map((shade) => shade > 128)).toEqual([true, false, false, false]);
   }
 });
+
+test('a library photo is filed at its own place and time, a transparent one on white; a bad link says so', async () => {
+  const { server, org, signedInPhone } = await startProduct();
+  const page = await signedInPhone(org.inspector, { ...WITH_GPS, path: '/defects/not-an-id' });
+  await expectPage(page.getByTestId('state-error')).toContainText(
+    'This link is incomplete or mistyped',
+  );
+
+  const fromSaoPaulo = await sharp(await testJpeg())
+    .withExif({
+      IFD2: { DateTimeOriginal: '2024:05:06 07:08:09', OffsetTimeOriginal: '-03:00' },
+      IFD3: {
+        GPSLatitudeRef: 'S',
+        GPSLatitude: '23/1 30/1 0/1',
+        GPSLongitudeRef: 'W',
+        GPSLongitude: '46/1 45/1 0/1',
+      },
+    })
+    .toBuffer();
+  const clear = { width: 8, height: 8, channels: 4, background: '#00000000' } as const;
+  await page.goto('/defects/new?type=crack');
+  await choosePhotos(page, [fromSaoPaulo, await sharp({ create: clear }).png().toBuffer()]);
+  await expectPage(page.getByTestId('place-question')).toContainText('where the photo was taken');
+  await page.getByTestId('new-defect-severity-2').click();
+  await page.getByTestId('new-defect-save').click();
+
+  const saved = async () => (await org.engineer.call('listDefects')).items[0];
+  await expect
+    .poll(saved)
+    .toMatchObject({ lat: -23.5, lng: -46.75, firstSeenAt: '2024-05-06T10:08:09.000Z' });
+  const pixels = await (await download(server.url, (await saved())!.photos[1]!)).raw().toBuffer();
+  expect(Math.min(...pixels)).toBeGreaterThan(250);
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { isBlank } from '../text/blank';
 
 export const idSchema = z.guid().toLowerCase();
 export const timestampSchema = z.iso.datetime({ offset: true });
@@ -9,13 +10,14 @@ export const lngSchema = z.number().min(-180).max(180);
 /** Grows with each change, so that a slow reply never overwrites a newer event. */
 export const versionSchema = z.int();
 
-/** Text typed by a person. PostgreSQL cannot store NUL, so neither engine is given one. */
+/** Text typed by a person, which is empty if none of it can be seen. PostgreSQL cannot store NUL, so neither engine is given one. */
 export function typedText(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
-    .refine((text) => !text.includes('\0'), 'Text may not contain a NUL character');
+    .refine((text) => !text.includes('\0'), 'Text may not contain a NUL character')
+    .overwrite((text) => (isBlank(text) ? '' : text));
 }
 
 export const noteSchema = typedText(LIMITS.noteLength);

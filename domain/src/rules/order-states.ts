@@ -7,6 +7,7 @@ import {
   type OrderStatus,
   type WorkOrder,
 } from '../contract/work-order';
+import { isBlank } from '../text/blank';
 import { may } from './permissions';
 
 type Worker = Pick<User, 'role' | 'teamId'>;
@@ -53,7 +54,7 @@ export function milestoneFault(
   note: string,
   photoCount: number,
 ): MilestoneFault | null {
-  if (note.trim() !== '') return null;
+  if (!isBlank(note)) return null;
   if (moveNeedsNote(move)) return 'note_required';
   return move === 'note' && photoCount === 0 ? 'nothing_to_add' : null;
 }

@@ -15,6 +15,9 @@ export function useErrorText(): (error: unknown) => string {
     (error) => {
       if (error instanceof Unreachable) return t('errors.unreachable');
       if (!isProblem(error)) return t('errors.unexpected');
+      // Nobody types an id, so a malformed one came in a link.
+      if (error.code === 'invalid_input' && error.message.includes('Invalid GUID'))
+        return t('errors.badLink');
       return isTranslated(error.code) ? t(`errors.${error.code}`) : error.message;
     },
     [t],

@@ -1,3 +1,4 @@
+import { validate as validateForMapbox } from '@mapbox/mapbox-gl-style-spec';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import {
   DEFECT_STATUSES,
@@ -25,7 +26,7 @@ import * as pins from '@/src/components/map/layers/pin-layers';
 vi.mock('@/src/theme', () => import('@/src/theme/themes'));
 
 it.each(Object.entries(THEMES))(
-  'the layers are valid style specification in the %s theme',
+  'the layers are valid for MapLibre and for Mapbox in the %s theme',
   (_name, theme) => {
     for (const paint of [undefined, conditionPaint(theme)]) {
       const layers = [
@@ -47,6 +48,8 @@ it.each(Object.entries(THEMES))(
       ].map((layer) => ({ ...layer, source: 'any' }));
       const sources = { any: { type: 'geojson', data: 'any.json' } };
       expect(validateStyleMin({ version: 8, sources, layers } as never)).toEqual([]);
+      const glyphs = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';
+      expect(validateForMapbox({ version: 8, glyphs, sources, layers } as never)).toEqual([]);
     }
   },
 );

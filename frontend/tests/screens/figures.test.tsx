@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { seedDefect } from '../fake/defect-records';
 import { finishReports, reportsOf } from '../fake/reports';
 import { seedScan } from '../fake/scans';
@@ -109,7 +110,16 @@ test('a report survives a lost reply and a failure, then opens, is shared and is
 
   const viewer = screen.UNSAFE_getByType('Pdf' as never);
   expect(viewer.props.source).toEqual({ uri });
-  fireEvent(viewer, 'error', new Error('Damaged'));
+  // Android's viewer crashes if it is taken away while it draws.
+  fireEvent(viewer, 'pageChanged');
+  act(() => router.back());
+  expect(screen.queryByTestId('report') !== null).toBe(Platform.OS === 'android');
+  await wait(SECOND_MS);
+  expect(screen.queryByTestId('report')).toBeNull();
+
+  await tap(`report-${[...reportsOf(backend).keys()][0]}`);
+  await screen.findByTestId('report-share');
+  fireEvent(screen.UNSAFE_getByType('Pdf' as never), 'error', new Error('Damaged'));
   expect(screen.getByText('The PDF cannot be shown here')).toBeOnTheScreen();
 });
 

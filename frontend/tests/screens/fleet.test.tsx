@@ -250,14 +250,16 @@ test('Live View plays, gives up after a 10-second stall, tries again by itself, 
     playing: true,
     source: { uri: 'https://roads.test/camera.m3u8' },
   });
-  const playTo = async (currentTime: number, thenWaitMs: number) => {
+  // With segments of one second, Android's time within the live window stands still as it plays.
+  const tick = async (isPlaying: boolean, currentTime: number, thenWaitMs: number) => {
+    player!.playing = isPlaying;
     act(() => player!.emit('timeUpdate', { currentTime }));
     await wait(thenWaitMs);
   };
-  await playTo(1, 9 * SECOND_MS);
-  await playTo(2, 9 * SECOND_MS);
+  await tick(true, 3, 9 * SECOND_MS);
+  await tick(true, 3, 9 * SECOND_MS);
   expect(screen.getByTestId('stream-live')).toBeOnTheScreen();
-  await playTo(2, SECOND_MS);
+  await tick(false, 2, SECOND_MS);
   expect(TestPlayer.open.size).toBe(0);
 
   fireEvent.press(within(screen.getByTestId('stream-unavailable')).getByText('Try again'));

@@ -98,6 +98,12 @@ test('a free location takes the GPS, is listed under Inspections, and a declined
   ]);
   expect(screen.getByTestId('inspection-card')).toHaveTextContent(/Free location.*Needs repair/);
   expect(camera.kept()).toEqual([]);
+
+  await tap('inspection-place');
+  await layOutMaps();
+  expect(drawn('selected-pin')).toMatchObject([
+    { geometry: { coordinates: toPosition(FAKE_CENTRE) } },
+  ]);
 });
 
 test("the picker finds a type by its name in the user's language", async () => {

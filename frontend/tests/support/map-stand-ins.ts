@@ -9,3 +9,4 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
 });
 
 jest.mock('@/src/services/mapbox-token', () => ({ mapboxToken: jest.fn(() => 'pk.test') }));
+jest.mock('@/src/services/base-style', () => ({ baseStyleAnswers: jest.fn(async () => false) }));

@@ -25,6 +25,8 @@ export interface MapSource {
   under?: 'roads' | 'names';
   /** Holds only points, of which few change at a time. */
   hasLivePoints?: boolean;
+  /** Holds points from all over, where other sources hold only the tiles in view. */
+  reachesBeyondView?: boolean;
 }
 
 export interface MapView {

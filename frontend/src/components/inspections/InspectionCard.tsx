@@ -20,9 +20,10 @@ function SubjectRow({ inspection }: { inspection: Inspection }): ReactNode {
   return (
     <LinkRow
       icon="map-pin"
+      testID="inspection-place"
       title={t(assetId === null ? 'capture.inspection.free' : 'capture.inspection.subject')}
       hint={roadName ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`}
-      onPress={() => router.dismissTo({ pathname: '/map', params: { lat, lng } })}
+      onPress={() => router.dismissTo({ pathname: '/map', params: { lat, lng, marker: 'true' } })}
     />
   );
 }

@@ -110,6 +110,7 @@ export function MapScreen(): ReactElement {
         <Row
           spread
           pointerEvents="box-none"
+          testID="map-bottom-controls"
           style={[styles.bottom, { bottom: bottom + space.xs, right: insets.right + space.md }]}
         >
           <View pointerEvents="box-none" style={styles.lead}>

@@ -74,6 +74,7 @@ export function useFleetMode({ isActive, map, vehicleId }: FleetModeOptions): Ma
       {
         id: 'vehicles',
         features: pins,
+        reachesBeyondView: true,
         layers: vehicleLayers(theme, { isCrowded }),
         isPressable: true,
       },

@@ -18,6 +18,8 @@ const linkSchema = z.object({
   defectId: idSchema.optional().catch(undefined),
   assetId: idSchema.optional().catch(undefined),
   vehicleId: idSchema.optional().catch(undefined),
+  /** For a place that has no pin of its own. */
+  marker: z.stringbool().optional().catch(undefined),
 });
 const NO_PARAMS = Object.fromEntries(
   Object.keys(linkSchema.shape).map((name) => [name, undefined]),
@@ -29,9 +31,9 @@ export interface MapLink {
   vehicleId: string | undefined;
 }
 
-/** Follows `/map?lat&lng&zoom&layer&streetId&defectId&assetId&vehicleId` once, then clears it from the address. */
+/** Follows `/map?lat&lng&zoom&layer&streetId&defectId&assetId&vehicleId&marker` once, then clears it from the address. */
 export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
-  const { lat, lng, zoom, layer, streetId, defectId, assetId, vehicleId } =
+  const { lat, lng, zoom, layer, streetId, defectId, assetId, vehicleId, marker } =
     linkSchema.parse(useLocalSearchParams());
   const navigation = useNavigation<{ setParams(params: object): void }>();
   const { height } = useWindowDimensions();
@@ -48,7 +50,9 @@ export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
         ? { kind: 'defect', id: defectId }
         : assetId
           ? { kind: 'asset', id: assetId }
-          : null;
+          : marker && place
+            ? { kind: 'coordinates', point: place }
+            : null;
     const mode = layer ?? (vehicleId ? 'fleet' : pinned ? 'defects' : undefined);
     if (!mode && !place)
       return setLink((held) => (held.vehicleId ? { ...held, vehicleId: undefined } : held));
@@ -67,6 +71,7 @@ export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
     defectId,
     assetId,
     vehicleId,
+    marker,
     height,
     map,
     navigation,

@@ -10,13 +10,19 @@ import {
   type RefObject,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { drawnAreaOf, type DrawnArea } from '@/src/application/map/drawn-area';
+import { hasText } from '@/src/application/map/map-source';
 import { mapboxToken } from '@/src/services/mapbox-token';
 import { MAP_ICONS } from './map-icons';
 import { MapboxSource } from './MapboxSource';
 import { MapUnavailable } from './MapUnavailable';
 import { ZOOM_RANGE, type RendererProps } from './renderer';
 import { useMapboxStyle } from './use-mapbox-style';
+
+const MARGIN = 8;
+const LOGO_WIDTH = 88;
 
 let setUp: Promise<unknown> | undefined;
 
@@ -61,11 +67,27 @@ function move({ native }: CameraLink, camera: Camera, animationDuration: number)
   });
 }
 
+/** iOS measures these from the safe area, and Android from the map's own edges. */
+function useOrnamentMargins({
+  gestures,
+  bottomInset,
+}: Pick<RendererProps, 'gestures' | 'bottomInset'>): { left: number; bottom: number } {
+  const insets = useSafeAreaInsets();
+  // Only a map that fills the window reaches under the system's bars.
+  const under = gestures === 'full' ? insets : { left: 0, bottom: 0 };
+  const clear = Math.max(bottomInset, under.bottom);
+  return Platform.OS === 'ios'
+    ? { left: MARGIN, bottom: MARGIN + clear - under.bottom }
+    : { left: MARGIN + under.left, bottom: MARGIN + clear };
+}
+
 function MapboxMap({
   link,
+  area,
   ...props
-}: Omit<RendererProps, 'ref'> & { link: RefObject<CameraLink> }): ReactElement {
-  const { gestures, bottomInset } = props;
+}: Omit<RendererProps, 'ref'> & { link: RefObject<CameraLink>; area: DrawnArea }): ReactElement {
+  const { gestures } = props;
+  const { left, bottom } = useOrnamentMargins(props);
   const style = useMapboxStyle();
   const [start] = useState(() => stopAt(link.current.waiting ?? props.initialCamera));
 
@@ -93,8 +115,8 @@ function MapboxMap({
       // On Android a surface ignores rounded corners, and a scrolling page takes the map's drags.
       surfaceView={gestures === 'full'}
       requestDisallowInterceptTouchEvent={gestures === 'embedded'}
-      logoPosition={{ left: 8, bottom: bottomInset + 8 }}
-      attributionPosition={{ left: 96, bottom: bottomInset + 8 }}
+      logoPosition={{ left, bottom }}
+      attributionPosition={{ left: left + LOGO_WIDTH, bottom }}
       onDidFinishLoadingStyle={styleLoaded}
       onMapLoadingError={() => style.settle(false)}
       onCameraChanged={({ properties: { center, zoom }, gestures: { isGestureActive } }) => {
@@ -113,7 +135,14 @@ function MapboxMap({
       />
       <Images images={MAP_ICONS} />
       {props.sources.map((source) => (
-        <MapboxSource key={source.id} {...source} />
+        <MapboxSource
+          key={source.id}
+          {...source}
+          cropTo={source.reachesBeyondView ? area.bounds : undefined}
+          hidesText={source.layers
+            .filter(hasText)
+            .every(({ minzoom = 0 }) => minzoom >= area.wholeZoom + 1)}
+        />
       ))}
     </MapView>
   );
@@ -124,15 +153,25 @@ export function MapRenderer({ ref, ...props }: RendererProps): ReactElement | nu
   const token = mapboxToken();
   const isReady = useMapboxReady(token);
   const link = useRef<CameraLink>({ native: null, waiting: props.initialCamera });
+  const size = useWindowDimensions();
+  const [area, setArea] = useState(() => drawnAreaOf({ camera: props.initialCamera, size }));
+
+  function cameraChanged(camera: Camera, isByUser: boolean): void {
+    const next = drawnAreaOf({ camera, size }, area);
+    if (next !== area) setArea(next);
+    props.onCameraChange(camera, isByUser);
+  }
   useImperativeHandle(ref, () => ({
     moveTo(camera, durationMs) {
       move(link.current, camera, link.current.waiting ? 0 : durationMs);
       if (!link.current.waiting) return;
       link.current.waiting = camera;
       // Mapbox will not report this move, since it may already be there when it starts.
-      props.onCameraChange(camera, false);
+      cameraChanged(camera, false);
     },
   }));
   if (!token) return <MapUnavailable message={t('map.unavailable.noToken')} />;
-  return isReady ? <MapboxMap {...props} link={link} /> : null;
+  return isReady ? (
+    <MapboxMap {...props} link={link} area={area} onCameraChange={cameraChanged} />
+  ) : null;
 }

@@ -1,14 +1,18 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import type { Bounds } from '@road-inspect/domain';
 import {
   memo,
   useCallback,
+  useState,
   useSyncExternalStore,
   type ComponentType,
   type ReactElement,
 } from 'react';
+import { pointCropper } from '@/src/application/map/drawn-area';
 import {
   currentFeatures,
   hasText,
+  NO_FEATURES,
   onFeaturesChange,
   type MapLayer,
   type MapSource,
@@ -71,21 +75,28 @@ export const MapboxSource = memo(function MapboxSource({
   id,
   features,
   layers,
-}: MapSource): ReactElement {
+  cropTo,
+  hidesText,
+}: MapSource & {
+  /** Mapbox takes a whole source as one string on every change, so a large one is sent only in part. */
+  cropTo: Bounds | undefined;
+  hidesText: boolean;
+}): ReactElement {
+  const [crop] = useState(pointCropper);
   const shape = useSyncExternalStore(
     useCallback((listener: () => void) => onFeaturesChange({ features }, listener), [features]),
-    () => currentFeatures({ features }),
+    () => (cropTo ? crop(currentFeatures({ features }), cropTo) : currentFeatures({ features })),
   );
   // A source waits for its glyphs before it draws anything, and they need a network. So text has its own.
   const parts = [
-    { sourceID: id, own: layers.filter((layer) => !hasText(layer)) },
-    { sourceID: `${id}-text`, own: layers.filter(hasText) },
+    { sourceID: id, sent: shape, own: layers.filter((layer) => !hasText(layer)) },
+    { sourceID: `${id}-text`, sent: hidesText ? NO_FEATURES : shape, own: layers.filter(hasText) },
   ].filter(({ own }) => own.length > 0);
   if (layers[0] && hasText(layers[0])) parts.reverse();
   return (
     <>
-      {parts.map(({ sourceID, own }) => (
-        <ShapeSource key={sourceID} id={sourceID} shape={shape}>
+      {parts.map(({ sourceID, sent, own }) => (
+        <ShapeSource key={sourceID} id={sourceID} shape={sent}>
           {own.map((layer) => (
             <MapboxLayer key={layer.id} layer={layer} sourceID={sourceID} />
           ))}

@@ -1,4 +1,7 @@
-import { useEffect, useState } from 'react';
+import { SECOND_MS } from '@road-inspect/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { logged } from '@/src/application/log';
+import { baseStyleAnswers } from '@/src/services/base-style';
 import { useSession } from '@/src/hooks/use-session';
 import { useTheme } from '@/src/theme';
 import { mapPalette } from './layers/map-palette';
@@ -8,7 +11,10 @@ const BASE_STYLES = {
   daylight: 'mapbox://styles/mapbox/light-v11',
 };
 /** On a weak signal the base style may neither load nor fail, and nothing of ours draws until a style has. */
-const STYLE_PATIENCE_MS = 4000;
+const STYLE_PATIENCE_MS = 4 * SECOND_MS;
+/** Mapbox is known to answer by then, so it is given longer. */
+const RETRY_PATIENCE_MS = 15 * SECOND_MS;
+const retryPauseMs = (tries: number): number => Math.min(10 * 2 ** tries, 300) * SECOND_MS;
 
 function plainStyle(ground: string): string {
   return JSON.stringify({
@@ -25,30 +31,56 @@ export interface MapboxStyle {
   settle(isLoaded: boolean): void;
 }
 
+/** Asks after the style, at growing intervals, since simply loading it would blank our own layers. */
+function useStyleReturn(style: string, isMissing: boolean, onReturn: () => void): void {
+  const [tries, setTries] = useState(0);
+  const answered = useEffectEvent(onReturn);
+  useEffect(() => {
+    if (!isMissing) return;
+    const asking = new AbortController();
+    async function ask(): Promise<void> {
+      timer = setTimeout(() => asking.abort(), RETRY_PATIENCE_MS);
+      const answers = await baseStyleAnswers(style, asking.signal).catch(
+        logged('ask Mapbox', false),
+      );
+      if (answers) answered();
+      setTries(tries + 1);
+    }
+    let timer = setTimeout(() => void ask(), retryPauseMs(tries));
+    return () => {
+      clearTimeout(timer);
+      asking.abort();
+    };
+  }, [style, isMissing, tries]);
+}
+
 /** Mapbox's base map, or a plain style of our own when that cannot be had. */
 export function useMapboxStyle(): MapboxStyle {
   const theme = useTheme();
   const { connection } = useSession();
   const style = BASE_STYLES[theme.isDark ? 'dark' : 'daylight'];
   const [outcome, setOutcome] = useState<{ style: string; isLoaded: boolean } | null>(null);
+  const [patienceMs, setPatienceMs] = useState(STYLE_PATIENCE_MS);
   const isSettled = outcome?.style === style;
+  const isPlain = isSettled && !outcome.isLoaded;
 
   useEffect(() => {
     if (isSettled) return;
-    const timer = setTimeout(() => setOutcome({ style, isLoaded: false }), STYLE_PATIENCE_MS);
+    const timer = setTimeout(() => setOutcome({ style, isLoaded: false }), patienceMs);
     return () => clearTimeout(timer);
-  }, [style, isSettled]);
+  }, [style, isSettled, patienceMs]);
   // The Map tab stays open all day, so a start with no signal must not cost it the base map for good.
   useEffect(
     () => connection.onReconnect(() => setOutcome((held) => (held?.isLoaded ? held : null))),
     [connection],
   );
+  useStyleReturn(style, isPlain, () => {
+    setPatienceMs(RETRY_PATIENCE_MS);
+    setOutcome(null);
+  });
 
   return {
-    props:
-      isSettled && !outcome.isLoaded
-        ? { styleJSON: plainStyle(mapPalette(theme).ground) }
-        : { styleURL: style },
+    props: isPlain ? { styleJSON: plainStyle(mapPalette(theme).ground) } : { styleURL: style },
     settle: (isLoaded) =>
       setOutcome((held) => (held?.style === style ? held : { style, isLoaded })),
   };

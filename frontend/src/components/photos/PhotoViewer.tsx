@@ -41,6 +41,7 @@ function Stage({ photo, index, count, onStep, onClose }: StageProps): ReactNode 
       </GestureDetector>
       <Row
         spread
+        testID="viewer-top-bar"
         style={[styles.bar, { top: top + space.sm, marginLeft: left, marginRight: right }]}
       >
         <IconButton

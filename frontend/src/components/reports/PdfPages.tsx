@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { useFinishDrawing } from './use-finish-drawing';
 
 export interface PdfPagesProps {
   uri: string;
@@ -10,14 +11,25 @@ export interface PdfPagesProps {
 const FIT_WIDTH = 0;
 
 export default function PdfPages({ uri, onError }: PdfPagesProps): ReactNode {
+  const noteDrawing = useFinishDrawing();
   return (
-    <Pdf
-      source={{ uri }}
-      fitPolicy={FIT_WIDTH}
-      trustAllCerts={false}
-      onError={onError}
+    <View
       style={styles.pages}
-    />
+      onTouchStart={noteDrawing}
+      onTouchEnd={noteDrawing}
+      onTouchCancel={noteDrawing}
+    >
+      <Pdf
+        source={{ uri }}
+        fitPolicy={FIT_WIDTH}
+        trustAllCerts={false}
+        onError={onError}
+        onLoadComplete={noteDrawing}
+        onPageChanged={noteDrawing}
+        onScaleChanged={noteDrawing}
+        style={styles.pages}
+      />
+    </View>
   );
 }
 

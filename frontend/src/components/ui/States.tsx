@@ -82,7 +82,7 @@ export function QueryFallback({ query }: { query: QueryProgress }): ReactNode {
     );
   }
   if (!query.error) return <Spinner />;
-  const isFinal = isProblem(query.error, 'not_found', 'forbidden');
+  const isFinal = isProblem(query.error, 'not_found', 'forbidden', 'invalid_input');
   return (
     <EmptyState
       icon="alert-triangle"

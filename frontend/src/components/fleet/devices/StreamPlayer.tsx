@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StreamPlayerProps } from './stream-player';
 
@@ -10,12 +10,10 @@ export function StreamPlayer({ url, label, onTime, onError }: StreamPlayerProps)
     created.timeUpdateEventInterval = 1;
     created.play();
   });
-  // A live playlist's window slides on while the picture stands still, and the time with it.
-  useEventListener(
-    player,
-    'timeUpdate',
-    ({ currentTime }) => player.playing && onTime(currentTime),
-  );
+  // Android's `currentTime` counts from the start of the live window, which slides: it can stand
+  // still while the picture plays, and move while it is frozen. So the seconds of play are counted.
+  const secondsPlayed = useRef(0);
+  useEventListener(player, 'timeUpdate', () => player.playing && onTime(++secondsPlayed.current));
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
   // Only a texture is clipped by rounded corners on Android.
   return (
