@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { FAKE_CENTRE, seedDefect } from '../fake/defect-records';
 import { east, fillDefect, openForm, placeStatus, reports, walkTo } from '../support/capture-steps';
 import { drawn, holdMap, layOutMaps, panMap, tapMap } from '../support/map-driver';
-import { killApp, openApp, rebuildScreens, tap, taps, type, wait } from '../support/open-app';
+import { killApp, openApp, tap, taps, type, wait } from '../support/open-app';
 import { camera, GOOD_PICTURE } from '../support/test-camera';
 import { phone } from '../support/test-phone';
 
@@ -181,6 +181,7 @@ test('a reopened draft can be moved to where the user is, or started over', asyn
   await openForm();
   await fillDefect();
   killApp();
+  jest.advanceTimersByTime(10_000);
   phone.gps.moveTo(east(5000));
   await openApp({ url: '/defects/new' });
   await layOutMaps();

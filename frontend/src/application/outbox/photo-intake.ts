@@ -81,7 +81,10 @@ export class PhotoIntake {
     { source, openedAt }: LastPick,
   ): Partial<PhotoState> {
     const pickedAt = Date.now();
-    const seenAt = this.ports.clock.now() - Math.max(0, pickedAt - (takenAt ?? pickedAt));
+    const now = this.ports.clock.now();
+    // This phone's clock timed the camera's photo, and may be wrong. A library's may be anyone's.
+    const clockError = source === 'camera' ? pickedAt - now : 0;
+    const seenAt = takenAt === null ? now : Math.min(now, takenAt - clockError);
     if (photoCountOf(this.draft.state()) > 0) return source === 'camera' ? { seenAt } : {};
     return { seenAt, firstPhoto: { source, pickerOpenedAt: openedAt, pickedAt, takenAt, point } };
   }
