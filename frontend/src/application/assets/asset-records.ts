@@ -13,7 +13,10 @@ export const assetRecords = defineRecords<Asset, NetworkQuery, AssetDetail>({
   event: 'asset',
   listKey: defineKey('assets'),
   list: (api, query, options) => api.listAssets(query, options),
-  rules: networkSearchRules,
+  rules(query) {
+    const { matches, compare } = networkSearchRules(query);
+    return { matches: (asset) => !asset.retiredAt && matches(asset), compare };
+  },
   detail: {
     key: assetKey,
     get: (api, id, options) => api.getAsset({ id }, options),

@@ -1,12 +1,10 @@
 import {
   asMapFilter,
-  boundsOf,
   matchesDefectFilter,
   MAX_VIEW_SIDE,
   pinOf,
   TILE_ZOOMS,
   tileAt,
-  tilesCovering,
   type Asset,
   type AssetTile,
   type Camera,
@@ -16,11 +14,10 @@ import {
   type LatLng,
   type Recount,
   type RoadTile,
-  type Tile,
   type ViewSize,
 } from '@road-inspect/domain';
 import { LRUCache } from 'lru-cache';
-import { newerOf } from '../live/versions';
+import { assetPatches } from './asset-patches';
 import { catchUpPins } from './catch-up-pins';
 import { cellPatch, pinPatch, refetchCells } from './defect-patches';
 import { TileCache, type TilePatch, type TileSet } from './tile-cache';
@@ -102,20 +99,8 @@ export class MapTiles {
   }
 
   assetsChanged(assets: readonly Asset[]): void {
-    this.assets.patch(
-      assets.flatMap((asset) =>
-        tilesCovering(boundsOf(asset.geometry), TILE_ZOOMS.assets.max).map(
-          (tile): [Tile, TilePatch<AssetTile>] => [
-            tile,
-            (content) => ({
-              assets: content.assets.map((held) =>
-                held.id === asset.id ? newerOf(held, asset) : held,
-              ),
-            }),
-          ],
-        ),
-      ),
-    );
+    const drawn = this.assets.inMemory().flatMap((tile) => tile.assets);
+    this.assets.patch(assets.flatMap((asset) => assetPatches(asset, drawn)));
   }
 
   catchUp(): void {

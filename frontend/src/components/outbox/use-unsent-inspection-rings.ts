@@ -1,17 +1,19 @@
 import { useMemo } from 'react';
 import { collectionOf, pointFeature, type MapSource } from '@/src/application/map/map-source';
-import { useUnsent } from '@/src/hooks/outbox/use-field-work';
+import { useUploads } from '@/src/hooks/outbox/use-field-work';
 import { useTheme } from '@/src/theme';
 
-/** A ring on the map around each asset or place whose inspection is waiting to send. */
+/** A ring on the map around each asset or place whose inspection is waiting to send, and each new asset that is. */
 export function useUnsentInspectionRings(): MapSource {
-  const uploads = useUnsent('inspection');
+  const uploads = useUploads();
   const colour = useTheme().tones.warning;
   return useMemo(
     () => ({
       id: 'waiting-inspections',
       features: collectionOf(
-        uploads.map(({ payload: { lat, lng } }) => pointFeature({ lat, lng }, {})),
+        uploads.flatMap(({ kind, payload }) =>
+          kind === 'inspection' || kind === 'asset' ? pointFeature(payload, {}) : [],
+        ),
       ),
       layers: [
         {
