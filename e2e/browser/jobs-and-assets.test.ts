@@ -100,4 +100,12 @@ test("an engineer sends a street and a failed lamp to another team, whose crew c
   await expectPage(engineer.find('asset-awaits')).toHaveCount(0);
   await engineer.tap('page-back');
   await expectPage(engineer.find('today-failed-assets')).toHaveCount(0);
+
+  await site.goto(`/assets/${assetId}`);
+  await crew.tap('inspection-card-defect', 'new-defect-severity-4');
+  await expectPage(crew.find('photo-tile')).toHaveCount(1);
+  await crew.tap('new-defect-save');
+  await expect
+    .poll(async () => (await paver.call('getAsset', { id: assetId! })).defects, { timeout: 45_000 })
+    .toMatchObject([{ note: 'Lamp 12: Live wires', photos: [{}] }]);
 });

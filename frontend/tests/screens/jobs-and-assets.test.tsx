@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { inspectionsOf } from '../fake/inspections';
 import { networkOf } from '../fake/network';
 import { ordersOf } from '../fake/work-orders';
-import { east, walkTo } from '../support/capture-steps';
+import { east, reports, walkTo } from '../support/capture-steps';
 import { openApp, tap, type, wait } from '../support/open-app';
 import {
   backlogIs,
@@ -104,7 +104,7 @@ test("Planning keeps its result when its sheet is closed during a slow save, and
   expect(screen.queryByTestId('planning-selection')).toBeNull();
 });
 
-test('an asset is added, corrected and inspected with no signal, and arrives in that order', async () => {
+test('an asset is added, corrected, failed and reported with no signal, and arrives in that order', async () => {
   await openApp({ as: 'inspector', url: '/assets/new' });
   phone.backend.goOffline();
   await walkTo(east(40));
@@ -118,17 +118,19 @@ test('an asset is added, corrected and inspected with no signal, and arrives in 
   expect(screen.getByText('Manhole')).toBeOnTheScreen();
   for (const testID of [
     'asset-inspect',
-    'new-inspection-result-pass',
+    'new-inspection-result-fail',
     'photo-camera',
     'new-inspection-save',
   ])
+    await tap(testID);
+  for (const testID of ['inspection-report-defect', 'new-defect-severity-3', 'new-defect-save'])
     await tap(testID);
 
   phone.backend.script.failNext('createAsset', problem('internal'));
   await reconnect();
 
   expect([...networkOf(phone.backend).assets.values()]).toMatchObject([
-    { type: 'manhole', ...east(40), lastResult: 'pass' },
+    { type: 'manhole', ...east(40), lastResult: 'fail' },
   ]);
-  expect(inspectionsOf(phone.backend)).toHaveLength(1);
+  expect(reports()).toMatchObject([{ assetId: inspectionsOf(phone.backend)[0]!.assetId }]);
 });

@@ -18,6 +18,8 @@ const defectFieldsSchema = z.object({
   severity: severitySchema.nullable(),
   note: z.string(),
   place: placeSchema.nullable(),
+  /** The asset whose inspection led to it. */
+  assetId: z.string().optional(),
 });
 const photosSchema = z.array(z.string()).min(1);
 /** What Save needs, in the order of the form. */
@@ -134,7 +136,7 @@ const DEFECT_TYPE_OF_ASSET: Record<string, DefectType | undefined> = {
 /** The defect that a failed inspection leads to. How severe it is stays the inspector's to say. */
 export function defectFormAfter(inspection: {
   id: string;
-  asset: ChosenAsset | null;
+  asset: Pick<ChosenAsset, 'id' | 'type'> | null;
   place: Place;
   note: string;
 }): DraftForm<'defect', DefectFields> {
@@ -147,6 +149,7 @@ export function defectFormAfter(inspection: {
       severity: null,
       note: note.slice(0, LIMITS.noteLength),
       place: { ...place, fixedAt: null },
+      ...(asset && { assetId: asset.id }),
     },
   };
 }

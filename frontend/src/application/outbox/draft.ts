@@ -101,6 +101,13 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     }
   }
 
+  /** Takes in downloaded photos, with the time at which they were taken. */
+  async adoptPhotos(uris: readonly string[], seenAt: number): Promise<void> {
+    if (this.state.phase !== 'editing' || uris.length === 0) return;
+    if (photoCountOf(this.state) === 0) this.dateAt(seenAt);
+    await this.intake.adopt(uris);
+  }
+
   /** Attaches the photos that were on their way when the app was killed. */
   recoverPhotos(): Promise<void> {
     return this.intake.resume();

@@ -52,6 +52,11 @@ export class PhotoIntake {
     await this.attach(this.ports.picker.recover(pick.source, pick.openedAt), pick);
   }
 
+  /** Takes in files that the phone already has. */
+  adopt(uris: readonly string[]): Promise<void> {
+    return this.prepare(this.waiting(uris.slice(0, this.room)), {});
+  }
+
   retryUnstored(): Promise<void> {
     return this.prepare(this.draft.state().unstoredPhotos.slice(0, this.room), {
       unstoredPhotos: [],
@@ -64,15 +69,19 @@ export class PhotoIntake {
     const { picked, trouble } = await awaitPicked(picking);
     this.openPickers -= 1;
     const taken = picked.slice(0, this.room);
-    const nameOf = (): string => photoNameFor(this.draft.id, this.ports.newId());
-    await this.prepare(
-      taken.map(({ uri }) => ({ uri, name: nameOf(), isRetry: false })),
-      {
-        ...(taken[0] && this.placeAndTimeFrom(taken[0], pick)),
-        isPicking: this.openPickers > 0,
-        photoError: taken.length < picked.length ? 'too_many' : trouble,
-      },
-    );
+    await this.prepare(this.waiting(taken.map(({ uri }) => uri)), {
+      ...(taken[0] && this.placeAndTimeFrom(taken[0], pick)),
+      isPicking: this.openPickers > 0,
+      photoError: taken.length < picked.length ? 'too_many' : trouble,
+    });
+  }
+
+  private waiting(uris: readonly string[]): WaitingPhoto[] {
+    return uris.map((uri) => ({
+      uri,
+      name: photoNameFor(this.draft.id, this.ports.newId()),
+      isRetry: false,
+    }));
   }
 
   /** The first photo gives the place and the time. Another from the camera is a later look. */

@@ -8,6 +8,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useOrgDate } from '@/src/hooks/use-org-date';
 import { DefectStatusTag } from '../defects/DefectStatusTag';
 import { InspectionCard } from '../inspections/InspectionCard';
+import { ReportDefectButton } from '../inspections/ReportDefectButton';
 import { UnsentBadge } from '../outbox/UnsentBadge';
 import { AppText, Card, Column, IconDisc, Row, type IconName } from '../ui';
 import { OrderCard } from '../work-orders/OrderCard';
@@ -75,10 +76,20 @@ function DefectEventCard({ defect }: { defect: Defect }): ReactNode {
   );
 }
 
-export function AssetEventCard({ event: { kind, record } }: { event: AssetEvent }): ReactNode {
+export function AssetEventCard({
+  event: { kind, record },
+  offersDefect,
+}: {
+  event: AssetEvent;
+  offersDefect: boolean;
+}): ReactNode {
   const today = useOrgDate();
   if (kind === 'order') return <OrderCard order={record} today={today} />;
   if (kind === 'defect') return <DefectEventCard defect={record} />;
   if (kind === 'change') return <ChangeCard change={record} />;
-  return <InspectionCard inspection={record} />;
+  return (
+    <InspectionCard inspection={record}>
+      {offersDefect && <ReportDefectButton inspection={record} />}
+    </InspectionCard>
+  );
 }

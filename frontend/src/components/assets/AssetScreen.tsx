@@ -1,4 +1,10 @@
-import { distanceM, isInspectionDue, type Asset, type LatLng } from '@road-inspect/domain';
+import {
+  distanceM,
+  isInspectionDue,
+  isOpenDefect,
+  type Asset,
+  type LatLng,
+} from '@road-inspect/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,6 +64,9 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
     detail?.awaitsAction &&
     latest.result !== 'pass' &&
     !events?.some(({ kind, record }) => kind === 'defect' && record.version === 0);
+  const hasOpenDefect = events?.some(
+    ({ kind, record }) => kind === 'defect' && isOpenDefect(record),
+  );
   const leadsToOrder = mayOrder && (awaitsAction || !mayInspect);
   const away =
     position && t('assets.away', { distance: format.distance(distanceM(position, asset)) });
@@ -74,7 +83,12 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
       query={query}
       items={events}
       keyOf={({ kind, record }) => `${kind}/${record.id}`}
-      renderItem={(event) => <AssetEventCard event={event} />}
+      renderItem={(event) => (
+        <AssetEventCard
+          event={event}
+          offersDefect={event.record === latest && !retiredAt && (awaitsAction || !hasOpenDefect)}
+        />
+      )}
       barTrailing={
         !retiredAt && (
           <Row>

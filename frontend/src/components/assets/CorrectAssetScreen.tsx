@@ -14,7 +14,6 @@ import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
 import { useDraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useRoughPosition } from '@/src/hooks/use-position';
-import { useSession } from '@/src/hooks/use-session';
 import { DraftPage } from '../capture/DraftPage';
 import { Page, WaitingPage } from '../ui';
 import { AssetFormFields, useAssetFormWords } from './AssetFormFields';
@@ -27,7 +26,6 @@ function CorrectionForm({
   draft: Draft<'asset_correction', CorrectionFields>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { now } = useSession();
   const typeName = useAssetTypeName();
   const { labels, messages } = useAssetFormWords();
   const pin = useDraftPlace(draft);
@@ -42,7 +40,7 @@ function CorrectionForm({
       assetId: asset.id,
       ...correctedFacts(fields),
       note: fields.note,
-      capturedAt: toTimestamp(now()),
+      capturedAt: toTimestamp(draft.seenAt()),
     };
     if (await form.save(correction)) router.dismissTo(`/assets/${asset.id}`);
   }

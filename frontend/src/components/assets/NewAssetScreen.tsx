@@ -13,7 +13,6 @@ import { useFoundAssets } from '@/src/hooks/assets/use-asset';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
 import { useDraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useFormat } from '@/src/hooks/use-format';
-import { useSession } from '@/src/hooks/use-session';
 import { DraftPage } from '../capture/DraftPage';
 import { PinQuestion } from '../capture/PlaceQuestion';
 import { Button, Notice, Page } from '../ui';
@@ -49,7 +48,6 @@ function TwinWarning({ type, place }: { type: string; place: LatLng }): ReactNod
 
 function NewAssetForm({ draft }: { draft: Draft<'asset', AssetFields> }): ReactNode {
   const { t } = useTranslation();
-  const { now } = useSession();
   const { labels, messages } = useAssetFormWords();
   const form = useDraftForm(draft, { schema: completeAssetSchema, messages });
   const phase = useStore(draft.store, (state) => state.phase);
@@ -71,7 +69,7 @@ function NewAssetForm({ draft }: { draft: Draft<'asset', AssetFields> }): ReactN
       }
       saveLabel={t('common.save')}
       onSave={({ place: { lat, lng }, ...fields }) =>
-        form.save({ id: draft.id, ...fields, lat, lng, capturedAt: toTimestamp(now()) })
+        form.save({ id: draft.id, ...fields, lat, lng, capturedAt: toTimestamp(draft.seenAt()) })
       }
       testID="new-asset"
       saveTestID="asset-save"

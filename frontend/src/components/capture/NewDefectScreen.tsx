@@ -69,6 +69,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
           severity,
           note,
           ...recordedPlace(place),
+          assetId: form.values.assetId,
           capturedAt: toTimestamp(draft.seenAt()),
         })
       }

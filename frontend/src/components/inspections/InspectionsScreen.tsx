@@ -7,6 +7,7 @@ import { useAccount, useMay } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { Button, EmptyState, ListPage, Segmented } from '../ui';
 import { InspectionCard } from './InspectionCard';
+import { ReportDefectButton } from './ReportDefectButton';
 
 const SCOPES = ['mine', 'all'] as const;
 const filterSchema = z.object({ scope: z.enum(SCOPES).optional() });
@@ -44,7 +45,11 @@ export function InspectionsScreen(): ReactNode {
       query={query}
       items={items}
       keyOf={({ id }) => id}
-      renderItem={(inspection) => <InspectionCard showsSubject inspection={inspection} />}
+      renderItem={(inspection) => (
+        <InspectionCard showsSubject inspection={inspection}>
+          <ReportDefectButton inspection={inspection} />
+        </InspectionCard>
+      )}
       controls={
         mayInspect && (
           <Segmented

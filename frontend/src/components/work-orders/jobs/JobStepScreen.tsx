@@ -14,10 +14,10 @@ import type { Draft } from '@/src/application/outbox/draft';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
 import { useJobOrders } from '@/src/hooks/jobs/use-job';
 import { useOrdersMovedTo } from '@/src/hooks/jobs/use-job-steps';
-import { useSession } from '@/src/hooks/use-session';
 import { newId } from '@/src/services/new-id';
 import { DraftPage } from '../../capture/DraftPage';
 import { PhotoField } from '../../capture/PhotoField';
+import { SeenAtNotice } from '../../capture/SeenAtNotice';
 import {
   AppText,
   Card,
@@ -44,7 +44,6 @@ function JobStepForm({
   draft,
 }: JobStepFormProps): ReactNode {
   const { t } = useTranslation();
-  const { now } = useSession();
   // The step is based on the orders as the form first showed them. The server settles what has changed since.
   const [seen] = useState(orders);
   const moved = useOrdersMovedTo(seen, picked)(status);
@@ -62,7 +61,7 @@ function JobStepForm({
       status,
       note,
       milestones: stepsFor(moved, newId),
-      capturedAt: toTimestamp(now()),
+      capturedAt: toTimestamp(draft.seenAt()),
     };
     if (await form.save(step)) router.dismissTo(`/jobs/${id}`);
   }
@@ -115,6 +114,7 @@ function JobStepForm({
         />
       )}
       <PhotoField draft={draft} />
+      <SeenAtNotice draft={draft} />
       <TextField
         multiline
         label={t(status === 'on_hold' ? 'orders.field.reason' : 'orders.field.note')}
