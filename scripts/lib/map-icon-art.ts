@@ -165,6 +165,7 @@ const RESULT_TOKENS = {
   'result-pass': pictogramToken(16, tones.live, 'check-bold'),
   'result-needs_repair': pictogramToken(16, tones.warning, 'exclamation-thick'),
   'result-fail': pictogramToken(16, tones.danger, 'close-thick'),
+  due: pictogramToken(16, tones.info, 'clock-outline'),
 };
 
 /** One image, so that the map shows or hides the two together. The chip stays in the middle. */

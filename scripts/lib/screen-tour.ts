@@ -41,6 +41,10 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
   const { scanId } = first(validated, (defect) => defect.scanId);
   const order = first(await call('listWorkOrders', { scope: 'team', status: ['in_progress'] }));
   const done = first(await call('listWorkOrders', { scope: 'team', status: ['done'] }));
+  const { jobId } = first(
+    await call('listWorkOrders', { scope: 'team', status: ['in_progress'], limit: 200 }),
+    (found) => found.jobId,
+  );
   const { assetId } = first(await call('listInspections'), (inspection) => inspection.assetId);
   const vehicle = first(
     await call('listVehicles'),
@@ -75,6 +79,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['new-inspection', '/inspections/new', 'new-inspection-save'],
       ['inspections', '/inspections', 'inspection-card'],
       ['asset', `/assets/${assetId}`, 'inspection-card'],
+      ['new-asset', '/assets/new', 'asset-save'],
       ['today-inspector', '/today', 'today-done'],
       ['run', '/run', 'run-stop-1'],
       ['orders-map', '/work-orders?view=map', 'orders-map'],
@@ -95,6 +100,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['planning', '/planning', 'planning-defect-', 'planning-street-'],
       ['streets', '/streets', 'street-row-'],
       ['street', `/streets/${finding.streetId}`, 'street-defects'],
+      ['job', `/jobs/${jobId}`, 'job-order-'],
       ['scan', `/scans/${scanId}`, 'scan-mesh'],
       ['dashboard', '/dashboard', 'dashboard-defects'],
       ['reports', '/reports', `report-${report.id}`],

@@ -75,6 +75,7 @@ it('roads, pins, clusters and assets need no font, and every image that they nam
       `order-${whose}-urgent`,
     ]),
     ...INSPECTION_RESULTS.map((result) => `result-${result}`),
+    ...KNOWN_ASSET_TYPES.map((type) => `asset-${type}-due`),
     ...INSPECTION_RESULTS.flatMap((result) =>
       KNOWN_ASSET_TYPES.map((type) => `asset-${type}-result-${result}`),
     ),

@@ -72,13 +72,16 @@ export function assetOf(feature: Feature): Asset | undefined {
 }
 
 /** An icon for every asset, and its outline too if it is more than a point. */
-function assetFeatures(asset: Asset): Feature[] {
+function assetFeatures(asset: Asset, isDue: boolean): Feature[] {
   const { id, type, geometry, lastResult } = asset;
   const properties = { kind: 'asset', id };
+  // A fault matters more than a date.
+  const badge =
+    isDue && (lastResult ?? 'pass') === 'pass' ? 'due' : lastResult && `result-${lastResult}`;
   const pin = pointFeature(asset, {
     ...properties,
     icon: assetIconName(type),
-    ...(lastResult && { badge: `result-${lastResult}` }),
+    ...(badge && { badge }),
   });
   const features: Feature[] =
     geometry.type === 'Point' ? [pin] : [{ type: 'Feature', geometry, properties }, pin];
@@ -87,7 +90,10 @@ function assetFeatures(asset: Asset): Feature[] {
 }
 
 /** With no types, it draws every asset. */
-export function assetDrawing(types: readonly string[]): Drawing<AssetTile> {
+export function assetDrawing(
+  types: readonly string[],
+  isDue: (asset: Asset) => boolean,
+): Drawing<AssetTile> {
   return {
     refetchEveryMs: 3000,
     levelAt: (zoom) => (zoom >= ASSETS_FROM_ZOOM ? 0 : null),
@@ -95,7 +101,9 @@ export function assetDrawing(types: readonly string[]): Drawing<AssetTile> {
       const assets = new Map(
         tiles.flatMap(({ held }) => held.content.assets).map((asset) => [asset.id, asset]),
       );
-      return [...assets.values()].filter(({ type }) => admits(types, type)).flatMap(assetFeatures);
+      return [...assets.values()]
+        .filter(({ type }) => admits(types, type))
+        .flatMap((asset) => assetFeatures(asset, isDue(asset)));
     },
   };
 }

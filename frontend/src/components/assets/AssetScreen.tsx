@@ -1,10 +1,4 @@
-import {
-  distanceM,
-  isInspectionDue,
-  isOpenDefect,
-  type Asset,
-  type LatLng,
-} from '@road-inspect/domain';
+import { distanceM, isOpenDefect, type Asset, type LatLng } from '@road-inspect/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +10,10 @@ import { useUploads } from '@/src/hooks/outbox/use-field-work';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useRoughPosition } from '@/src/hooks/use-position';
-import { useAccount, useMay } from '@/src/hooks/use-session';
+import { useMay } from '@/src/hooks/use-session';
 import { roadBeside } from '../inspections/AssetRow';
 import { CreateOrderButton } from '../inspections/CreateOrderButton';
+import { DueTag } from '../inspections/DueTag';
 import { ResultTag } from '../inspections/ResultTag';
 import { AssetIcon } from '../map/MapIcon';
 import { MiniMap } from '../map/MiniMap';
@@ -33,7 +28,6 @@ import {
   ListPage,
   Notice,
   Row,
-  Tag,
   WaitingPage,
 } from '../ui';
 import { AssetEventCard } from './AssetEventCard';
@@ -48,7 +42,6 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
   const typeName = useAssetTypeName()(asset.type);
   const { id, name, lat, lng, geometry, retiredAt } = asset;
   const { query, events, detail } = useAssetHistory(id);
-  const { intervals } = useAccount().organization;
   const mayEdit = useMay('edit_asset');
   const mayOrder = useMay('manage_work_order');
   const unsent = useUploads().findLast(({ kind, payload }) =>
@@ -59,7 +52,6 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
     result: asset.lastResult,
     createdAt: asset.lastInspectedAt,
   };
-  const isDue = isInspectionDue({ ...asset, lastInspectedAt: latest.createdAt }, intervals, now);
   const awaitsAction =
     detail?.awaitsAction &&
     latest.result !== 'pass' &&
@@ -110,9 +102,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
           {unsent && <UnsentNotice id={unsent.id} />}
           <Row wrap testID="asset-latest">
             {latest.result && <ResultTag result={latest.result} />}
-            {isDue && (
-              <Tag icon="calendar" tone="info" label={t('assets.due')} testID="asset-due" />
-            )}
+            <DueTag asset={{ ...asset, lastInspectedAt: latest.createdAt }} />
             <AppText variant="small" tone="secondary">
               {latest.createdAt
                 ? t('assets.inspectedAgo', { ago: format.ago(latest.createdAt, now) })

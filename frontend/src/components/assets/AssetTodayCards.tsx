@@ -78,7 +78,7 @@ export function DueAssetsCard({ today }: { today: Partial<Today> }): ReactNode {
   const [first] = assets;
   return (
     <TaskCard
-      icon="calendar"
+      icon="clock"
       tone="info"
       eyebrow={t('assets.eyebrow')}
       title={t('assets.today.due', { count: due.count - due.items.length + assets.length })}

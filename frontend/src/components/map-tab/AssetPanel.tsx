@@ -11,6 +11,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useMay } from '@/src/hooks/use-session';
 import { placeText } from '@/src/i18n/place-text';
+import { DueTag } from '../inspections/DueTag';
 import { AssetIcon } from '../map/MapIcon';
 import { PanelHeading } from '../map/PanelHeading';
 import { useDistanceAway } from './use-distance-away';
@@ -36,6 +37,7 @@ export function AssetPanel({ asset }: { asset: Asset }): ReactElement {
       <Row wrap>
         <UnsentInspectionBadge assetId={id} />
         {lastResult && <ResultTag result={lastResult} />}
+        <DueTag asset={asset} />
         <AppText variant="small" tone="muted">
           {lastInspectedAt
             ? t('map.panel.inspected', { ago: format.ago(lastInspectedAt, now) })

@@ -114,6 +114,7 @@ export function DefectLegend(): ReactElement {
               label={t(`terms.inspectionResult.${result}`)}
             />
           ))}
+          <LegendEntry symbol={<MapIcon name="due" height={20} />} label={t('assets.due')} />
           <LegendEntry symbol={<UnsentRing />} label={t('map.legend.waiting')} />
         </Row>
         <AppText variant="small" tone="muted">

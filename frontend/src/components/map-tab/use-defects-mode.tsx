@@ -23,6 +23,7 @@ import { cameraOnStreet } from '@/src/application/streets/street-shapes';
 import { useUnsentInspectionRings } from '@/src/components/outbox/use-unsent-inspection-rings';
 import { IconButton } from '@/src/components/ui';
 import { showToast } from '@/src/context/overlays';
+import { useIsDue } from '@/src/hooks/assets/use-is-due';
 import { useUnsentDefects } from '@/src/hooks/defects/use-defect';
 import { useChangeMapSettings, useMapSetting } from '@/src/hooks/map/use-map-settings';
 import type { StartCamera } from '@/src/hooks/map/use-start-camera';
@@ -84,7 +85,8 @@ export function useDefectsMode({
   const defectTiles = useMemo(() => tiles.defects(filter), [tiles, filter]);
   const feed = useTileFeed(DEFECT_DRAWING, showsDefects ? defectTiles : null, view);
   const assetTypes = useMapSetting('assetTypes');
-  const drawing = useMemo(() => assetDrawing(assetTypes), [assetTypes]);
+  const isDue = useIsDue();
+  const drawing = useMemo(() => assetDrawing(assetTypes, isDue), [assetTypes, isDue]);
   const assets = useTileFeed(drawing, showsAssets ? tiles.assets : null, view);
   const { panel, roadSource, pinSource } = useShownSelection(
     isActive ? selection : null,

@@ -6,6 +6,7 @@ import { mapPalette } from './map-palette';
 const byResult = <Value extends string | number>(
   fail: Value,
   needsRepair: Value,
+  due: Value,
   otherwise: Value,
 ): Expression => [
   'match',
@@ -14,6 +15,8 @@ const byResult = <Value extends string | number>(
   fail,
   'result-needs_repair',
   needsRepair,
+  'due',
+  due,
   otherwise,
 ];
 
@@ -43,11 +46,11 @@ export function assetLayers(theme: Theme): MapLayer[] {
           ['linear'],
           ['zoom'],
           16,
-          byResult(4, 4, 2),
+          byResult(4, 4, 3.5, 2),
           18,
-          byResult(5, 5, 3.5),
+          byResult(5, 5, 4.5, 3.5),
         ],
-        'circle-color': byResult(theme.tones.danger, theme.tones.warning, colour),
+        'circle-color': byResult(theme.tones.danger, theme.tones.warning, theme.tones.info, colour),
         'circle-stroke-color': ground,
         'circle-stroke-width': 1,
       },
@@ -65,7 +68,7 @@ export function assetLayers(theme: Theme): MapLayer[] {
         ],
         'icon-size': ['interpolate', ['linear'], ['zoom'], 16, 0.85, 18, 1.1],
         'icon-padding': ['step', ['zoom'], 16, 17, 7, 18, 1],
-        'symbol-sort-key': byResult(0, 1, 2),
+        'symbol-sort-key': byResult(0, 1, 2, 3),
       },
     },
   ];
