@@ -168,3 +168,33 @@ test("the inspector's Today lists the assets that are due, nearest first, as the
       .map(({ id }) => id),
   ).toEqual([drain, stale, never]);
 });
+
+test('a fault at a free location waits until a defect is filed from it, or the spot passes', async () => {
+  const { inspector, engineer, photoKeys, server } = await town();
+  const inspect = (eastM: number, result: InspectionResult) => {
+    server.clock.offsetMs += 1000;
+    return inspector.call('createInspection', {
+      id: randomUUID(),
+      ...at(eastM, 0),
+      result,
+      photoKeys,
+    });
+  };
+  const [wall, verge] = [await inspect(0, 'fail'), await inspect(500, 'needs_repair')];
+  await inspect(40, 'pass');
+  expect((await engineer.call('getToday')).assets.failedPlaces).toMatchObject({
+    count: 2,
+    items: [{ id: verge.id }, { id: wall.id }],
+  });
+
+  await inspect(20, 'pass');
+  await inspector.call('createDefect', {
+    id: randomUUID(),
+    inspectionId: verge.id,
+    type: 'other',
+    severity: 2,
+    ...at(510, 0),
+    photoKeys,
+  });
+  expect((await engineer.call('listFailedAssets')).places).toEqual({ count: 0, items: [] });
+});

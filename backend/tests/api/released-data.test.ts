@@ -151,3 +151,18 @@ test("1.0.0's roads are grouped into streets, which count its defects", async ()
     { name: 'Οδός Εγνατία', openBySeverity: [0, 1, 2, 1, 0], lengthM: expect.closeTo(400) },
   ]);
 });
+
+test("a defect that 1.0.0 filed from an asset's inspection gains that asset", async () => {
+  const install = await releasedInstall(`
+    update inspections set result = 'fail', created_at = 0,
+      (lat, lng) = (select lat, lng from defects where reported_by is not null order by id limit 1)
+    where asset_id is not null`);
+  const engineer = await signIn(await serveReleased(install), 'engineer');
+  const linked = (await engineer.call('listDefects')).items.filter(({ assetId }) => assetId);
+  expect(linked).toMatchObject([{ source: 'manual' }]);
+  expect(await engineer.call('getAsset', { id: linked[0]!.assetId! })).toMatchObject({
+    properties: {},
+    retiredAt: null,
+    defects: [{ id: linked[0]!.id }],
+  });
+});

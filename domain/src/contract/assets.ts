@@ -58,9 +58,14 @@ export type AssetDetail = z.infer<typeof assetDetailSchema>;
 const failedAssetSchema = assetSchema.extend({ inspection: inspectionSchema });
 export type FailedAsset = z.infer<typeof failedAssetSchema>;
 
+/** Failed inspections of free locations that no defect has followed: how many, and the newest. */
+const failedPlacesSchema = z.object({ count: z.int(), items: z.array(inspectionSchema) });
+export type FailedPlaces = z.infer<typeof failedPlacesSchema>;
+
 export const assetsTodaySchema = z.object({
-  /** For those who issue orders: the first few that await one, and how many there are. */
+  /** For engineers: the first few that await one, and how many there are. */
   failed: z.object({ count: z.int(), items: z.array(failedAssetSchema) }).nullable(),
+  failedPlaces: failedPlacesSchema.nullable(),
   /** For inspectors: those due for inspection, nearest first, or else longest unseen. */
   due: z.object({ count: z.int(), items: z.array(assetSchema) }).nullable(),
 });
@@ -106,7 +111,7 @@ export const assetEndpoints = {
       'Assets whose last inspection found a fault that no order or defect has followed: failed ones first, then newest',
     access: 'manage_work_order',
     query: pageQuerySchema,
-    response: pageOf(failedAssetSchema).extend({ total: z.int() }),
+    response: pageOf(failedAssetSchema).extend({ total: z.int(), places: failedPlacesSchema }),
   },
   createAsset: {
     method: 'POST',

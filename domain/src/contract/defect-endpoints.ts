@@ -81,6 +81,8 @@ export const defectReportSchema = z
     capturedAt: timestampSchema.optional(),
     photoKeys: z.array(mediaKeySchema).min(1).max(LIMITS.defectPhotos),
     assetId: idSchema.nullable().optional(),
+    /** The failed inspection of a free location that it follows up. */
+    inspectionId: idSchema.optional(),
   })
   .refine(isRealPosition, UNREAL_POSITION);
 export type DefectReport = z.infer<typeof defectReportSchema>;

@@ -34,7 +34,7 @@ export const NEW_DEFECT = {
 type Author = Pick<User, 'id' | 'orgId' | 'displayName'>;
 
 export function reportedDefect(
-  { capturedAt, ...report }: DefectReport,
+  { capturedAt, inspectionId: _inspectionId, ...report }: DefectReport,
   author: Author,
   photos: Photo[],
   now: number,

@@ -22,7 +22,7 @@ export const assetHandlers: FakeHandlers = {
     defects: [],
     changes: [],
   }),
-  listFailedAssets: () => ({ ...pageFrom([]), total: 0 }),
+  listFailedAssets: () => ({ ...pageFrom([]), total: 0, places: { count: 0, items: [] } }),
   createAsset(backend, user, request) {
     backend.once(user, request, () => save(backend, addedAsset(request, user.orgId)));
     return assetOf(backend, request.id);

@@ -35,7 +35,7 @@ export const cannedHandlers: FakeHandlers = {
     fleet: may(role, 'monitor_fleet') ? fleetTodayOf([], [], backend.now()) : null,
     coverage: null,
     orders: NO_ORDERS,
-    assets: { failed: null, due: null },
+    assets: { failed: null, failedPlaces: null, due: null },
   }),
   getDashboard: (backend) => ({
     asOf: toTimestamp(backend.now()),

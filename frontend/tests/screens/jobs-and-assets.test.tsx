@@ -1,5 +1,5 @@
 import { problem } from '@road-inspect/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { inspectionsOf } from '../fake/inspections';
 import { networkOf } from '../fake/network';
 import { ordersOf } from '../fake/work-orders';
@@ -39,7 +39,7 @@ test('offline, a crew starts a job and finishes some of it; holds stand, seen or
   const [, , unseen, seen] = ordersOf(phone.backend);
   colleagueAdds(seen!, { status: 'on_hold', note: 'Parked cars' });
   await openApp({ as: 'inspector', url: `/jobs/${job.id}` });
-  phone.backend.goOffline();
+  act(() => phone.backend.goOffline());
   colleagueAdds(unseen!, { status: 'on_hold', note: 'Gas main' });
 
   await tap('job-in_progress');
@@ -106,7 +106,7 @@ test("Planning keeps its result when its sheet is closed during a slow save, and
 
 test('an asset is added, corrected, failed and reported with no signal, and arrives in that order', async () => {
   await openApp({ as: 'inspector', url: '/assets/new' });
-  phone.backend.goOffline();
+  act(() => phone.backend.goOffline());
   await walkTo(east(40));
   await tap('asset-type-drain');
   await tap('asset-save');

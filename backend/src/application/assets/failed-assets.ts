@@ -11,6 +11,7 @@ import { z } from 'zod';
 import type { Queries } from '../../adapters/database/database';
 import type { Tables } from '../../adapters/database/tables';
 import { cutPage, decodeCursor } from '../cursor';
+import { listFailedPlaces } from '../inspections/failed-places';
 import { listInspections } from '../inspections/inspection-records';
 import type { Services } from '../services';
 import { loadAssets } from './asset-records';
@@ -106,5 +107,10 @@ export async function listFailedAssets(
       return latest.items.map((inspection) => ({ ...asset, inspection }));
     }),
   );
-  return { items: items.flat(), nextCursor: page.nextCursor, total };
+  return {
+    items: items.flat(),
+    nextCursor: page.nextCursor,
+    total,
+    places: await listFailedPlaces(services, orgId, limit),
+  };
 }

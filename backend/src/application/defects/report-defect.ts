@@ -1,6 +1,7 @@
 import { captureTimeOf, type Defect, type DefectReport } from '@road-inspect/domain';
 import type { Caller } from '../accounts/callers';
 import { requireAsset } from '../assets/asset-records';
+import { markReported } from '../inspections/failed-places';
 import { requireOwnPhotos, storedPhotosOf } from '../media/photos';
 import { loadRoadLocator } from '../network/road-locator';
 import { isRepeatedCreate, requestHashOf } from '../repeated-create';
@@ -14,7 +15,7 @@ export async function reportDefect(
   { orgId, user }: Caller,
   report: DefectReport,
 ): Promise<Defect> {
-  const { id, photoKeys, capturedAt, placedByHand, ...fields } = report;
+  const { id, photoKeys, capturedAt, placedByHand, inspectionId, ...fields } = report;
   await requireOwnPhotos(services, orgId, photoKeys);
   const requestHash = requestHashOf(user.id, report);
   // Built here if need be, and not under the lock.
@@ -26,6 +27,7 @@ export async function reportDefect(
     if (report.assetId) await requireAsset(transaction.db, orgId, report.assetId);
     const now = services.now();
     const firstSeenAt = captureTimeOf(capturedAt, now);
+    if (inspectionId) await markReported(transaction.db, orgId, inspectionId, now);
     await insertDefects(
       transaction,
       orgId,

@@ -30,7 +30,7 @@ export async function loadInspections(
     .where('inspections.id', 'in', ids)
     .execute();
   return ownRowsInOrder(rows, orgId, ids).map((row) => {
-    const { requestHash: _requestHash, roadId: _roadId, ...shown } = row;
+    const { requestHash: _requestHash, roadId: _roadId, reportedAt: _reportedAt, ...shown } = row;
     return {
       ...shown,
       ...presentPhotos(services, row.photos),

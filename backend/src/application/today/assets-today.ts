@@ -57,6 +57,7 @@ export async function assetsToday(
       : null;
   return {
     failed: failed && { count: failed.total, items: failed.items },
+    failedPlaces: failed?.places ?? null,
     due: role === 'inspector' ? await dueAssets(services, account, near) : null,
   };
 }

@@ -18,8 +18,9 @@ const defectFieldsSchema = z.object({
   severity: severitySchema.nullable(),
   note: z.string(),
   place: placeSchema.nullable(),
-  /** The asset whose inspection led to it. */
+  /** The asset whose inspection led to it, or else that inspection. */
   assetId: z.string().optional(),
+  inspectionId: z.string().optional(),
 });
 const photosSchema = z.array(z.string()).min(1);
 /** What Save needs, in the order of the form. */
@@ -149,7 +150,7 @@ export function defectFormAfter(inspection: {
       severity: null,
       note: note.slice(0, LIMITS.noteLength),
       place: { ...place, fixedAt: null },
-      ...(asset && { assetId: asset.id }),
+      ...(asset ? { assetId: asset.id } : { inspectionId: id }),
     },
   };
 }

@@ -64,7 +64,7 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
     minPhotos: 1,
     send: (api, payload, photoKeys) => api.createDefect({ ...payload, photoKeys }),
     onSent: (session, defect) => defectRecords(session).accept([defect]),
-    needs: ({ assetId }) => assetId,
+    needs: ({ assetId, inspectionId }) => assetId ?? inspectionId,
   },
   defect_update: {
     schema: z
@@ -81,6 +81,7 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
     minPhotos: 1,
     send: (api, payload, photoKeys) => api.createInspection({ ...payload, photoKeys }),
     onSent: (session, inspection) => inspectionRecords(session).accept([inspection]),
+    changes: ({ id }) => [id],
     needs: ({ assetId }) => assetId,
   },
   milestone: {

@@ -1,4 +1,4 @@
-import { distanceM, type FailedAsset, type Today } from '@road-inspect/domain';
+import { compareInspections, distanceM, type Inspection, type Today } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +10,26 @@ import { space } from '@/src/theme';
 import { AssetRow, roadBeside } from '../inspections/AssetRow';
 import { ResultTag } from '../inspections/ResultTag';
 import { AssetIcon } from '../map/MapIcon';
-import { AppText, Column, Icon, Row, TaskCard, Touchable } from '../ui';
+import { AppText, Column, Icon, IconDisc, Row, TaskCard, Touchable } from '../ui';
 
-function FailedAssetRow({ asset }: { asset: FailedAsset }): ReactNode {
+const FAULTS_ON_THE_CARD = 3;
+const PLANNING = '/planning?view=assets';
+
+function FaultRow({ inspection }: { inspection: Inspection }): ReactNode {
   const { t } = useTranslation();
   const typeName = useAssetTypeName();
-  const { result, notes } = asset.inspection;
+  const { id, assetId, assetName, assetType, roadName, result, notes } = inspection;
+  const name = assetName || (assetType ? typeName(assetType) : t('capture.inspection.free'));
   return (
     <Touchable
-      onPress={() => router.push(`/assets/${asset.id}`)}
+      onPress={() => router.push(assetId ? `/assets/${assetId}` : PLANNING)}
       style={styles.failed}
-      testID={`today-failed-${asset.id}`}
+      testID={`today-failed-${assetId ?? id}`}
     >
-      <AssetIcon type={asset.type} size={40} />
+      {assetType ? <AssetIcon type={assetType} size={40} /> : <IconDisc name="map-pin" size={40} />}
       <Column fill gap={4}>
         <AppText variant="strong">
-          {[asset.name || typeName(asset.type), roadBeside(t, asset)].filter(Boolean).join(' · ')}
+          {[name, roadBeside(t, { name, roadName })].filter(Boolean).join(' · ')}
         </AppText>
         {notes ? (
           <AppText variant="small" tone="secondary" numberOfLines={2}>
@@ -45,22 +49,32 @@ function FailedAssetRow({ asset }: { asset: FailedAsset }): ReactNode {
 
 export function FailedAssetsCard({ today }: { today: Partial<Today> }): ReactNode {
   const { t } = useTranslation();
-  const failed = today.assets?.failed;
-  if (!failed?.count) return null;
-  const hasFailure = failed.items.some(({ lastResult }) => lastResult === 'fail');
+  const { failed, failedPlaces } = today.assets ?? {};
+  const count = (failed?.count ?? 0) + (failedPlaces?.count ?? 0);
+  if (count === 0) return null;
+  const faults = [
+    ...(failed?.items.map(({ inspection }) => inspection) ?? []),
+    ...(failedPlaces?.items ?? []),
+  ]
+    .sort(
+      (a, b) =>
+        Number(b.result === 'fail') - Number(a.result === 'fail') || compareInspections(a, b),
+    )
+    .slice(0, FAULTS_ON_THE_CARD);
+  const hasFailure = faults[0]?.result === 'fail';
   return (
     <TaskCard
       icon="x-octagon"
       tone={hasFailure ? 'danger' : 'warning'}
       isPressing={hasFailure}
       eyebrow={t('assets.today.failedEyebrow')}
-      title={t('assets.today.failed', { count: failed.count })}
-      action={{ label: t('planning.open'), onPress: () => router.push('/planning?view=assets') }}
+      title={t('assets.today.failed', { count })}
+      action={{ label: t('planning.open'), onPress: () => router.push(PLANNING) }}
       testID="today-failed-assets"
     >
       <View>
-        {failed.items.map((asset) => (
-          <FailedAssetRow key={asset.id} asset={asset} />
+        {faults.map((inspection) => (
+          <FaultRow key={inspection.id} inspection={inspection} />
         ))}
       </View>
     </TaskCard>

@@ -70,6 +70,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
           note,
           ...recordedPlace(place),
           assetId: form.values.assetId,
+          inspectionId: form.values.inspectionId,
           capturedAt: toTimestamp(draft.seenAt()),
         })
       }

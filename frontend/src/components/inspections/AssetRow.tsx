@@ -13,7 +13,7 @@ type AssetRowProps = Pick<LinkRowProps, 'onPress' | 'trailing' | 'testID'> &
   ({ asset: Named; from?: undefined } | { asset: Named & LatLng; from: LatLng | null });
 
 /** Many an asset is named after its road, which then needs no second mention. */
-export function roadBeside(t: TFunction, asset: Named): string | null {
+export function roadBeside(t: TFunction, asset: Omit<Named, 'type'>): string | null {
   const { name, roadName, nearName } = asset;
   if (!roadName || !name.includes(roadName)) return placeText(t, asset);
   return nearName && !name.includes(nearName) ? t('streets.near', { name: nearName }) : null;

@@ -71,7 +71,6 @@ export function BacklogStreetCard({
         <Button
           compact
           kind="tinted"
-          tone="action"
           icon="layers"
           label={t('planning.asJob')}
           onPress={() => router.push(`/jobs/new?streetId=${street.streetId}`)}

@@ -1,4 +1,5 @@
 import {
+  isProblem,
   LIMITS,
   titleSchema,
   type Page as ApiPage,
@@ -16,8 +17,8 @@ import { useLastingSave } from '@/src/hooks/planning/use-lasting-save';
 import { usePlannedOrders, type OrderPlan } from '@/src/hooks/planning/use-planned-orders';
 import { useForm } from '@/src/hooks/use-form';
 import { useAccount } from '@/src/hooks/use-session';
-import { useRequestId } from '@/src/hooks/use-stable';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
+import { newId } from '@/src/services/new-id';
 import { radii, space } from '@/src/theme';
 import {
   Button,
@@ -64,7 +65,7 @@ function NewJobForm({ streetId, backlog, query }: NewJobFormProps): ReactNode {
     [defects, leftOut],
   );
   const orders = usePlannedOrders(chosen, form.values);
-  const id = useRequestId([form.values.name, orders[0]?.id]);
+  const [id] = useState(newId);
   const create = useOrderChange('createJob');
   const hrefOf = ({ job, results }: OutputOf<'createJob'>): Href =>
     `/jobs/${job.id}?asked=${results.length}`;
@@ -82,6 +83,8 @@ function NewJobForm({ streetId, backlog, query }: NewJobFormProps): ReactNode {
     onPress: () => router.replace(`/work-orders/new?streetId=${streetId}`),
   };
   const hasDefects = defects.length > 0;
+  // The job was issued, its reply was lost, and the form has changed since.
+  if (isProblem(create.error, 'id_conflict')) return <Redirect href={`/jobs/${id}`} />;
 
   return (
     <ListPage

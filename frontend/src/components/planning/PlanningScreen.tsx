@@ -5,6 +5,7 @@ import { useFailedAssets } from '@/src/hooks/planning/use-backlog';
 import { useFormat } from '@/src/hooks/use-format';
 import { CreateOrderButton } from '../inspections/CreateOrderButton';
 import { InspectionCard } from '../inspections/InspectionCard';
+import { ReportDefectButton } from '../inspections/ReportDefectButton';
 import { EmptyState, ListPage, Segmented } from '../ui';
 import { StreetBacklog } from './StreetBacklog';
 
@@ -13,7 +14,9 @@ export function PlanningScreen(): ReactNode {
   const format = useFormat();
   const view = useLocalSearchParams().view === 'assets' ? 'assets' : 'defects';
   const failed = useFailedAssets();
-  const failedCount = failed.data?.pages[0]?.total ?? 0;
+  const pages = failed.data?.pages;
+  const first = pages?.[0];
+  const failedCount = first ? first.total + first.places.count : 0;
   const viewSwitch = (failedCount > 0 || view === 'assets') && (
     <Segmented
       label={t('planning.view.label')}
@@ -32,12 +35,21 @@ export function PlanningScreen(): ReactNode {
       testID="planning-assets"
       heading={{ title: t('planning.title'), subtitle: t('planning.assetsSubtitle') }}
       query={failed}
-      items={failed.data?.pages.flatMap(({ items }) => items)}
+      items={
+        pages && [
+          ...(first?.places.items ?? []),
+          ...pages.flatMap(({ items }) => items.map(({ inspection }) => inspection)),
+        ]
+      }
       keyOf={({ id }) => id}
       controls={viewSwitch}
-      renderItem={(asset) => (
-        <InspectionCard showsSubject inspection={asset.inspection}>
-          <CreateOrderButton assetId={asset.id} kind="tinted" />
+      renderItem={(inspection) => (
+        <InspectionCard showsSubject inspection={inspection}>
+          {inspection.assetId === null ? (
+            <ReportDefectButton inspection={inspection} />
+          ) : (
+            <CreateOrderButton assetId={inspection.assetId} kind="tinted" />
+          )}
         </InspectionCard>
       )}
       empty={

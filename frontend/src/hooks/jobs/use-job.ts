@@ -1,4 +1,4 @@
-import type { Job, WorkOrder } from '@road-inspect/domain';
+import { isOpenOrderStatus, type Job, type WorkOrder } from '@road-inspect/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { jobKey, ordersOfJob } from '@/src/application/jobs/job-records';
@@ -21,10 +21,12 @@ export function useJob(id: string): UseQueryResult<Job> {
 
 export interface JobOrders {
   query: RecordList<WorkOrder>['query'];
-  /** By number, each with the status that it will have once the outbox is sent. */
+  /** Open ones first, each with the status that it will have once the outbox is sent. */
   orders: WorkOrder[] | undefined;
   unsent: PendingUpload<'milestone'>[];
 }
+
+const closedLast = ({ status }: WorkOrder): number => Number(!isOpenOrderStatus(status));
 
 export function useJobOrders(jobId: string): JobOrders {
   const { query, items } = useRecordList(orderRecords, ordersOfJob(jobId));
@@ -35,7 +37,7 @@ export function useJobOrders(jobId: string): JobOrders {
       queued.filter(({ payload }) => payload.workOrderId === id);
     const orders = items
       ?.map((order) => ({ ...order, status: statusAfter(order, unsentOf(order)) }))
-      .sort((a, b) => a.number - b.number);
+      .sort((a, b) => closedLast(a) - closedLast(b) || a.number - b.number);
     return {
       query,
       orders: orders?.length ? orders : undefined,

@@ -81,7 +81,30 @@ async function addAssetUpkeep({ schema }: Queries, engine: Engine): Promise<void
     .execute();
 }
 
+/** 1.0.0 put a defect that came of an inspection on that inspection's spot, and kept no other link. */
+async function linkDefectsToInspections(db: Queries): Promise<void> {
+  await db.schema.alterTable('inspections').addColumn('reportedAt', 'bigint').execute();
+  await db.schema
+    .createIndex('failedPlaces')
+    .on('inspections')
+    .columns(['orgId', 'createdAt'])
+    .where(sql<SqlBool>`asset_id is null and result <> 'pass' and reported_at is null`)
+    .execute();
+  // Materialized, so that SQLite joins by position and not through an organization's whole index.
+  const links = sql`with
+    faults as materialized (select * from inspections where result <> 'pass'),
+    reports as materialized (select id, org_id, lat, lng, first_seen_at from defects where reported_by is not null),
+    links as materialized (
+      select reports.id as defect_id, faults.id as inspection_id, faults.asset_id, first_seen_at
+      from reports join faults using (org_id, lat, lng) where first_seen_at >= faults.created_at)`;
+  await sql`${links} update defects set asset_id = links.asset_id from links
+    where defects.id = defect_id and links.asset_id in (select id from assets)`.execute(db);
+  await sql`${links} update inspections set reported_at = first_seen_at from links
+    where inspections.id = inspection_id and links.asset_id is null`.execute(db);
+}
+
 export async function addJobsAndAssets(db: Queries, engine: Engine): Promise<void> {
   await addJobs(db, engine);
   await addAssetUpkeep(db, engine);
+  await linkDefectsToInspections(db);
 }

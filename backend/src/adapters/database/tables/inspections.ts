@@ -21,5 +21,8 @@ export interface InspectionRow {
 }
 
 export interface InspectionTables {
-  inspections: InspectionRow;
+  inspections: InspectionRow & {
+    /** When a defect was filed from it. An asset's defects are found through the asset instead. */
+    reportedAt: number | null;
+  };
 }
