@@ -1,4 +1,12 @@
-import { DAY_MS, decodeTilePath, lengthM, tileAt } from '@road-inspect/domain';
+import { randomUUID } from 'node:crypto';
+import {
+  dateInZone,
+  DAY_MS,
+  decodeTilePath,
+  lengthM,
+  startOfDateInZone,
+  tileAt,
+} from '@road-inspect/domain';
 import { expect, test } from 'vitest';
 import { lockDefect, updateDefect } from '../../src/application/defects/defect-writes';
 import { relinkToRoads } from '../../src/application/network/relink';
@@ -194,4 +202,38 @@ test('streets are ranked by condition, and by what has changed in 90 days', asyn
 
   await advanceTrends({ ...services, now: () => services.now() + 20 * DAY_MS });
   expect(await ranked('worsening')).toMatchObject([{ name: 'Fresh' }]);
+});
+
+test("a month turns at midnight in the organization's zone, and the page lists the street's open orders", async () => {
+  const { services, org, streets, saveRoads, saveAssets } = await setUp();
+  const timeZone = 'Asia/Kathmandu';
+  await services.database.write(({ db }) =>
+    db.updateTable('organizations').set({ timeZone }).execute(),
+  );
+  const [roadId] = await saveRoads({});
+  const [assetId] = await saveAssets({});
+  const turn = startOfDateInZone(
+    `${dateInZone(services.now(), timeZone).slice(0, 7)}-01`,
+    timeZone,
+  );
+  const [defectId] = await org.seedDefects(
+    ...[turn - 1, turn - 10 * DAY_MS, turn].map((firstSeenAt) => ({
+      roadId,
+      firstSeenAt,
+      status: 'validated' as const,
+    })),
+    { roadId, firstSeenAt: turn, status: 'rejected' },
+  );
+  const streetId = (await streets())[0]!.id;
+  for (const subject of [{ defectId }, { assetId }, { streetId }, {}])
+    await org.engineer.call('createWorkOrder', {
+      id: randomUUID(),
+      title: 'Mend',
+      priority: 'low',
+      ...subject,
+    });
+
+  const street = await org.inspector.call('getStreet', { id: streetId });
+  expect(street.months.slice(-2)).toMatchObject([{ found: 2 }, { found: 1 }]);
+  expect(street).toMatchObject({ openOrderCount: 3, backlogCount: 2, openByType: [{ count: 3 }] });
 });

@@ -56,7 +56,9 @@ export type StreetSection = z.infer<typeof streetSectionSchema>;
 const streetDetailSchema = streetSchema.extend({
   /** The most important among its roads. */
   roadClass: roadSchema.shape.roadClass,
-  roads: z.array(roadSchema.omit({ orgId: true, name: true, streetId: true, geometry: true })),
+  roads: z.array(
+    roadSchema.pick({ id: true, roadClass: true, lengthM: true, lastSurveyedAt: true }),
+  ),
   /** Pieces of about 200 m, from one end to the other. */
   sections: z.array(streetSectionSchema),
   /** The commonest first. */

@@ -13,10 +13,9 @@ import { trailLayers, vehicleLayers } from '@/src/components/fleet/fleet-layers'
 import { assetLayers } from '@/src/components/map/layers/asset-layers';
 import {
   conditionPaint,
-  ratedStreetLayers,
   roadLayers,
   roadNameLayers,
-  selectedStreetLayers,
+  streetLayers,
 } from '@/src/components/map/layers/road-layers';
 import { MAP_ICONS } from '@/src/components/map/map-icons';
 import { orderLayers, runLayers } from '@/src/components/work-orders/map/order-layers';
@@ -32,14 +31,10 @@ it.each(Object.entries(THEMES))(
       const layers = [
         ...roadLayers(theme, paint),
         ...roadNameLayers(theme),
-        ...[
-          assetLayers,
-          pins.defectLayers,
-          selectedStreetLayers,
-          ratedStreetLayers,
-          pins.selectedPinLayers,
-          pins.positionLayers,
-        ].flatMap((build) => build(theme)),
+        ...streetLayers(theme, paint !== undefined),
+        ...[assetLayers, pins.defectLayers, pins.selectedPinLayers, pins.positionLayers].flatMap(
+          (build) => build(theme),
+        ),
         ...vehicleLayers(theme),
         ...vehicleLayers(theme, { prefix: 'crowd', isCrowded: true }),
         ...trailLayers(theme, 'trail'),

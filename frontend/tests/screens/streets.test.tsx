@@ -64,7 +64,7 @@ it('a tap gives the whole street and then its stretch, and leads to its page and
   await tapMap(at(300, 20));
   await wait();
   expect(shown('map-panel')).toHaveTextContent(/^Egnatia.*1.2.km.*5Open defects/);
-  expect(shown('street-stretch')).toHaveTextContent(/3 open defectsNear OlympouPoor/);
+  expect(shown('street-stretch')).toHaveTextContent(/3 open defects · Near OlympouPoor/);
   expect(drawn('selected-street').map(({ properties }) => properties!.isChosen)).toEqual([
     false,
     true,

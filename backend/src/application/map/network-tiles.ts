@@ -18,6 +18,7 @@ import { loadAssets } from '../assets/asset-records';
 import { loadRoadIndex, type IndexedRoad } from '../network/road-index';
 import type { Services } from '../services';
 import { loadStreetIndex } from '../streets/street-index';
+import { WEAR } from '../streets/street-tallies';
 
 type RatedRoad = TileableRoad & { condition: RoadCondition };
 
@@ -51,7 +52,7 @@ async function rateRoads(
           ),
     );
   const [wear, surveyed] = await Promise.all([
-    readAmounts(sections, sql`street_id || ' ' || section`, sql`wear`),
+    readAmounts(sections, sql`street_id || ' ' || section`, WEAR),
     readAmounts(surveys, sql`id`, sql`1`),
   ]);
   return roads.flatMap((road): RatedRoad[] => {

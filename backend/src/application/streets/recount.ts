@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR_MS } from '@road-inspect/domain';
+import { sql } from 'kysely';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
 import { isOneOf } from '../../adapters/database/one-of';
@@ -9,7 +10,10 @@ import type { Services } from '../services';
 import { groupBy } from './grouping';
 import { clearStreetTallies, trendStart, updateStreetTallies } from './street-tallies';
 
-const STREETS_AT_ONCE = 50;
+const ROADS_AT_ONCE = 50;
+/** What one write may read, so that it holds up nothing for long. Each street counts for a few defects more. */
+const DEFECTS_AT_ONCE = 2000;
+const DEFECTS_A_STREET = 20;
 
 /** Counts streets afresh from their defects, and moves their trend on. The organization's lock must be held. */
 export async function recountStreets(
@@ -32,7 +36,10 @@ export async function recountStreets(
       exists(selectFrom('defects').select('roadId').whereRef('roadId', '=', 'roads.id')),
     )
     .execute();
-  for (const batch of batchesOf(roads.map(({ id }) => id))) {
+  for (const batch of batchesOf(
+    roads.map(({ id }) => id),
+    ROADS_AT_ONCE,
+  )) {
     const defects = await db
       .selectFrom('defects')
       .select(COUNTED_COLUMNS)
@@ -53,18 +60,31 @@ export async function advanceTrends(
 ): Promise<void> {
   const behind = await database.read
     .selectFrom('streets')
-    .select(['id', 'orgId'])
+    .leftJoin('streetTallies', (join) =>
+      join.onRef('streetTallies.orgId', '=', 'streets.orgId').onRef('streetId', '=', 'id'),
+    )
+    .select([
+      'id',
+      'streets.orgId',
+      sql<number>`coalesce(open1 + open2 + open3 + open4 + open5, 0)`.as('open'),
+    ])
     .where('trendFrom', '<', trendStart(now()))
     .execute();
   for (const [orgId, streets] of groupBy(behind, (street) => street.orgId)) {
-    for (const batch of batchesOf(
-      streets.map(({ id }) => id),
-      STREETS_AT_ONCE,
-    )) {
+    let defectsSoFar = 0;
+    const batches = groupBy(streets, ({ open }) =>
+      Math.floor((defectsSoFar += open + DEFECTS_A_STREET) / DEFECTS_AT_ONCE),
+    );
+    for (const batch of batches.values()) {
       if (signal?.aborted) return;
       await database.write(async (transaction) => {
         await transaction.lock(orgId);
-        await recountStreets(transaction.db, orgId, batch, now());
+        await recountStreets(
+          transaction.db,
+          orgId,
+          batch.map(({ id }) => id),
+          now(),
+        );
       });
       await yieldToRequests();
     }

@@ -1,87 +1,75 @@
 import {
-  awaitsWorkOrder,
   conditionOfWear,
-  dateInZone,
-  isOpenDefect,
+  DEFECT_TYPES,
   isSurveyValid,
   lastSurveyOfRoads,
+  OPEN_DEFECT_STATUSES,
   OPEN_ORDER_STATUSES,
   ROAD_CLASSES,
-  SEVERITIES,
-  startOfDateInZone,
+  sumOfCounts,
   toLatLng,
   toTimestamp,
   wearOf,
-  type DefectType,
+  type DefectTraits,
   type Position,
-  type Street,
   type StreetDetail,
   type StreetSection,
 } from '@road-inspect/domain';
+import { sql } from 'kysely';
 import { batchesOf } from '../../adapters/database/batches';
 import type { Queries } from '../../adapters/database/database';
 import { isOneOf } from '../../adapters/database/one-of';
+import { BACKLOG_COUNTS } from '../../adapters/database/tables/counts';
 import type { Caller } from '../accounts/callers';
-import { COUNTED_COLUMNS, type CountedDefect } from '../defects/counts';
+import { traitsByFacet } from '../defects/facets';
 import type { Services } from '../services';
 import { groupBy } from './grouping';
-import { sectionAt } from './sections';
+import { pastYear, readMonths } from './history';
 import { loadStreetIndex, type IndexedStreet, type StreetIndex } from './street-index';
 import { loadStreets } from './street-records';
+import { openBySeverityOf } from './street-tallies';
 
 const ORDERS_LISTED = 20;
-const MONTHS = 12;
 
 type Reader = Pick<Caller, 'orgId' | 'organization'>;
-type StreetDefect = CountedDefect & { type: DefectType };
 
-function monthsUpTo(now: number, timeZone: string): { month: string; from: number }[] {
-  const [year = 0, month = 0] = dateInZone(now, timeZone).split('-').map(Number);
-  return Array.from({ length: MONTHS }, (_, index) => {
-    const first = new Date(Date.UTC(year, month - MONTHS + index)).toISOString().slice(0, 10);
-    return { month: first.slice(0, 7), from: startOfDateInZone(first, timeZone) };
-  });
+/** One street of one organization, being read. */
+interface Scope {
+  db: Queries;
+  orgId: string;
+  index: StreetIndex;
+  street: IndexedStreet;
+  /** A condition on `roadId`. */
+  onStreet: ReturnType<typeof isOneOf>;
 }
 
-/** A rejected or withdrawn finding was never a defect, so it counts as neither. */
-function historyOf(
-  defects: StreetDefect[],
-  starts: ReturnType<typeof monthsUpTo>,
-): StreetDetail['months'] {
-  const months = starts.map(({ month }) => ({ month, found: 0, repaired: 0 }));
-  const count = (what: 'found' | 'repaired', at: number): void => {
-    const month = months[starts.findLastIndex(({ from }) => from <= at)];
-    if (month) month[what]++;
-  };
-  for (const defect of defects) {
-    const isRepaired = defect.status === 'resolved';
-    if (isRepaired || isOpenDefect(defect)) count('found', defect.firstSeenAt);
-    if (isRepaired && defect.resolvedAt !== null) count('repaired', defect.resolvedAt);
-  }
-  return months;
-}
-
-const countBySeverity = (defects: StreetDefect[] = []): number[] =>
-  SEVERITIES.map((severity) => defects.filter((defect) => defect.severity === severity).length);
-
-function sectionsOf(
-  index: StreetIndex,
-  street: IndexedStreet,
-  open: StreetDefect[],
-  surveyedAt: Map<string, number | null>,
+async function readShape(
+  { db, orgId, index, street }: Scope,
   now: number,
-): StreetSection[] {
+): Promise<Pick<StreetDetail, 'roadClass' | 'roads' | 'sections'>> {
+  const roads = await db
+    .selectFrom('roads')
+    .select(['id', 'roadClass', 'lengthM', 'lastSurveyedAt'])
+    .where('streetId', '=', street.id)
+    .orderBy('id')
+    .execute();
+  const tallies = await db
+    .selectFrom('sectionTallies')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('streetId', '=', street.id)
+    .execute();
+  const tallyOf = new Map(tallies.map((tally) => [tally.section, tally]));
+  const surveyedAt = new Map(roads.map(({ id, lastSurveyedAt }) => [id, lastSurveyedAt]));
   const { lengthsM, piecesOf } = index.sectionsOf(street);
-  const defectsIn = groupBy(open, (defect) => sectionAt(street.middles, defect));
   const pieces = [...piecesOf].flatMap(([id, own]) =>
     own.map((piece) => ({ ...piece, lastSurveyedAt: surveyedAt.get(id) ?? null })),
   );
   const piecesIn = groupBy(pieces, ({ section }) => section);
-  return street.middles.map(toLatLng).map((middle, section) => {
+  const sections = street.middles.map(toLatLng).map((middle, section): StreetSection => {
     const lengthM = lengthsM[section] ?? 0;
     const own = piecesIn.get(section) ?? [];
-    const openBySeverity = countBySeverity(defectsIn.get(section));
-    const isSurveyed = isSurveyValid(lastSurveyOfRoads(own), now);
+    const openBySeverity = openBySeverityOf(tallyOf.get(section));
     return {
       ...middle,
       nearName: index.crossStreetAt(street, middle),
@@ -91,95 +79,118 @@ function sectionsOf(
         coordinates: own.map(({ line }) => batchesOf(line, 2) as Position[]),
       },
       openBySeverity,
-      condition: conditionOfWear(wearOf(openBySeverity), lengthM, isSurveyed),
+      condition: conditionOfWear(
+        wearOf(openBySeverity),
+        lengthM,
+        isSurveyValid(lastSurveyOfRoads(own), now),
+      ),
     };
   });
+  return {
+    roadClass:
+      ROAD_CLASSES.find((each) => roads.some(({ roadClass }) => roadClass === each)) ?? 'local',
+    roads: roads.map((road) => ({ ...road, lastSurveyedAt: toTimestamp(road.lastSurveyedAt) })),
+    sections,
+  };
 }
 
-function commonestFirst<Item extends { type: string }, Figures>(
-  items: Item[],
-  figuresOf: (alike: Item[]) => Figures,
-): ({ type: Item['type']; count: number } & Figures)[] {
-  return [...groupBy(items, ({ type }): Item['type'] => type)]
-    .map(([type, alike]) => ({ type, count: alike.length, ...figuresOf(alike) }))
-    .sort((a, b) => b.count - a.count || (a.type < b.type ? -1 : 1));
+const commonestFirst = (
+  a: { type: string; count: number },
+  b: { type: string; count: number },
+): number => b.count - a.count || (a.type < b.type ? -1 : 1);
+
+const OPEN_TRAITS = traitsByFacet({ status: [...OPEN_DEFECT_STATUSES] });
+
+async function readDefectCounts({
+  db,
+  orgId,
+  street,
+  onStreet,
+}: Scope): Promise<Pick<StreetDetail, 'openByType' | 'pendingCount' | 'backlogCount'>> {
+  // Grouped in the order of the index by road, and with no organization, so that both engines read only that.
+  const facets = await db
+    .selectFrom('defects')
+    .select(({ fn }) => ['facet', fn.countAll<number>().as('count')])
+    .where(onStreet)
+    .groupBy(['roadId', 'orgId', 'facet'])
+    .execute();
+  const backlog = await db
+    .selectFrom('streetBacklogTallies')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('streetId', '=', street.id)
+    .executeTakeFirst();
+  const countWhere = (isWanted: (traits: DefectTraits) => boolean): number =>
+    facets.reduce((sum, { facet, count }) => {
+      const traits = OPEN_TRAITS.get(facet);
+      return traits && isWanted(traits) ? sum + count : sum;
+    }, 0);
+  return {
+    openByType: DEFECT_TYPES.map((type) => ({
+      type,
+      count: countWhere((traits) => traits.type === type),
+    }))
+      .filter(({ count }) => count > 0)
+      .sort(commonestFirst),
+    pendingCount: countWhere(({ status }) => status === 'pending'),
+    backlogCount: sumOfCounts(BACKLOG_COUNTS.map((column) => backlog?.[column] ?? 0)),
+  };
 }
 
-async function detailOf(
-  db: Queries,
-  index: StreetIndex,
-  street: IndexedStreet,
-  starts: ReturnType<typeof monthsUpTo>,
-  now: number,
-): Promise<Omit<StreetDetail, keyof Street>> {
-  const onStreet = isOneOf(
-    db,
-    'roadId',
-    street.roads.map(({ id }) => id),
-  );
-  const [defects, assets, surveys] = await Promise.all([
-    db
-      .selectFrom('defects')
-      .select(['type', ...COUNTED_COLUMNS])
-      .where(onStreet)
-      .execute(),
-    db
-      .selectFrom('assets')
-      .select(['id', 'type', 'lastResult'])
-      .where(onStreet)
-      .where('retiredAt', 'is', null)
-      .execute(),
-    db
-      .selectFrom('roads')
-      .select(['id', 'lastSurveyedAt'])
-      .where('streetId', '=', street.id)
-      .execute(),
-  ]);
-  const orders = await db
-    .selectFrom('workOrders')
-    .select(['id', 'number', 'title', 'status', 'priority', 'dueDate'])
-    .where(({ eb, or }) =>
-      or([
-        isOneOf(
-          db,
-          'id',
-          defects.flatMap(({ openWorkOrderId }) => openWorkOrderId ?? []),
-        ),
-        isOneOf(
-          db,
-          'assetId',
-          assets.map(({ id }) => id),
-        ),
-        eb('streetId', '=', street.id),
-      ]),
+/** For its defects, for its assets, and for the street as a whole. */
+async function readOrders({
+  db,
+  street,
+  onStreet,
+}: Scope): Promise<Pick<StreetDetail, 'openOrders' | 'openOrderCount'>> {
+  const ids = db
+    .selectFrom('defects')
+    .select('openWorkOrderId as id')
+    .where(onStreet)
+    .where('openWorkOrderId', 'is not', null)
+    .unionAll(
+      db
+        .selectFrom('workOrders')
+        .select('id')
+        .where('assetId', 'in', db.selectFrom('assets').select('id').where(onStreet)),
     )
+    .unionAll(db.selectFrom('workOrders').select('id').where('streetId', '=', street.id));
+  const rows = await db
+    .selectFrom('workOrders')
+    .select([
+      'id',
+      'number',
+      'title',
+      'status',
+      'priority',
+      'dueDate',
+      sql<number>`count(*) over ()`.as('total'),
+    ])
+    .where('id', 'in', ids)
     .where('status', 'in', OPEN_ORDER_STATUSES)
     .orderBy('rank')
     .orderBy('number')
+    .limit(ORDERS_LISTED)
     .execute();
-  const open = defects.filter(isOpenDefect);
-  const openOn = groupBy(open, ({ roadId }) => roadId);
-  const surveyedAt = new Map(surveys.map(({ id, lastSurveyedAt }) => [id, lastSurveyedAt]));
   return {
-    roadClass:
-      ROAD_CLASSES.find((each) => street.roads.some(({ roadClass }) => roadClass === each)) ??
-      'local',
-    roads: street.roads.map(({ id, roadClass, lengthM }) => ({
-      ...{ id, roadClass, lengthM },
-      openBySeverity: countBySeverity(openOn.get(id)),
-      lastSurveyedAt: toTimestamp(surveyedAt.get(id) ?? null),
-    })),
-    sections: sectionsOf(index, street, open, surveyedAt, now),
-    openByType: commonestFirst(open, () => ({})),
-    pendingCount: open.filter(({ status }) => status === 'pending').length,
-    backlogCount: open.filter(awaitsWorkOrder).length,
-    months: historyOf(defects, starts),
-    openOrderCount: orders.length,
-    openOrders: orders.slice(0, ORDERS_LISTED),
-    assetsByType: commonestFirst(assets, (alike) => ({
-      failedCount: alike.filter(({ lastResult }) => lastResult === 'fail').length,
-    })),
+    openOrders: rows.map(({ total: _total, ...order }) => order),
+    openOrderCount: rows[0]?.total ?? 0,
   };
+}
+
+async function readAssets({ db, onStreet }: Scope): Promise<StreetDetail['assetsByType']> {
+  const rows = await db
+    .selectFrom('assets')
+    .select(({ fn }) => [
+      'type',
+      fn.countAll<number>().as('count'),
+      fn.countAll<number>().filterWhere('lastResult', '=', 'fail').as('failedCount'),
+    ])
+    .where(onStreet)
+    .where('retiredAt', 'is', null)
+    .groupBy('type')
+    .execute();
+  return rows.sort(commonestFirst);
 }
 
 /** In the order of `ids`. Unknown ids are left out. */
@@ -190,11 +201,30 @@ export async function loadStreetDetails(
 ): Promise<StreetDetail[]> {
   const [db, now] = [services.database.read, services.now()];
   const index = await loadStreetIndex(db, orgId);
-  const starts = monthsUpTo(now, organization.timeZone);
+  const year = pastYear(now, organization.timeZone);
   const details: StreetDetail[] = [];
-  for (const street of await loadStreets(services, orgId, ids)) {
-    const indexed = index.get(street.id);
-    if (indexed) details.push({ ...street, ...(await detailOf(db, index, indexed, starts, now)) });
+  for (const summary of await loadStreets(services, orgId, ids)) {
+    const street = index.get(summary.id);
+    if (!street) continue;
+    const scope = {
+      db,
+      orgId,
+      index,
+      street,
+      onStreet: isOneOf(
+        db,
+        'roadId',
+        street.roads.map(({ id }) => id),
+      ),
+    };
+    const [shape, counts, orders, assetsByType, months] = await Promise.all([
+      readShape(scope, now),
+      readDefectCounts(scope),
+      readOrders(scope),
+      readAssets(scope),
+      readMonths(db, orgId, street.id, year),
+    ]);
+    details.push({ ...summary, ...shape, ...counts, ...orders, assetsByType, months });
   }
   return details;
 }

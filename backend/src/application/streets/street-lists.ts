@@ -16,6 +16,7 @@ import type { Services } from '../services';
 import { loadStreetDetails } from './street-detail';
 import { loadStreetIndex } from './street-index';
 import { loadStreets } from './street-records';
+import { WEAR } from './street-tallies';
 
 export async function listStreets(
   services: Services,
@@ -29,7 +30,6 @@ export async function listStreets(
   return { items: await loadStreets(services, orgId, items), nextCursor };
 }
 
-const WEAR = sql<number>`(open1 + 2 * open2 + 3 * open3 + 4 * open4 + 5 * open5)`;
 const CONDITION_RANK: Record<RoadCondition, number> = {
   unknown: 0,
   good: 0,

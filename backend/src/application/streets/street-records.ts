@@ -2,7 +2,6 @@ import {
   conditionOfWear,
   isSurveyValid,
   lastSurveyOfRoads,
-  SEVERITIES,
   toTimestamp,
   wearOf,
   type Street,
@@ -12,6 +11,7 @@ import { firstOrNotFound } from '../own-records';
 import type { Services } from '../services';
 import { groupBy } from './grouping';
 import { loadStreetIndex } from './street-index';
+import { openBySeverityOf } from './street-tallies';
 
 /** Streets as the API shows them, in the order of `ids`. Unknown ids, and streets left with no roads, are left out. */
 export async function loadStreets(
@@ -46,7 +46,7 @@ export async function loadStreets(
   return streets.map((street) => {
     const { id, name, lengthM, lat, lng, bounds } = street;
     const tally = tallyOf.get(id);
-    const openBySeverity = SEVERITIES.map((severity) => tally?.[`open${severity}`] ?? 0);
+    const openBySeverity = openBySeverityOf(tally);
     const surveyedAt = lastSurveyOfRoads(roadsOf.get(id) ?? []);
     return {
       ...{ id, orgId, name, lengthM, lat, lng, bounds, openBySeverity },

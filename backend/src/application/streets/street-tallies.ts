@@ -12,18 +12,28 @@ import { insertMany } from '../../adapters/database/insert-many';
 import { isOneOf } from '../../adapters/database/one-of';
 import type { Tables } from '../../adapters/database/tables';
 import { BACKLOG_COUNTS, NO_ROAD } from '../../adapters/database/tables/counts';
+import type { OpenCounts } from '../../adapters/database/tables/streets';
 import type { CountChange, CountedDefect } from '../defects/counts';
 import { groupBy } from './grouping';
+import { periodOf } from './history';
 import { sectionAt } from './sections';
 
 const OPEN_COLUMNS = SEVERITIES.map((severity) => `open${severity}`);
 const TALLIES = {
   streetTallies: { key: [], counts: [...OPEN_COLUMNS, 'trendCount', 'trendWear'] },
   streetBacklogTallies: { key: [], counts: BACKLOG_COUNTS },
-  sectionTallies: { key: ['section'], counts: ['wear'] },
+  sectionTallies: { key: ['section'], counts: OPEN_COLUMNS },
+  streetHistory: { key: ['period'], counts: ['found', 'repaired'] },
 } as const;
 type Table = keyof typeof TALLIES;
 const TABLES = Object.keys(TALLIES) as Table[];
+
+/** `wearOf` in SQL, for a street's or a section's tally. */
+export const WEAR = sql<number>`(open1 + 2 * open2 + 3 * open3 + 4 * open4 + 5 * open5)`;
+
+export function openBySeverityOf(tally: OpenCounts | undefined): number[] {
+  return SEVERITIES.map((severity) => tally?.[`open${severity}`] ?? 0);
+}
 
 interface CountedStreet {
   id: string;
@@ -83,8 +93,8 @@ async function addToTable(
   const rows = [...byKey]
     .filter(([, sums]) => Object.values(sums).some(Boolean))
     .map(([joined, sums]) => {
-      const [streetId, section] = joined.split(' ');
-      return { orgId, streetId, ...(section && { section: Number(section) }), ...zeros, ...sums };
+      const [streetId, part] = joined.split(' ');
+      return { orgId, streetId, ...(key[0] && { [key[0]]: Number(part) }), ...zeros, ...sums };
     });
   const added = counts.map((column) => [
     column,
@@ -138,13 +148,19 @@ export async function updateStreetTallies(
     const trend = step * trendOf(defect, street.trendFrom);
     add('streetTallies', street.id, 'trendCount', trend);
     add('streetTallies', street.id, 'trendWear', trend * severity);
-    if (!isOpenDefect(defect)) continue;
+    // A rejected or withdrawn finding was never a defect, so it was neither found nor repaired.
+    const isRepaired = defect.status === 'resolved';
+    if (!isRepaired && !isOpenDefect(defect)) continue;
+    add('streetHistory', `${street.id} ${periodOf(defect.firstSeenAt)}`, 'found', step);
+    if (isRepaired && defect.resolvedAt !== null)
+      add('streetHistory', `${street.id} ${periodOf(defect.resolvedAt)}`, 'repaired', step);
+    if (isRepaired) continue;
     add('streetTallies', street.id, `open${severity}`, step);
     add(
       'sectionTallies',
       `${street.id} ${sectionAt(street.middles, defect)}`,
-      'wear',
-      step * severity,
+      `open${severity}`,
+      step,
     );
   }
   for (const [table, byKey] of sums) await addToTable(db, orgId, table, byKey);

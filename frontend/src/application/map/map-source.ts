@@ -21,8 +21,8 @@ export interface MapSource {
   features: FeatureCollection | StoreApi<FeatureCollection>;
   layers: MapLayer[];
   isPressable?: boolean;
-  /** Left out, it is drawn over the roads and their names. */
-  under?: 'roads' | 'names';
+  /** Drawn under the roads' names, and so gives way to them. */
+  isUnderNames?: boolean;
   /** Holds only points, of which few change at a time. */
   hasLivePoints?: boolean;
   /** Holds points from all over, where other sources hold only the tiles in view. */

@@ -6,10 +6,12 @@ import {
   type Asset,
   type AssetTile,
   type KnownAssetType,
+  type Position,
   type RoadTile,
 } from '@road-inspect/domain';
 import type { Feature } from 'geojson';
 import { memoize } from '../memoize';
+import { joinLines } from './join-lines';
 import { pointFeature } from './map-source';
 import type { Drawing } from './tile-feed';
 
@@ -44,12 +46,29 @@ export const ROAD_DRAWING: Drawing<RoadTile> = {
   draw: (tiles) => [...new Set(tiles.map(({ held }) => held.content))].flatMap(roadFeatures),
 };
 
+/** One for each name in a tile, however many roads bear it. */
+const nameFeatures = memoize((content: RoadTile): Feature[] => {
+  const byName = new Map<string, { rank: number; lines: Position[][] }>();
+  for (const { geometry, properties } of roadFeatures(content)) {
+    const { name, rank } = properties as { name: string; rank: number };
+    if (!name || geometry.type !== 'MultiLineString') continue;
+    const named = byName.get(name) ?? { rank, lines: [] };
+    named.rank = Math.min(named.rank, rank);
+    named.lines.push(...(geometry.coordinates as Position[][]));
+    byName.set(name, named);
+  }
+  return [...byName].map(([name, { rank, lines }]) => ({
+    type: 'Feature',
+    geometry: { type: 'MultiLineString', coordinates: joinLines(lines) },
+    properties: { name, rank },
+  }));
+});
+
 /** A source of their own, since a renderer draws nothing of a source until it has the font for its text. */
 export const ROAD_NAME_DRAWING: Drawing<RoadTile> = {
   ...ROAD_DRAWING,
   levelAt: (zoom) => (zoom >= ROAD_NAMES_FROM_ZOOM ? 0 : null),
-  draw: (tiles, level) =>
-    ROAD_DRAWING.draw(tiles, level).filter(({ properties }) => properties?.name),
+  draw: (tiles) => [...new Set(tiles.map(({ held }) => held.content))].flatMap(nameFeatures),
 };
 
 /** "Street lamp" and "street-lamp" are the known type `street_lamp`. */

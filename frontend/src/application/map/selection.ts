@@ -103,6 +103,6 @@ export function cameraAbovePanel(place: LatLng, zoom: number, viewHeight: number
   return { ...movedOnScreen(place, { x: 0, y: viewHeight * CLEAR_OF_PANEL }, zoom), zoom };
 }
 
-export function isBehindPanel(place: LatLng, { camera }: MapView): boolean {
-  return screenOffset(place, camera, camera.zoom).y > 0;
+export function isBehindPanel(place: LatLng, { camera, size }: MapView): boolean {
+  return screenOffset(place, camera, camera.zoom).y > (-size.height * CLEAR_OF_PANEL) / 2;
 }

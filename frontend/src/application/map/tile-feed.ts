@@ -3,11 +3,15 @@ import type { Feature, FeatureCollection } from 'geojson';
 import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { PHONE_COPY_AFTER_MS } from '../live/server-or-phone';
 import { collectionOf, NO_FEATURES, type MapView } from './map-source';
 import type { HeldTile, TileCache, TileState } from './tile-cache';
 
 /** Tiles that arrive this close together are drawn in one go. */
 const GATHER_MS = 120;
+
+/** Long enough for the stored tiles to have been read, when the server does not answer. */
+const OLD_ZOOM_MS = PHONE_COPY_AFTER_MS + 200;
 
 /** A tile in view and what is held for it, which may be a larger tile around it. */
 export interface ShownTile<Content> {
@@ -45,6 +49,7 @@ export class TileFeed<Content> {
   private level: number | null = null;
   private drawn: { level: number | null; shown: ShownTile<Content>[] } = { level: null, shown: [] };
   private readonly drawSoon = debounce(() => this.draw(), GATHER_MS, { maxWait: GATHER_MS });
+  private readonly drawAnyway = debounce(() => this.draw(), OLD_ZOOM_MS, { maxWait: OLD_ZOOM_MS });
   private readonly refetchStale: ReturnType<typeof debounce<() => void>>;
 
   constructor(private readonly drawing: Drawing<Content>) {
@@ -68,6 +73,7 @@ export class TileFeed<Content> {
   pause(): void {
     this.stopListening?.();
     this.drawSoon.cancel();
+    this.drawAnyway.cancel();
     this.refetchStale.cancel();
   }
 
@@ -105,9 +111,10 @@ export class TileFeed<Content> {
       groups = this.tilesByState();
     }
     if (!this.report(groups).isLoading) return this.draw();
-    // On a change of zoom, the old picture serves better than half of the new one.
+    // On a change of zoom, the old picture serves better than half of the new one, for a while.
     const drawnZoom = this.drawn.shown[0]?.tile.z;
     if (drawnZoom === undefined || drawnZoom === this.tiles[0]?.z) this.drawSoon();
+    else this.drawAnyway();
   }
 
   private report({ loading, failed }: Record<TileState, Tile[]>): FeedStatus {
@@ -124,6 +131,7 @@ export class TileFeed<Content> {
 
   private draw(): void {
     this.drawSoon.cancel();
+    this.drawAnyway.cancel();
     const { level, drawn } = this;
     const shown = this.tiles.flatMap((tile) => {
       const held = this.cache?.find(tile);

@@ -1,7 +1,15 @@
-import { distanceM, parseCoordinates, type Asset, type LatLng } from '@road-inspect/domain';
+import {
+  boundsInView,
+  distanceM,
+  isWithinBounds,
+  parseCoordinates,
+  type Asset,
+  type LatLng,
+} from '@road-inspect/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import type { MapView } from '@/src/application/map/map-source';
 import type { FoundStreet } from '@/src/application/map/network-search';
 import {
   Card,
@@ -22,10 +30,10 @@ import { streetSummary } from '../streets/street-words';
 import { coordinatesText } from './CoordinatesPanel';
 import { AssetRow } from './SpotPanel';
 
-const DISTANCE_STEP_M = 20;
+const DISTANCE_STEP_M = 50;
 
 interface SearchSheetProps {
-  near: LatLng | null;
+  view: MapView | null;
   onStreet(street: FoundStreet): void;
   onCoordinates(point: LatLng): void;
   onAsset(asset: Asset): void;
@@ -34,7 +42,7 @@ interface SearchSheetProps {
 }
 
 export function SearchSheet({
-  near,
+  view,
   onStreet,
   onCoordinates,
   onAsset,
@@ -44,9 +52,13 @@ export function SearchSheet({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const point = parseCoordinates(text);
-  const query = useNetworkSearch(text, near);
   const format = useFormat();
-  const position = useRoughPosition(DISTANCE_STEP_M);
+  const here = useRoughPosition(DISTANCE_STEP_M);
+  // Results are ordered and measured from the user, unless the map is looking somewhere else.
+  const position =
+    here && view && isWithinBounds(here, boundsInView(view.camera, view.size)) ? here : null;
+  const near = position ?? view?.camera ?? null;
+  const query = useNetworkSearch(text, near);
   const awayFrom = (place: LatLng): string | null =>
     position
       ? t('map.panel.away', { distance: format.distance(distanceM(position, place)) })

@@ -23,12 +23,10 @@ function Stretch({ nearName, openBySeverity, condition }: StreetSection): ReactE
     <Card padding="row" testID="street-stretch">
       <Row spread>
         <Column fill gap={2}>
-          <AppText variant="label">{`${t('streets.stretch')} · ${openText(t, openBySeverity)}`}</AppText>
-          {near ? (
-            <AppText variant="small" tone="muted">
-              {near}
-            </AppText>
-          ) : null}
+          <AppText variant="label">{t('streets.stretch')}</AppText>
+          <AppText variant="small" tone="muted">
+            {[openText(t, openBySeverity), near].filter(Boolean).join(' · ')}
+          </AppText>
         </Column>
         <ConditionTag condition={condition} />
       </Row>

@@ -111,7 +111,7 @@ export function useDefectsMode({
         features: assets.features,
         layers: layers.assets,
         isPressable: true,
-        under: 'names',
+        isUnderNames: true,
       },
       {
         id: 'defects',
@@ -199,7 +199,7 @@ export function useDefectsMode({
       <>
         {sheet === 'search' && (
           <SearchSheet
-            near={view.getState()?.camera ?? null}
+            view={view.getState()}
             onStreet={showStreet}
             onCoordinates={(point) => selectAt({ kind: 'coordinates', point }, point, STREET_ZOOM)}
             onAsset={showAsset}

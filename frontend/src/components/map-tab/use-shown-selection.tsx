@@ -7,10 +7,11 @@ import type { Selection } from '@/src/application/map/selection';
 import { nearestTo, sectionFeatures } from '@/src/application/streets/street-shapes';
 import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useDefect } from '@/src/hooks/defects/use-defect';
+import { useMapSetting } from '@/src/hooks/map/use-map-settings';
 import { useStreet } from '@/src/hooks/streets/use-street';
 import { useTheme } from '@/src/theme';
 import { selectedPinLayers } from '../map/layers/pin-layers';
-import { selectedStreetLayers } from '../map/layers/road-layers';
+import { streetLayers } from '../map/layers/road-layers';
 import { AssetPanel } from './AssetPanel';
 import { CoordinatesPanel } from './CoordinatesPanel';
 import { DefectPanel } from './DefectPanel';
@@ -55,16 +56,17 @@ export function useShownSelection(
   const ringed =
     selection?.kind === 'spot' || selection?.kind === 'coordinates' ? selection.point : asset;
 
+  const isRated = useMapSetting('view') === 'condition';
   const layers = useMemo(
-    () => ({ road: selectedStreetLayers(theme), pin: selectedPinLayers(theme) }),
-    [theme],
+    () => ({ road: streetLayers(theme, isRated), pin: selectedPinLayers(theme) }),
+    [theme, isRated],
   );
   const roadSource = useMemo(
     (): MapSource => ({
       id: 'selected-street',
       features: collectionOf(street ? sectionFeatures(street, stretch) : []),
       layers: layers.road,
-      under: 'roads',
+      isUnderNames: true,
     }),
     [street, stretch, layers],
   );

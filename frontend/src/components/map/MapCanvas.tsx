@@ -156,9 +156,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     [roads, names, theme, roadView],
   );
   const sources = useMemo(() => {
-    const under = (what: MapSource['under']): MapSource[] =>
-      props.sources.filter((source) => source.under === what);
-    return [...under('roads'), network[0], ...under('names'), network[1], ...under(undefined)];
+    const under = props.sources.filter(({ isUnderNames }) => isUnderNames);
+    const over = props.sources.filter(({ isUnderNames }) => !isUnderNames);
+    return [network[0], ...under, network[1], ...over];
   }, [network, props.sources]);
 
   return (

@@ -51,11 +51,11 @@ export function SeverityCounts({ counts }: { counts: readonly number[] }): React
   const present = [...SEVERITIES].reverse().filter((severity) => counts[severity - 1]);
   if (present.length === 0) return null;
   return (
-    <Row wrap gap={14} style={{ rowGap: 6 }}>
+    <Row wrap gap={12} style={{ rowGap: 6 }}>
       {present.map((severity) => (
-        <Row key={severity} gap={4}>
-          <SeverityBadge severity={severity} size={22} />
-          <AppText variant="label" tone="secondary" tabular>
+        <Row key={severity} gap={3}>
+          <SeverityBadge severity={severity} size={20} />
+          <AppText variant="caption" tone="secondary">
             ×{format.number(counts[severity - 1] ?? 0)}
           </AppText>
         </Row>

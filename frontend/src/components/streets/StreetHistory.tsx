@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/src/hooks/use-format';
 import { useTheme } from '@/src/theme';
+import { mapPalette } from '../map/layers/map-palette';
 import { AppText, Card, Column, Row, Section } from '../ui';
 import { ChartKey } from './ChartKey';
 import { ChangeTag } from './StreetFigures';
@@ -21,7 +22,9 @@ export function StreetHistory({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tones, strongEdge } = useTheme();
+  const theme = useTheme();
+  const { strongEdge } = theme;
+  const { poor: foundColour, good: repairedColour } = mapPalette(theme).condition;
   const most = Math.max(0, ...months.flatMap(({ found, repaired }) => [found, repaired]));
   if (most === 0) return null;
   const pointsEach = BARS_HEIGHT / Math.max(LEAST_SCALE, most);
@@ -43,15 +46,12 @@ export function StreetHistory({
                 style={styles.pair}
               >
                 <View
-                  style={[
-                    styles.bar,
-                    { height: found * pointsEach, backgroundColor: tones.warning },
-                  ]}
+                  style={[styles.bar, { height: found * pointsEach, backgroundColor: foundColour }]}
                 />
                 <View
                   style={[
                     styles.bar,
-                    { height: repaired * pointsEach, backgroundColor: tones.live },
+                    { height: repaired * pointsEach, backgroundColor: repairedColour },
                   ]}
                 />
               </Row>
@@ -77,8 +77,8 @@ export function StreetHistory({
         </Column>
         <ChartKey
           entries={[
-            [tones.warning, totalOf('found')],
-            [tones.live, totalOf('repaired')],
+            [foundColour, totalOf('found')],
+            [repairedColour, totalOf('repaired')],
           ]}
         />
       </Card>

@@ -6,12 +6,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { collectionOf, type MapSource } from '@/src/application/map/map-source';
 import { cameraOnStreet, sectionFeatures } from '@/src/application/streets/street-shapes';
 import { sizes, space, useTheme } from '@/src/theme';
-import { ratedStreetLayers } from '../map/layers/road-layers';
+import { streetLayers } from '../map/layers/road-layers';
 import { MapCanvas } from '../map/MapCanvas';
 import { useMapFrameStyles } from '../map/MiniMap';
 import { IconButton } from '../ui';
 
-const HEIGHT = 220;
+const HEIGHT = 190;
 const MARGIN = 48;
 const CLOSEST_ZOOM = 16;
 
@@ -22,7 +22,7 @@ export function StreetMap({ street }: { street: StreetDetail }): ReactElement {
   const window = useWindowDimensions();
   const width = Math.min(window.width, sizes.column) - 2 * space.lg;
   const fitted = cameraFitting(street.bounds, { width: width - MARGIN, height: HEIGHT - MARGIN });
-  const layers = useMemo(() => ratedStreetLayers(theme), [theme]);
+  const layers = useMemo(() => streetLayers(theme, true), [theme]);
   const sources = useMemo(
     (): MapSource[] => [{ id: 'street', features: collectionOf(sectionFeatures(street)), layers }],
     [street, layers],

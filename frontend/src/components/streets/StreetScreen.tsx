@@ -62,12 +62,30 @@ function nextSteps(t: TFunction, { id, pendingCount, backlogCount }: StreetDetai
   return steps.filter((step) => step !== false);
 }
 
+function StepButton({
+  name,
+  icon,
+  label,
+  link,
+  kind,
+}: NextStep & { kind: 'main' | 'tinted' }): ReactElement {
+  return (
+    <Button
+      kind={kind}
+      icon={icon}
+      label={label}
+      onPress={() => router.push(link)}
+      testID={`street-${name}`}
+    />
+  );
+}
+
 export function StreetScreen(): ReactElement {
   const { t } = useTranslation();
   const { role } = useAccount().user;
   const { street, query } = useStreet(useLocalSearchParams<{ id: string }>().id);
   if (!street) return <WaitingPage query={query} />;
-  const steps = nextSteps(t, street).filter(({ action }) => may(role, action));
+  const [main, ...others] = nextSteps(t, street).filter(({ action }) => may(role, action));
   return (
     <Page
       testID="street"
@@ -89,20 +107,7 @@ export function StreetScreen(): ReactElement {
         )
       }
       onRefresh={query.refetch}
-      footer={
-        steps.length > 0 &&
-        steps.map(({ name, icon, label, link }, index) => (
-          <Button
-            key={name}
-            kind={index === 0 ? 'main' : 'tinted'}
-            compact={index > 0}
-            icon={icon}
-            label={label}
-            onPress={() => router.push(link)}
-            testID={`street-${name}`}
-          />
-        ))
-      }
+      footer={main && <StepButton {...main} kind="main" />}
     >
       <DataAge query={query} />
       <Column gap={12}>
@@ -115,6 +120,9 @@ export function StreetScreen(): ReactElement {
             </AppText>
           )}
         </Card>
+        {others.map((step) => (
+          <StepButton key={step.name} {...step} kind="tinted" />
+        ))}
       </Column>
       {SECTIONS.map((Part, index) => (
         <Part key={index} street={street} />

@@ -27,7 +27,7 @@ function Bars({ sections }: { sections: StreetSection[] }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { condition: colours } = mapPalette(theme);
-  const [severeColour, milderColour] = [theme.tones.danger, mapPalette(theme).roadLines[2]];
+  const [severeColour, milderColour] = [colours.bad, mapPalette(theme).roadLines[2]];
   const bars = stripRuns(sections, MAX_BARS).map((run) => ({
     run,
     total: sumOfCounts(run.map(({ openBySeverity }) => sumOfCounts(openBySeverity))),
@@ -89,6 +89,11 @@ export function StreetStrip({
     }))
     .filter(({ wear }) => wear > 0)
     .sort((a, b) => b.wear - a.wear)
+    // Two rows with one name could not be told apart.
+    .filter(
+      ({ nearName }, index, all) =>
+        !nearName || all.findIndex((other) => other.nearName === nearName) === index,
+    )
     .slice(0, HOT_SPOTS);
   return (
     <Section title={t('streets.along')}>

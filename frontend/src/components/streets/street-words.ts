@@ -27,7 +27,10 @@ export function streetSummary(
 
 export function streetSubtitle(t: TFunction, { roadClass, nearName }: StreetDetail): string {
   const near = nearName && t('streets.near', { name: nearName });
-  return [t(`map.roadClass.${roadClass}`), near].filter(Boolean).join(' · ');
+  // A road of unknown class is local too, so that class says nothing.
+  return [roadClass !== 'local' && t(`map.roadClass.${roadClass}`), near]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function openFindingsLink(streetId: string, narrower: FindingsFilter = {}): Href {

@@ -36,11 +36,18 @@ export async function addStreets(db: Queries, engine: Engine): Promise<void> {
     .columns(['orgId', 'lastSurveyedAt', 'id'])
     .execute();
   await schema.createIndex('assetsByRoad').on('assets').column('roadId').execute();
+  await schema
+    .createIndex('orderedDefectsByRoad')
+    .on('defects')
+    .columns(['roadId', 'openWorkOrderId'])
+    .where(sql.ref('openWorkOrderId'), 'is not', null)
+    .execute();
 
   const tallies = {
     streetTallies: { key: [], counts: [...OPEN, 'trendCount', 'trendWear'] },
     streetBacklogTallies: { key: [], counts: BACKLOG },
-    sectionTallies: { key: ['section'], counts: ['wear'] },
+    sectionTallies: { key: ['section'], counts: OPEN },
+    streetHistory: { key: ['period'], counts: ['found', 'repaired'] },
   };
   for (const [name, { key, counts }] of Object.entries(tallies))
     await [...key, ...counts]

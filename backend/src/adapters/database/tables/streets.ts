@@ -20,14 +20,17 @@ export interface StreetRow {
   trendFrom: number;
 }
 
+export type OpenCounts = Record<`open${1 | 2 | 3 | 4 | 5}`, number>;
 type OfStreet = { orgId: string; streetId: string };
 
 /** The tallies are updated by every defect write. No row of them is all zeros. */
 export interface StreetTables {
   streets: StreetRow;
   /** Open defects by severity, and the change in their number and wear since `trendFrom`. */
-  streetTallies: OfStreet & Record<`open${1 | 2 | 3 | 4 | 5}` | 'trendCount' | 'trendWear', number>;
+  streetTallies: OfStreet & OpenCounts & { trendCount: number; trendWear: number };
   /** Defects that await an order. Those on no road count under `NO_ROAD`. */
   streetBacklogTallies: OfStreet & BacklogCounts;
-  sectionTallies: OfStreet & { section: number; wear: number };
+  sectionTallies: OfStreet & OpenCounts & { section: number };
+  /** Defects found and repaired. See `periodOf`. */
+  streetHistory: OfStreet & { period: number; found: number; repaired: number };
 }

@@ -17,7 +17,7 @@ export interface MapPalette {
   asset: string;
   /** The ring of a cluster that has few severe defects. */
   cluster: string;
-  /** Around a chosen street. It is no condition's colour. */
+  /** A chosen street. It is no condition's colour. */
   selection: string;
   condition: Record<RoadCondition, string>;
 }
@@ -31,7 +31,7 @@ const DARK: MapPalette = {
   labelHalo: '#09111E',
   asset: '#8FB0E6',
   cluster: '#8494AE',
-  selection: '#74A6F0',
+  selection: '#3F7FE0',
   condition: {
     good: '#3FA873',
     fair: '#F6DC6B',
@@ -50,7 +50,7 @@ const DAYLIGHT: MapPalette = {
   labelHalo: '#FFFFFF',
   asset: '#12408A',
   cluster: '#BCC6D5',
-  selection: '#1F66D1',
+  selection: '#74A6F0',
   condition: {
     good: '#2A9560',
     fair: '#C99A00',

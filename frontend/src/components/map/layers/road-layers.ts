@@ -137,7 +137,7 @@ export function roadNameLayers(theme: Theme): MapLayer[] {
       layout: {
         'symbol-placement': 'line',
         'symbol-sort-key': ['get', 'rank'],
-        'symbol-spacing': 240,
+        'symbol-spacing': 170,
         'text-field': ['get', 'name'],
         'text-size': ['interpolate', ['linear'], ['zoom'], 15, 12, 18, 14],
         'text-max-angle': 32,
@@ -152,29 +152,17 @@ export function roadNameLayers(theme: Theme): MapLayer[] {
   ];
 }
 
-/** Drawn under the roads, so that however many lines a street has, it gets one clean outline. */
-export function selectedStreetLayers(theme: Theme): MapLayer[] {
+/** One street lifted out of the network, in the colours of its sections or in one, with a halo on a chosen stretch. */
+export function streetLayers(theme: Theme, isRated: boolean): MapLayer[] {
+  const { condition, selection } = mapPalette(theme);
   return [
     {
-      id: 'selected-street',
-      type: 'line',
-      layout: ROUND_LINES,
-      paint: { 'line-color': mapPalette(theme).selection, 'line-width': roadWidth(7) },
-    },
-    {
-      id: 'selected-stretch',
+      id: 'street-stretch',
       type: 'line',
       filter: ['==', ['get', 'isChosen'], true],
       layout: ROUND_LINES,
-      paint: { 'line-color': theme.tones.text, 'line-width': roadWidth(11) },
+      paint: { 'line-color': selection, 'line-opacity': 0.55, 'line-width': roadWidth(24) },
     },
-  ];
-}
-
-/** One street in the colours of its sections, over the plain network. */
-export function ratedStreetLayers(theme: Theme): MapLayer[] {
-  const { condition } = mapPalette(theme);
-  return [
     {
       id: 'street-edge',
       type: 'line',
@@ -186,8 +174,8 @@ export function ratedStreetLayers(theme: Theme): MapLayer[] {
       type: 'line',
       layout: ROUND_LINES,
       paint: {
-        'line-color': byCondition(condition, condition.unknown),
-        'line-width': roadWidth(3),
+        'line-color': isRated ? byCondition(condition, condition.unknown) : selection,
+        'line-width': roadWidth(2.5),
       },
     },
   ];
