@@ -208,3 +208,17 @@ test('an item that cannot be read is shown with its photo and text, and stays un
   expect(screen.getByTestId('outbox-empty')).toBeOnTheScreen();
   expect([values.has(key), camera.kept()]).toEqual([false, []]);
 });
+
+test('discarding a report whose reply was lost says that the server may have it, before and after', async () => {
+  await openApp({ as: 'inspector' });
+  await fillDefect();
+  phone.backend.script.loseNextReply('createDefect');
+  await tap('new-defect-save');
+  await goTo('/outbox');
+  await tap('outbox-discard');
+  expect(screen.getByTestId('confirm-sheet')).toHaveTextContent(/server may already have this/);
+  await tap('confirm-yes');
+
+  expect(onServer()).toHaveLength(1);
+  expect(screen.getByTestId('news')).toHaveTextContent(/Crack: .*may still be on the server/);
+});

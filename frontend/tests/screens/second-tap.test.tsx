@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { defectsOf, seedDefect } from '../fake/defect-records';
 import { openApp, tapAt, wait } from '../support/open-app';
 import { phone } from '../support/test-phone';
@@ -27,4 +27,17 @@ test('a burst of taps counts once, while a brisk run of reviews and a tap elsewh
   await wait(200);
   await tapAt('sheet-close', 100, 740);
   expect(screen.getByTestId('reject-confirm')).toBeOnTheScreen();
+});
+
+test("a finding that a colleague's decision has just brought under the thumb is not decided unseen", async () => {
+  const { backend } = phone;
+  const [, second] = [5, 4, 3].map((severity) => seedDefect(backend, { severity }));
+  await openApp({ as: 'inspector', url: '/review' });
+  await tapAt('defect-validate');
+  await wait(5000);
+
+  act(() => void backend.callAs(backend.users.engineer, 'validateDefect', { id: second!.id }));
+  await wait(100);
+  await tapAt('defect-validate');
+  expect(validated()).toBe(2);
 });

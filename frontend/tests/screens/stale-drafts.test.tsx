@@ -84,6 +84,8 @@ test("a library photo brings its own place and time, and one that hides its plac
 
   await pickFromLibrary({ ...time, GPSLatitude: lat, GPSLongitude: lng });
   expect(question()).toHaveTextContent(/2 km from you/);
+  await tap('place-question-yes');
+  expect(question()).toBeNull();
   expect(screen.getByTestId('seen-at')).toHaveTextContent(/1 Jun 2021/);
   await tap('new-defect-type-pothole');
   await tap('new-defect-severity-4');

@@ -1,51 +1,56 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { farApartM, placeOfAsset } from '@/src/application/capture/place';
 import type { DraftHandle } from '@/src/application/outbox/draft';
 import type { DraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useFormat } from '@/src/hooks/use-format';
-import { Button, Notice } from '../ui';
+import { Button, Notice, Row } from '../ui';
 import type { LatLng } from '@road-inspect/domain';
 
-function Question({
-  message,
-  answer,
-  onAnswer,
-}: {
+interface QuestionProps {
+  /** Names the doubt and its place. After a "yes", only another brings the question back. */
+  about: string;
   message: string;
-  answer?: string;
-  onAnswer?: (() => void) | null;
-}): ReactNode {
+  change?: { label: string; onPress: () => void } | null;
+}
+
+function Question({ about, message, change }: QuestionProps): ReactNode {
+  const { t } = useTranslation();
+  const [confirmed, setConfirmed] = useState<string | null>(null);
+  if (confirmed === about) return null;
   return (
     <Notice tone="warning" icon="map-pin" message={message} testID="place-question">
-      {answer && onAnswer && (
+      <Row wrap>
         <Button
           compact
           kind="tinted"
-          tone="warning"
-          label={answer}
-          onPress={onAnswer}
-          testID="place-question-change"
+          label={t('capture.question.yes')}
+          onPress={() => setConfirmed(about)}
+          testID="place-question-yes"
         />
-      )}
+        {change && (
+          <Button compact kind="tinted" tone="warning" {...change} testID="place-question-change" />
+        )}
+      </Row>
     </Notice>
   );
 }
 
-/** Shown above Save whenever the pin may not be where the thing is. Saving answers "yes". */
+/** Shown above Save whenever the pin may not be where the thing is. Saving is a "yes" too. */
 export function PinQuestion({ draft, pin }: { draft: DraftHandle; pin: DraftPlace }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const photo = useStore(draft.store, ({ firstPhoto }) => firstPhoto);
   const { place, here, moveToMe, moveToPhoto } = pin;
   if (!place) return null;
+  const spot = `${place.lat},${place.lng}`;
   if (moveToPhoto)
     return (
       <Question
         message={t('capture.question.photoElsewhere')}
-        answer={t('capture.question.usePhoto')}
-        onAnswer={moveToPhoto}
+        about={`photo ${spot}`}
+        change={{ label: t('capture.question.usePhoto'), onPress: moveToPhoto }}
       />
     );
   const awayM = farApartM(place, here);
@@ -55,13 +60,17 @@ export function PinQuestion({ draft, pin }: { draft: DraftHandle; pin: DraftPlac
     return (
       <Question
         message={t(`capture.question.${isAtPhoto ? 'pinAtPhoto' : 'pinFar'}`, { distance })}
-        answer={t('capture.place.useMine')}
-        onAnswer={moveToMe}
+        about={`user ${spot}`}
+        change={moveToMe && { label: t('capture.place.useMine'), onPress: moveToMe }}
       />
     );
   }
   const isGuess = photo?.source === 'library' && photo.takenAt === null && place.fixedAt !== null;
-  return isGuess && <Question message={t('capture.question.photoUnplaced')} />;
+  return (
+    isGuess && (
+      <Question about={`guess ${photo.pickedAt}`} message={t('capture.question.photoUnplaced')} />
+    )
+  );
 }
 
 /** The same for an asset, when the photo or the user is far from it. */
@@ -88,8 +97,8 @@ export function AssetQuestion({
       message={t(`capture.question.${photoAwayM ? 'photoFarFromAsset' : 'assetFar'}`, {
         distance: format.distance(awayM),
       })}
-      answer={t('capture.question.otherAsset')}
-      onAnswer={onChange}
+      about={`${photoAwayM ? 'photo' : 'user'} ${asset.lat},${asset.lng}`}
+      change={{ label: t('capture.question.otherAsset'), onPress: onChange }}
     />
   );
 }

@@ -1,9 +1,10 @@
 import type { Defect, ReviewStep, Verdict } from '@road-inspect/domain';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '@/src/hooks/use-session';
 import { Button, Row } from '../ui';
+import { tapGuard } from '../ui/tap-guard';
 import { CorrectionSheet } from './CorrectionSheet';
 import { RejectSheet } from './RejectSheet';
 
@@ -26,6 +27,8 @@ export function DecisionButtons({
   const { t } = useTranslation();
   const disabled = !useOnline() || busyWith !== undefined;
   const [sheet, setSheet] = useState<'reject' | 'correct' | null>(null);
+  // A colleague's decision brings the next finding under a thumb that is already on its way.
+  useEffect(() => tapGuard.start(), []);
   const close = (): void => setSheet(null);
 
   function decide(verdict: Verdict): void {

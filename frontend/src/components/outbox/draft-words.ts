@@ -43,6 +43,7 @@ export function useDraftWords({ href, fields }: StoredDraft): CardWords {
     name,
     type && t(`terms.defectType.${type}`),
   ];
-  const details = [asset?.roadName, result && t(`terms.inspectionResult.${result}`), note, notes];
+  const road = asset?.roadName && !asset.name.includes(asset.roadName) && asset.roadName;
+  const details = [road, result && t(`terms.inspectionResult.${result}`), note, notes];
   return { title: titles.find(Boolean) || undefined, note: details.filter(Boolean).join(' · ') };
 }
