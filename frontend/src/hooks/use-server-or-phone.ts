@@ -18,7 +18,7 @@ export function useServerOrPhone<Answer>(
 ): UseQueryResult<Answer> {
   const session = useSession();
   return useQuery<Answer>({
-    queryKey: [...key, useOnline()],
+    queryKey: key.concat(useOnline()),
     queryFn: lookup
       ? ({ client, queryKey }) =>
           fromServerOrPhone(session, lookup, (answer) =>

@@ -28,7 +28,15 @@ export function orderLayers(theme: Theme): MapLayer[] {
       type: 'symbol',
       layout: {
         'icon-image': ['get', 'icon'],
-        'icon-size': ['case', IS_SELECTED, 1.4, 1],
+        'icon-size': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          9,
+          ['case', IS_SELECTED, 1.2, 0.7],
+          13,
+          ['case', IS_SELECTED, 1.4, 1],
+        ],
         'icon-allow-overlap': true,
         'icon-padding': 0,
         'symbol-sort-key': ['case', IS_SELECTED, 1, 0],
