@@ -1,4 +1,4 @@
-import { placeOfOrder, type WorkOrder } from '@road-inspect/domain';
+import { needsAssignee, placeOfOrder, type WorkOrder } from '@road-inspect/domain';
 import type { Feature } from 'geojson';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +10,9 @@ import { orderLayers } from './order-layers';
 
 export const ORDER_HOLDERS = ['mine', 'colleague', 'unassigned'] as const;
 
-function holderOf({ assigneeId }: WorkOrder, userId: string): (typeof ORDER_HOLDERS)[number] {
-  if (assigneeId === null) return 'unassigned';
-  return assigneeId === userId ? 'mine' : 'colleague';
+function holderOf(order: WorkOrder, userId: string): (typeof ORDER_HOLDERS)[number] {
+  if (needsAssignee(order)) return 'unassigned';
+  return order.assigneeId === userId ? 'mine' : 'colleague';
 }
 
 export function orderIdOf({ properties }: Feature): string | undefined {
