@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { toTimestamp } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
 import { addTeam } from '../../backend/src/application/accounts/provisioning';
@@ -7,7 +8,7 @@ import { TOWN_CENTRE } from '../../backend/tests/support/test-server';
 import { orderFor } from '../../backend/tests/support/work-orders';
 import { expectPage, startProduct } from '../support/browser';
 
-test("a dispatcher staffs another team's urgent order, follows a vehicle to its crew, and rescues stranded orders, in two taps each", async () => {
+test("a dispatcher staffs another team's urgent order, follows a vehicle to its crew, and rescues stranded orders, in two taps each, and hands a job to another team in three", async () => {
   const { server, org, signedInPhone } = await startProduct();
   const { services } = server;
   const southId = await addTeam(services, org.id, 'South');
@@ -53,4 +54,14 @@ test("a dispatcher staffs another team's urgent order, follows a vehicle to its 
   await expectPage(page.getByTestId(stranded)).toHaveCount(0);
   await expectPage(page.getByTestId('today-unassigned')).toHaveCount(0);
   await expectPage(page.getByTestId(`today-load-${org.engineer.id}`)).toContainText('2 open');
+
+  const orders = [org.engineer.id, null, null, null].map((assigneeId) =>
+    orderFor(null, { assigneeId }),
+  );
+  await org.engineer.call('createJob', { id: randomUUID(), name: 'Resurface Egnatia', orders });
+  await expectPage(page.getByTestId('today-unassigned').getByTestId(/^today-order-/)).toHaveText([
+    /Resurface Egnatia/,
+  ]);
+  await tap('today-assign-6', `assign-team-${southId}`, `assignee-${south.id}`);
+  expect(await southsNumbers()).toEqual([1, 2, 6, 7, 8]);
 });

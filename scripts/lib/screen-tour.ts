@@ -108,6 +108,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
     ],
     operations: [
       ['today-operations', '/today', 'today-fleet'],
+      ['assign', '/today', 'assignee-', 'today-assign-'],
       ['fleet', '/map?layer=fleet', 'fleet-count-'],
       ['vehicles', '/vehicles', 'vehicle-row-'],
       ['vehicle', `/vehicles/${vehicle.id}`, 'trail-scrubber'],

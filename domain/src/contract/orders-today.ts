@@ -3,7 +3,7 @@ import { backlogTotalsSchema } from './planning';
 import { workOrderSchema } from './work-order';
 import { teamMemberSchema, teamSchema } from './work-orders';
 
-/** How many there are, and the first few. */
+/** How many there are, and the first few, with one order for a whole job. */
 const orderDigestSchema = z.object({ count: z.int(), items: z.array(workOrderSchema) });
 export type OrderDigest = z.infer<typeof orderDigestSchema>;
 

@@ -20,7 +20,9 @@ export interface Run {
 
 /** Urgent orders first, then the rest, each by the shortest way. With no `start`, it begins at the most pressing. */
 export function planRun(orders: readonly WorkOrder[], start: LatLng | null): Run {
-  const open = orders.filter(({ status }) => isOpenOrderStatus(status)).sort(compareOrders);
+  const open = orders
+    .filter(({ status, isStranded }) => isOpenOrderStatus(status) && !isStranded)
+    .sort(compareOrders);
   const places = open.flatMap((order) => {
     const place = order.status === 'on_hold' ? null : placeOfOrder(order);
     return place ? { order, lat: place.lat, lng: place.lng } : [];

@@ -43,3 +43,21 @@ test('a Done drafted before a reopening finishes the order when its author takes
   expect(ordersOf(phone.backend)).toMatchObject([{ status: 'done' }]);
   expect(screen.queryByTestId('news')).toBeNull();
 });
+
+test('a form that is open when its order goes to another team still saves, and its author is told', async () => {
+  const { backend } = phone;
+  const order = issue({ assigneeId: users().inspector.id });
+  Object.assign(users().operations, { teamId: backend.newId(), teamName: 'South' });
+  await openApp({ as: 'inspector', url: `/work-orders/${order.id}/milestone?status=done` });
+  await type('milestone-note', 'Patched');
+  backend.callAs(users().operations, 'updateWorkOrder', {
+    id: order.id,
+    teamId: users().operations.teamId,
+  });
+  await wait();
+  await tap('milestone-save');
+  expect(shown('news')).toHaveTextContent(/gone to the team “South”.*“Done”/);
+  expect(screen.getAllByTestId('timeline-entry')[0]).toHaveTextContent(
+    /“Done”, not applied.*Patched/,
+  );
+});

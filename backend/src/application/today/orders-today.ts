@@ -3,6 +3,7 @@ import {
   DUE_SOON_DAYS,
   FIRST_CLOSED_RANK,
   firstRankDueOn,
+  LIMITS,
   may,
   watchedScopeOf,
   type Account,
@@ -29,19 +30,30 @@ async function countOf(orders: Orders): Promise<number> {
   return count;
 }
 
+/** The parts are listed one after the other. A job's first order stands for all of it. */
 async function digestOf(services: Services, orgId: string, parts: Orders[]): Promise<OrderDigest> {
   let count = 0;
-  const ids: string[] = [];
+  const firstOfEach = new Map<string, string>();
   for (const orders of parts) {
     count += await countOf(orders);
-    const first = await orders
-      .select('id')
-      .orderBy('rank')
-      .orderBy('number')
-      .limit(ORDERS_ON_A_CARD - ids.length)
+    const first = await services.database.read
+      .selectFrom(
+        orders
+          .select(['id', 'rank', 'number'])
+          .orderBy('rank')
+          .orderBy('number')
+          .limit(ORDERS_ON_A_CARD * LIMITS.jobOrders)
+          .as('first'),
+      )
+      .innerJoin('workOrders', 'workOrders.id', 'first.id')
+      .select(['first.id', 'jobId'])
+      .orderBy('first.rank')
+      .orderBy('first.number')
       .execute();
-    ids.push(...first.map(({ id }) => id));
+    for (const { id, jobId } of first)
+      if (!firstOfEach.has(jobId ?? id)) firstOfEach.set(jobId ?? id, id);
   }
+  const ids = [...firstOfEach.values()].slice(0, ORDERS_ON_A_CARD);
   return { count, items: await loadWorkOrders(services, orgId, ids) };
 }
 

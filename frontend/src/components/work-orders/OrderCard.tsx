@@ -1,5 +1,6 @@
 import { isOpenOrderStatus, isOverdue, type LatLng, type WorkOrder } from '@road-inspect/domain';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,13 +33,15 @@ export function DueLine({ order, today }: OrderProps): ReactNode {
   );
 }
 
+export function holderText(t: TFunction, { isStranded, assigneeName }: WorkOrder): string {
+  return isStranded ? t('orders.stranded.title') : (assigneeName ?? t('orders.unassigned'));
+}
+
 /** The number, who has the order, and its team when that is not the user's. */
 function HolderLine({ order }: { order: WorkOrder }): ReactNode {
   const { t } = useTranslation();
   const { teamId } = useAccount().user;
-  const holder = order.isStranded
-    ? t('orders.stranded.title')
-    : (order.assigneeName ?? t('orders.unassigned'));
+  const holder = holderText(t, order);
   return (
     <AppText
       variant="caption"

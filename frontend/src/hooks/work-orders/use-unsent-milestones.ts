@@ -17,11 +17,10 @@ export function statusAfter(
 ): OrderStatus {
   return unsent
     .filter(({ failure }) => failure?.reason !== 'refused')
-    .reduce(
-      (current, { payload }) =>
-        isOpenOrderStatus(current) ? (payload.status ?? current) : current,
-      order.status,
-    );
+    .reduce((current, { payload: { basedOnStatus, status = current } }) => {
+      const missedHold = current === 'on_hold' && basedOnStatus !== 'on_hold';
+      return isOpenOrderStatus(current) && !missedHold ? status : current;
+    }, order.status);
 }
 
 export function useUnsentMilestones(order: WorkOrder): UnsentMilestones {

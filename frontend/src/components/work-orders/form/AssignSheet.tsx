@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/src/context/overlays';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { TeamsNearestVehicle } from '../../fleet/TeamsNearestVehicle';
 import { AssignmentSheet } from './AssignmentSheet';
 
 interface AssignSheetProps {
@@ -15,7 +14,6 @@ interface AssignSheetProps {
 export function AssignSheet({ order, ...sheet }: AssignSheetProps): ReactNode {
   const { t } = useTranslation();
   const edit = useOrderChange('updateWorkOrder');
-  const place = placeOfOrder(order);
 
   function confirm({ number, assigneeName, teamName }: WorkOrder): void {
     sheet.onClose();
@@ -35,7 +33,7 @@ export function AssignSheet({ order, ...sheet }: AssignSheetProps): ReactNode {
       onChoose={(assignment) =>
         edit.mutate({ id: order.id, ...assignment }, { onSuccess: confirm })
       }
-      aboutTeam={(teamId) => place && <TeamsNearestVehicle place={place} teamId={teamId} />}
+      place={placeOfOrder(order)}
     />
   );
 }

@@ -1,5 +1,8 @@
-import type { Assignment } from '@road-inspect/domain';
+import type { Assignment, LatLng } from '@road-inspect/domain';
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
+import { showToast } from '@/src/context/overlays';
+import { TeamsNearestVehicle } from '../../fleet/TeamsNearestVehicle';
 import { AppText, ErrorNotice, Sheet } from '../../ui';
 import { AssignmentPicker } from './AssignmentPicker';
 
@@ -13,7 +16,14 @@ interface AssignmentSheetProps {
   request: { isPending: boolean; error: unknown };
   onChoose(assignment: Assignment): void;
   onClose(): void;
-  aboutTeam?: (teamId: string) => ReactNode;
+  /** Where the work is, to show each team's nearest vehicle. */
+  place?: LatLng | null;
+}
+
+/** None are left after a colleague's reassignment, or a first try whose reply was lost. */
+export function showReassigned(t: TFunction, count: number): void {
+  const message = count > 0 ? t('orders.stranded.moved', { count }) : t('orders.stranded.noneLeft');
+  showToast({ tone: count > 0 ? 'live' : 'info', message });
 }
 
 /** One tap on a person, of any team, gives them the work. */
@@ -25,7 +35,7 @@ export function AssignmentSheet({
   request,
   onChoose,
   onClose,
-  aboutTeam,
+  place,
 }: AssignmentSheetProps): ReactNode {
   const [teamId, showTeam] = useState(firstTeamId ?? current.teamId);
   const [chosen, setChosen] = useState(current);
@@ -51,7 +61,7 @@ export function AssignmentSheet({
         onChange={choose}
         onShowTeam={showTeam}
       >
-        {aboutTeam?.(teamId)}
+        {place && <TeamsNearestVehicle place={place} teamId={teamId} />}
       </AssignmentPicker>
     </Sheet>
   );

@@ -8,7 +8,7 @@ import {
   type WorkOrder,
 } from '@road-inspect/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Draft } from '@/src/application/outbox/draft';
@@ -27,6 +27,7 @@ import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-mileston
 import { useTimeline } from '@/src/hooks/work-orders/use-work-order';
 import { DraftPage } from '../../capture/DraftPage';
 import { PhotoField } from '../../capture/PhotoField';
+import { SeenAtNotice } from '../../capture/SeenAtNotice';
 import { Card, EmptyState, Notice, Page, Row, SelectField, Spinner, TextField } from '../../ui';
 import { OrderRoute, returnToOrder } from '../OrderRoute';
 import { OrderStatusTag } from '../OrderTags';
@@ -60,7 +61,11 @@ function MilestoneForm({
   const chooseOnOpening = useEffectEvent(() => {
     const status = offered.find((choice) => choice === linkedStatus);
     const drafted = draft.store.getState().fields.change;
-    draft.autofill({ change: status ? changeFrom(basis, status) : resumedChange(drafted, basis) });
+    const change = status ? changeFrom(basis, status) : resumedChange(drafted, basis);
+    draft.autofill({ change });
+    // An old draft's photo dates neither another step, nor work on an order that has since moved on.
+    if (change?.status !== drafted?.status || change?.basedOnVersion !== drafted?.basedOnVersion)
+      draft.dateAt(now());
   });
   useEffect(() => chooseOnOpening(), [draft]);
 
@@ -74,7 +79,7 @@ function MilestoneForm({
       ...basis,
       ...change,
       note,
-      capturedAt: toTimestamp(now()),
+      capturedAt: toTimestamp(form.values.photos.length > 0 ? draft.seenAt() : now()),
     };
     if (await form.save(payload)) returnToOrder(order.id);
   }
@@ -117,6 +122,7 @@ function MilestoneForm({
         )
       )}
       <PhotoField draft={draft} />
+      <SeenAtNotice draft={draft} />
       <TextField
         multiline
         label={t(moveNeedsNote(move) ? 'orders.field.reason' : 'orders.field.note')}
@@ -128,9 +134,12 @@ function MilestoneForm({
   );
 }
 
-function DraftedMilestone({ order }: { order: WorkOrder }): ReactNode {
+function DraftedMilestone({ latest }: { latest: WorkOrder }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
+  // An order handed to another team meanwhile stays as it was here, so that what is typed can be saved.
+  const [order, setOrder] = useState(latest);
+  if (order.version < latest.version && mayMoveOrder(user, latest, 'note')) setOrder(latest);
   const draft = useDraft(milestoneForm(order.id));
   if (!mayMoveOrder(user, order, 'note')) {
     return (
@@ -152,5 +161,5 @@ function DraftedMilestone({ order }: { order: WorkOrder }): ReactNode {
 }
 
 export function MilestoneScreen(): ReactNode {
-  return <OrderRoute>{(order) => <DraftedMilestone order={order} />}</OrderRoute>;
+  return <OrderRoute>{(order) => <DraftedMilestone key={order.id} latest={order} />}</OrderRoute>;
 }

@@ -1,9 +1,8 @@
 import type { FormerMember } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/src/context/overlays';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { AssignmentSheet } from './AssignmentSheet';
+import { AssignmentSheet, showReassigned } from './AssignmentSheet';
 
 interface ReassignSheetProps {
   holder: FormerMember;
@@ -18,10 +17,7 @@ export function ReassignSheet({ holder, teamId, onClose }: ReassignSheetProps): 
 
   function onSuccess({ count }: { count: number }): void {
     onClose();
-    // None are left after a colleague's reassignment, or a first try whose reply was lost.
-    const message =
-      count > 0 ? t('orders.stranded.moved', { count }) : t('orders.stranded.noneLeft');
-    showToast({ tone: count > 0 ? 'live' : 'info', message });
+    showReassigned(t, count);
   }
 
   return (

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, ProgressBar, Row, Tag } from '../../ui';
-import { DueLine } from '../OrderCard';
+import { DueLine, holderText } from '../OrderCard';
 import { ORDER_STATUS_LOOKS, OrderStatusTag, PriorityTag } from '../OrderTags';
 
 interface JobSummaryProps {
@@ -25,9 +25,7 @@ interface JobSummaryProps {
 export function useJobCrew(orders: readonly WorkOrder[]): string {
   const { t } = useTranslation();
   const open = orders.filter(({ status }) => isOpenOrderStatus(status));
-  const names = (open.length > 0 ? open : orders).map(
-    ({ assigneeName }) => assigneeName ?? t('orders.unassigned'),
-  );
+  const names = (open.length > 0 ? open : orders).map((order) => holderText(t, order));
   return [...new Set(names)].join(', ');
 }
 

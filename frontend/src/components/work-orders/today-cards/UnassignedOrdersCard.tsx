@@ -2,30 +2,29 @@ import type { Today, WorkOrder } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOBODY } from '@/src/application/work-orders/order-list-filter';
-import { Button, Row, TaskCard } from '../../ui';
+import { IconButton, TaskCard } from '../../ui';
+import { AssignJobSheet } from '../form/AssignJobSheet';
 import { AssignSheet } from '../form/AssignSheet';
-import { PriorityTag } from '../OrderTags';
 import { OrderDigestRows } from './OrderDigestRows';
 import { showOpenOrders } from './OrderTaskCards';
 
 export function UnassignedOrdersCard({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
   const [assigning, setAssigning] = useState<WorkOrder | null>(null);
+  const close = (): void => setAssigning(null);
   const { unassigned } = today.orders;
   const assignRow = (order: WorkOrder): ReactNode => (
-    <Row spread wrap>
-      <PriorityTag priority={order.priority} />
-      <Button
-        compact
-        kind="tinted"
-        tone="action"
-        icon="user-plus"
-        label={t('orders.assign.action')}
-        accessibilityLabel={t('orders.assign.title', { number: order.number })}
-        onPress={() => setAssigning(order)}
-        testID={`today-assign-${order.number}`}
-      />
-    </Row>
+    <IconButton
+      isActive
+      icon="user-plus"
+      label={
+        order.job
+          ? `${t('orders.assign.action')}: ${order.job.name}`
+          : t('orders.assign.title', { number: order.number })
+      }
+      onPress={() => setAssigning(order)}
+      testID={`today-assign-${order.number}`}
+    />
   );
   return (
     <>
@@ -45,7 +44,11 @@ export function UnassignedOrdersCard({ today }: { today: Today }): ReactNode {
           <OrderDigestRows orders={unassigned.items} actionFor={assignRow} />
         </TaskCard>
       ) : null}
-      {assigning && <AssignSheet order={assigning} onClose={() => setAssigning(null)} />}
+      {assigning?.job ? (
+        <AssignJobSheet job={assigning.job} first={assigning} onClose={close} />
+      ) : (
+        assigning && <AssignSheet order={assigning} onClose={close} />
+      )}
     </>
   );
 }
