@@ -36,6 +36,7 @@ async function digestOf(services: Services, orgId: string, parts: Orders[]): Pro
   const firstOfEach = new Map<string, string>();
   for (const orders of parts) {
     count += await countOf(orders);
+    if (firstOfEach.size >= ORDERS_ON_A_CARD) continue;
     const first = await services.database.read
       .selectFrom(
         orders
