@@ -34,7 +34,7 @@ test("a dispatcher staffs another team's urgent order, follows a vehicle to its 
     return testIds.length;
   };
 
-  await expectPage(page.getByTestId('today-order-1')).toContainText('#1 · Unassigned · South');
+  await expectPage(page.getByTestId('today-order-1')).toContainText('#1 · South');
   expect(await tap('today-assign-1', `assignee-${south.id}`)).toBe(2);
   await expectPage(page.getByTestId('today-urgent')).toContainText('1 urgent order is with a crew');
   await expectPage(page.getByTestId(`today-team-${southId}`)).toContainText('1 open');

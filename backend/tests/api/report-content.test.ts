@@ -90,7 +90,7 @@ test('a work order report goes by the milestones, and shows each order as it sto
     ...period,
   });
   expect(page).toContain('Total 2 Still open 1 Overdue 1 Done 1 Cancelled 0');
-  expect(page).toMatch(/Finished since Open Medium – North .*\(overdue\) 2 Closed within Done/);
+  expect(page).toMatch(/Finished since Open Medium – · North .*\(overdue\) 2 Closed within Done/);
 });
 
 test('a long table is paged under repeated headings, with every row once', async () => {

@@ -112,13 +112,12 @@ export async function summarizeWorkOrders(scope: ReportScope): Promise<ReportBod
     ],
     table: {
       columns: [
-        { title: words.number, width: 8 },
-        { title: words.title, width: 42 },
-        { title: words.status, width: 15 },
-        { title: words.priority, width: 16 },
-        { title: words.assignee, width: 19 },
-        { title: words.team, width: 16 },
-        { title: words.due, width: 17 },
+        { title: words.number, width: 7 },
+        { title: words.title, width: 32 },
+        { title: words.status, width: 14 },
+        { title: words.priority, width: 14 },
+        { title: `${words.assignee} · ${words.team}`, width: 21 },
+        { title: words.due, width: 15 },
       ],
       rowCount: listed.length,
       *rows() {
@@ -129,8 +128,7 @@ export async function summarizeWorkOrders(scope: ReportScope): Promise<ReportBod
             order.title,
             terms.orderStatus[order.status],
             terms.priority[order.priority],
-            order.assigneeName ?? '–',
-            order.teamName,
+            `${order.assigneeName ?? '–'} · ${order.teamName}`,
             isOverdue(order, lastDate) ? `${due} (${words.overdueMark})` : due,
           ];
         }

@@ -38,10 +38,10 @@ export function holderText(t: TFunction, { isStranded, assigneeName }: WorkOrder
 }
 
 /** The number, who has the order, and its team when that is not the user's. */
-function HolderLine({ order }: { order: WorkOrder }): ReactNode {
+function HolderLine({ order, omitsHolder }: { order: WorkOrder; omitsHolder: boolean }): ReactNode {
   const { t } = useTranslation();
   const { teamId } = useAccount().user;
-  const holder = holderText(t, order);
+  const holder = !omitsHolder && holderText(t, order);
   return (
     <AppText
       variant="caption"
@@ -60,10 +60,12 @@ function HolderLine({ order }: { order: WorkOrder }): ReactNode {
 export function OrderHeadline({
   order,
   size = 56,
+  omitsHolder = false,
   children,
 }: {
   order: WorkOrder;
   size?: number;
+  omitsHolder?: boolean;
   children?: ReactNode;
 }): ReactNode {
   const photo = order.defect?.photos[0];
@@ -71,7 +73,7 @@ export function OrderHeadline({
     <Row gap={12} style={styles.headline}>
       {photo ? <Thumbnail photo={photo} size={size} /> : <IconDisc name="tool" size={size} />}
       <Column fill gap={2}>
-        <HolderLine order={order} />
+        <HolderLine order={order} omitsHolder={omitsHolder} />
         <AppText variant="strong" numberOfLines={4}>
           {order.title}
         </AppText>

@@ -14,7 +14,7 @@ import { totalValues } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useRoughPosition } from '@/src/hooks/use-position';
-import { useAccount, useMay } from '@/src/hooks/use-session';
+import { useMay } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { useListedOrders } from '@/src/hooks/work-orders/use-listed-orders';
 import { MOST_ORDERS_AT_ONCE } from '@/src/hooks/work-orders/use-whole-order-list';
@@ -38,7 +38,7 @@ import { OrderCard } from '../OrderCard';
 import { OrderDistance } from '../OrderDistance';
 import { OrderFilterSheet } from './OrderFilterSheet';
 import { OrderListControls } from './OrderListControls';
-import { useActiveOrderFilters } from './use-order-filters';
+import { useActiveOrderFilters, useListedTeamsName } from './use-order-filters';
 
 type ListEntry = OrderGroup | WorkOrder;
 
@@ -62,7 +62,6 @@ const LIST_PROPS = {
 export function WorkOrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { user } = useAccount();
   const mayPlan = useMay('manage_work_order');
   const today = useOrgDate();
   const { filter: linked, setFilter, change, search } = useUrlFilter(orderListFilterSchema);
@@ -73,6 +72,7 @@ export function WorkOrdersScreen(): ReactNode {
   const [isFiltering, setFiltering] = useState(false);
   const { query, items: orders, count, isCutShort, isByDistance } = useListedOrders(filter, today);
   // A search is for the orders themselves.
+  const listedTeams = useListedTeamsName(filter);
   const foldsJobs = q === undefined && !filter.jobId;
   const rows = foldsJobs ? orders && oneOrderPerJob(orders) : orders;
   const active = useActiveOrderFilters(filter);
@@ -147,7 +147,7 @@ export function WorkOrdersScreen(): ReactNode {
           testID: 'orders-run',
         };
   const heading = {
-    eyebrow: user.teamName,
+    eyebrow: listedTeams,
     title: t('common.tabs.work-orders'),
     subtitle: count ? t('orders.total', totalValues(format, count)) : '…',
     trailing: <Button compact kind="tinted" tone="action" {...shortcut} />,

@@ -26,18 +26,26 @@ export function useAssigneeChoices({
   ];
 }
 
+export function useListedTeamsName({ scope, teamId }: OrderListFilter): string | undefined {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const teams = useTeams().data;
+  if (teamId) return teams?.find(({ id }) => id === teamId)?.name;
+  return scope === 'organization' ? t('orders.scope.organization') : user.teamName;
+}
+
 export function useActiveOrderFilters(filter: OrderListFilter): ActiveFilter<OrderListFilter>[] {
   const { t } = useTranslation();
   const format = useFormat();
   const { scope, status, priority, due, dueFrom, dueTo, assigneeId } = filter;
   const assignee = useAssigneeChoices(filter).find(({ value }) => value === assigneeId);
-  const team = useTeams().data?.find(({ id }) => id === filter.teamId);
+  const teamName = useListedTeamsName(filter);
   const range = [dueFrom, dueTo]
     .map((date) => (date ? format.calendarDate(date) : '…'))
     .join(' – ');
   return activeFiltersOf(filter, {
     scope: scope === 'organization' && t('orders.scope.organization'),
-    teamId: filter.teamId && (team?.name ?? t('orders.field.team')),
+    teamId: filter.teamId && (teamName ?? t('orders.field.team')),
     assigneeId: assigneeId && (assignee?.label ?? t('orders.field.assignee')),
     status: status?.map((value) => t(`terms.orderStatus.${value}`)).join(', '),
     priority: priority?.map((value) => t(`terms.priority.${value}`)).join(', '),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOrgDate } from '@/src/hooks/use-org-date';
+import { space } from '@/src/theme';
 import { AppText, Column, Icon, IconDisc, Row, Touchable } from '../../ui';
 import { DueLine, openOrder, OrderHeadline } from '../OrderCard';
 import { PriorityTag } from '../OrderTags';
@@ -54,7 +55,7 @@ export function OrderDigestRows({ orders, actionFor }: OrderDigestRowsProps): Re
       </Row>
     );
     return (
-      <Row key={id}>
+      <Row key={id} style={actionFor && styles.spaced}>
         <Touchable
           onPress={() => (job ? router.push(`/jobs/${job.id}`) : openOrder(id))}
           style={styles.row}
@@ -65,7 +66,11 @@ export function OrderDigestRows({ orders, actionFor }: OrderDigestRowsProps): Re
               {facts}
             </JobHeadline>
           ) : (
-            <OrderHeadline order={order} size={PICTURE_SIZE}>
+            <OrderHeadline
+              order={order}
+              size={PICTURE_SIZE}
+              omitsHolder={!!actionFor && !order.assigneeId}
+            >
               {facts}
             </OrderHeadline>
           )}
@@ -79,5 +84,6 @@ export function OrderDigestRows({ orders, actionFor }: OrderDigestRowsProps): Re
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  facts: { rowGap: 2 },
+  spaced: { paddingVertical: space.xs },
+  facts: { rowGap: 2, marginTop: 2 },
 });
