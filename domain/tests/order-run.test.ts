@@ -84,7 +84,15 @@ test('urgent stops come first, the rest go on from the last of them, and nobody 
     orderAt(10, 0, { status: 'on_hold' }),
     orderAt(0, 0, { defect: null }),
   ];
-  const orders = [near, held, beyond, placeless, urgent, orderAt(5, 0, { status: 'done' })];
+  const orders = [
+    near,
+    held,
+    beyond,
+    placeless,
+    urgent,
+    orderAt(5, 0, { status: 'done' }),
+    orderAt(7, 0, { isStranded: true }),
+  ];
   const { stops, aside } = planRun(orders, START);
   expect(stops.map(({ order, legM }) => [order, Math.round(legM / 100)])).toEqual([
     [urgent, 50],

@@ -67,6 +67,10 @@ test('operations go from the dashboard to a report in Ukrainian, read it and sav
   await expectPage(page.getByTestId('dashboard-severity-5')).toContainText('Критична3');
 
   await page.getByTestId('dashboard-reports').click();
+  await page.getByTestId('report-from').fill('1860-01-01');
+  await expectPage(page.getByTestId('report-generate')).toBeDisabled();
+  await page.getByTestId('report-from').fill('1960-01-01');
+  await expectPage(page.getByTestId('report-generate')).toBeEnabled();
   await page.getByTestId('report-from').fill('2990-01-01');
   await expectPage(page.getByText('Період закінчується раніше, ніж починається')).toBeVisible();
   await expectPage(page.getByTestId('report-generate')).toBeDisabled();

@@ -1,4 +1,7 @@
+import type { WorkOrder } from '@road-inspect/domain';
 import { screen } from '@testing-library/react-native';
+import type { PendingUpload } from '@/src/application/outbox/stored-work';
+import { statusAfter } from '@/src/hooks/work-orders/use-unsent-milestones';
 import { ordersOf } from '../fake/work-orders';
 import { killApp, openApp, tap, type, wait } from '../support/open-app';
 import { colleagueAdds, issue, shown, users } from '../support/order-steps';
@@ -60,4 +63,13 @@ test('a form that is open when its order goes to another team still saves, and i
   expect(screen.getAllByTestId('timeline-entry')[0]).toHaveTextContent(
     /“Done”, not applied.*Patched/,
   );
+});
+
+test('a queued "Start work" does not hide a hold that the phone has since heard of', () => {
+  const queued = (payload: object) => ({ failure: null, payload }) as PendingUpload<'milestone'>;
+  const held = { status: 'on_hold' } as WorkOrder;
+  const start = queued({ basedOnStatus: 'open', status: 'in_progress' });
+  const resume = queued({ basedOnStatus: 'on_hold', status: 'in_progress' });
+  expect(statusAfter(held, [start])).toBe('on_hold');
+  expect(statusAfter(held, [start, resume])).toBe('in_progress');
 });

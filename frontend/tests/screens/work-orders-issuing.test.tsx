@@ -11,9 +11,9 @@ describe('issuing an order', () => {
     issue({ assigneeId: users().inspector.id, dueDate: inDays(-1) });
     const app = await openApp({ as: 'engineer', url: `/defects/${defect.id}` });
 
-    phone.backend.canned.listTeam = {
-      items: [{ ...users().inspector, openOrders: 1, overdueOrders: 1 }],
-    };
+    const [team] = phone.backend.callAs(users().engineer, 'listTeams', {}).items;
+    const members = [{ ...users().inspector, openOrders: 1, overdueOrders: 1 }];
+    phone.backend.canned.listTeams = { items: [{ ...team!, members }] };
     await tap('defect-create-order');
     expect(shown(`assignee-${users().inspector.id}`)).toHaveTextContent(/1 open · 1 overdue/);
     await tap(`assignee-${users().inspector.id}`);
