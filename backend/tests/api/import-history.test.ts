@@ -24,6 +24,7 @@ test('undo takes imports back one at a time, and lists what has been worked on s
   expect(await load('defects', newer)).toEqual(counts(2, 2, 1));
   expect(await load('defects', newer)).toEqual(counts(0, 0, 5));
   const [a, , , d] = await defects();
+  expect((await engineer.call('listDefects', { q: 'a2' })).items).toMatchObject([{ id: a!.id }]);
   for (const { id } of [a!, d!]) await issue({ defectId: id });
   const other = await server.organization('other.test');
   await load('defects', OPEN, { organization: { id: other.id, timeZone: 'UTC' } });

@@ -81,13 +81,8 @@ test('--replace retires what the file has lost and keeps its work, and undo or a
   await load('defects', 'lat,lng\n40.63,22.9495');
   const order = await issue({ defectId: (await defects())[0]!.id });
   const before = await roads();
-  // Each id moves up by one, and the last goes to a new road.
-  const newer = roadFile(
-    [2, stretch(0)],
-    [3, stretch(1)],
-    [4, stretch(2)],
-    [1, stretch(3)],
-  ).replace('"id":1', '"id":5');
+  // Each id moves up by one, so that the lost road's goes to another.
+  const newer = roadFile([2, stretch(0)], [3, stretch(1)], [4, stretch(2)], [5, stretch(3)]);
   const labels: string[] = [];
   const onUnmentioned = (records: { label: string }[]) =>
     labels.push(...records.map(({ label }) => label));

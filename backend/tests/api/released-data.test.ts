@@ -8,6 +8,7 @@ import { openPostgres } from '../../src/adapters/database/postgres';
 import { openSqlite } from '../../src/adapters/database/sqlite';
 import { restore } from '../../src/application/administration/backup';
 import { openServices, SQLITE_FILE_NAME } from '../../src/application/services';
+import { undoAbandonedImports } from '../../src/import/journal';
 import { clientOf } from '../support/client';
 import { RELEASED, releasedInstall, serveReleased } from '../support/released';
 import { scratchFolder } from '../support/scratch';
@@ -165,4 +166,18 @@ test("a defect that 1.0.0 filed from an asset's inspection gains that asset", as
     retiredAt: null,
     defects: [{ id: linked[0]!.id }],
   });
+});
+
+test('an import that was killed under 1.0.0 is taken back after the upgrade', async () => {
+  const { services } = await serveReleased(
+    await releasedInstall(`
+      insert into imports select id, id, 'assets', 'elsewhere', 1, 0, 1 from organizations limit 1;
+      insert into import_batches select id, 0, '["half-done"]' from imports;
+      insert into assets select '${randomUUID()}', org_id, 'half-done', 'sign', '', '{"type":"Point","coordinates":[1,1]}',
+        1, 1, null, null, null, 1 from imports`),
+  );
+  await undoAbandonedImports(services);
+  const assets = await services.database.read.selectFrom('assets').select('externalId').execute();
+  expect(assets).not.toEqual([]);
+  expect(assets).not.toContainEqual({ externalId: 'half-done' });
 });

@@ -1,4 +1,4 @@
-import { batchesOf } from '../../adapters/database/batches';
+import { deleteMany } from '../../adapters/database/change-many';
 import type { Queries } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
 import type { Tables } from '../../adapters/database/tables';
@@ -20,17 +20,6 @@ export async function updateSearchWords(
     const words = new Map(others.map(({ number, searchWords }) => [number, searchWords]));
     return ({ number, searchWords }) => words.get(number) !== searchWords;
   };
-  for (const row of before.filter(differingFrom(after)))
-    for (const batch of batchesOf(entriesOf(row)))
-      await db
-        .deleteFrom('defectWords')
-        .where('orgId', '=', row.orgId)
-        .where(
-          'word',
-          'in',
-          batch.map(({ word }) => word),
-        )
-        .where('number', '=', row.number)
-        .execute();
+  await deleteMany(db, 'defectWords', before.filter(differingFrom(after)).flatMap(entriesOf));
   await insertMany(db, 'defectWords', after.filter(differingFrom(before)).flatMap(entriesOf));
 }

@@ -80,9 +80,9 @@ export async function planDefects(
       const metres = Math.round(distanceM(at, record.at));
       plan.skipped.push({ row, reason: `has the id of an earlier record ${metres} m away` });
     } else if (record.requestHash !== fingerprintOf(content))
-      differing.push({ ...entry, id, isSlow: record.sightingCount > 1 });
+      differing.push({ id, isSlow: record.sightingCount > 1, ...entry });
     else if (record.reference === content.reference) plan.unchanged++;
-    else plan.changed.push({ ...entry, id });
+    else plan.changed.push({ id, ...entry });
   }
   for (const batch of batchesOf(differing, IDS_PER_READ)) {
     const decided = await findDecided(

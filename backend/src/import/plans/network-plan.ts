@@ -117,7 +117,7 @@ export async function planNetwork<Content extends NetworkContent, Row extends Ne
     const columns = Object.entries({ ...kind.revised(row, entry.content), externalId: entry.key });
     if (reason) plan.skipped.push({ row: entry.row, reason });
     else if (columns.every(([name, value]) => row[name as keyof Row] === value)) plan.unchanged++;
-    else plan.changed.push({ ...entry, id: row.id });
+    else plan.changed.push({ id: row.id, ...entry });
   }
 
   const mentioned = new Set(pairs.values());

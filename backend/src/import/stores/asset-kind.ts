@@ -44,7 +44,11 @@ export const assetKind: NetworkKind<AssetContent, AssetRow> = {
 
   // A file of signs says nothing about the lamps that came from another file.
   scopeOf(contents, mentioned) {
-    const types = new Set([...contents, ...mentioned].map(({ type }) => type));
+    const types = new Set(
+      [...contents, ...mentioned.filter(({ editedAt }) => editedAt === null)].map(
+        ({ type }) => type,
+      ),
+    );
     const imports = new Set(mentioned.flatMap(({ importId }) => importId ?? []));
     return (row) =>
       row.externalId !== row.id && (types.has(row.type) || imports.has(row.importId ?? ''));

@@ -102,10 +102,8 @@ export const defectStore: Store<DefectContent> = {
       else if (before.sightingCount === 1) plain.push([before, { ...columns, updatedAt: now }]);
       else former.push(formerOf(before, await reviseDefect(transaction, before, columns, now)));
     }
-    await updateDefects(transaction, run.orgId, plain);
-    return {
-      declined,
-      former: former.concat(plain.map(([before, patch]) => formerOf(before, patch))),
-    };
+    const updated = await updateDefects(transaction, run.orgId, plain);
+    former.push(...plain.map(([before], index) => formerOf(before, updated[index] ?? before)));
+    return { declined, former };
   },
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Queries, Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
 import { isOneOf } from '../../adapters/database/one-of';
-import { updateMany } from '../../adapters/database/update-many';
+import { updateMany } from '../../adapters/database/change-many';
 import { markRevised } from '../../application/network/revisions';
 import { assetKind } from './asset-kind';
 import { labelOf, type NetworkContent, type NetworkKind, type NetworkRow } from './network-kind';
@@ -85,7 +85,7 @@ function networkStore<Content extends NetworkContent, Row extends NetworkRow>(
             externalId: key,
             ...kind.created(content, importId),
           } as Row;
-          return { ...row, ...derive(row) };
+          return Object.assign(row, derive(row));
         });
         const former = await freeKeys(db, orgId, rows);
         await insertMany(db, table, rows);

@@ -35,3 +35,24 @@ export async function updateMany(
   for (const row of rows)
     await db.executeQuery({ ...statement, parameters: bound.map((column) => row[column]) });
 }
+
+/** Deletes the rows that have all the values of one of `rows`, which must name the same columns. */
+export async function deleteMany<Table extends keyof Tables>(
+  db: Queries,
+  table: Table,
+  given: readonly Partial<Tables[Table]>[],
+): Promise<void> {
+  const rows = given as readonly Record<string, unknown>[];
+  const columns = Object.keys(rows[0] ?? {});
+  if (columns.length === 0) return;
+  const deleting = sql`delete from ${sql.table(table)} where (${sql.join(columns.map(sql.ref))})`;
+
+  if (db.introspection instanceof PostgresIntrospector) {
+    const arrays = columns.map((column) => unnested(table, column, rows));
+    await sql`${deleting} in (select ${sql.join(arrays)})`.execute(db);
+    return;
+  }
+  const statement = sql`${deleting} = (${sql.raw(columns.map(() => '?').join())})`.compile(db);
+  for (const row of rows)
+    await db.executeQuery({ ...statement, parameters: columns.map((column) => row[column]) });
+}
