@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { assetRecords } from '@/src/application/assets/asset-records';
 import { useApiMutation, type ApiMutation } from '@/src/hooks/use-api-mutation';
 import { useFormat } from '@/src/hooks/use-format';
+import { useLastingSave } from '@/src/hooks/use-lasting-save';
 import { useMay, useSession } from '@/src/hooks/use-session';
 import { AppText, Button, ErrorNotice, IconButton, Notice, Sheet, TextField } from '../ui';
 
@@ -15,6 +16,7 @@ function useRetirement<Name extends 'retireAsset' | 'restoreAsset'>(name: Name):
 function RetireSheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const retire = useRetirement('retireAsset');
+  const send = useLastingSave(retire, { onSaved: onClose });
   const [note, setNote] = useState('');
   const label = t('assets.retire.action');
   const footer = (
@@ -26,7 +28,7 @@ function RetireSheet({ id, onClose }: { id: string; onClose: () => void }): Reac
         icon="archive"
         label={label}
         status={retire.status}
-        onPress={() => retire.mutate({ id, note }, { onSuccess: onClose })}
+        onPress={() => send({ id, note })}
         testID="asset-retire-save"
       />
     </>

@@ -2,7 +2,7 @@ import type { BacklogDefect, IssueResult } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/src/context/overlays';
-import { useLastingSave } from '@/src/hooks/planning/use-lasting-save';
+import { useLastingSave } from '@/src/hooks/use-lasting-save';
 import { usePlannedOrders, type OrderPlan } from '@/src/hooks/planning/use-planned-orders';
 import { useAccount } from '@/src/hooks/use-session';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';

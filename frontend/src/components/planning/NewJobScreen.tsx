@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { showToast } from '@/src/context/overlays';
 import { useJobBacklog } from '@/src/hooks/planning/use-backlog';
-import { useLastingSave } from '@/src/hooks/planning/use-lasting-save';
+import { useLastingSave } from '@/src/hooks/use-lasting-save';
 import { usePlannedOrders, type OrderPlan } from '@/src/hooks/planning/use-planned-orders';
 import { useForm } from '@/src/hooks/use-form';
 import { useAccount } from '@/src/hooks/use-session';

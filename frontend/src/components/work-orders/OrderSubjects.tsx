@@ -1,5 +1,5 @@
 import { placeOfOrder, type OrderAsset, type OrderJob, type WorkOrder } from '@road-inspect/domain';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,7 +35,7 @@ export function OrderStreetRow({ id, name }: { id: string; name: string }): Reac
       icon="git-commit"
       title={name || t('common.unnamedRoad')}
       hint={t('assets.wholeStreet')}
-      onPress={() => router.push(`/streets/${id}` as Href)}
+      onPress={() => router.push(`/streets/${id}`)}
       testID="order-street"
     />
   );

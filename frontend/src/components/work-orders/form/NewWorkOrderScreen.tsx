@@ -5,7 +5,6 @@ import {
   proposeOrder,
   TERMS,
 } from '@road-inspect/domain';
-import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +13,10 @@ import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useDefect } from '@/src/hooks/defects/use-defect';
 import { useInspections } from '@/src/hooks/inspections/use-inspections';
+import { useStreet } from '@/src/hooks/streets/use-street';
 import { useFormat } from '@/src/hooks/use-format';
 import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useRecordList } from '@/src/hooks/use-records';
-import { useApi } from '@/src/hooks/use-session';
 import { streetText } from '@/src/i18n/place-text';
 import { Button, Card, Notice, WaitingPage } from '../../ui';
 import { openOrder } from '../OrderCard';
@@ -95,13 +94,9 @@ function ForAsset({ id }: { id: string }): ReactNode {
 function ForStreet({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const today = useOrgDate();
-  const api = useApi();
-  const query = useQuery({
-    queryKey: ['order-street', id],
-    queryFn: ({ signal }) => api.getStreet({ id }, { signal }),
-  });
-  if (!query.data) return <WaitingPage query={query} />;
-  const subject = streetText(t, query.data);
+  const { street, query } = useStreet(id);
+  if (!street) return <WaitingPage query={query} />;
+  const subject = streetText(t, street);
   return (
     <NewOrderForm
       subject={{ streetId: id }}

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stepsFor } from '@/src/application/jobs/job-step-form';
 import { useForm } from '@/src/hooks/use-form';
+import { useLastingSave } from '@/src/hooks/use-lasting-save';
 import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useAccount } from '@/src/hooks/use-session';
 import { useRequestId } from '@/src/hooks/use-stable';
@@ -31,17 +32,17 @@ export function JobEditSheet({ jobId, orders, onDone, onClose }: JobChangeProps)
   const { teamId, assigneeId } = orders[0] ?? { teamId: user.teamId, assigneeId: null };
   const isShared = orders.every((order) => order.assigneeId === assigneeId);
 
+  const send = useLastingSave(edit, {
+    onSaved: (reply) => onDone(reply.orders.length),
+  });
   const save = (): void =>
-    edit.mutate(
-      {
-        id: jobId,
-        orderIds: orders.map(({ id }) => id),
-        ...assignment,
-        ...(dueDate && { dueDate }),
-        note,
-      },
-      { onSuccess: (reply) => onDone(reply.orders.length) },
-    );
+    send({
+      id: jobId,
+      orderIds: orders.map(({ id }) => id),
+      ...assignment,
+      ...(dueDate && { dueDate }),
+      note,
+    });
   const footer = (
     <>
       <ErrorNotice error={edit.error} />
@@ -106,16 +107,11 @@ export function JobReasonSheet({
   const milestones = useMemo(() => (requestId ? stepsFor(orders, newId) : []), [orders, requestId]);
   const label = t(`jobs.action.${status}`);
 
-  const submit = (): void =>
-    form.submit(({ note }) =>
-      change.mutate(
-        { jobId, status, note, milestones },
-        {
-          onSuccess: (reply) =>
-            onDone(reply.milestones.filter((step) => step.status !== step.previousStatus).length),
-        },
-      ),
-    );
+  const send = useLastingSave(change, {
+    onSaved: (reply) =>
+      onDone(reply.milestones.filter((step) => step.status !== step.previousStatus).length),
+  });
+  const submit = (): void => form.submit(({ note }) => send({ jobId, status, note, milestones }));
   const footer = (
     <>
       <ErrorNotice error={change.error} />

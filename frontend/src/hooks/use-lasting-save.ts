@@ -2,12 +2,18 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { showToast } from '@/src/context/overlays';
-import { useErrorText } from '../use-error-text';
+import { useErrorText } from './use-error-text';
+
+interface Outcomes<Reply> {
+  onSaved: (reply: Reply) => void;
+  /** In place of `onSaved`, once the user has left. */
+  onSavedElsewhere?: (reply: Reply) => void;
+}
 
 /** Sends a slow change whose outcome is told even if the user has left its screen by then. */
 export function useLastingSave<Reply, Input>(
   mutation: UseMutationResult<Reply, Error, Input>,
-  { onSaved, onSavedElsewhere }: Record<'onSaved' | 'onSavedElsewhere', (reply: Reply) => void>,
+  { onSaved, onSavedElsewhere = onSaved }: Outcomes<Reply>,
 ): (input: Input) => void {
   const errorText = useErrorText();
   const isFocused = useIsFocused();
