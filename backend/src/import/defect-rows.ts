@@ -114,7 +114,7 @@ export function readDefectRows(
     identity: (row, { reportedAt, type }) => [row.at, reportedAt, columns.type ? type : null],
     // Release 1.0.0 knew columns only by their names.
     formerIdentity:
-      reading.finder.inferred.size > 0
+      reading.finder.inferred.has('reported') || reading.finder.inferred.has('type')
         ? (row, { reportedAt, type }) => [
             row.at,
             isNamed('reported') ? reportedAt : null,
@@ -124,6 +124,17 @@ export function readDefectRows(
     mayShareId: false,
   });
 
+  const spans = entries.flatMap(({ content: { reportedAt, closedAt } }) =>
+    reportedAt === null || closedAt === null ? [] : closedAt - reportedAt,
+  );
+  // A GIS's "created" is often the day that old records were loaded into it.
+  if (
+    options.map?.reported === undefined &&
+    spans.filter((span) => span < -DAY_MS).length > spans.length / 2
+  )
+    throw refusal(
+      `Most reports close before their date in the column ${quoted(columns.reported?.name ?? '')}. Name the column of report dates with --map reported=COLUMN, among ${reading.finder.list()}.`,
+    );
   const knowsClosed = entries.some(({ content }) => content.isClosed);
   const isDoubtful =
     !knowsClosed || (!columns.closed && lacking.state > entries.length * MOST_UNKNOWN_STATES);

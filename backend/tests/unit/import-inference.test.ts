@@ -82,6 +82,16 @@ describe('a column with one reading is used, whatever its name', () => {
       ['state,closed', 'New York,2024-06-23', 'New York,'],
       CLOSED_THEN_OPEN,
     ],
+    [
+      'a reference by its name and its values',
+      ['house_no,DefNum', '1,DB1', '2,DB2'],
+      [{ reference: 'DB1' }, {}],
+    ],
+    [
+      'nothing in a row that looks like a header',
+      ['A,B,C,D', 'Ref,Note,Type,40.6401'],
+      [{ type: 'other' }],
+    ],
     ['a reference', ['Ref', 'R1'], [{ reference: 'R1' }]],
     [
       'nothing, in postcodes, counts and addresses',
@@ -184,6 +194,19 @@ describe('any other doubt stops the import, and the flag that is named settles i
       /--map reported="intake_date"/,
       { map: { reported: '' } },
       [{}],
+    ],
+    [['A', '45429'], /--map reported="A"/, { map: { reported: 'A' } }, [{ reportedAt: MAY }]],
+    [
+      ['A', '2024-06-23', ''],
+      /--map reported="A"/,
+      { map: { reported: '', closed: 'A' } },
+      CLOSED_THEN_OPEN,
+    ],
+    [
+      ['created,A,closed', '2025-01-01,2024-05-17,2024-06-23'],
+      /close before.*"created"/,
+      { map: { reported: 'A' } },
+      [DATED[0]!],
     ],
     [['priority', '1'], /--map severity="priority"/, { severity: 2 }, [{ severity: 2 }]],
   ])('%j', async (rows, message, flags, expected) => {

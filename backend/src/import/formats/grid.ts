@@ -4,6 +4,7 @@ import { packCells, type SourceRow, type SourceTable } from './source-table';
 // What a CSV file and a worksheet share: a header under some title rows, and perhaps a line of totals.
 
 export const ROWS_SEARCHED_FOR_HEADER = 30;
+const COORDINATE = /\d\.\d{2,}\D+\d+\.\d{2}|^-?\d+[.,]\d{4,}$/;
 const TOTAL = /^\s*(grand total|total[es]?|sum|σύνολο|всього|разом):?\s*$/i;
 
 export interface Header {
@@ -22,7 +23,8 @@ export function findHeader(earlyRows: string[][], mapped: string[]): Header {
   earlyRows.forEach((cells, index) => {
     const width = cells.filter(isFilled).length;
     const knownColumns = countKnownColumns(cells, mapped);
-    const score = width < 2 && index > 0 ? 0 : knownColumns * 1000 + width;
+    const isUnlikely = index > 0 && (width < 2 || cells.some((cell) => COORDINATE.test(cell)));
+    const score = isUnlikely ? 0 : knownColumns * 1000 + width;
     if (score > best.score) best = { index, knownColumns, score };
   });
   return best;

@@ -11,11 +11,15 @@ const LATEST_DATE = Date.UTC(2060, 0);
 // prettier-ignore
 const ROLES = {
   other: /modif|updat|edit|chang|\bdue|target|sched|expect|\best(\b|im)|plan|deadline|\bsla\b|export|load|\blast|next|expir|actualiz|aggiorn|scadenz|previst|оновл|термін|ενημερ|προθεσμ/,
-  closed: /clos|finish|complet|compl?\b|resol|repair|fix|fill|patch|done|\bend|cierre|cerr|repara|\bfin(e|al\w*)?\b|atend|chius|ripar|risol|закри|викон|усун|κλεισ|ολοκληρ|αποκατ|επισκευ/,
+  closed: /clos|finish|complet|compl?\b|resol|repair|fix|fill|patch|done|\bend|endd[at]|cierre|cerr|repara|\bfin(e|al\w*)?\b|atend|chius|ripar|risol|закри|викон|усун|κλεισ|ολοκληρ|αποκατ|επισκευ/,
   reported: /creat|enter|entry|open|receiv|report|request|submit|logg|rais|init|\badd|found|regist|record|discover|alta|inicio|ingres|recep|solicit|apert|ricev|segnal|створ|реєстр|надход|καταχωρ|υποβολ|αναφορ|δημιουργ/,
 };
 const DATE_WORD = /date|time|\b(ts|dt|day|when)\b|fecha|data|дата|ημ/;
 const YEAR_AND_MORE = /(19|20)\d\d.{4}|.{4}(19|20)\d\d|\d\d?[-/.]\w+[-/.]\d\d/;
+/** A spreadsheet's serial, or epoch seconds, of this century. */
+const NUMERIC_DATE = /^((3[7-9]|4\d)\d{3}([.,]\d+)?|1\d{9})$/;
+const NUMBER_NAME = /zip|post|code|id\b|\b(no|nr|cp|cap|plz|x|y)\b|num|case|ref|key|cost/;
+const LEAST_FILLED = 0.8;
 const ROLE_NAMES = Object.keys(ROLES) as (keyof typeof ROLES)[];
 const READERS = [new DateReader('dmy', 'UTC'), new DateReader('mdy', 'UTC')];
 
@@ -50,23 +54,35 @@ function dateColumns({ finder }: Reading, unused: Column[]): Column[] {
   });
 }
 
+/** Dates that cannot be read, or numbers that could be dates. */
+function mayHoldDates({ finder }: Reading, column: Column): boolean {
+  const name = foldedName(column);
+  const pattern = DATE_WORD.test(name)
+    ? YEAR_AND_MORE
+    : NUMBER_NAME.test(name)
+      ? undefined
+      : NUMERIC_DATE;
+  return finder.shareOf(column, (text) => pattern?.test(text)) >= LEAST_SHARE;
+}
+
 export function inferReported(reading: Reading): Column | undefined {
+  const { rows } = reading.table;
+  // Every report has a date of its own. One that many lack is more likely that of the repair.
+  const isFilled = (column: Column): boolean =>
+    rows.filter((row) => !isBlank(column.read(row))).length >= rows.length * LEAST_FILLED;
   return reading.finder.infer('reported', (unused) => {
     const what = 'the date of each report';
     const dates = dateColumns(reading, unused);
     const withRole = (role?: string): Column[] => dates.filter((date) => roleOf(date) === role);
-    const found =
-      soleReading(reading, 'reported', withRole('reported'), what) ??
-      soleReading(reading, 'reported', withRole(undefined), what);
-    // With none, every report would be dated today. So any other date is worth a question, even one that cannot be read.
+    const named = soleReading(reading, 'reported', withRole('reported'), what);
+    const found = named ?? soleReading(reading, 'reported', withRole(undefined), what);
+    if (found && (named || isFilled(found))) return found;
+    // With none, every report would be dated today, so any other date is worth a question.
     const doubtful = unused.filter((column) =>
-      dates.includes(column)
-        ? roleOf(column) === 'other'
-        : DATE_WORD.test(foldedName(column)) &&
-          reading.finder.shareOf(column, (text) => YEAR_AND_MORE.test(text)) >= LEAST_SHARE,
+      dates.includes(column) ? roleOf(column) !== 'closed' : mayHoldDates(reading, column),
     );
-    if (!found && doubtful.length > 0) throw question('reported', doubtful, what);
-    return found;
+    if (doubtful.length > 0) throw question('reported', doubtful, what);
+    return undefined;
   });
 }
 

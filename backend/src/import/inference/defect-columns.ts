@@ -1,5 +1,5 @@
 import { COLUMN_NAMES, type Field } from '../column-names';
-import type { Column } from '../columns';
+import { spacedName, wordsOf, type Column } from '../columns';
 import { isBlank, type SourceRow } from '../formats/source-table';
 import type { Reading } from '../reading';
 import { parseNumber } from '../values/coordinates';
@@ -13,6 +13,8 @@ const LEAST_SHARE_OF_TYPES = 0.25;
 /** "State" is as often a part of the address, so only its values can tell. */
 const ADDRESS_PART = /^state$/i;
 const STATUS_NAME = /status|estado|\bstato|статус|^стан$|κατάσταση/i;
+const ID_NAME = /\b(id|no|nr|num|number|ref|key|folio)$/;
+const ANOTHERS_ID = /street|road|house|segment|asset|user|phone|ward|district|vehicle/;
 const RANKING = /sever|priorit|prioridad|urgen|rating|grade|grav|пріоритет|προτεραι/i;
 
 export type DefectColumns = Record<
@@ -31,6 +33,17 @@ function inferType(reading: Reading, note: Column | undefined): Column | undefin
       (note && shareIn(note) >= LEAST_SHARE_OF_TYPES ? note : undefined)
     );
   });
+}
+
+/** Only shown, and never used to find a record again, so the first likely column will do. */
+function inferReference({ finder }: Reading): Column | undefined {
+  return finder.infer('ref', (unused) =>
+    unused.find((column) => {
+      const [name, values] = [wordsOf(spacedName(column)).join(' '), finder.sample(column)];
+      const isUnique = values.length > 1 && new Set(values).size === values.length;
+      return isUnique && ID_NAME.test(name) && !ANOTHERS_ID.test(name);
+    }),
+  );
 }
 
 function inferSeverity(reading: Reading): Column | undefined {
@@ -97,6 +110,7 @@ export function findDefectColumns(reading: Reading, stateOf: StateReader): Defec
   const hasEmptyClosed = finder
     .named(COLUMN_NAMES.closed)
     .some((column) => finder.sample(column).length === 0);
+  if (!id) columns.ref ??= inferReference(reading);
   if (hasEmptyClosed) return columns;
   columns.closed ??= inferClosed(reading, isClosed);
   if (!status && !columns.closed) askAboutFlags(reading);

@@ -22,6 +22,7 @@ dayjs.extend(timezone);
 const TIME =
   /(?:[t\s,]\s*)(\d{1,2}):(\d{2})(?::(\d{2})(?:[.,](\d+))?)?\s*(?:([apπμ])\.?\s?[mμ]\.?)?\s*(z|utc|gmt)?(?:([+-])(\d{2}):?(\d{2})?)?$/;
 const PACKED_TIME = /^(\d{8})t?(\d\d)(\d\d)(\d\d)(?!\d)/;
+const YEAR_AFTER_TIME = / (\d\d:\d\d:\d\d(?: utc| gmt)?) (\d{4})$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d{2})(\d{2}))$/;
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})(?!\d)/;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -108,7 +109,10 @@ export class DateReader {
     if (/^\d{5}([.,]\d+)?$/.test(cell))
       return this.readSpreadsheetSerial(Number(cell.replace(',', '.')));
 
-    const text = cell.toLowerCase().replace(PACKED_TIME, '$1 $2:$3:$4');
+    const text = cell
+      .toLowerCase()
+      .replace(PACKED_TIME, '$1 $2:$3:$4')
+      .replace(YEAR_AFTER_TIME, ' $2 $1');
     const time = TIME.exec(text);
     const date = this.dateOf(time ? text.slice(0, time.index) : text);
     if (!date || !time) return date ? this.local(date, 0) : undefined;
