@@ -8,7 +8,7 @@ export const mapHandlers: Handlers<typeof mapEndpoints> = {
   getMapStart: ({ database }, { orgId }, query) => readMapStart(database.read, orgId, query),
   getDefectTile: ({ database }, { orgId }, { z, x, y, ...filter }) =>
     readDefectTile(database.read, orgId, { z, x, y }, filter),
-  getRoadTile: (services, { orgId }, { condition = false, ...tile }) =>
-    readRoadTile(services, orgId, tile, condition),
+  getRoadTile: (services, { orgId }, { condition, coverage, ...tile }) =>
+    readRoadTile(services, orgId, tile, { condition, coverage }),
   getAssetTile: (services, { orgId }, tile) => readAssetTile(services, orgId, tile),
 };

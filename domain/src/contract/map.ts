@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SURVEY_AGES } from '../rules/surveys';
 import { defectFilterSchema, defectSchema, severitySchema } from './defect';
 import type { EndpointTable } from './endpoint';
 import { idSchema, latSchema, lngSchema } from './fields';
@@ -78,6 +79,7 @@ const roadTileSchema = z.object({
       name: z.string(),
       roadClass: roadClassSchema,
       condition: roadConditionSchema.optional(),
+      surveyAge: z.enum(SURVEY_AGES).optional(),
       /** For each line, its number of points, then their longitudes and latitudes as steps from the last. */
       path: z.array(z.number()),
     }),
@@ -130,7 +132,7 @@ export const mapEndpoints = {
     summary: "A tile's roads, with less detail at low zoom",
     access: 'view',
     params: tileSchema('roads'),
-    query: z.object({ condition: z.boolean().optional() }),
+    query: z.object({ condition: z.boolean().optional(), coverage: z.boolean().optional() }),
     response: roadTileSchema,
   },
   getAssetTile: {

@@ -3,6 +3,7 @@ import { ROAD_CLASSES, type RoadClass } from '../contract/network';
 import type { Bounds } from '../geo/distance';
 import type { Position } from '../geo/geometry';
 import { tileBounds, type Tile } from '../geo/tiles';
+import { SURVEY_AGES, type SurveyAge } from '../rules/surveys';
 import { TILE_POINTS } from './camera';
 
 export interface TileableRoad {
@@ -14,6 +15,7 @@ export interface TileableRoad {
   lines: number[][];
   streetId: string | null;
   condition?: RoadCondition;
+  surveyAge?: SurveyAge;
 }
 
 const NAMED_FROM_ZOOM: Record<RoadClass, number> = {
@@ -99,17 +101,20 @@ export function cutRoadTile(roads: readonly TileableRoad[], tile: Tile): RoadTil
   const cut = { bounds: tileBounds(tile), scale, step: isDetailed ? 1 : 6 };
   const drawn = new Map<string | number, RoadTile['roads'][number]>();
   for (const road of roads) {
-    const { roadClass, condition } = road;
+    const { roadClass, condition, surveyAge } = road;
     const name = tile.z >= NAMED_FROM_ZOOM[roadClass] ? road.name : '';
     // In an overview a road is too thin to tap, so roads that look alike travel as one.
     const id = isDetailed ? road.id : null;
     const look =
-      ROAD_CLASSES.indexOf(roadClass) * 8 + (condition ? ROAD_CONDITIONS.indexOf(condition) : 0);
+      ROAD_CLASSES.indexOf(roadClass) * 64 +
+      (condition ? ROAD_CONDITIONS.indexOf(condition) * 8 : 0) +
+      (surveyAge ? SURVEY_AGES.indexOf(surveyAge) : 0);
     // Most have no name at this zoom, and a number is far quicker to look up than a new text.
     const key = id || name ? `${look} ${id ?? name}` : look;
     const streetId = (isDetailed && road.streetId) || undefined;
     let alike = drawn.get(key);
-    if (!alike) drawn.set(key, (alike = { id, streetId, name, roadClass, condition, path: [] }));
+    if (!alike)
+      drawn.set(key, (alike = { id, streetId, name, roadClass, condition, surveyAge, path: [] }));
     for (const line of road.lines) appendLine(alike.path, line, cut);
   }
   return { scale, roads: [...drawn.values()].filter(({ path }) => path.length > 0) };

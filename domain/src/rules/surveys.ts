@@ -1,8 +1,11 @@
 import type { Intervals } from '../contract/accounts';
 import type { RoadClass } from '../contract/network';
-import { DAY_MS } from '../time';
+import { DAY_MS, SECOND_MS } from '../time';
 
-/** Monthly on main roads and yearly on the least, as is usual for safety inspections. */
+/** Lets a tracker report once a minute. Nothing is known of the way across a longer silence. */
+export const LONGEST_FIX_GAP_MS = 75 * SECOND_MS;
+
+/** The busier the class of road, the sooner it is due again. */
 export const DEFAULT_SURVEY_DAYS: Record<RoadClass, number> = {
   motorway: 7,
   primary: 30,

@@ -5,6 +5,7 @@ import auth from './locales/auth.json';
 import capture from './locales/capture.json';
 import common from './locales/common.json';
 import crew from './locales/crew.json';
+import coverage from './locales/coverage.json';
 import dashboard from './locales/dashboard.json';
 import defects from './locales/defects.json';
 import devices from './locales/devices.json';
@@ -17,6 +18,7 @@ import more from './locales/more.json';
 import offline from './locales/offline.json';
 import orders from './locales/orders.json';
 import outbox from './locales/outbox.json';
+import patrol from './locales/patrol.json';
 import planning from './locales/planning.json';
 import reports from './locales/reports.json';
 import review from './locales/review.json';
@@ -32,6 +34,7 @@ const FEATURES = {
   capture,
   common,
   crew,
+  coverage,
   dashboard,
   defects,
   devices,
@@ -44,6 +47,7 @@ const FEATURES = {
   offline,
   orders,
   outbox,
+  patrol,
   planning,
   reports,
   review,

@@ -5,6 +5,7 @@ import {
   SURVEY_VALID_MS,
   tileBounds,
   type AssetTile,
+  type ParsedInputOf,
   type RoadCondition,
   type RoadTile,
   type Tile,
@@ -15,6 +16,7 @@ import { isOneOf } from '../../adapters/database/one-of';
 import { readAmounts } from '../../adapters/database/read-amounts';
 import { loadAssetIndex } from '../assets/asset-index';
 import { loadAssets } from '../assets/asset-records';
+import { withSurveyAges } from '../coverage/survey-ages';
 import { loadRoadIndex, type IndexedRoad } from '../network/road-index';
 import type { Services } from '../services';
 import { loadStreetIndex } from '../streets/street-index';
@@ -78,13 +80,14 @@ export async function readRoadTile(
   services: Services,
   orgId: string,
   tile: Tile,
-  withCondition: boolean,
+  { condition, coverage }: Pick<ParsedInputOf<'getRoadTile'>, 'condition' | 'coverage'>,
 ): Promise<RoadTile> {
   const index = await loadRoadIndex(services.database.read, orgId);
   const roads = roadsWorthDrawing(index.within(tileBounds(tile)), tile);
   const isUnclassified = index.items.every(({ roadClass }) => roadClass === 'local');
   const isMostOfNetwork = roads.length > index.items.length / 3;
-  const drawn = withCondition ? await rateRoads(services, orgId, roads, isMostOfNetwork) : roads;
+  const rated = condition ? await rateRoads(services, orgId, roads, isMostOfNetwork) : roads;
+  const drawn = coverage ? await withSurveyAges(services, orgId, rated, isMostOfNetwork) : rated;
   return { ...cutRoadTile(drawn, tile), isUnclassified };
 }
 

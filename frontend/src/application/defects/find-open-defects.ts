@@ -20,7 +20,9 @@ import { defectRecords } from './defect-records';
 
 /** A whole record, or a map pin, which has no photo or date. */
 export type KnownDefect = Pick<Defect, 'id' | 'type' | 'status' | 'lat' | 'lng' | 'version'> &
-  Partial<Pick<Defect, 'photos' | 'lastSeenAt' | 'withdrawn' | 'number' | 'severity'>>;
+  Partial<
+    Pick<Defect, 'photos' | 'lastSeenAt' | 'withdrawn' | 'number' | 'severity' | 'openWorkOrderId'>
+  > & { hasOpenOrder?: boolean };
 
 export interface LikelyDuplicate {
   id: string;
@@ -39,9 +41,13 @@ export function roughly({ lat, lng }: LatLng): LatLng {
 }
 
 /** The defects around a point that the phone holds: as records from any screen, and as the map's pins. */
-async function defectsOnPhone(session: Session, centre: LatLng): Promise<KnownDefect[]> {
+async function defectsOnPhone(
+  session: Session,
+  centre: LatLng,
+  radiusM: number,
+): Promise<KnownDefect[]> {
   const tiles = mapTilesOf(session).defects({});
-  const around = tilesCovering(boundsAround(centre, SEARCH_RADIUS_M), TILE_ZOOMS.defects.max);
+  const around = tilesCovering(boundsAround(centre, radiusM), TILE_ZOOMS.defects.max);
   const pins = (await Promise.all(around.map((tile) => tiles.readStoredTile(tile)))).flatMap(
     (tile) => tile?.pins ?? [],
   );
@@ -50,20 +56,24 @@ async function defectsOnPhone(session: Session, centre: LatLng): Promise<KnownDe
     const record = known.get(pin.id);
     known.set(pin.id, { ...record, ...newerOf<KnownDefect>(record, pin) });
   }
-  return [...known.values()].filter((defect) => distanceM(centre, defect) <= SEARCH_RADIUS_M);
+  return [...known.values()].filter((defect) => distanceM(centre, defect) <= radiusM);
 }
 
-/** What a new report at about this point is checked against. */
-export function defectsAround(session: Session, centre: LatLng): Lookup<KnownDefect[]> {
+/** The open defects around a point. By default, those that a new report there is checked against. */
+export function defectsAround(
+  session: Session,
+  centre: LatLng,
+  radiusM = SEARCH_RADIUS_M,
+): Lookup<KnownDefect[]> {
   const query: DefectQuery = {
     ...centre,
-    radiusM: SEARCH_RADIUS_M,
+    radiusM,
     status: [...OPEN_DEFECT_STATUSES],
     sort: 'distance',
   };
   return {
     fromServer: () => defectRecords(session).fetchFirstPage(query),
-    fromPhone: () => defectsOnPhone(session, centre),
+    fromPhone: () => defectsOnPhone(session, centre, radiusM),
   };
 }
 

@@ -13,12 +13,8 @@ function wantView<Content>(cache: TileCache<Content>, camera: Camera, size: View
 }
 
 function wantRoads(session: Session, camera: Camera, size: ViewSize): void {
-  const { roads, condition } = mapTilesOf(session);
-  wantView(
-    mapSettingsOf(session).getState().view === 'condition' ? condition : roads,
-    camera,
-    size,
-  );
+  const { view } = mapSettingsOf(session).getState();
+  wantView(mapTilesOf(session)[view === 'defects' ? 'roads' : view], camera, size);
 }
 
 /** The camera that fits the network, or null when there is none. Its defects come with it. */

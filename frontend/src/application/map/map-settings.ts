@@ -9,7 +9,7 @@ const STORE_EVERY_MS = 400;
 export const MAP_MODES = ['defects', 'fleet'] as const;
 
 /** What the Defects layer is about: the defects themselves, or one way of colouring the roads. */
-export const MAP_VIEWS = ['defects', 'condition'] as const;
+export const MAP_VIEWS = ['defects', 'condition', 'coverage'] as const;
 export type MapViewName = (typeof MAP_VIEWS)[number];
 
 const fieldsSchema = z.object({

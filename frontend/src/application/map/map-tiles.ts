@@ -30,6 +30,7 @@ const MAX_FILTERS_IN_MEMORY = 3;
 export class MapTiles {
   readonly roads: TileCache<RoadTile>;
   readonly condition: TileCache<RoadTile>;
+  readonly coverage: TileCache<RoadTile>;
   readonly assets: TileCache<AssetTile>;
   private readonly byFilter = new LRUCache<
     string,
@@ -48,7 +49,8 @@ export class MapTiles {
     private readonly knownDefects: () => Iterable<Defect> = () => [],
   ) {
     this.roads = new TileCache(roadTiles(api), store, now);
-    this.condition = new TileCache(roadTiles(api, true), store, now);
+    this.condition = new TileCache(roadTiles(api, 'condition'), store, now);
+    this.coverage = new TileCache(roadTiles(api, 'coverage'), store, now);
     this.assets = new TileCache(assetTiles(api), store, now);
   }
 
@@ -134,6 +136,7 @@ export class MapTiles {
       ...[...this.byFilter.values()].map(({ cache }) => cache),
       this.roads,
       this.condition,
+      this.coverage,
       this.assets,
     ];
   }

@@ -23,7 +23,7 @@ const ROAD_NAMES_FROM_ZOOM = 11;
 const UNCLASSIFIED_RANK = ROAD_CLASSES.indexOf('secondary');
 
 const roadFeatures = memoize((content: RoadTile) =>
-  content.roads.map(({ id, streetId, name, roadClass, condition, path }): Feature => ({
+  content.roads.map(({ id, streetId, name, roadClass, condition, surveyAge, path }): Feature => ({
     type: 'Feature',
     geometry: {
       type: 'MultiLineString',
@@ -36,6 +36,7 @@ const roadFeatures = memoize((content: RoadTile) =>
       name,
       rank: content.isUnclassified ? UNCLASSIFIED_RANK : ROAD_CLASSES.indexOf(roadClass),
       condition,
+      surveyAge,
     },
   })),
 );

@@ -58,14 +58,15 @@ async function streetsOnPhone(
   q: string,
   near: LatLng | null,
 ): Promise<FoundStreet[]> {
-  const { roads, condition } = mapTilesOf(session);
+  const { roads, condition, coverage } = mapTilesOf(session);
   const { matches, compare } = networkSearchRules({ q, ...near });
   const saved = (await savedStreets(session)).filter(
     (street) => street.name !== '' && matches(street),
   );
   const names = new Set(saved.map(({ name }) => foldForSearch(name)));
-  const drawn = streetsInTiles([...roads.inMemory(), ...condition.inMemory()], (name) =>
-    matches({ name, lat: 0, lng: 0 }),
+  const drawn = streetsInTiles(
+    [roads, condition, coverage].flatMap((tiles) => [...tiles.inMemory()]),
+    (name) => matches({ name, lat: 0, lng: 0 }),
   )
     .sort(compare)
     .filter(({ name }) => !names.has(foldForSearch(name)) && names.add(foldForSearch(name)));

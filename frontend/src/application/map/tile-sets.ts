@@ -12,13 +12,12 @@ import type { TileSet } from './tile-cache';
 
 export type TileApi = Pick<Api, 'getRoadTile' | 'getAssetTile' | 'getDefectTile' | 'getMapStart'>;
 
-export function roadTiles(api: TileApi, withCondition = false): TileSet<RoadTile> {
-  if (!withCondition)
-    return { kind: 'roads', name: 'roads', fetch: (tile) => api.getRoadTile(tile) };
+export function roadTiles(api: TileApi, view?: 'condition' | 'coverage'): TileSet<RoadTile> {
+  if (!view) return { kind: 'roads', name: 'roads', fetch: (tile) => api.getRoadTile(tile) };
   return {
     kind: 'roads',
-    name: 'condition',
-    fetch: (tile) => api.getRoadTile({ ...tile, condition: true }),
+    name: view,
+    fetch: (tile) => api.getRoadTile({ ...tile, [view]: true }),
     fallback: { name: 'roads', adapt: (content) => content },
   };
 }

@@ -7,6 +7,7 @@ import {
   newInspectionSchema,
   newJobMilestoneSchema,
   newMilestoneSchema,
+  newPatrolSchema,
   type InputOf,
   type OutputOf,
 } from '@road-inspect/domain';
@@ -26,6 +27,7 @@ interface UploadEndpoints {
   inspection: 'createInspection';
   milestone: 'addMilestone';
   job_milestone: 'addJobMilestone';
+  patrol: 'createPatrol';
   asset: 'createAsset';
   asset_correction: 'correctAsset';
 }
@@ -75,6 +77,13 @@ export const UPLOAD_KINDS: { [Kind in UploadKind]: KindRules<Kind> } = {
     send: (api, payload, photoKeys) => api.addDefectUpdate({ ...payload, photoKeys }),
     onSent: (session, defect) => defectRecords(session).accept([defect]),
     changes: ({ defectId }) => [defectId],
+  },
+  patrol: {
+    schema: newPatrolSchema,
+    minPhotos: 0,
+    send: (api, payload) => api.createPatrol(payload),
+    // The server tells every phone to fetch again once it has matched the track.
+    onSent: () => undefined,
   },
   inspection: {
     schema: z.object(newInspectionSchema.shape).omit({ photoKeys: true }),

@@ -75,7 +75,7 @@ export class AreaDownload {
     this.contents.name = roads.find(({ name }) => name !== '')?.name ?? '';
     await this.fetchFindings([0, 0.1]);
     await this.saveTiles(roadTiles(api), [0.1, 0.125]);
-    await this.saveTiles(roadTiles(api, true), [0.125, 0.15]);
+    await this.saveTiles(roadTiles(api, 'condition'), [0.125, 0.15]);
     await this.saveTiles(defectTiles(api), [0.15, 0.2]);
     const assets = (await this.saveTiles(assetTiles(api), [0.2, 0.3])).flatMap(
       (tile) => tile.assets,

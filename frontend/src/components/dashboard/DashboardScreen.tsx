@@ -5,6 +5,7 @@ import { useDashboard } from '@/src/hooks/dashboard/use-dashboard';
 import { useFormat } from '@/src/hooks/use-format';
 import { space } from '@/src/theme';
 import { SimulatedTag } from '../accounts/SimulatedTag';
+import { CoverageFigures } from '../coverage/CoverageCards';
 import { Button, Column, DataAge, Page, QueryFallback } from '../ui';
 import { DeviceFigures, FleetFigures, OrderFigures } from './DashboardCards';
 import { SeverityBars } from './SeverityBars';
@@ -40,6 +41,7 @@ export function DashboardScreen(): ReactNode {
           <DataAge query={query} />
           <SeverityBars {...counts.openDefects} />
           <OrderFigures {...counts.workOrders} />
+          <CoverageFigures coverage={counts.coverage} />
           <FleetFigures vehicles={counts.vehicles} />
           <DeviceFigures {...counts.devices} />
         </Column>

@@ -7,44 +7,25 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Column, Row, Section, SeverityBadge } from '@/src/components/ui';
-import { SEVERITY_INK, severityColour, space, themedStyles, useTheme } from '@/src/theme';
+import { AppText, Row, Section, SeverityBadge } from '@/src/components/ui';
+import { SEVERITY_INK, severityColour, themedStyles, useTheme } from '@/src/theme';
+import { CoverageScale } from '../coverage/coverage-view';
 import { mapPalette } from '../map/layers/map-palette';
 import { CONDITION_WIDENING } from '../map/layers/road-layers';
 import { LegendEntry } from '../map/LegendEntry';
 import { MapIcon } from '../map/MapIcon';
+import { RoadScale } from '../map/RoadScale';
 
 export function ConditionScale({ showsScores }: { showsScores?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const colours = mapPalette(useTheme()).condition;
-  return (
-    <Row gap={space.xs} style={styles.scale} testID="condition-scale">
-      {ROAD_CONDITIONS.map((condition) => (
-        <Column key={condition} fill gap={2}>
-          <View style={styles.bandLane}>
-            <View
-              style={[
-                styles.band,
-                {
-                  height: 3 + 3 * CONDITION_WIDENING[condition],
-                  backgroundColor: colours[condition],
-                },
-              ]}
-            />
-          </View>
-          <AppText variant="caption" tone="secondary" centred>
-            {t(`map.condition.${condition}`)}
-          </AppText>
-          {showsScores && (
-            <AppText variant="caption" tone="muted" centred>
-              {condition !== 'unknown' && `${CONDITION_FROM[condition]}+`}
-            </AppText>
-          )}
-        </Column>
-      ))}
-    </Row>
-  );
+  const bands = ROAD_CONDITIONS.map((condition) => ({
+    colour: colours[condition],
+    widening: CONDITION_WIDENING[condition],
+    label: t(`map.condition.${condition}`),
+    note: showsScores && condition !== 'unknown' ? `${CONDITION_FROM[condition]}+` : undefined,
+  }));
+  return <RoadScale bands={bands} testID="condition-scale" />;
 }
 
 function SampleCluster(): ReactElement {
@@ -105,6 +86,12 @@ export function DefectLegend(): ReactElement {
           {t('map.legend.condition')}
         </AppText>
       </Section>
+      <Section title={t('coverage.title')}>
+        <CoverageScale />
+        <AppText variant="small" tone="muted">
+          {t('coverage.legend')}
+        </AppText>
+      </Section>
       <Section title={t('map.assets')}>
         <Row wrap>
           {INSPECTION_RESULTS.map((result) => (
@@ -126,9 +113,6 @@ export function DefectLegend(): ReactElement {
 }
 
 const useStyles = themedStyles((theme) => ({
-  scale: { alignItems: 'flex-start' },
-  bandLane: { height: 10, justifyContent: 'center' },
-  band: { borderRadius: 4 },
   cluster: {
     width: 32,
     height: 32,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MAP_VIEWS, type MapViewName } from '@/src/application/map/map-settings';
 import { useChangeMapSettings, useMapSetting } from '@/src/hooks/map/use-map-settings';
 import { radii, space, themedStyles } from '@/src/theme';
+import { COVERAGE_VIEW, CoverageScale } from '../coverage/coverage-view';
 import { conditionPaint } from '../map/layers/road-layers';
 import type { RoadView } from '../map/MapCanvas';
 import { Segmented } from '../ui';
@@ -21,6 +22,7 @@ export const ROAD_VIEWS: Partial<Record<MapViewName, ViewParts>> = {
     roads: { tilesOf: (tiles) => tiles.condition, paintOf: conditionPaint },
     Scale: ConditionScale,
   },
+  coverage: { roads: COVERAGE_VIEW, Scale: CoverageScale },
 };
 
 export function ViewSwitch(): ReactElement {

@@ -4,7 +4,7 @@ import { useEffect, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { STREET_ZOOM } from '@/src/application/map/clusters';
-import { MAP_MODES } from '@/src/application/map/map-settings';
+import { MAP_MODES, MAP_VIEWS } from '@/src/application/map/map-settings';
 import { cameraAbovePanel, type Selection } from '@/src/application/map/selection';
 import { useChangeMapSettings } from '@/src/hooks/map/use-map-settings';
 import type { MapHandle } from '../map/MapCanvas';
@@ -13,6 +13,7 @@ const linkSchema = z.object({
   lat: z.coerce.number().pipe(latSchema).optional().catch(undefined),
   lng: z.coerce.number().pipe(lngSchema).optional().catch(undefined),
   layer: z.enum(MAP_MODES).optional().catch(undefined),
+  view: z.enum(MAP_VIEWS).optional().catch(undefined),
   zoom: z.coerce.number().optional().catch(undefined),
   streetId: idSchema.optional().catch(undefined),
   defectId: idSchema.optional().catch(undefined),
@@ -31,9 +32,9 @@ export interface MapLink {
   vehicleId: string | undefined;
 }
 
-/** Follows `/map?lat&lng&zoom&layer&streetId&defectId&assetId&vehicleId&marker` once, then clears it from the address. */
+/** Follows `/map?lat&lng&zoom&layer&view&streetId&defectId&assetId&vehicleId&marker` once, then clears it from the address. */
 export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
-  const { lat, lng, zoom, layer, streetId, defectId, assetId, vehicleId, marker } =
+  const { lat, lng, zoom, layer, view, streetId, defectId, assetId, vehicleId, marker } =
     linkSchema.parse(useLocalSearchParams());
   const navigation = useNavigation<{ setParams(params: object): void }>();
   const { height } = useWindowDimensions();
@@ -53,10 +54,10 @@ export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
           : marker && place
             ? { kind: 'coordinates', point: place }
             : null;
-    const mode = layer ?? (vehicleId ? 'fleet' : pinned ? 'defects' : undefined);
+    const mode = layer ?? (vehicleId ? 'fleet' : pinned || view ? 'defects' : undefined);
     if (!mode && !place)
       return setLink((held) => (held.vehicleId ? { ...held, vehicleId: undefined } : held));
-    if (mode) changeSettings({ mode });
+    if (mode) changeSettings({ mode, ...(view && { view }) });
     if (place && zoom !== undefined) map.current?.moveTo({ ...place, zoom });
     else if (place)
       map.current?.moveTo(cameraAbovePanel(place, STREET_ZOOM, pinned || vehicleId ? height : 0));
@@ -67,6 +68,7 @@ export function useMapLink(map: RefObject<MapHandle | null>): MapLink {
     lng,
     zoom,
     layer,
+    view,
     streetId,
     defectId,
     assetId,

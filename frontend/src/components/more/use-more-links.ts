@@ -37,6 +37,14 @@ export function useMoreLinks(): MoreLink[] {
       hint: t('offline.areas.hint'),
     },
     {
+      name: 'patrol',
+      section: 'tools',
+      icon: 'compass',
+      title: t('patrol.title'),
+      hint: t('patrol.hint'),
+      action: 'patrol',
+    },
+    {
       name: 'inspections',
       section: 'tools',
       icon: 'clipboard',

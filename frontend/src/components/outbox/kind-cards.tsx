@@ -5,8 +5,10 @@ import { defectRecords } from '@/src/application/defects/defect-records';
 import { choiceOf } from '@/src/application/defects/defect-updates';
 import type { PayloadOf, UploadKind } from '@/src/application/outbox/kinds';
 import type { PendingUpload } from '@/src/application/outbox/stored-work';
+import { lengthOfPatrol } from '@/src/application/patrol/patrol-track';
 import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { useFormat } from '@/src/hooks/use-format';
 import { useRecord } from '@/src/hooks/use-records';
 import { SeverityBadge, type IconName } from '../ui';
 
@@ -45,6 +47,10 @@ export const KIND_CARDS: { [Kind in UploadKind]: KindCard<Kind> } = {
         note: update.note,
       };
     },
+  },
+  patrol: {
+    icon: 'compass',
+    useWords: ({ fixes }) => ({ title: useFormat().distance(lengthOfPatrol(fixes)) }),
   },
   inspection: {
     icon: 'clipboard',

@@ -8,8 +8,9 @@ import { useAccessReminder } from '@/src/hooks/accounts/use-access-reminder';
 import { useFormat } from '@/src/hooks/use-format';
 import { useOnline, useSession } from '@/src/hooks/use-session';
 import { space, toneFill, useTheme, type Tone } from '@/src/theme';
-import { AppText, Icon, IconButton, Row, WindowInsetsContext, type IconName } from '../ui';
+import { AppText, Button, Icon, IconButton, Row, WindowInsetsContext, type IconName } from '../ui';
 import { NewsStrip } from './NewsStrip';
+import { usePatrolBanner } from './use-patrol-banner';
 
 export interface Banner {
   testID: string;
@@ -18,6 +19,7 @@ export interface Banner {
   title: string;
   hint?: string;
   onDismiss?: () => void;
+  link?: { label: string; onPress: () => void };
 }
 
 function useOfflineBanner(): Banner | null {
@@ -70,6 +72,15 @@ function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number })
           </AppText>
         ) : null}
       </Row>
+      {banner.link && (
+        <Button
+          kind="bare"
+          compact
+          tone={banner.tone}
+          {...banner.link}
+          testID={`${banner.testID}-open`}
+        />
+      )}
       {banner.onDismiss && (
         <IconButton
           kind="bare"
@@ -85,7 +96,9 @@ function BannerStrip({ banner, topInset }: { banner: Banner; topInset: number })
 
 /** Strips above every signed-in screen. They take the status bar's inset, so the screens below need none. */
 export function Banners({ children }: { children: ReactNode }): ReactNode {
-  const banners = [useAccessBanner(), useOfflineBanner()].filter((banner) => banner !== null);
+  const banners = [useAccessBanner(), useOfflineBanner(), usePatrolBanner()].filter(
+    (banner) => banner !== null,
+  );
   const insets = useSafeAreaInsets();
   const { unread } = useStore(newsOf(useSession()).store);
   const [news] = unread;

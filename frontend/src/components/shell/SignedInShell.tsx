@@ -5,7 +5,13 @@ import { useStore } from 'zustand';
 import { useAppCore } from '@/src/context/app-core';
 import { SessionContext } from '@/src/context/session-context';
 import { startSessionServices } from '@/src/context/session-services';
+import { usePatrolRecording } from '@/src/hooks/patrol/use-patrol';
 import { Banners } from './Banners';
+
+function PatrolRecording(): null {
+  usePatrolRecording();
+  return null;
+}
 
 export function SignedInShell(): ReactNode {
   const session = useStore(useAppCore().sessions.store, (state) => state.session);
@@ -16,6 +22,7 @@ export function SignedInShell(): ReactNode {
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
+        <PatrolRecording />
         <Banners>
           {/* iOS 26 would go back on a swipe anywhere, taking the drags of maps and sliders. */}
           <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />

@@ -5,6 +5,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStreet } from '@/src/hooks/streets/use-street';
 import { useAccount } from '@/src/hooks/use-session';
+import { StreetPasses } from '../coverage/StreetPasses';
 import { reviewLink } from '../findings/review-link';
 import {
   AppText,
@@ -29,6 +30,7 @@ const SECTIONS: ComponentType<{ street: StreetDetail }>[] = [
   StreetStrip,
   StreetDefects,
   StreetHistory,
+  StreetPasses,
   StreetOrders,
   StreetAssets,
 ];

@@ -1,6 +1,7 @@
 import type { Role, Today } from '@road-inspect/domain';
 import type { ComponentType } from 'react';
 import { DueAssetsCard, FailedAssetsCard } from '../assets/AssetTodayCards';
+import { DueStreetsCard, FleetCoverageCard } from '../coverage/CoverageCards';
 import { DashboardEntry } from '../dashboard/DashboardEntry';
 import {
   DoneTodayCard,
@@ -25,6 +26,7 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   inspector: [
     WaitingFindingsCard,
     MyOrdersDueCard,
+    DueStreetsCard,
     DueAssetsCard,
     DoneTodayCard,
   ],
@@ -47,6 +49,7 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
     TeamLoadCard,
     FleetTroubleCards,
     FleetPulseCard,
+    FleetCoverageCard,
     MyOrdersDueCard,
     DashboardEntry,
   ],

@@ -1,7 +1,5 @@
-import { distanceM, SECOND_MS, type LatLng } from '@road-inspect/domain';
+import { distanceM, LONGEST_FIX_GAP_MS, SECOND_MS, type LatLng } from '@road-inspect/domain';
 
-/** Lets a tracker report once a minute. Nothing is known of the way across a longer silence. */
-const LONGEST_STEP_MS = 75 * SECOND_MS;
 export const FASTEST_M_PER_S = 55;
 const GPS_ERROR_M = 30;
 /** Fixes closer together than this show the receiver's error more than the way. */
@@ -38,7 +36,8 @@ function isSpike(fix: Fix, index: number, fixes: Fix[]): boolean {
 function isBreak(from: Fix, to: Fix): boolean {
   const ms = to.recordedAt - from.recordedAt;
   return (
-    ms > LONGEST_STEP_MS || distanceM(from, to) > GPS_ERROR_M + (FASTEST_M_PER_S * ms) / SECOND_MS
+    ms > LONGEST_FIX_GAP_MS ||
+    distanceM(from, to) > GPS_ERROR_M + (FASTEST_M_PER_S * ms) / SECOND_MS
   );
 }
 
