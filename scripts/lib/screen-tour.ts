@@ -81,6 +81,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['asset', `/assets/${assetId}`, 'inspection-card'],
       ['new-asset', '/assets/new', 'asset-save'],
       ['today-inspector', '/today', 'today-done'],
+      ['patrol', '/patrol', 'patrol-start'],
       ['run', '/run', 'run-stop-1'],
       ['orders-map', '/work-orders?view=map', 'orders-map'],
       ['outbox', '/outbox', 'outbox'],
