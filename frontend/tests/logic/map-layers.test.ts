@@ -19,6 +19,7 @@ import {
 } from '@/src/components/map/layers/road-layers';
 import { MAP_ICONS } from '@/src/components/map/map-icons';
 import { orderLayers, runLayers } from '@/src/components/work-orders/map/order-layers';
+import { coveragePaint } from '@/src/components/coverage/coverage-paint';
 import { THEMES } from '@/src/theme/themes';
 import * as pins from '@/src/components/map/layers/pin-layers';
 
@@ -27,7 +28,7 @@ vi.mock('@/src/theme', () => import('@/src/theme/themes'));
 it.each(Object.entries(THEMES))(
   'the layers are valid for MapLibre and for Mapbox in the %s theme',
   (_name, theme) => {
-    for (const paint of [undefined, conditionPaint(theme)]) {
+    for (const paint of [undefined, conditionPaint(theme), coveragePaint(theme)]) {
       const layers = [
         ...roadLayers(theme, paint),
         ...roadNameLayers(theme),

@@ -29,8 +29,11 @@ test('a patrol keeps the screen on, asks about the defect ahead, outlives a kill
   await tap('patrol-there');
   expect(screen.getByTestId('patrol-clear')).toBeOnTheScreen();
 
+  const killedAt = Date.now();
   killApp();
   await openApp({ url: '/more' });
+  // Opening the app puts the fake clock back to the real time.
+  jest.setSystemTime(killedAt);
   await driveTo(-60);
   await tap('banner-patrol-open');
   await tap('patrol-end');

@@ -38,12 +38,12 @@ export function StreetPasses({
             <Column fill gap={0}>
               <AppText variant="label">{`${pass.name} · ${t(`coverage.by.${pass.by}`)}`}</AppText>
               <AppText variant="caption" tone="muted">
-                {format.dateTime(pass.passedAt)}
+                {t('coverage.street.pass', {
+                  time: format.dateTime(pass.passedAt),
+                  share: format.percent(Math.min(1, Math.max(0.01, pass.lengthM / lengthM))),
+                })}
               </AppText>
             </Column>
-            <AppText variant="label" tone="secondary" tabular>
-              {format.percent(Math.min(1, Math.max(0.01, pass.lengthM / lengthM)))}
-            </AppText>
           </Row>
         ))}
         {!query.data && query.isError && (

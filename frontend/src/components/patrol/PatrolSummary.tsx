@@ -7,7 +7,7 @@ import { lengthOfPatrol } from '@/src/application/patrol/patrol-track';
 import { useUploadStatus } from '@/src/hooks/outbox/use-field-work';
 import { usePatrolRecorder } from '@/src/hooks/patrol/use-patrol';
 import { useFormat } from '@/src/hooks/use-format';
-import { Button, Card, FigureStrip, Notice, Page } from '../ui';
+import { Button, Card, FigureStrip, Notice, Page, Row, Tag } from '../ui';
 import { PatrolRoute } from './PatrolMap';
 
 export function PatrolFigures({ patrol, now }: { patrol: Patrol; now: number }): ReactElement {
@@ -70,12 +70,10 @@ export function PatrolSummary({
       <Card>
         <PatrolFigures patrol={patrol} now={endedAt} />
         {answers.length > 0 && (
-          <FigureStrip
-            figures={[
-              { label: t('patrol.there'), value: countOf('there'), tone: 'warning' },
-              { label: t('patrol.gone'), value: countOf('gone'), tone: 'live' },
-            ]}
-          />
+          <Row wrap>
+            <Tag tone="warning" label={`${t('patrol.there')}: ${countOf('there')}`} />
+            <Tag tone="live" label={`${t('patrol.gone')}: ${countOf('gone')}`} />
+          </Row>
         )}
       </Card>
       {!hasTravelled ? (
