@@ -61,7 +61,7 @@ export function compareOrders(first: WorkOrder, second: WorkOrder): number {
 
 export const DAYS_TO_REPAIR: Record<Priority, number> = { urgent: 1, high: 7, medium: 14, low: 30 };
 
-function priorityForSeverity(severity: number): Priority {
+export function priorityForSeverity(severity: number): Priority {
   if (severity >= 5) return 'urgent';
   if (severity === 4) return 'high';
   return severity === 3 ? 'medium' : 'low';

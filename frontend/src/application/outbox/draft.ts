@@ -125,7 +125,12 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
 
   /** Queues the record. Every further call is the same save. If it rejects, the draft is as it was. */
   submit(payload: PayloadOf<Kind>): Promise<void> {
-    this.saving ??= this.enqueue(payload).catch((error: unknown) => {
+    return this.submitAs(this.form.kind, payload);
+  }
+
+  /** The same, for a draft whose photos turn out to belong to another kind of work. */
+  submitAs<Other extends UploadKind>(kind: Other, payload: PayloadOf<Other>): Promise<void> {
+    this.saving ??= this.enqueue(kind, payload).catch((error: unknown) => {
       this.saving = null;
       throw error;
     });
@@ -142,8 +147,10 @@ export class Draft<Kind extends UploadKind = UploadKind, Fields = unknown> {
     return this.store.getState();
   }
 
-  private async enqueue(payload: PayloadOf<Kind>): Promise<void> {
-    const { kind } = this.form;
+  private async enqueue<Sent extends UploadKind>(
+    kind: Sent,
+    payload: PayloadOf<Sent>,
+  ): Promise<void> {
     const { phase, photos, waitingPhotos } = this.state;
     const rules = UPLOAD_KINDS[kind];
     if (phase !== 'editing' || waitingPhotos.length > 0 || photos.length < rules.minPhotos)

@@ -117,6 +117,15 @@ export class ReviewQueue {
     }
   }
 
+  /** Takes the finding on screen out of the queue, to be merged into its twin. */
+  take(id: string): boolean {
+    const [defect, ...upcoming] = this.store.getState().upcoming;
+    if (defect?.id !== id || this.session.now() - this.swappedAt < SWAP_GUARD_MS) return false;
+    this.store.setState({ upcoming, news: null });
+    this.refill();
+    return true;
+  }
+
   skip(): void {
     this.store.setState(({ upcoming, skipped }) => ({
       upcoming: upcoming.slice(1),

@@ -1,4 +1,4 @@
-import { DEFECT_TYPES, LIMITS, toTimestamp } from '@road-inspect/domain';
+import { LIMITS, toTimestamp } from '@road-inspect/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +14,8 @@ import { recordedPlace } from '@/src/application/capture/place';
 import { useDraft, useDraftForm } from '@/src/hooks/capture/use-draft';
 import { useDraftPlace } from '@/src/hooks/capture/use-draft-place';
 import { useLikelyDuplicate } from '@/src/hooks/capture/use-likely-duplicate';
+import { useAddToKnownDefect } from '@/src/hooks/defects/use-add-to-known-defect';
 import { Page, TextField } from '../ui';
-import { ChoiceTiles } from './ChoiceTiles';
-import { DefectTypeGlyph } from './DefectTypeGlyph';
 import { DraftPage } from './DraftPage';
 import { DuplicateWarning } from './DuplicateWarning';
 import { FormSwitch } from './FormSwitch';
@@ -25,6 +24,7 @@ import { PlaceField } from './PlaceField';
 import { PinQuestion } from './PlaceQuestion';
 import { SeenAtNotice } from './SeenAtNotice';
 import { SeverityTiles } from './SeverityTiles';
+import { TypeTiles } from './TypeTiles';
 
 function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams }): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +41,9 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
   });
   const duplicate = useLikelyDuplicate(draft.id, form.values.type, form.values.place);
 
-  if (phase === 'saved') return <Redirect href={`/defects/${draft.id}`} />;
+  const { addTo, savedId } = useAddToKnownDefect(draft);
+
+  if (phase === 'saved') return <Redirect href={`/defects/${savedId()}`} />;
   return (
     <DraftPage
       draft={draft}
@@ -58,7 +60,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
       warning={
         <>
           <PinQuestion draft={draft} pin={pin} />
-          {duplicate && <DuplicateWarning duplicate={duplicate} />}
+          {duplicate && <DuplicateWarning duplicate={duplicate} onSame={addTo} />}
         </>
       }
       saveLabel={t(duplicate ? 'capture.duplicate.fileAnyway' : 'capture.defect.save')}
@@ -79,16 +81,7 @@ function DefectForm({ draft, params }: { draft: DefectDraft; params: FormParams 
     >
       <PhotoField draft={draft} error={form.errorOf('photos')} />
       <SeenAtNotice draft={draft} />
-      <ChoiceTiles
-        label={t('capture.defect.type')}
-        tiles={DEFECT_TYPES.map((value) => ({
-          value,
-          label: t(`terms.defectType.${value}`),
-          picture: (colour) => <DefectTypeGlyph type={value} colour={colour} />,
-        }))}
-        {...form.field('type')}
-        testID="new-defect-type"
-      />
+      <TypeTiles {...form.field('type')} testID="new-defect-type" />
       <SeverityTiles {...form.field('severity')} testID="new-defect-severity" />
       <PlaceField pin={pin} error={form.errorOf('place')} />
       <TextField

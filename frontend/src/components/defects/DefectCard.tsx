@@ -1,13 +1,22 @@
-import { distanceM, type Defect, type LatLng } from '@road-inspect/domain';
+import {
+  defectNumberText,
+  distanceM,
+  isPastResponse,
+  type Defect,
+  type LatLng,
+} from '@road-inspect/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useUnsentUpdateId } from '@/src/hooks/defects/use-defect-updates';
 import { roadText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
+import { useAccount } from '@/src/hooks/use-session';
+import { UnsentBadge } from '../outbox/UnsentBadge';
 import { AppText, Card, Column, Icon, Row, SeverityBadge, Thumbnail, Touchable } from '../ui';
-import { DefectStatusTag } from './DefectStatusTag';
+import { DefectStatusTag, WorseTag } from './DefectStatusTag';
 
 interface DefectSummaryProps {
   defect: Defect;
@@ -22,10 +31,17 @@ function openDefect({ id }: Defect): void {
   router.push(`/defects/${id}`);
 }
 
-function DefectSummary({ defect, origin, when, photoSize = 72 }: DefectSummaryProps): ReactNode {
+export function DefectSummary({
+  defect,
+  origin,
+  when,
+  photoSize = 72,
+}: DefectSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const { intervals } = useAccount().organization;
+  const unsentId = useUnsentUpdateId(defect.id);
   return (
     <Row gap={14}>
       <Thumbnail photo={defect.photos[0]} size={photoSize}>
@@ -37,6 +53,11 @@ function DefectSummary({ defect, origin, when, photoSize = 72 }: DefectSummaryPr
         <Row spread>
           <Row fill gap={6}>
             <AppText variant="strong">{t(`terms.defectType.${defect.type}`)}</AppText>
+            {isPastResponse(defect, intervals, now) && (
+              <View accessible role="img" aria-label={t('defects.deadline.past')}>
+                <Icon name="clock" tone="warning" size={14} />
+              </View>
+            )}
             {defect.failedRepairOf !== null && (
               <View accessible role="img" aria-label={t('defects.failedRepair.title')}>
                 <Icon name="repeat" tone="danger" size={14} />
@@ -50,10 +71,12 @@ function DefectSummary({ defect, origin, when, photoSize = 72 }: DefectSummaryPr
           )}
         </Row>
         <AppText variant="small" tone="secondary" numberOfLines={3}>
-          {roadText(t, defect)}
+          {[defectNumberText(defect.number), roadText(t, defect)].filter(Boolean).join(' · ')}
         </AppText>
         <Row wrap style={styles.state}>
           <DefectStatusTag defect={defect} />
+          <WorseTag defect={defect} />
+          {unsentId && <UnsentBadge id={unsentId} />}
           <AppText variant="caption" tone="muted">
             {when ?? format.ago(defect.lastSeenAt, now)}
           </AppText>

@@ -17,16 +17,42 @@ export function DefectStatusTag({
   defect,
   testID,
 }: {
-  defect: Pick<Defect, 'id' | 'status' | 'version'>;
+  defect: Pick<Defect, 'id' | 'status' | 'version'> & Partial<Pick<Defect, 'withdrawn'>>;
   testID?: string;
 }): ReactNode {
   const { t } = useTranslation();
   if (defect.version === 0) return <UnsentBadge id={defect.id} />;
+  if (defect.withdrawn)
+    return (
+      <Tag
+        tone="muted"
+        icon="minus-circle"
+        label={t('terms.defectAction.withdrawn')}
+        testID={testID}
+      />
+    );
   return (
     <Tag
       {...STATUS_LOOKS[defect.status]}
       label={t(`terms.defectStatus.${defect.status}`)}
       testID={testID}
+    />
+  );
+}
+
+export function WorseTag({
+  defect: { severity, worsenedTo },
+}: {
+  defect: { severity: number; worsenedTo?: number | null | undefined };
+}): ReactNode {
+  const { t } = useTranslation();
+  if (!worsenedTo) return null;
+  return (
+    <Tag
+      tone="danger"
+      icon="trending-up"
+      label={t('defects.worse.label', { from: severity, to: worsenedTo })}
+      testID="worse-tag"
     />
   );
 }

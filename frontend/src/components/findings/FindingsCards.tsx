@@ -1,5 +1,11 @@
-import { TODAY_QUERIES, type FindingsPreview, type Today } from '@road-inspect/domain';
+import {
+  TODAY_QUERIES,
+  type DefectQuery,
+  type FindingsPreview,
+  type Today,
+} from '@road-inspect/domain';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +26,10 @@ function FirstRows({ preview }: { preview: FindingsPreview }): ReactNode {
   return preview.items
     .slice(0, SHOWN_ROWS)
     .map((defect) => <DefectLink key={defect.id} defect={defect} origin={origin} />);
+}
+
+function seeAll(t: TFunction, query: DefectQuery): { label: string; onPress: () => void } {
+  return { label: t('findings.today.seeAll'), onPress: () => router.navigate(findingsLink(query)) };
 }
 
 export function WaitingFindingsCard({ today }: { today: Today }): ReactNode {
@@ -107,13 +117,48 @@ export function FailedRepairsCard({ today }: { today: Today }): ReactNode {
       eyebrow={t('findings.today.afterRepair')}
       title={t('findings.today.failedRepairs', totalValues(format, failed))}
       hint={t('findings.today.failedRepairsHint')}
-      action={{
-        label: t('findings.today.seeAll'),
-        onPress: () => router.navigate(findingsLink(TODAY_QUERIES.failedRepairs)),
-      }}
+      action={seeAll(t, TODAY_QUERIES.failedRepairs)}
       testID="today-failed-repairs"
     >
       <FirstRows preview={failed} />
+    </TaskCard>
+  );
+}
+
+export function WorsenedCard({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const worsened = today.findings?.worsened;
+  if (!worsened?.total) return null;
+  return (
+    <TaskCard
+      icon="trending-up"
+      tone="danger"
+      eyebrow={t('defects.worse.filter')}
+      title={t('findings.today.worsened', totalValues(format, worsened))}
+      action={seeAll(t, TODAY_QUERIES.worsened)}
+      testID="today-worsened"
+    >
+      <FirstRows preview={worsened} />
+    </TaskCard>
+  );
+}
+
+export function PastResponseCard({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const late = today.findings?.pastResponse;
+  if (!late?.total) return null;
+  return (
+    <TaskCard
+      icon="clock"
+      tone="warning"
+      eyebrow={t('defects.deadline.past')}
+      title={t('findings.today.pastResponse', totalValues(format, late))}
+      action={seeAll(t, TODAY_QUERIES.pastResponse)}
+      testID="today-past-response"
+    >
+      <FirstRows preview={late} />
     </TaskCard>
   );
 }

@@ -5,7 +5,8 @@ import type { FindingsFilter } from '@/src/application/findings/findings-filter'
 import { useFormat } from '@/src/hooks/use-format';
 import { useAccount, useSession } from '@/src/hooks/use-session';
 import { DefectFilterFields } from '../defects/DefectFilterFields';
-import { DateField, FilterSheet, Section, SingleChoice } from '../ui';
+import { DateField, FilterSheet, MultipleChoice, Section, SingleChoice } from '../ui';
+import { markLabels, MARKS } from './marks';
 
 const RADII_M = [250, 1000, 5000, 25_000];
 const RECENT_DAYS = [1, 7, 30];
@@ -27,7 +28,10 @@ export function FindingsFilterSheet({
 }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = dateInZone(useSession().now(), useAccount().organization.timeZone);
+  const { timeZone, intervals } = useAccount().organization;
+  const today = dateInZone(useSession().now(), timeZone);
+  const hasResponseTimes = Object.keys(intervals.responseDays).length > 0;
+  const marks = MARKS.filter((mark) => mark !== 'pastResponse' || hasResponseTimes);
   const change = (fields: FindingsFilter): void => onChange({ ...filter, ...fields });
   const startOfLast = (days: number): string => addDays(today, 1 - days);
   const radii = RADII_M.map((value) => ({ value, label: format.distance(value) }));
@@ -40,11 +44,24 @@ export function FindingsFilterSheet({
   return (
     <FilterSheet
       doneLabel={result}
-      onClear={() => onChange({ sort: filter.sort })}
+      onClear={() => onChange({ sort: filter.sort, q: filter.q })}
       onClose={onClose}
       testID="filter"
     >
       <DefectFilterFields filter={filter} onChange={onChange} />
+      <Section title={t('findings.filter.only')}>
+        <MultipleChoice
+          label={t('findings.filter.only')}
+          choices={marks.map((value) => ({ value, label: markLabels(t)[value] }))}
+          values={marks.filter((mark) => filter[mark])}
+          onChange={(chosen) =>
+            change(
+              Object.fromEntries(marks.map((mark) => [mark, chosen.includes(mark) || undefined])),
+            )
+          }
+          testID="filter-only"
+        />
+      </Section>
       <Section title={t('findings.filter.radius')}>
         <SingleChoice
           label={t('findings.filter.radius')}

@@ -16,10 +16,10 @@ interface FindingsOverlayProps {
   onShowWaiting: () => void;
 }
 
-function admitsPending({ status, source }: FindingsFilter): boolean {
+function admitsPending({ status, source, withdrawn }: FindingsFilter): boolean {
   return matchesDefectFilter(
     { status: 'pending', source: 'ai', type: 'other', severity: 1 },
-    { status, source },
+    { status, source, withdrawn },
   );
 }
 

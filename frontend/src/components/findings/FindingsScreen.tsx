@@ -17,13 +17,13 @@ import { useAccount } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { streetText } from '@/src/i18n/place-text';
 import { sizes } from '@/src/theme';
+import { PositionNotice } from '../capture/PositionNotice';
 import { DefectCard } from '../defects/DefectCard';
-import { EmptyState, FilterChips, IconButton, ListPage, Segmented } from '../ui';
+import { EmptyState, FilterChips, IconButton, ListPage, SearchField, Segmented } from '../ui';
 import { activeFilters } from './active-filters';
 import { FindingsFilterSheet } from './FindingsFilterSheet';
 import { FindingsOverlay } from './FindingsOverlay';
 import { PartialListNotice } from './PartialListNotice';
-import { PositionNotice } from '../capture/PositionNotice';
 import { useListHold } from './use-list-hold';
 
 const DISTANCE_STEP_M = 20;
@@ -34,7 +34,7 @@ export function FindingsScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { organization } = useAccount();
-  const { filter, setFilter } = useUrlFilter(findingsFilterSchema);
+  const { filter, setFilter, search } = useUrlFilter(findingsFilterSchema);
   const hold = useListHold();
   const { query, rows, waiting, count, isPartial } = useFindings(filter, hold.isHeld);
   const origin = useRoughPosition(DISTANCE_STEP_M);
@@ -47,6 +47,7 @@ export function FindingsScreen(): ReactNode {
     filter,
     street ? streetText(t, street) : rows?.[0]?.roadName,
   );
+  const isNarrowed = active.length > 0 || Boolean(filter.q);
   const result = count && t('findings.total', totalValues(format, count));
 
   function goToTop(): void {
@@ -61,6 +62,7 @@ export function FindingsScreen(): ReactNode {
 
   const controls = (
     <>
+      <SearchField label={t('findings.search')} {...search} testID="findings-search" />
       <Segmented
         label={t('findings.sortBy')}
         choices={DEFECT_SORTS.map((value) => ({ value, label: t(`findings.sort.${value}`) }))}
@@ -102,9 +104,9 @@ export function FindingsScreen(): ReactNode {
           <EmptyState
             icon="search"
             title={t('findings.empty')}
-            hint={active.length === 0 && !isPartial ? t('findings.emptyHint') : undefined}
+            hint={!isNarrowed && !isPartial ? t('findings.emptyHint') : undefined}
             action={
-              active.length > 0
+              isNarrowed
                 ? {
                     label: t('common.clearFilters'),
                     onPress: () => changeFilter({ sort: filter.sort }),

@@ -3,6 +3,7 @@ import type { FindingsFilter } from '@/src/application/findings/findings-filter'
 import type { Formats } from '@/src/i18n/formats';
 import { DEFECT_FILTER_NAMES, defectFilterGroups } from '../defects/DefectFilterFields';
 import { activeFiltersOf, type ActiveFilter } from '../ui';
+import { markLabels, MARKS } from './marks';
 
 export function activeFilters(
   t: TFunction,
@@ -21,12 +22,12 @@ export function activeFilters(
         without: { ...filter, [name]: values.filter((other) => other !== value) },
       }));
   });
-  const { from, to, radiusM, roadId, streetId, bounds, failedRepair } = filter;
+  const { from, to, radiusM, roadId, streetId, bounds } = filter;
   const labels = {
     roadId: roadId && (roadName ?? t('findings.filter.oneRoad')),
     streetId: streetId && (roadName ?? t('streets.street')),
     bounds: bounds && t('findings.filter.mapView'),
-    failedRepair: failedRepair && t('defects.failedRepair.title'),
+    ...Object.fromEntries(MARKS.map((mark) => [mark, filter[mark] && markLabels(t)[mark]])),
     radiusM: radiusM && t('findings.filter.within', { distance: format.distance(radiusM) }),
     from: from && t('findings.filter.since', { date: format.calendarDate(from) }),
     to: to && t('findings.filter.until', { date: format.calendarDate(to) }),

@@ -121,7 +121,11 @@ export function ReviewNewsBar({
       <Line
         icon="users"
         tone="info"
-        message={decidedText(t, news.defect.status, news.defect.decidedByName)}
+        message={decidedText(
+          t,
+          news.defect.withdrawn ? 'withdrawn' : news.defect.status,
+          news.defect.decidedByName,
+        )}
       >
         {undo}
       </Line>

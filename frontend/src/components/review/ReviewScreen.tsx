@@ -11,8 +11,8 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { haptics } from '@/src/services/haptics';
 import { space } from '@/src/theme';
-import { DecisionButtons } from '../defects/DecisionButtons';
 import { PositionNotice } from '../capture/PositionNotice';
+import { DecisionButtons } from '../defects/DecisionButtons';
 import {
   AppText,
   Button,
@@ -29,6 +29,7 @@ import {
 import { ReviewNewsBar } from './ReviewNewsBar';
 import { ReviewStage } from './ReviewStage';
 import { ReviewSummary } from './ReviewSummary';
+import { TwinCard } from './TwinCard';
 
 const ORDERS: ReviewOrder[] = ['nearest', 'worst'];
 
@@ -128,7 +129,10 @@ export function ReviewScreen(): ReactNode {
         <Progress state={state} />
         {(order === 'nearest' || needsPosition(filter)) && <PositionNotice />}
         {defect ? (
-          <ReviewStage defect={defect} upcoming={state.upcoming} />
+          <>
+            <ReviewStage defect={defect} upcoming={state.upcoming} />
+            <TwinCard key={defect.id} finding={defect} onTake={(id) => queue.take(id)} />
+          </>
         ) : isFinished ? (
           <ReviewSummary state={state} />
         ) : (

@@ -8,6 +8,7 @@ import {
   FailedRepairsCard,
   SevereFindingsCard,
   WaitingFindingsCard,
+  WorsenedCard,
 } from '../findings/FindingsCards';
 import { FleetPulseCard, FleetTroubleCards } from '../fleet/FleetTodayCards';
 import {
@@ -25,6 +26,7 @@ import { UnassignedOrdersCard } from '../work-orders/today-cards/UnassignedOrder
 export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   inspector: [
     WaitingFindingsCard,
+    WorsenedCard,
     MyOrdersDueCard,
     DueStreetsCard,
     DueAssetsCard,

@@ -1,5 +1,6 @@
 import { toTimestamp, type Defect } from '@road-inspect/domain';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import {
   unsentUpdate,
   withUnsentUpdates,
@@ -23,6 +24,17 @@ export function useUpdatedDefect(
         all.filter(({ upload }) => upload.payload.defectId === defect.id).reverse(),
       ),
     [defect, all],
+  );
+}
+
+/** The id of a defect's queued update, for a row of a list that only says that there is one. */
+export function useUnsentUpdateId(defectId: string): string | undefined {
+  return useStore(
+    useFieldWork().outbox.store,
+    ({ uploads }) =>
+      uploads.find(
+        (upload) => upload.kind === 'defect_update' && upload.payload.defectId === defectId,
+      )?.id,
   );
 }
 

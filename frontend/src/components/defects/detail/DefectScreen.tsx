@@ -1,9 +1,11 @@
-import type { Defect } from '@road-inspect/domain';
+import { defectNumberText, type Defect } from '@road-inspect/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDefect } from '@/src/hooks/defects/use-defect';
+import { useUnsentUpdateId, useUpdatedDefect } from '@/src/hooks/defects/use-defect-updates';
 import { reasonText, roadText } from '@/src/hooks/defects/use-defect-words';
+import { useMay } from '@/src/hooks/use-session';
 import { UnsentNotice } from '../../outbox/UnsentNotice';
 import { PhotoCarousel } from '../../photos/PhotoCarousel';
 import { ScanFiguresCard } from '../../scans/ScanFiguresCard';
@@ -19,20 +21,24 @@ import {
   SeverityBadge,
 } from '../../ui';
 import { DefectOrders } from '../../work-orders/DefectOrders';
+import { WorseningCard } from '../../work-orders/WorseningCard';
 import { DefectStatusTag } from '../DefectStatusTag';
 import { DefectFacts } from './DefectFacts';
 import { DefectHistory } from './DefectHistory';
 import { DefectPlace } from './DefectPlace';
 import { DefectSightings } from './DefectSightings';
 import { NearbyHistory } from './NearbyHistory';
+import { RecordButton } from './RecordButton';
 import { useDefectActions } from './use-defect-actions';
+import { WithdrawnNotice } from './WithdrawnNotice';
 
 function Remarks({ defect }: { defect: Defect }): ReactNode {
   const { t } = useTranslation();
   const { failedRepairOf, rejectReason, note } = defect;
   return (
     <>
-      <UnsentNotice id={defect.id} />
+      <UnsentNotice id={useUnsentUpdateId(defect.id) ?? defect.id} />
+      {defect.withdrawn && <WithdrawnNotice withdrawal={defect.withdrawn} />}
       {rejectReason !== null && (
         <Notice
           tone="muted"
@@ -72,7 +78,9 @@ function Remarks({ defect }: { defect: Defect }): ReactNode {
 export function DefectScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { defect, query, isUnsent } = useDefect(id);
+  const { defect: stored, query, isUnsent } = useDefect(id);
+  const { defect, entries: unsentEntries = [] } = useUpdatedDefect(stored) ?? {};
+  const mayPrint = useMay('use_reports');
   const actions = useDefectActions(id, isUnsent ? undefined : defect);
   if (!defect) {
     return (
@@ -83,6 +91,7 @@ export function DefectScreen(): ReactNode {
   }
 
   const detail = query.data;
+  const history = [...(detail?.history ?? []), ...unsentEntries];
   return (
     <Page
       testID="defect"
@@ -91,12 +100,15 @@ export function DefectScreen(): ReactNode {
       {...(!isUnsent && { onRefresh: query.refetch })}
     >
       <PageHeading
-        eyebrow={t(`defects.origin.${defect.source}`)}
+        eyebrow={[defectNumberText(defect.number), t(`defects.origin.${defect.source}`)]
+          .filter(Boolean)
+          .join(' · ')}
         title={t(`terms.defectType.${defect.type}`)}
         subtitle={isUnsent ? undefined : roadText(t, defect)}
         trailing={<SeverityBadge severity={defect.severity} size={40} />}
       />
       <DataAge query={query} />
+      {defect.worsenedTo !== null && <WorseningCard defectId={id} />}
       <PhotoCarousel photos={defect.photos} />
       <Remarks defect={defect} />
       <DefectFacts defect={defect} />
@@ -104,11 +116,9 @@ export function DefectScreen(): ReactNode {
       {detail?.history.some(({ workOrderId }) => workOrderId) && <DefectOrders defectId={id} />}
       <DefectPlace defect={defect} />
       {detail && <DefectSightings detail={detail} />}
-      {detail ? (
-        <DefectHistory history={detail.history} />
-      ) : (
-        !isUnsent && <QueryFallback query={query} />
-      )}
+      {history.length > 0 && <DefectHistory history={history} />}
+      {!detail && !isUnsent && <QueryFallback query={query} />}
+      {mayPrint && !isUnsent && <RecordButton id={id} />}
       {!isUnsent && <NearbyHistory defect={defect} />}
     </Page>
   );

@@ -1,6 +1,7 @@
 import {
   awaitsReview,
   awaitsWorkOrder,
+  isOpenDefect,
   isProblem,
   may,
   SECOND_MS,
@@ -11,11 +12,14 @@ import {
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useReviewStep } from '@/src/hooks/defects/use-defect';
+import { useQueueUpdate } from '@/src/hooks/defects/use-defect-updates';
 import { useRefusalText } from '@/src/hooks/defects/use-defect-words';
 import { useAccount, useOnline, useSession } from '@/src/hooks/use-session';
-import { Button, Notice } from '../../ui';
+import { Button, Notice, Row } from '../../ui';
 import { DecisionButtons } from '../DecisionButtons';
+import { UpdateButton } from '../update/UpdateButton';
 
 /** Counts down only while there is a decision to take back. */
 function useUndoSeconds(defect: Defect | undefined): number {
@@ -40,6 +44,7 @@ export function useDefectActions(id: string, defect: Defect | undefined): ReactN
   const online = useOnline();
   const refusalText = useRefusalText();
   const step = useReviewStep(id);
+  const queueUpdate = useQueueUpdate();
   const undoSeconds = useUndoSeconds(defect);
   if (!defect) return null;
 
@@ -53,7 +58,9 @@ export function useDefectActions(id: string, defect: Defect | undefined): ReactN
     !canUndo;
   const canOrder = awaitsWorkOrder(defect) && may(role, 'manage_work_order');
   const needsServer = canDecide || canUndo || canReopen || canOrder;
-  if (!needsServer && !openWorkOrderId && !step.error) return null;
+  const canUpdate = isOpenDefect(defect) && may(role, 'update_defect');
+  const canRestore = Boolean(defect.withdrawn) && may(role, 'restore_defect');
+  if (!(needsServer || canUpdate || canRestore || openWorkOrderId || step.error)) return null;
 
   const busyWith = step.isPending ? step.variables.action : undefined;
   const statusOf = (action: ReviewStep['action']): 'pending' | 'idle' =>
@@ -89,7 +96,9 @@ export function useDefectActions(id: string, defect: Defect | undefined): ReactN
         />
       )}
       {canDecide && (
-        <DecisionButtons key={id} defect={defect} busyWith={busyWith} onDecide={step.mutate} />
+        <DecisionButtons key={id} defect={defect} busyWith={busyWith} onDecide={step.mutate}>
+          <UpdateButton defect={defect} compact kind="bare" style={styles.half} />
+        </DecisionButtons>
       )}
       {canOrder && (
         <Button
@@ -122,18 +131,38 @@ export function useDefectActions(id: string, defect: Defect | undefined): ReactN
           testID="defect-reopen"
         />
       )}
-      {canUndo && (
+      {canRestore && (
         <Button
-          kind="bare"
-          icon="corner-up-left"
-          label={t('defects.undoWithin', { seconds: undoSeconds })}
-          accessibilityLabel={t('defects.undo')}
-          status={statusOf('undone')}
-          disabled={!online}
-          onPress={() => step.mutate({ action: 'undone' })}
-          testID="defect-undo"
+          kind="tinted"
+          tone="action"
+          icon="rotate-ccw"
+          label={t('defects.update.choice.restore')}
+          onPress={() => void queueUpdate({ defectId: id, kind: 'restore' })}
+          testID="defect-restore"
         />
+      )}
+      {canUpdate && !canDecide && !canUndo && (
+        <UpdateButton defect={defect} kind={canOrder || openWorkOrderId ? 'tinted' : 'main'} />
+      )}
+      {canUndo && (
+        <Row gap={12}>
+          <Button
+            compact
+            kind="bare"
+            icon="corner-up-left"
+            label={t('defects.undoWithin', { seconds: undoSeconds })}
+            accessibilityLabel={t('defects.undo')}
+            status={statusOf('undone')}
+            disabled={!online}
+            onPress={() => step.mutate({ action: 'undone' })}
+            style={styles.half}
+            testID="defect-undo"
+          />
+          {canUpdate && <UpdateButton defect={defect} compact kind="bare" style={styles.half} />}
+        </Row>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

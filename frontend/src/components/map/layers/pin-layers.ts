@@ -111,6 +111,20 @@ function severeLayers(): MapLayer[] {
   return [tag, ...characters];
 }
 
+function worseTagLayer(id: string, size = 1): MapLayer {
+  return {
+    id,
+    type: 'symbol',
+    filter: ['has', 'worse'],
+    layout: {
+      ...ALWAYS_SHOWN,
+      'icon-image': ['get', 'worse'],
+      'icon-offset': [-11, -37],
+      'icon-size': size,
+    },
+  };
+}
+
 export function defectLayers(theme: Theme): MapLayer[] {
   // The ring warms with the share that is severe, so that the worst districts stand out.
   const ringColour: Expression = [

@@ -16,6 +16,7 @@ import { DataAge, IconButton, Notice, Page, type ListQuery } from '../../ui';
 import { AssignSheet } from '../form/AssignSheet';
 import { OrderRoute } from '../OrderRoute';
 import { OrderJobCard, OrderSubjectCard } from '../OrderSubjects';
+import { WorseningCard } from '../WorseningCard';
 import { ArrivalNotice } from './ArrivalNotice';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { CancelOrReopen } from './CancelOrReopen';
@@ -63,6 +64,7 @@ function OrderDetail({ order, query }: { order: WorkOrder; query: ListQuery }): 
         <BeforeAndAfter order={order} milestones={timeline.milestones} unsent={unsent} />
       )}
       <OrderDirections order={order} />
+      {order.defect && isOpenOrderStatus(status) && <WorseningCard defectId={order.defect.id} />}
       <OrderFacts
         order={order}
         status={status}
