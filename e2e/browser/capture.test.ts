@@ -6,23 +6,12 @@ import { networkOf, point } from '../../backend/tests/support/network';
 import { testJpeg } from '../../backend/tests/support/photos';
 import { TOWN_CENTRE } from '../../backend/tests/support/test-server';
 import { expectPage, startProduct } from '../support/browser';
+import { choosePhotos } from '../support/photos';
 
 const WITH_GPS = {
   permissions: ['geolocation'],
   geolocation: { latitude: TOWN_CENTRE.lat, longitude: TOWN_CENTRE.lng, accuracy: 7 },
 };
-
-async function choosePhotos(page: Page, photos: Buffer[], kept = photos.length) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByTestId('photo-library').click();
-  await (
-    await chooser
-  ).setFiles(
-    photos.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
-  );
-  await expectPage(page.getByTestId('photo-tile')).toHaveCount(kept);
-  await expectPage(page.getByTestId('photo-preparing')).toHaveCount(0);
-}
 
 async function saveDefect(page: Page, type: string) {
   await page.getByTestId(`new-defect-type-${type}`).click();

@@ -179,7 +179,16 @@ function withBadge(chip: Art, badge: Art): Art {
   };
 }
 
+/** Worn by a pin whose defect the AI now rates higher: a rising arrow and that severity. */
+function worseTag(severity: number): [string, Art] {
+  const pill = `<rect x="1" y="1" width="28" height="16" rx="8" fill="${severityColour(severity)}" stroke="${INK}" stroke-width="1.5"/>`;
+  const face =
+    pictogram('arrow-top-right-thick', 10, 9, 13, INK) + character(severity, 20.5, 9, 12, INK);
+  return [`worse-${severity}`, { width: 30, height: 18, shapes: pill + face }];
+}
+
 export const MAP_ICON_ART: [string, Art][] = [
+  ...SEVERITIES.slice(1).map(worseTag),
   ...SEVERITIES.flatMap(defectPins),
   ...[1, 2, 3, 4].map((length): [string, Art] => [`severe-${length}`, severeTag(length)]),
   ...countCharacters(),

@@ -74,6 +74,7 @@ export async function tourOf(url: string): Promise<{ stops: Stop[]; place: LatLn
       ['findings-filters', '/findings', 'filter-sheet', 'findings-filters'],
       ['defect', `/defects/${finding.id}`, 'defect-history'],
       ['reject', `/defects/${finding.id}`, 'reject-sheet', 'defect-reject'],
+      ['update-defect', `/defects/${finding.id}/update?choice=correct`, 'update-save'],
       ['review', '/review', 'review-finding-'],
       ['new-defect', '/defects/new', 'new-defect-save'],
       ['new-inspection', '/inspections/new', 'new-inspection-save'],

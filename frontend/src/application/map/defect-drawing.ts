@@ -24,13 +24,14 @@ export function lookOf({
 }
 
 export function pinFeature(
-  pin: Pick<DefectPin, 'id' | 'lat' | 'lng' | 'severity'>,
+  pin: Pick<DefectPin, 'id' | 'lat' | 'lng' | 'severity' | 'worsenedTo'>,
   look: PinLook,
 ): Feature {
   return pointFeature(pin, {
     kind: 'defect',
     id: pin.id,
     icon: `${look}-${pin.severity}`,
+    ...(pin.worsenedTo && { worse: `worse-${pin.worsenedTo}` }),
     lift: PIN_LIFT,
   });
 }

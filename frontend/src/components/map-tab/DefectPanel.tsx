@@ -9,6 +9,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { placeText } from '@/src/i18n/place-text';
 import { space } from '@/src/theme';
+import { WorseTag } from '../defects/DefectStatusTag';
 import { PanelHeading } from '../map/PanelHeading';
 import { useDistanceAway } from './use-distance-away';
 
@@ -42,7 +43,8 @@ export function DefectPanel({ pin, defect }: DefectPanelProps): ReactElement {
         ]}
       />
       <Row wrap gap={6}>
-        <DefectStatusTag defect={pin} />
+        <DefectStatusTag defect={defect ?? pin} />
+        <WorseTag defect={pin} />
         <Tag label={t(`terms.severity.${pin.severity as 1}`)} />
         <Tag
           label={

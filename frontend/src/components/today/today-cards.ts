@@ -6,6 +6,7 @@ import { DashboardEntry } from '../dashboard/DashboardEntry';
 import {
   DoneTodayCard,
   FailedRepairsCard,
+  PastResponseCard,
   SevereFindingsCard,
   WaitingFindingsCard,
   WorsenedCard,
@@ -34,6 +35,8 @@ export const TODAY_CARDS: Record<Role, ComponentType<{ today: Today }>[]> = {
   ],
   engineer: [
     SevereFindingsCard,
+    WorsenedCard,
+    PastResponseCard,
     FailedAssetsCard,
     BacklogCard,
     StrandedOrdersCards,

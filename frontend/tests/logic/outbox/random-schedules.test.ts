@@ -27,7 +27,7 @@ const action = <Type extends string, Shape extends object>(
 
 const actions = fc.oneof(
   action('fill', 5, {
-    kind: fc.constantFrom<UploadKind>('defect', 'inspection', 'milestone'),
+    kind: fc.constantFrom<UploadKind>('defect', 'defect_update', 'inspection', 'milestone'),
     photos: fc.integer({ min: 1, max: 3 }),
   }),
   action('run', 9, { choices: fc.array(fc.nat(3), { minLength: 1, maxLength: 60, size: 'max' }) }),
@@ -128,7 +128,7 @@ async function checkSchedule(schedule: Action[]) {
       expect(upload?.localPhotoPaths.map((name) => phone.files.get(name))).toEqual(photos);
       tally.failed++;
     }
-    // Whatever is left is shown as failed, or as held behind a failed milestone of its order.
+    // Whatever is left is shown as failed, or as held behind a failed item of its order or defect.
     expect(phone.statuses.filter((status) => status !== 'failed' && status !== 'held')).toEqual([]);
 
     for (const { id } of phone.uploads) void phone.work.outbox.retry(id);

@@ -21,6 +21,7 @@ const picked = (uri: string) => ({ uri, takenAt: null, point: null });
 function payloadOf(kind: UploadKind, id: string, note: string) {
   if (kind === 'defect') return { id, type: 'pothole' as const, severity: 3, note, ...PLACE };
   if (kind === 'inspection') return { id, result: 'pass' as const, notes: note, ...PLACE };
+  if (kind === 'defect_update') return { id, defectId: ORDER_ID, kind: 'confirm' as const, note };
   return { id, workOrderId: ORDER_ID, note };
 }
 
@@ -176,6 +177,7 @@ export class SimulatedPhone {
       createDefect: create,
       createInspection: create,
       addMilestone: create,
+      addDefectUpdate: create,
     };
     return {
       owner: user,

@@ -167,6 +167,7 @@ export function defectLayers(theme: Theme): MapLayer[] {
     ...countLayers(theme, 'cluster-count', IS_CLUSTER),
     ...severeLayers(),
     teardropLayer('defect-pins'),
+    worseTagLayer('defect-worse-tags'),
   ];
 }
 
@@ -185,6 +186,7 @@ export function selectedPinLayers(theme: Theme): MapLayer[] {
       },
     },
     teardropLayer('selected-pin', 1.35),
+    worseTagLayer('selected-worse-tag', 1.35),
     {
       id: 'selected-asset',
       type: 'symbol',
