@@ -100,7 +100,8 @@ test(
       { q: 'lane' },
       { q: 'kerb', severity: [2, 4] },
       { q: 'λακκουβα', radiusM: 1500 },
-      { q: '%' },
+      { q: 'deep στάση' },
+      { q: '%', roadId },
     ];
     const far = [
       { lat: 37.98, lng: 23.72 },

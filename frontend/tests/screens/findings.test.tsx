@@ -60,7 +60,7 @@ test('findings are sorted, filtered by chips that come off again, and counted', 
   expect(shownIds()).toEqual([newest, worst, nearest]);
   expect(screen.getByText('3 findings')).toBeOnTheScreen();
   expect(screen.getByTestId(`defect-row-${newest}`)).toHaveTextContent(
-    /Pothole3 kmEgnatia.*Pending/,
+    /Pothole3 kmD-1 · Egnatia.*Pending/,
   );
 
   await tap('findings-sort-severity');

@@ -43,6 +43,12 @@ export function facetOf({ status, severity, type, source, withdrawn }: DefectTra
   );
 }
 
+export function severityOfFacet(facet: number): number {
+  return (facet >> 7) & 7;
+}
+
+// In SQL.
+export const IS_OPEN_FACET = 'facet < 2048';
 export const SEVERITY_OF_FACET = '((facet >> 7) & 7)';
 
 /** Only an open defect can be withdrawn, and its status then stays as it is. */

@@ -92,6 +92,8 @@ async function indexNewFilters(db: Queries): Promise<void> {
     'drop index defects_by_facet_and_time',
     `create index defects_by_facet_and_time on defects (${byTime}, first_seen_at)`,
     `create index defects_worsened on defects (${byTime}, worsened_to) where worsened_to is not null`,
+    'create index defects_open_by_age on defects (org_id, facet, first_seen_at, last_seen_at, id, lat, lng) where facet < 2048',
+    'create index defects_with_words on defects (org_id, last_seen_at, id, facet, search_words) where search_words is not null',
     'create index defects_to_search on defects (org_id, last_seen_at, id, facet, road_id, search_words)',
   ])
     await sql.raw(statement).execute(db);

@@ -24,7 +24,7 @@ import { boundsOfCircle } from './great-circle';
 import { nearestFirst } from './nearest-first';
 import { newestFirst, worstFirst } from './newest-first';
 import { chooseIndex, matches, rowsOf, type IndexChoice, type Search } from './planner';
-import { matchText } from './text';
+import { withText } from './text';
 import { exactUpTo, totalOf } from './total';
 
 // The only way into this folder, which plans the queries behind lists of defects.
@@ -80,14 +80,15 @@ export async function findDefects(
   exceptId?: string,
 ): Promise<Page<{ id: string }> & Pick<DefectPage, 'total' | 'totalIsExact'>> {
   const wanted = defectSearchOf(query.q);
-  const search: Search = {
+  const filtered: Search = {
     ...{ db, engine, orgId, query },
     ...defectScopeOf(query, timeZone),
-    text: wanted && (await matchText(db, orgId, wanted)),
+    text: null,
     lateBefore: query.pastResponse ? lateBeforeOf(intervals, now) : null,
     limits: exceptId ? [() => sql`id <> ${exceptId}`] : [],
   };
-  const index = await chooseIndex(search);
+  const chosen = await chooseIndex(filtered);
+  const [search, index] = wanted ? await withText(filtered, chosen, wanted) : [filtered, chosen];
   const most = exactUpTo(index);
   // PostgreSQL counts on one connection while it finds the page on another.
   const counting = totalOf(search, index).then((count) => (count > most ? Infinity : count));

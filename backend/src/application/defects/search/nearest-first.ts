@@ -113,8 +113,7 @@ export async function nearestFirst(
   const isShort = async (): Promise<boolean> => (await total) <= LIMITS.exactTotal;
   // Counting a large area is slow, so there the walk sets out before it is known to be needed.
   if (
-    index === 'road' ||
-    index === 'number' ||
+    ['road', 'number', 'age'].includes(index) ||
     markOf(search) ||
     (index !== 'place' && (await isShort()))
   )

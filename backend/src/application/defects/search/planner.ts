@@ -12,7 +12,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Engine, Queries } from '../../../adapters/database/database';
 import { isOneOf } from '../../../adapters/database/one-of';
-import { SEVERITY_OF_FACET, traitsByFacet } from '../facets';
+import { IS_OPEN_FACET, SEVERITY_OF_FACET, severityOfFacet, traitsByFacet } from '../facets';
 import {
   boundsOfCircle,
   haversineFrom,
@@ -21,16 +21,24 @@ import {
   reachOf,
   SLACK_M,
 } from './great-circle';
-import { isNumberIn, type TextMatch } from './text';
 
 /** Reading this many index entries takes a few milliseconds. */
 const FEW_ROWS = 25_000;
 /** In an area this narrow, reading every defect costs less than a seek for each facet. */
 const SMALL_AREA_DEGREES = 0.003;
+/** Reading this many late defects by age still costs less than looking up those of an area. */
+const FEW_LATE = 100_000;
 /** Past this many, a seek for each costs more than it saves once dates leave few rows. */
 const FEW_FACETS = 60;
 
 export type Sql = RawBuilder<unknown>;
+
+/** What a search text finds. */
+export type TextMatch =
+  /** Few: those with one of the numbers, and those on one of the roads. */
+  | { isBroad: false; numbers: number[]; roadIds: string[] }
+  /** So many that testing defects in the list's order soon fills a page. */
+  | { isBroad: true; condition: Sql };
 
 export interface Search extends DefectScope {
   db: Queries;
@@ -45,7 +53,7 @@ export interface Search extends DefectScope {
 }
 
 /** The index that a search reads. */
-export type IndexChoice = 'road' | 'time' | 'place' | 'spot' | 'number' | 'text';
+export type IndexChoice = 'road' | 'time' | 'place' | 'spot' | 'number' | 'words' | 'text' | 'age';
 
 const INDEXES = {
   road: 'defects_by_road',
@@ -53,7 +61,9 @@ const INDEXES = {
   place: 'defects_by_facet_and_place',
   spot: 'defects_by_place',
   number: 'defects_by_number',
+  words: 'defects_with_words',
   text: 'defects_to_search',
+  age: 'defects_open_by_age',
   failedRepair: 'defects_after_repair',
   worsened: 'defects_worsened',
   notSeenLately: 'defects_not_seen_lately',
@@ -89,6 +99,10 @@ function isLate(lateBefore: Map<number, number>): Sql {
   return sql.raw(`first_seen_at < case ${SEVERITY_OF_FACET} ${cases.join(' ')} end`);
 }
 
+export function isNumberIn(numbers: number[]): RawBuilder<boolean> {
+  return sql`number in (${sql.raw(numbers.join(', ') || '0')})`;
+}
+
 export function isDated({ seenFrom, seenTo }: Search): boolean {
   return seenFrom !== null || seenTo !== null;
 }
@@ -112,7 +126,7 @@ export function rowsOn(
 ): Sql {
   const name = INDEXES[(index === 'time' && markOf({ query })) || index];
   // PostgreSQL takes no hints, but leaves the time index alone when it cannot seek by time, or by facet.
-  const seenAt = ['time', 'spot', 'text'].includes(index)
+  const seenAt = ['time', 'spot', 'words', 'text'].includes(index)
     ? sql`last_seen_at`
     : sql`(last_seen_at + 0)`;
   const conditions = [
@@ -123,7 +137,8 @@ export function rowsOn(
     query.failedRepair && sql`failed_repair_of is not null`,
     query.worsened && sql`worsened_to is not null`,
     query.notSeenLately && sql`missed_at is not null`,
-    lateBefore && isLate(lateBefore),
+    index === 'age' ? sql.raw(IS_OPEN_FACET) : lateBefore && isLate(lateBefore),
+    index === 'words' && sql`search_words is not null`,
     text?.isBroad && text.condition,
     seenFrom !== null && sql`${seenAt} >= ${seenFrom}`,
     seenTo !== null && sql`${seenAt} <= ${seenTo}`,
@@ -185,14 +200,30 @@ export function matches(search: Search, index: IndexChoice, ranges?: MortonRange
   const facets = sql.raw(wanted.join(', '));
   const select = sql`select id, last_seen_at, lat, lng from`;
   const rows = sql`${rowsOn(search, index)} ${inArea(search)}`;
-  const { db, text } = search;
+  const inEach = (table: Sql, inRange: Sql): Sql =>
+    isPostgres
+      ? sql`select found.* from ${table}, lateral (${select} ${inRange} offset 0) as found`
+      : sql`${select} ${table} cross join ${inRange}`;
+  const { db, text, lateBefore } = search;
   if (index === 'number' && text?.isBroad === false) {
     const numbered = sql`${select} ${rows} and facet + 0 in (${facets}) and ${isNumberIn(text.numbers)}`;
+    const facet = sql.raw(wanted.length > FEW_FACETS ? 'facet + 0' : 'facet');
+    const onRoads = sql`${select} ${rowsOn(search, 'road')} ${inArea(search)}
+      and ${facet} in (${facets}) and ${isOneOf(db, 'roadId', text.roadIds)}`;
     if (text.roadIds.length === 0) return numbered;
-    return sql`${numbered} union ${select} ${rowsOn(search, 'road')} ${inArea(search)}
-      and facet + 0 in (${facets}) and ${isOneOf(db, 'roadId', text.roadIds)}`;
+    return text.numbers.length === 0 ? onRoads : sql`${numbered} union ${onRoads}`;
   }
-  if (index === 'text') return sql`${select} ${rows} and facet + 0 in (${facets})`;
+  if (index === 'words' || index === 'text')
+    return sql`${select} ${rows} and facet + 0 in (${facets})`;
+  if (index === 'age') {
+    const limits = rangeTable(
+      wanted.map((facet) => [facet, lateBefore?.get(severityOfFacet(facet)) ?? 0]),
+    );
+    return inEach(
+      limits,
+      sql`${rows} and facet = ranges.column1 and first_seen_at < ranges.column2`,
+    );
+  }
   if (index === 'time' && isPostgres) {
     return sql`select found.* from unnest(array[${facets}]) as wanted,
       lateral (${select} ${rows} and facet = wanted offset 0) as found`;
@@ -202,12 +233,14 @@ export function matches(search: Search, index: IndexChoice, ranges?: MortonRange
   const table = rangeTable(ranges ?? rangesOf(search));
   const facet = sql.raw(index === 'spot' ? 'facet + 0' : 'facet');
   const inRange = sql`${rows} and ${facet} in (${facets}) and morton >= ranges.column1 and morton < ranges.column2`;
-  return isPostgres
-    ? sql`select found.* from ${table}, lateral (${select} ${inRange} offset 0) as found`
-    : sql`${select} ${table} cross join ${inRange}`;
+  return inEach(table, inRange);
 }
 
-async function hasMoreThan(search: Search, index: IndexChoice, most: number): Promise<boolean> {
+export async function hasMoreThan(
+  search: Search,
+  index: IndexChoice,
+  most: number,
+): Promise<boolean> {
   const rows = matches(search, index);
   const beyond = await rowsOf(
     search,
@@ -218,15 +251,15 @@ async function hasMoreThan(search: Search, index: IndexChoice, most: number): Pr
 
 /** A large area together with dates leaves a real choice, which goes to the dates when they leave few. */
 export async function chooseIndex(search: Search): Promise<IndexChoice> {
-  const { query, text } = search;
-  if (text?.isBroad === false) return 'number';
+  const { query, lateBefore } = search;
   if ((query.roadId ?? query.streetId) !== undefined) return 'road';
   const area = areaOf(search);
   if (markOf(search)) return 'time';
   if (area && Math.max(area[2] - area[0], area[3] - area[1]) < SMALL_AREA_DEGREES) return 'spot';
-  if (text) return 'text';
+  const anywhere = { ...search, circle: null, bounds: null };
+  const few = area || query.sort === 'distance' ? FEW_LATE : FEW_ROWS;
+  if (lateBefore && !(await hasMoreThan(anywhere, 'age', few))) return 'age';
   if (!area) return 'time';
   if (!isDated(search)) return 'place';
-  const anywhere = { ...search, circle: null, bounds: null };
   return (await hasMoreThan(anywhere, 'time', FEW_ROWS)) ? 'place' : 'time';
 }

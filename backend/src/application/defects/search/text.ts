@@ -3,31 +3,31 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Queries } from '../../../adapters/database/database';
 import { isOneOf } from '../../../adapters/database/one-of';
 import { loadStreetIndex } from '../../streets/street-index';
+import {
+  hasMoreThan,
+  isNumberIn,
+  markOf,
+  matches,
+  rowsOf,
+  type IndexChoice,
+  type Search,
+} from './planner';
 
 /** Up to this many defects are looked up one by one. */
 const FEW_LOOKUPS = 2000;
 /** Up to this many are read from the index by road. */
-const FEW_ON_ROADS = 15_000;
+const FEW_ON_ROADS = 10_000;
+/** The matches of a broad search lie far apart in its index, so only this many are counted. */
+export const BROAD_TOTAL = 100;
 /** Of a long search, the longest words are tried for the rarest. */
 const WORDS_TRIED = 4;
 /** Sorts after every letter, in UTF-8 too. */
 const LAST_CHARACTER = '\u{10ffff}';
 
-/** What a search text finds. */
-export type TextMatch =
-  /** Few: those with one of the numbers, and those on one of the roads. */
-  | { isBroad: false; numbers: number[]; roadIds: string[] }
-  /** So many that testing defects in the list's order soon fills a page. */
-  | { isBroad: true; condition: RawBuilder<unknown> };
-
 /** Words hold letters and digits alone, so none needs escaping. */
 function hasWords(beginnings: string[]): RawBuilder<boolean> {
   const tests = beginnings.map((beginning) => sql`search_words like ${`% ${beginning}%`}`);
   return tests.length > 0 ? sql`(${sql.join(tests, sql` and `)})` : sql`1 = 0`;
-}
-
-export function isNumberIn(numbers: number[]): RawBuilder<boolean> {
-  return sql`number in (${sql.raw(numbers.join(', ') || '0')})`;
 }
 
 /** Null when there are many. */
@@ -64,33 +64,32 @@ async function numbersWith(
   return rows.map(({ number }) => number);
 }
 
-async function holdFewDefects(db: Queries, roadIds: string[]): Promise<boolean> {
-  if (roadIds.length === 0) return true;
-  if (roadIds.length > FEW_LOOKUPS) return false;
-  const beyond = await db
-    .selectFrom('defects')
-    .select('roadId')
-    .where(isOneOf(db, 'roadId', roadIds))
-    .orderBy('roadId')
-    .limit(1)
-    .offset(FEW_ON_ROADS)
-    .execute();
-  return beyond.length === 0;
+/** Common words may still have few matches among the filters, or together. Null when they have many. */
+async function numbersAmongFilters(search: Search, beginnings: string[]): Promise<number[] | null> {
+  const worded = matches(
+    { ...search, text: { isBroad: true, condition: hasWords(beginnings) } },
+    'words',
+  );
+  const rows = await rowsOf<{ number: number }>(
+    search,
+    sql`select number from defects where id in (select id from (${worded}) as found
+      order by last_seen_at desc, id desc limit ${sql.lit(BROAD_TOTAL + 1)})`,
+  );
+  return rows.length > BROAD_TOTAL ? null : rows.map(({ number }) => number);
 }
 
-export async function matchText(
-  db: Queries,
-  orgId: string,
+/** Adds a text to a search that would otherwise read `index`, and says which index to read now. */
+export async function withText(
+  search: Search,
+  index: IndexChoice,
   { number, beginnings, streetName }: DefectSearch,
-): Promise<TextMatch> {
+): Promise<[Search, IndexChoice]> {
+  const { db, orgId } = search;
   const streets = streetName
     ? (await loadStreetIndex(db, orgId)).find(streetName, undefined, Infinity)
     : [];
   const roadIds = streets.flatMap(({ roads }) => roads.map(({ id }) => id));
   const numbered = number === null ? [] : [number];
-  const numbers = await numbersWith(db, orgId, beginnings);
-  if (numbers && (await holdFewDefects(db, roadIds)))
-    return { isBroad: false, numbers: [...numbered, ...numbers], roadIds };
   const tests = [
     hasWords(beginnings),
     ...(roadIds.length > 0 ? [isOneOf(db, 'roadId', roadIds)] : []),
@@ -98,5 +97,20 @@ export async function matchText(
       (value) => sql`id = (select id from defects where org_id = ${orgId} and number = ${value})`,
     ),
   ];
-  return { isBroad: true, condition: sql`(${sql.join(tests, sql` or `)})` };
+  const broad: Search = {
+    ...search,
+    text: { isBroad: true, condition: sql`(${sql.join(tests, sql` or `)})` },
+  };
+  const narrow = (numbers: number[]): Search => ({
+    ...search,
+    text: { isBroad: false, numbers, roadIds },
+  });
+  if (index === 'road' || index === 'spot' || markOf(search)) return [broad, index];
+
+  if (roadIds.length > 0 && (await hasMoreThan(narrow([]), 'number', FEW_ON_ROADS)))
+    return [broad, 'text'];
+  const numbers =
+    (await numbersWith(db, orgId, beginnings)) ?? (await numbersAmongFilters(search, beginnings));
+  if (numbers) return [narrow([...numbered, ...numbers]), 'number'];
+  return [broad, tests.length === 1 ? 'words' : 'text'];
 }

@@ -20,10 +20,10 @@ import {
   type IndexChoice,
   type Search,
 } from './planner';
+import { BROAD_TOTAL } from './text';
 
 /** The finest level of the rollup is read at which an area is fewer squares across than this. */
 const MAX_SQUARES_ACROSS = 12;
-const BROAD_TOTAL = 100;
 /** In an area with this share of the defects, those within some dates are soon found by date. */
 const LARGE_SHARE = 0.2;
 
@@ -63,15 +63,11 @@ async function countInside(search: Search, area: Bounds): Promise<number> {
   return total;
 }
 
-async function countRows(
-  search: Search,
-  index: IndexChoice,
-  most: number = LIMITS.exactTotal,
-): Promise<number> {
+async function countRows(search: Search, index: IndexChoice): Promise<number> {
   const [row] = await rowsOf<{ count: number }>(
     search,
     sql`select count(*) as count from (select 1 from (${matches(search, index)}) as matches
-      limit ${sql.lit(most + 1)}) as found`,
+      limit ${sql.lit(LIMITS.exactTotal + 1)}) as found`,
   );
   return row?.count ?? 0;
 }
@@ -80,27 +76,20 @@ async function countEverywhere({ db, orgId, query }: Search): Promise<number> {
   return (await countDefects(db, orgId, query)).total;
 }
 
-/** The matches of a broad search lie far apart in its index, so fewer are counted. */
-export function exactUpTo(index: IndexChoice): number {
-  return index === 'text' ? BROAD_TOTAL : LIMITS.exactTotal;
+function isBroad(index: IndexChoice): boolean {
+  return index === 'words' || index === 'text';
 }
 
-/** Whatever was last seen before the earliest of the limits is late, and is found without passing the others. */
-async function countLate(
-  search: Search,
-  index: IndexChoice,
-  lateBefore: Map<number, number>,
-): Promise<number> {
-  const seenTo = Math.min(search.seenTo ?? Number.MAX_SAFE_INTEGER, ...lateBefore.values());
-  const longLate = await countRows({ ...search, seenTo }, index);
-  return longLate > LIMITS.exactTotal ? longLate : countRows(search, index);
+export function exactUpTo(index: IndexChoice): number {
+  return isBroad(index) ? BROAD_TOTAL : LIMITS.exactTotal;
 }
 
 /** Exact up to `exactUpTo`. Past that, it is only sure to be past it. */
 export async function totalOf(search: Search, index: IndexChoice): Promise<number> {
   const { text, lateBefore, limits } = search;
-  if (text) return countRows(search, index, exactUpTo(index));
-  if (lateBefore) return countLate(search, index, lateBefore);
+  if (isBroad(index)) return Infinity;
+  if (text) return countRows(search, index);
+  if (lateBefore) return countRows(search, index === 'time' && !markOf(search) ? 'age' : index);
   // The rollup knows each defect's facet and square, and nothing else.
   const isFacetsOnly = !isDated(search) && limits.length === 0;
   const area = areaOf(search);
