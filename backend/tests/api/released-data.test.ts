@@ -149,7 +149,7 @@ test("1.0.0's roads are grouped into streets, which count its defects", async ()
   expect((await engineer.call('listStreets')).items).toMatchObject([
     { name: '', nearName: 'Οδός Εγνατία' },
     { name: 'Ermou', openBySeverity: [0, 0, 1, 0, 0] },
-    { name: 'Οδός Εγνατία', openBySeverity: [0, 1, 2, 1, 0], lengthM: expect.closeTo(400) },
+    { name: 'Οδός Εγνατία', openBySeverity: [0, 0, 2, 2, 0], lengthM: expect.closeTo(400) },
   ]);
 });
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { directionText, roadText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
-import { useSession } from '@/src/hooks/use-session';
+import { useOnline, useSession } from '@/src/hooks/use-session';
 import { radii, space, useTheme } from '@/src/theme';
 import { BoxedPhoto } from '../photos/BoxedPhoto';
 import { PhotoLabel } from '../photos/PhotoLabel';
@@ -32,6 +32,9 @@ export function ReviewStage({
   const origin = useRoughPosition(DISTANCE_STEP_M);
   const [viewedId, setViewedId] = useState<string | null>(null);
   const { id, photos, confidence } = defect;
+  // The latest photo shows how bad it is now. A saved area holds only the first.
+  const online = useOnline();
+  const shownAt = online ? -1 : 0;
   const whereAndWhen = [
     origin && directionText(t, format, origin, defect),
     format.ago(defect.lastSeenAt, now()),
@@ -48,18 +51,21 @@ export function ReviewStage({
         testID="review-open-photo"
       >
         <Icon name="camera-off" tone="muted" size={28} />
-        {upcoming.slice(0, 1 + PRELOADED).map(({ id: ownId, photos: [photo] }) => (
-          <View key={ownId} style={[StyleSheet.absoluteFill, ownId !== id && styles.hidden]}>
-            {photo && (
-              <BoxedPhoto
-                key={photo.key}
-                photo={photo}
-                fit="fill"
-                testID={ownId === id ? 'review-photo' : 'review-next-photo'}
-              />
-            )}
-          </View>
-        ))}
+        {upcoming
+          .slice(0, 1 + PRELOADED)
+          .map((finding) => ({ ownId: finding.id, photo: finding.photos.at(shownAt) }))
+          .map(({ ownId, photo }) => (
+            <View key={ownId} style={[StyleSheet.absoluteFill, ownId !== id && styles.hidden]}>
+              {photo && (
+                <BoxedPhoto
+                  key={photo.key}
+                  photo={photo}
+                  fit="fill"
+                  testID={ownId === id ? 'review-photo' : 'review-next-photo'}
+                />
+              )}
+            </View>
+          ))}
         <Row wrap style={styles.labels}>
           {confidence !== null && (
             <PhotoLabel
@@ -97,7 +103,11 @@ export function ReviewStage({
         </Row>
       </Touchable>
       {viewedId === id && (
-        <PhotoViewer photos={photos} firstIndex={0} onClose={() => setViewedId(null)} />
+        <PhotoViewer
+          photos={photos}
+          firstIndex={online ? photos.length - 1 : 0}
+          onClose={() => setViewedId(null)}
+        />
       )}
     </>
   );

@@ -15,8 +15,8 @@ import {
 
 /** Up to this many defects are looked up one by one. */
 const FEW_LOOKUPS = 2000;
-/** Up to this many are read from the index by road. */
-const FEW_ON_ROADS = 10_000;
+/** Up to this many are read from the index by road. The nearest of them may be far away, so that order reads more. */
+const FEW_ON_ROADS = { byTime: 10_000, byDistance: 30_000 };
 /** The matches of a broad search lie far apart in its index, so only this many are counted. */
 export const BROAD_TOTAL = 100;
 /** Of a long search, the longest words are tried for the rarest. */
@@ -107,8 +107,10 @@ export async function withText(
   });
   if (index === 'road' || index === 'spot' || markOf(search)) return [broad, index];
 
-  if (roadIds.length > 0 && (await hasMoreThan(narrow([]), 'number', FEW_ON_ROADS)))
-    return [broad, 'text'];
+  if (roadIds.length > FEW_LOOKUPS && !(await hasMoreThan(search, index, FEW_LOOKUPS)))
+    return [broad, index];
+  const few = search.query.sort === 'distance' ? FEW_ON_ROADS.byDistance : FEW_ON_ROADS.byTime;
+  if (roadIds.length > 0 && (await hasMoreThan(narrow([]), 'number', few))) return [broad, 'text'];
   const numbers =
     (await numbersWith(db, orgId, beginnings)) ?? (await numbersAmongFilters(search, beginnings));
   if (numbers) return [narrow([...numbered, ...numbers]), 'number'];

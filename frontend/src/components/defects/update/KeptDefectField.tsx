@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenNeighbours } from '@/src/hooks/defects/use-open-neighbours';
 import { useFormat } from '@/src/hooks/use-format';
+import { radii } from '@/src/theme';
 import { AppText, Card, Column, Field, Icon, QueryFallback, Row, Touchable } from '../../ui';
 import { DefectSummary } from '../DefectCard';
 
@@ -41,6 +42,7 @@ export function KeptDefectField({ defect, value, onChange }: KeptDefectFieldProp
               role="radio"
               aria-checked={isOn}
               onPress={() => onChange(other.id)}
+              style={{ borderRadius: radii.lg }}
               testID={`update-keep-${other.id}`}
             >
               <Card padding="row" edge={isOn ? 'action' : undefined}>

@@ -35,7 +35,7 @@ export function UpdateButton({
     <>
       <Button
         {...look}
-        icon="edit-3"
+        icon="flag"
         label={t('defects.update.open')}
         onPress={() => setOpen(true)}
         testID="defect-update"

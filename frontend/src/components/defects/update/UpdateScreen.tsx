@@ -15,6 +15,7 @@ import { useDefect } from '@/src/hooks/defects/use-defect';
 import { useUpdatedDefect } from '@/src/hooks/defects/use-defect-updates';
 import { DraftPage } from '../../capture/DraftPage';
 import { PhotoField } from '../../capture/PhotoField';
+import { SeenAtNotice } from '../../capture/SeenAtNotice';
 import { SeverityTiles } from '../../capture/SeverityTiles';
 import { TypeTiles } from '../../capture/TypeTiles';
 import { PinPicker } from '../../map/PinPicker';
@@ -104,7 +105,12 @@ function UpdateForm({ defect, choice, draft }: UpdateFormProps): ReactNode {
           onChange={(id) => draft.edit({ duplicateOf: id })}
         />
       )}
-      {(choice === 'confirm' || choice === 'gone') && <PhotoField draft={draft} />}
+      {(choice === 'confirm' || choice === 'gone') && (
+        <>
+          <PhotoField draft={draft} />
+          <SeenAtNotice draft={draft} />
+        </>
+      )}
       <TextField
         multiline
         label={t('capture.defect.note')}

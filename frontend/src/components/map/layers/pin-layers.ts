@@ -111,7 +111,7 @@ function severeLayers(): MapLayer[] {
   return [tag, ...characters];
 }
 
-function worseTagLayer(id: string, size = 1): MapLayer {
+function worseTagLayer(id: string): MapLayer {
   return {
     id,
     type: 'symbol',
@@ -119,8 +119,7 @@ function worseTagLayer(id: string, size = 1): MapLayer {
     layout: {
       ...ALWAYS_SHOWN,
       'icon-image': ['get', 'worse'],
-      'icon-offset': [-11, -37],
-      'icon-size': size,
+      'icon-offset': [-17, -39],
     },
   };
 }
@@ -186,7 +185,7 @@ export function selectedPinLayers(theme: Theme): MapLayer[] {
       },
     },
     teardropLayer('selected-pin', 1.35),
-    worseTagLayer('selected-worse-tag', 1.35),
+    worseTagLayer('selected-worse-tag'),
     {
       id: 'selected-asset',
       type: 'symbol',
