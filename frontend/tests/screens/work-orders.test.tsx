@@ -1,3 +1,4 @@
+import { problem } from '@road-inspect/domain';
 import { screen, within } from '@testing-library/react-native';
 import { digestOf } from '../fake/canned';
 import { defectOf } from '../fake/defect-records';
@@ -224,6 +225,20 @@ describe('Today', () => {
     await tap('order-assign');
     await tap(`assignee-${users().engineer.id}`);
     expect(shown('order-assignee')).toHaveTextContent(/Test engineer/);
+  });
+
+  test('a slow assignment says that it is under way, and its failure is told after its sheet is closed', async () => {
+    ordersToday({ unassigned: digestOf(issue()) });
+    await openApp({ as: 'operations', url: '/today' });
+    let fail!: (error: Error) => void;
+    phone.backend.script.next('updateWorkOrder', () => new Promise((_, reject) => (fail = reject)));
+    await tap('today-assign-1');
+    await tap(`assignee-${users().inspector.id}`);
+    expect(shown('assign-saving')).toBeOnTheScreen();
+    await tap('sheet-close');
+    fail(problem('not_in_team'));
+    await wait();
+    expect(shown('toast')).toHaveTextContent(/team/);
   });
 
   test('a link from Today replaces an old search', async () => {

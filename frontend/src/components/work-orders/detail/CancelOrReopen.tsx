@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { tellIfOvertaken } from '@/src/context/order-news';
 import { useForm } from '@/src/hooks/use-form';
+import { useLastingSave } from '@/src/hooks/use-lasting-save';
 import { useSession } from '@/src/hooks/use-session';
 import { useRequestId } from '@/src/hooks/use-stable';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
@@ -41,24 +42,17 @@ function ReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }):
   const { status, ...look } = MOVES[move];
   const label = t(`orders.${move}.action`);
 
-  function onSuccess(milestone: OutputOf<'addMilestone'>): void {
-    onClose();
-    tellIfOvertaken(session, milestone);
-  }
+  const tell = (milestone: OutputOf<'addMilestone'>): void => tellIfOvertaken(session, milestone);
+  const send = useLastingSave(change, {
+    onSaved(milestone) {
+      onClose();
+      tell(milestone);
+    },
+    onSavedElsewhere: tell,
+  });
+  const basis = { basedOnStatus: order.status, basedOnVersion: order.version };
   const submit = (): void =>
-    form.submit(({ note }) =>
-      change.mutate(
-        {
-          id,
-          workOrderId: order.id,
-          basedOnStatus: order.status,
-          basedOnVersion: order.version,
-          status,
-          note,
-        },
-        { onSuccess },
-      ),
-    );
+    form.submit(({ note }) => send({ id, workOrderId: order.id, ...basis, status, note }));
 
   const footer = (
     <>

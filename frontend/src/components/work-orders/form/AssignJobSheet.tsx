@@ -9,8 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobOrders } from '@/src/hooks/jobs/use-job';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { QueryFallback, Sheet } from '../../ui';
-import { AssignmentSheet, showReassigned } from './AssignmentSheet';
+import { Notice, QueryFallback, Sheet } from '../../ui';
+import { assignedText, AssignmentSheet } from './AssignmentSheet';
 
 interface AssignJobSheetProps {
   job: OrderJob;
@@ -24,35 +24,25 @@ export function AssignJobSheet({ job, first, onClose }: AssignJobSheetProps): Re
   const { t } = useTranslation();
   const edit = useOrderChange('updateJob');
   const { orders, query } = useJobOrders(job.id);
-  if (!orders || orders.length < job.orderCount)
+  const isLoaded = orders !== undefined && orders.length >= job.orderCount;
+  const orderIds = (orders ?? [])
+    .filter((order) => isOpenOrderStatus(order.status) && needsAssignee(order))
+    .map(({ id }) => id);
+  if (!isLoaded || (orderIds.length === 0 && edit.isIdle))
     return (
       <Sheet isOpen title={job.name} onClose={onClose}>
-        <QueryFallback query={query} />
+        {isLoaded ? <Notice message={assignedText(t, 0)} /> : <QueryFallback query={query} />}
       </Sheet>
     );
-  const needing = orders.filter((order) => isOpenOrderStatus(order.status) && needsAssignee(order));
-  const orderIds = needing.map(({ id }) => id);
-
-  function report(count: number): void {
-    onClose();
-    showReassigned(t, count);
-  }
-
   return (
     <AssignmentSheet
       title={job.name}
-      subject={t('orders.today.unassigned', { count: needing.length })}
+      subject={t('orders.today.unassigned', { count: orderIds.length })}
       current={first}
       place={placeOfOrder(first)}
-      request={edit}
-      onChoose={(assignment) =>
-        orderIds.length === 0
-          ? report(0)
-          : edit.mutate(
-              { id: job.id, orderIds, ...assignment },
-              { onSuccess: (reply) => report(reply.orders.length) },
-            )
-      }
+      mutation={edit}
+      requestFor={(assignment) => ({ id: job.id, orderIds, ...assignment })}
+      outcomeOf={(reply) => assignedText(t, reply.orders.length)}
       onClose={onClose}
     />
   );

@@ -2,7 +2,7 @@ import type { FormerMember } from '@road-inspect/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { AssignmentSheet, showReassigned } from './AssignmentSheet';
+import { AssignmentSheet, assignedText } from './AssignmentSheet';
 
 interface ReassignSheetProps {
   holder: FormerMember;
@@ -15,20 +15,14 @@ export function ReassignSheet({ holder, teamId, onClose }: ReassignSheetProps): 
   const { t } = useTranslation();
   const reassign = useOrderChange('reassignWorkOrders');
 
-  function onSuccess({ count }: { count: number }): void {
-    onClose();
-    showReassigned(t, count);
-  }
-
   return (
     <AssignmentSheet
       title={t('orders.stranded.reassign', { count: holder.openOrders })}
       subject={t('orders.stranded.heldBy', { name: holder.displayName })}
       current={{ teamId, assigneeId: holder.id }}
-      request={reassign}
-      onChoose={(to) =>
-        reassign.mutate({ fromTeamId: teamId, fromAssigneeId: holder.id, ...to }, { onSuccess })
-      }
+      mutation={reassign}
+      requestFor={(to) => ({ fromTeamId: teamId, fromAssigneeId: holder.id, ...to })}
+      outcomeOf={({ count }) => assignedText(t, count)}
       onClose={onClose}
     />
   );

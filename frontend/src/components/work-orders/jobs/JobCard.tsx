@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobOrders } from '@/src/hooks/jobs/use-job';
+import { useAccount } from '@/src/hooks/use-session';
 import { AppText, Card, Column, IconDisc, Row } from '../../ui';
 import { JobSummary, useJobCrew } from './JobSummary';
 
@@ -19,6 +20,10 @@ export function JobCard({
   const { t } = useTranslation();
   const { orders = [], unsent } = useJobOrders(job.id);
   const crew = useJobCrew(orders);
+  const { teamId } = useAccount().user;
+  const otherTeams = new Set(
+    orders.flatMap((order) => (order.teamId === teamId ? [] : order.teamName)),
+  );
   return (
     <Card
       padding="row"
@@ -29,8 +34,12 @@ export function JobCard({
       <Row gap={12}>
         <IconDisc name="layers" tone="info" size={56} />
         <Column fill gap={2}>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {[t('jobs.job'), crew || t('jobs.orders', { count: job.orderCount })].join(' · ')}
+          <AppText variant="caption" tone="muted" numberOfLines={2}>
+            {[
+              t('jobs.job'),
+              crew || t('jobs.orders', { count: job.orderCount }),
+              ...otherTeams,
+            ].join(' · ')}
           </AppText>
           <AppText variant="strong" numberOfLines={4}>
             {job.name}
