@@ -110,6 +110,30 @@ describeContract('defects', (open) => {
     expect(sightings.map((sighting) => sighting.id)).toEqual([ids[3], id]);
   });
 
+  test('an update sent twice counts once, and a duplicate leaves the open lists until an engineer restores it', async () => {
+    const { inspector, engineer, ids } = await withFindings(await open());
+    const [kept, defectId] = ids as [string, string];
+    const merge = {
+      id: randomUUID(),
+      defectId,
+      kind: 'withdraw',
+      reason: 'duplicate',
+      duplicateOf: kept,
+    } as const;
+    await inspector.api.addDefectUpdate(merge);
+    expect(await inspector.api.addDefectUpdate(merge)).toMatchObject({
+      number: 2,
+      withdrawn: { duplicateOfNumber: 1 },
+    });
+    expect((await inspector.api.listDefects({ q: 'D-1' })).items).toMatchObject([
+      { sightingCount: 3 },
+    ]);
+    expect((await inspector.api.listDefects({ status: ['pending'] })).total).toBe(2);
+    const restore = { id: randomUUID(), defectId, kind: 'restore' } as const;
+    await expect(inspector.api.addDefectUpdate(restore)).rejects.toMatchObject({ status: 403 });
+    expect((await engineer.api.addDefectUpdate(restore)).withdrawn).toBeNull();
+  });
+
   test('a report sent twice is one validated defect, and other content under its id is refused', async () => {
     const { inspector, photoKey } = await withFindings(await open());
     const report = {

@@ -139,7 +139,8 @@ export function rowsOn(
     query.notSeenLately && sql`missed_at is not null`,
     index === 'age' ? sql.raw(IS_OPEN_FACET) : lateBefore && isLate(lateBefore),
     index === 'words' && sql`search_words is not null`,
-    text?.isBroad && text.condition,
+    // PostgreSQL would take several words to be rare together, and sort all that have them.
+    text?.isBroad && sql`case when ${text.condition} then true else false end`,
     seenFrom !== null && sql`${seenAt} >= ${seenFrom}`,
     seenTo !== null && sql`${seenAt} <= ${seenTo}`,
     ...limits.map((limit) => limit(seenAt)),

@@ -42,7 +42,7 @@ export function KeptDefectField({ defect, value, onChange }: KeptDefectFieldProp
               role="radio"
               aria-checked={isOn}
               onPress={() => onChange(other.id)}
-              style={{ borderRadius: radii.lg }}
+              style={{ borderRadius: radii.md }}
               testID={`update-keep-${other.id}`}
             >
               <Card padding="row" edge={isOn ? 'action' : undefined}>

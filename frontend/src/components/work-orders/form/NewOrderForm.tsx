@@ -38,7 +38,7 @@ export function NewOrderForm({
   const create = useOrderChange('createWorkOrder');
 
   const hasTyped = 'title' in form.changes || 'description' in form.changes;
-  const isValidated = !defect || defect.status === 'validated';
+  const isValidated = !defect || (defect.status === 'validated' && !defect.withdrawn);
   // Someone else's order takes this form's place at once, unless that would lose typed text.
   const rivalId = defect && defect.openWorkOrderId !== id ? defect.openWorkOrderId : null;
   const landingId =
