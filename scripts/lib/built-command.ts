@@ -9,6 +9,8 @@ const execute = promisify(execFile);
 export interface Store {
   dataFolder: string;
   databaseUrl: string | undefined;
+  /** Another release's command, in place of the one built here. */
+  program?: string | undefined;
 }
 
 export interface Server {
@@ -18,11 +20,11 @@ export interface Server {
 }
 
 function invocation(
-  { dataFolder, databaseUrl = '' }: Store,
+  { dataFolder, databaseUrl = '', program = CLI_BUNDLE }: Store,
   args: string[],
 ): [string[], { env: NodeJS.ProcessEnv }] {
   return [
-    [CLI_BUNDLE, ...args, '--data', dataFolder],
+    [program, ...args, '--data', dataFolder],
     { env: { ...process.env, DATABASE_URL: databaseUrl } },
   ];
 }
