@@ -10,4 +10,13 @@ config.resolver.resolveRequest = (context, name, platform) =>
     ? { type: 'sourceFile', filePath: threeModule }
     : context.resolveRequest(context, name, platform);
 
+config.resolver.assetExts.push('woff2');
+
+// A browser then runs each module when it is first used, and not every screen's before the first is shown.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, dependenciesOf) => {
+  const { transform } = await getTransformOptions(entries, options, dependenciesOf);
+  return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
+};
+
 module.exports = config;

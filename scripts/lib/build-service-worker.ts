@@ -4,13 +4,15 @@ import { join, sep } from 'node:path';
 import { build } from 'esbuild';
 import { FRONTEND } from './run';
 
-/** Keeps the page, its pictures and fonts, and the scripts that it starts with. Code loaded on demand needs a connection. */
+const ALWAYS_KEPT = /\.(html|css|ttf|woff2|png|ico)$|\/maplibre-map-\w+\.js$/;
+
+/** Keeps the page, its pictures and fonts, the map and the scripts that it starts with. Other code loaded on demand needs a connection. */
 export async function buildServiceWorker(webFolder: string, workers: string[]): Promise<void> {
   const read = (path: string): Buffer => readFileSync(join(webFolder, path));
   const page = read('index.html').toString();
   const files = readdirSync(webFolder, { recursive: true, encoding: 'utf8' })
     .map((name) => name.replaceAll(sep, '/'))
-    .filter((name) => /\.(html|css|ttf|png|ico)$/.test(name) || page.includes(`src="/${name}"`))
+    .filter((name) => ALWAYS_KEPT.test(name) || page.includes(`src="/${name}"`))
     .concat(workers)
     .map((name) => ({
       url: `/${name}`,

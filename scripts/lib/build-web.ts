@@ -1,6 +1,7 @@
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzipSync } from 'node:zlib';
 import { buildServiceWorker } from './build-service-worker';
 import { FRONTEND, packageFile, ROOT, runNode } from './run';
 import { buildWhenChanged } from './when-changed';
@@ -19,11 +20,19 @@ export async function exportApp(args: string[]): Promise<void> {
   if (status !== 0) throw new Error('The app did not build');
 }
 
-function precompress(folder: string): void {
-  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
-    if (!/\.(m?js|css|ttf)$/.test(name)) continue;
-    writeFileSync(join(folder, `${name}.gz`), gzipSync(readFileSync(join(folder, name))));
-  }
+/** Browsers take Brotli over HTTPS only, so there is a gzipped copy too. */
+async function precompress(folder: string): Promise<void> {
+  const names = readdirSync(folder, { recursive: true, encoding: 'utf8' });
+  const paths = names
+    .filter((name) => /\.(m?js|css|ttf)$/.test(name))
+    .map((name) => join(folder, name));
+  await Promise.all(
+    paths.map(async (path) => {
+      const content = readFileSync(path);
+      writeFileSync(`${path}.gz`, gzipSync(content));
+      writeFileSync(`${path}.br`, await promisify(brotliCompress)(content));
+    }),
+  );
 }
 
 export function buildWeb(): Promise<void> {
@@ -54,7 +63,7 @@ export function buildWeb(): Promise<void> {
       copyFileSync(packageFile('maplibre-gl', `dist/${MAP_WORKER}`), join(WEB_FOLDER, MAP_WORKER));
       copyFileSync(new URL(import.meta.resolve('unpdf/pdfjs')), join(WEB_FOLDER, PDF_RENDERER));
       await buildServiceWorker(WEB_FOLDER, [MAP_WORKER]);
-      precompress(WEB_FOLDER);
+      await precompress(WEB_FOLDER);
     },
   });
 }

@@ -11,6 +11,7 @@ import { acceptingOldIndexes } from '../application/network/revisions';
 import type { Services } from '../application/services';
 import { HANDLERS } from '../routers/handlers';
 import { authorize } from './authorize';
+import { sendTile } from './tile-replies';
 
 type AnyHandler = (services: Services, principal: unknown, input: object) => unknown;
 
@@ -36,6 +37,7 @@ export function registerEndpointRoutes(app: FastifyInstance, services: Services)
   const principals = new WeakMap<FastifyRequest, unknown>();
   for (const [name, endpoint] of Object.entries(ENDPOINTS) as [EndpointName, Endpoint][]) {
     const handler = HANDLERS[name] as AnyHandler;
+    const isTile = endpoint.path.endsWith('/:z/:x/:y');
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -49,14 +51,15 @@ export function registerEndpointRoutes(app: FastifyInstance, services: Services)
         if (endpoint.query) request.query = typeUrlValues(endpoint.query, request.query);
         request.body ??= {};
       },
-      handler: async (request) => {
+      handler: async (request, reply) => {
         const input = {
           ...(endpoint.body && (request.body as object)),
           ...(endpoint.query && (request.query as object)),
           ...(request.params as object),
         };
         const given = endpoint.method === 'GET' ? acceptingOldIndexes(services) : services;
-        return handler(given, principals.get(request), input);
+        const output = await handler(given, principals.get(request), input);
+        return isTile ? sendTile(request, reply, output as object) : output;
       },
     });
   }

@@ -54,7 +54,7 @@ async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
 async function registerApi(api: FastifyInstance, services: Services): Promise<void> {
   await api.register(cors, {
     methods: ['GET', 'POST', 'PATCH'],
-    exposedHeaders: [SERVER_TIME_HEADER],
+    exposedHeaders: [SERVER_TIME_HEADER, 'etag'],
     maxAge: 7200,
   });
   api.addHook('onSend', async (_request, reply) => {

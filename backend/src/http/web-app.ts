@@ -7,22 +7,30 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 const CONTENT_HASH = /[.-][0-9a-f]{32}\b/;
 const FILE_EXTENSION = /\.\w+$/;
 
-/** The build keeps a gzipped copy beside each large text file. */
+/** The build keeps these copies beside each large text file. The smaller comes first. */
+const COPIES = [
+  { encoding: 'br', suffix: '.br' },
+  { encoding: 'gzip', suffix: '.gz' },
+];
+
 async function sendFile(
   folder: string,
   path: string,
   { raw, headers }: FastifyRequest,
   reply: FastifyReply,
 ): Promise<FastifyReply> {
-  const isGzipped =
-    /\bgzip\b/.test(headers['accept-encoding'] ?? '') && existsSync(join(folder, `${path}.gz`));
-  const file = await send(raw, isGzipped ? `${path}.gz` : path, {
+  const accepted = (headers['accept-encoding'] ?? '').split(/[,;] */);
+  const copy = COPIES.find(
+    ({ encoding, suffix }) =>
+      accepted.includes(encoding) && existsSync(join(folder, path + suffix)),
+  );
+  const file = await send(raw, path + (copy?.suffix ?? ''), {
     root: folder,
     cacheControl: false,
   });
   if (file.type !== 'file') throw problem('not_found');
   reply.status(file.statusCode).headers(file.headers).header('vary', 'accept-encoding');
-  if (isGzipped) reply.header('content-encoding', 'gzip').type(send.mime.getType(path) ?? '');
+  if (copy) reply.header('content-encoding', copy.encoding).type(send.mime.getType(path) ?? '');
   return reply
     .header(
       'cache-control',

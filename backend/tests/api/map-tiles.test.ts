@@ -268,3 +268,21 @@ it("shows nothing of another organization's map, and refuses tiles that do not e
       code: 'invalid_input',
     });
 });
+
+it('a tile that a phone holds is answered with 304, to its own organization and until it changes', async () => {
+  const server = await startTestServer();
+  const [org, other] = [await server.organization(), await server.organization('other.test')];
+  await org.seedDefects({});
+  const { z, x, y } = tileAt(TOWN_CENTRE, 15);
+  const ask = (token = '', etag = '') =>
+    fetch(`${server.url}/api/map/defects/${z}/${x}/${y}`, {
+      headers: { authorization: `Bearer ${token}`, 'if-none-match': etag },
+    });
+  const etag = (await ask(org.inspector.token)).headers.get('etag')!;
+
+  expect((await ask(org.inspector.token, etag)).status).toBe(304);
+  expect((await ask('', etag)).status).toBe(401);
+  expect(await (await ask(other.inspector.token, etag)).json()).toMatchObject({ pins: [] });
+  await org.seedDefects({});
+  expect(await (await ask(org.inspector.token, etag)).json()).toMatchObject({ pins: [{}, {}] });
+});

@@ -8,6 +8,8 @@ import type {
 
 export interface CallOptions {
   signal?: AbortSignal;
+  /** An earlier reply to this call. It is given back if the server has nothing newer. */
+  held?: object | undefined;
 }
 
 type Call<Name extends AppEndpointName> =

@@ -10,11 +10,13 @@ import {
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import { Unreachable } from '@/src/application/unreachable';
 import type { ApiCalls, ApiLink, CallOptions, ConnectApi } from './api';
+import { etags } from './etags';
 import { openEventSocket } from './event-socket';
 import { photoFormPart } from './photo-form-part';
 
 const CALL_TIMEOUT_MS = 20 * SECOND_MS;
 const HEALTH_TIMEOUT_MS = 8 * SECOND_MS;
+const NOT_MODIFIED = 304;
 const SLOWEST_UPLOAD_BYTES_PER_MS = 5;
 
 declare module 'axios' {
@@ -26,9 +28,9 @@ declare module 'axios' {
 }
 
 /** Only our server stamps its replies with its time, so anything else is a portal or a proxy. */
-function serverTimeOf({ headers, data }: AxiosResponse<unknown>): number | null {
+function serverTimeOf({ headers, data, status }: AxiosResponse<unknown>): number | null {
   const time = Number(headers[SERVER_TIME_HEADER]);
-  return time > 0 && typeof data === 'object' ? time : null;
+  return time > 0 && (typeof data === 'object' || status === NOT_MODIFIED) ? time : null;
 }
 
 function createClient(serverAddress: string, link: ApiLink): AxiosInstance {
@@ -92,18 +94,22 @@ export const connectHttpApi: ConnectApi = (serverAddress, link) => {
 
   const callOf =
     (endpoint: Endpoint) =>
-    async (input?: object, { signal }: CallOptions = {}): Promise<unknown> => {
+    async (input?: object, { signal, held }: CallOptions = {}): Promise<unknown> => {
       const { path, body } = toHttpCall(endpoint, input);
-      const reply = client.request<unknown>({
+      const reply = client.request<object>({
         method: endpoint.method,
         url: path,
         data: body,
+        headers: { 'If-None-Match': held && etags.get(held) },
         signal,
         isPublic: endpoint.access === 'public',
         ...(endpoint === ENDPOINTS.health && { timeout: HEALTH_TIMEOUT_MS }),
       });
       link.onCall(reply);
-      return (await reply).data;
+      const { status, headers, data } = await reply;
+      if (status === NOT_MODIFIED) return held;
+      if (typeof headers.etag === 'string') etags.set(data, headers.etag);
+      return data;
     };
   const calls = Object.entries<Endpoint>(ENDPOINTS).map(([name, endpoint]) => [
     name,

@@ -12,6 +12,7 @@ import {
   type TileableRoad,
 } from '@road-inspect/domain';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { isOneOf } from '../../adapters/database/one-of';
 import { readAmounts } from '../../adapters/database/read-amounts';
 import { loadAssetIndex } from '../assets/asset-index';
@@ -21,6 +22,8 @@ import { loadRoadIndex, type IndexedRoad } from '../network/road-index';
 import type { Services } from '../services';
 import { loadStreetIndex } from '../streets/street-index';
 import { WEAR } from '../streets/street-tallies';
+
+const PLAIN_TILES_KEPT = 200;
 
 type RatedRoad = TileableRoad & { condition: RoadCondition };
 
@@ -76,6 +79,9 @@ async function rateRoads(
   });
 }
 
+/** Without Condition or Coverage, a tile changes only with the roads, so it lasts as long as their index. */
+const plainTiles = new WeakMap<object, LRUCache<string, RoadTile>>();
+
 export async function readRoadTile(
   services: Services,
   orgId: string,
@@ -83,12 +89,21 @@ export async function readRoadTile(
   { condition, coverage }: Pick<ParsedInputOf<'getRoadTile'>, 'condition' | 'coverage'>,
 ): Promise<RoadTile> {
   const index = await loadRoadIndex(services.database.read, orgId);
+  const kept = plainTiles.get(index) ?? new LRUCache<string, RoadTile>({ max: PLAIN_TILES_KEPT });
+  plainTiles.set(index, kept);
+  const key = `${tile.z}/${tile.x}/${tile.y}`;
+  const isPlain = !condition && !coverage;
+  const known = isPlain && kept.get(key);
+  if (known) return known;
+
   const roads = roadsWorthDrawing(index.within(tileBounds(tile)), tile);
   const isUnclassified = index.items.every(({ roadClass }) => roadClass === 'local');
   const isMostOfNetwork = roads.length > index.items.length / 3;
   const rated = condition ? await rateRoads(services, orgId, roads, isMostOfNetwork) : roads;
   const drawn = coverage ? await withSurveyAges(services, orgId, rated, isMostOfNetwork) : rated;
-  return { ...cutRoadTile(drawn, tile), isUnclassified };
+  const content = { ...cutRoadTile(drawn, tile), isUnclassified };
+  if (isPlain) kept.set(key, content);
+  return content;
 }
 
 export async function readAssetTile(

@@ -14,7 +14,8 @@ export interface TileSet<Content> {
   kind: TileKind;
   /** Part of each tile's file name. */
   name: string;
-  fetch(tile: Tile): Promise<Content>;
+  /** Gives `held` back if it is still the server's tile. */
+  fetch(tile: Tile, held?: Content): Promise<Content>;
   /** Holds all that the tiles inside it would, so that they need not be fetched. */
   isComplete?(content: Content): boolean;
   /** Brings a tile that an earlier release stored up to date. */
@@ -179,7 +180,8 @@ export class TileCache<Content> {
       PHONE_COPY_AFTER_MS,
     );
     try {
-      const content = await this.set.fetch(entry.tile);
+      await restoring;
+      const content = await this.set.fetch(entry.tile, entry.held?.content);
       if (this.entries.peek(keyOf(entry.tile)) === entry) this.accept(entry, content);
     } catch (error) {
       logError('fetch a tile', error);
@@ -191,10 +193,7 @@ export class TileCache<Content> {
     this.announce();
   }
 
-  private accept(entry: Entry<Content>, fetched: Content): void {
-    // Every tile is fetched again after a reconnect, and one that is as it was need not be drawn again.
-    const held = entry.held?.content;
-    const content = held && JSON.stringify(held) === JSON.stringify(fetched) ? held : fetched;
+  private accept(entry: Entry<Content>, content: Content): void {
     entry.held = { tile: entry.tile, content, savedAt: this.now() };
     entry.state = 'fresh';
     for (const patch of this.replay.end(entry)) this.apply(entry, patch);
@@ -221,7 +220,7 @@ export class TileCache<Content> {
   ): Promise<void> {
     for (const tile of candidates) {
       const stored = await this.store.read<Content>(tileName(from.name, tile));
-      const content = stored && from.adapt(this.set.upgrade?.(stored.content) ?? stored.content);
+      const content = stored && from.adapt(this.upgraded(stored));
       if (entry.held) return;
       if (!stored || content === null) continue;
       entry.held = this.caughtUp({ tile, content, savedAt: stored.savedAt });
@@ -235,6 +234,11 @@ export class TileCache<Content> {
     const { fallback } = this.set;
     if (!entry.held) await this.restore(entry, this.ancestors(entry.tile).slice(1));
     if (!entry.held && fallback) await this.restore(entry, this.ancestors(entry.tile), fallback);
+  }
+
+  /** Tiles with a tag were stored in today's shape. */
+  private upgraded({ content, etag }: StoredTile<Content>): Content {
+    return etag ? content : (this.set.upgrade?.(content) ?? content);
   }
 
   private caughtUp(held: HeldTile<Content>): HeldTile<Content> {

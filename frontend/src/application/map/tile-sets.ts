@@ -13,11 +13,11 @@ import type { TileSet } from './tile-cache';
 export type TileApi = Pick<Api, 'getRoadTile' | 'getAssetTile' | 'getDefectTile' | 'getMapStart'>;
 
 export function roadTiles(api: TileApi, view?: 'condition' | 'coverage'): TileSet<RoadTile> {
-  if (!view) return { kind: 'roads', name: 'roads', fetch: (tile) => api.getRoadTile(tile) };
+  if (!view) return { kind: 'roads', name: 'roads', fetch: (tile, held) => api.getRoadTile(tile, { held }) };
   return {
     kind: 'roads',
     name: view,
-    fetch: (tile) => api.getRoadTile({ ...tile, [view]: true }),
+    fetch: (tile, held) => api.getRoadTile({ ...tile, [view]: true }, { held }),
     fallback: { name: 'roads', adapt: (content) => content },
   };
 }
@@ -26,7 +26,7 @@ export function assetTiles(api: TileApi): TileSet<AssetTile> {
   return {
     kind: 'assets',
     name: 'assets',
-    fetch: (tile) => api.getAssetTile(tile),
+    fetch: (tile, held) => api.getAssetTile(tile, { held }),
     upgrade: ({ assets }) => ({ assets: assets.map(upgradeAsset) }),
   };
 }
@@ -40,7 +40,7 @@ export function defectTiles(api: TileApi, filter: DefectFilter = {}): TileSet<De
   return {
     kind: 'defects',
     name: nameFor(filter),
-    fetch: (tile) => api.getDefectTile({ ...tile, ...asMapFilter(filter) }),
+    fetch: (tile, held) => api.getDefectTile({ ...tile, ...asMapFilter(filter) }, { held }),
     isComplete: ({ cells }) => cells.length === 0,
     fallback: {
       name: nameFor({}),

@@ -1,10 +1,12 @@
 import type { Tile } from '@road-inspect/domain';
+import { etags } from '@/src/api/etags';
 import type { FileFolder } from '@/src/services/file-folder';
 import { logged } from '../log';
 
 export interface StoredTile<Content> {
   savedAt: number;
   content: Content;
+  etag?: string | undefined;
 }
 
 /** Where tiles outlive the app. Neither call rejects: a tile that is lost can be fetched again. */
@@ -32,12 +34,17 @@ export function tileStoreIn(written: FileFolder, ...alsoRead: FileFolder[]): Til
             .catch(logged('read a tile', null)),
         ),
       );
-      return copies.reduce((newest, copy) =>
+      const found = copies.reduce((newest, copy) =>
         copy && copy.savedAt > (newest?.savedAt ?? 0) ? copy : newest,
       );
+      if (found?.etag) etags.set(found.content as object, found.etag);
+      return found;
     },
     async write(name, tile) {
-      await written.writeText(name, JSON.stringify(tile)).catch(logged('store a tile'));
+      const etag = etags.get(tile.content as object);
+      await written
+        .writeText(name, JSON.stringify({ ...tile, etag }))
+        .catch(logged('store a tile'));
     },
   };
 }

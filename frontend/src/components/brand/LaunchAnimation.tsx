@@ -14,7 +14,7 @@ import { SPLASH_LOGO_WIDTH } from '@/src/theme/logo-shapes';
 import { AppText, Glow } from '../ui';
 import { Logo } from './Logo';
 
-const ENTRANCE_MS = 800;
+const ENTRANCE_MS = 500;
 const EXIT_MS = durations.quick;
 
 /** True once `isRunning` has been true for that long. */

@@ -1,4 +1,4 @@
-import { toPosition, type LatLng } from '@road-inspect/domain';
+import { toPosition, type Camera, type LatLng } from '@road-inspect/domain';
 import type { Map as MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-gl';
 import {
   useEffect,
@@ -9,11 +9,22 @@ import {
   type RefObject,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openMap, type OpenMap } from './maplibre-map.web';
+import { logged } from '@/src/application/log';
+import type { MapSource } from '@/src/application/map/map-source';
+import type { OpenMap } from './maplibre-map.web';
 import { MapUnavailable } from './MapUnavailable';
 import type { RendererProps } from './renderer';
 
-export { prepareSpareMap as warmUpRenderer } from './maplibre-map.web';
+// A fifth of all the code, and not needed to sign in.
+const loadMapLibre = (): Promise<typeof import('./maplibre-map.web')> =>
+  import('./maplibre-map.web');
+
+export function warmUpRenderer(camera: Camera, sample: MapSource[]): void {
+  loadMapLibre().then(
+    ({ prepareSpareMap }) => prepareSpareMap(camera, sample),
+    logged('load the map'),
+  );
+}
 
 const LONG_PRESS_MS = 550;
 
@@ -60,31 +71,39 @@ export function MapRenderer(props: RendererProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const opened = useRef<OpenMap>(null);
   const latest = useRef(props);
-  const [isUnsupported, setUnsupported] = useState(false);
+  const firstCamera = useRef(props.initialCamera);
+  const [fault, setFault] = useState<'noWebGl' | 'notLoaded' | null>(null);
 
   useEffect(() => {
     latest.current = props;
   });
 
   useEffect(() => {
-    if (!container.current) return;
-    opened.current = openMap(
-      container.current,
-      latest.current.initialCamera,
-      latest.current.gestures,
-    );
-    if (!opened.current) return setUnsupported(true);
-    const { map } = opened.current;
-    map.on('move', ({ originalEvent }) => {
-      const { lat, lng } = map.getCenter().wrap();
-      latest.current.onCameraChange({ lat, lng, zoom: map.getZoom() }, originalEvent !== undefined);
-    });
-    listenForPresses(map, latest);
-    // Browser tests ask the map itself what it has drawn.
-    Object.assign(container.current, { map });
+    let isWanted = true;
+    function open({ openMap }: Awaited<ReturnType<typeof loadMapLibre>>): void {
+      if (!isWanted || !container.current) return;
+      opened.current = openMap(container.current, firstCamera.current, latest.current.gestures);
+      if (!opened.current) return setFault('noWebGl');
+      const { map, sources } = opened.current;
+      map.on('move', ({ originalEvent }) => {
+        const { lat, lng } = map.getCenter().wrap();
+        latest.current.onCameraChange(
+          { lat, lng, zoom: map.getZoom() },
+          originalEvent !== undefined,
+        );
+      });
+      listenForPresses(map, latest);
+      map.getCanvas().setAttribute('aria-label', latest.current.label);
+      sources.apply(latest.current.sources);
+      // Browser tests ask the map itself what it has drawn.
+      Object.assign(container.current, { map });
+    }
+    loadMapLibre().then(open, () => setFault('notLoaded'));
     return () => {
+      const map = opened.current?.map;
+      isWanted = false;
       opened.current = null;
-      map.remove();
+      map?.remove();
     };
   }, []);
 
@@ -97,13 +116,16 @@ export function MapRenderer(props: RendererProps): ReactElement {
   useImperativeHandle(
     props.ref,
     () => ({
-      moveTo: (camera, duration) =>
-        opened.current?.map.easeTo({ center: toPosition(camera), zoom: camera.zoom, duration }),
+      moveTo(camera, duration) {
+        firstCamera.current = camera;
+        if (!opened.current) return latest.current.onCameraChange(camera, false);
+        opened.current.map.easeTo({ center: toPosition(camera), zoom: camera.zoom, duration });
+      },
     }),
     [],
   );
 
-  if (isUnsupported) return <MapUnavailable message={t('map.unavailable.noWebGl')} />;
+  if (fault) return <MapUnavailable message={t(`map.unavailable.${fault}`)} />;
   return (
     <div ref={container} data-testid="map-renderer" style={{ position: 'absolute', inset: 0 }} />
   );

@@ -26,7 +26,11 @@ export function AppRoot(): ReactNode {
   const { language } = useFormat();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
-  useEffect(() => warmUpMap(THEMES[core.preferences.getState().appearance]), [core]);
+  // Someone who is signed in goes straight to the real map.
+  const isSigningIn = isReady && session === null;
+  useEffect(() => {
+    if (isSigningIn) warmUpMap(THEMES[core.preferences.getState().appearance]);
+  }, [core, isSigningIn]);
   useEffect(
     () => applyPageChrome({ language, isDark: theme.isDark, background: theme.ground }),
     [language, theme],
