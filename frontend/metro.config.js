@@ -5,10 +5,14 @@ const config = getDefaultConfig(__dirname);
 
 // three's CommonJS build calls process.emitWarning, which phones do not have.
 const threeModule = path.join(path.dirname(require.resolve('three')), 'three.module.js');
-config.resolver.resolveRequest = (context, name, platform) =>
-  name === 'three'
-    ? { type: 'sourceFile', filePath: threeModule }
-    : context.resolveRequest(context, name, platform);
+// zod brings its messages in fifty languages, and the app shows only its own.
+const zodEnglish = path.join(path.dirname(require.resolve('zod')), 'v4/locales/en.js');
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === 'three') return { type: 'sourceFile', filePath: threeModule };
+  if (/[\\/]zod[\\/]/.test(context.originModulePath) && name.startsWith('../locales/index.'))
+    return { type: 'sourceFile', filePath: zodEnglish };
+  return context.resolveRequest(context, name, platform);
+};
 
 config.resolver.assetExts.push('woff2');
 

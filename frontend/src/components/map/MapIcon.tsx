@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import { assetIconName } from '@/src/application/map/network-drawings';
-import { MAP_ICONS } from './map-icons';
+import { useMapIcons } from './use-map-icons';
 
 /** One of the map's own symbols, for a legend or a row. The text beside it says what it means. */
 export function MapIcon({ name, height }: { name: string; height?: number }): ReactElement | null {
-  const icon = MAP_ICONS[name];
+  const icon = useMapIcons()[name];
   if (!icon) return null;
   const scale = (height ?? icon.height) / icon.height;
   return (
