@@ -4,7 +4,7 @@ import { join, sep } from 'node:path';
 import { build } from 'esbuild';
 import { FRONTEND } from './run';
 
-const ALWAYS_KEPT = /\.(html|css|ttf|woff2|png|ico)$|\/(maplibre-map|map-icons)-\w+\.js$/;
+const ALWAYS_KEPT = /\.(html|css|ttf|woff2|png|ico)$|\/maplibre-map-\w+\.js$/;
 
 /** Keeps the page, its pictures and fonts, the map and the scripts that it starts with. Other code loaded on demand needs a connection. */
 export async function buildServiceWorker(webFolder: string, workers: string[]): Promise<void> {

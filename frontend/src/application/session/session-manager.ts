@@ -9,6 +9,8 @@ import { ownerOf, StoredSession, type Profile, type Tokens } from './stored-sess
 
 export interface SignInState {
   isRestoring: boolean;
+  /** Known before the session has opened. */
+  hasStoredSession: boolean;
   session: Session | null;
   /** Why the server ended the last session, if it did. */
   refusal: Problem | null;
@@ -18,6 +20,7 @@ export interface SignInState {
 export class SessionManager {
   readonly store: StoreApi<SignInState> = createStore<SignInState>(() => ({
     isRestoring: true,
+    hasStoredSession: false,
     session: null,
     refusal: null,
   }));
@@ -35,6 +38,7 @@ export class SessionManager {
   /** Opens the stored session, if there is one, without waiting for the server. */
   async restore(): Promise<void> {
     const found = await this.stored.read();
+    this.store.setState({ hasStoredSession: Boolean(found) });
     if (found) await this.open(found.profile, found.tokens);
     else this.store.setState({ isRestoring: false });
   }

@@ -15,7 +15,7 @@ import type { OpenMap } from './maplibre-map.web';
 import { MapUnavailable } from './MapUnavailable';
 import type { RendererProps } from './renderer';
 
-// A fifth of all the code, and not needed to sign in.
+// A quarter of all the code, and not needed to sign in.
 const loadMapLibre = (): Promise<typeof import('./maplibre-map.web')> =>
   import('./maplibre-map.web');
 

@@ -7,6 +7,8 @@ import { SourceSync } from './maplibre-sources.web';
 import { emptyStyle, loadIcons } from './maplibre-style.web';
 import { ZOOM_RANGE, type RendererProps } from './renderer';
 
+export { MAP_ICONS } from './map-icons';
+
 // The worker cannot be bundled, so the build copies it beside the page.
 setWorkerUrl('/maplibre-gl-worker.mjs');
 

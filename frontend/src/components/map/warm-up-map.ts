@@ -8,7 +8,7 @@ import { warmUpRenderer } from './MapRenderer';
 
 const PLACE: Camera = { lat: 0.1, lng: 0.1, zoom: 12 };
 
-/** Does what it can of the first map's work during the sign-in, on a sample of what it will draw. */
+/** Does what it can of the first map's work during the launch and the sign-in, on a sample of what it will draw. */
 export function warmUpMap(theme: Theme): void {
   const road = { type: 'LineString' as const, coordinates: [[0, 0], toPosition(PLACE)] };
   const defects = [

@@ -22,15 +22,15 @@ function navigationThemeOf({ isDark, ground }: Theme): typeof DarkTheme {
 export function AppRoot(): ReactNode {
   const [core] = useState(openAppCore);
   const theme = THEMES[useStore(core.preferences, ({ appearance }) => appearance)];
-  const { isRestoring, session } = useStore(core.sessions.store);
+  const { isRestoring, hasStoredSession, session } = useStore(core.sessions.store);
   const { language } = useFormat();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
-  // Someone who is signed in goes straight to the real map.
-  const isSigningIn = isReady && session === null;
+  // On a first visit, the map's code would compete with the sign-in screen's fonts.
+  const wantsMap = hasStoredSession || isReady;
   useEffect(() => {
-    if (isSigningIn) warmUpMap(THEMES[core.preferences.getState().appearance]);
-  }, [core, isSigningIn]);
+    if (wantsMap) warmUpMap(THEMES[core.preferences.getState().appearance]);
+  }, [core, wantsMap]);
   useEffect(
     () => applyPageChrome({ language, isDark: theme.isDark, background: theme.ground }),
     [language, theme],
