@@ -1,46 +1,34 @@
 import {
   isOpenOrderStatus,
-  LIMITS,
-  noteSchema,
   type OrderStatus,
   type OutputOf,
   type WorkOrder,
 } from '@road-inspect/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { tellIfOvertaken } from '@/src/context/order-news';
-import { useForm } from '@/src/hooks/use-form';
 import { useLastingSave } from '@/src/hooks/use-lasting-save';
 import { useSession } from '@/src/hooks/use-session';
 import { useRequestId } from '@/src/hooks/use-stable';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
-import { Button, ErrorNotice, Sheet, TextField } from '../../ui';
+import { Button } from '../../ui';
+import { REASON_LOOKS, ReasonSheet, useReasonForm } from '../form/ReasonSheet';
 
-const MOVES = {
-  cancel: { status: 'cancelled', icon: 'slash', tone: 'danger' },
-  reopen: { status: 'open', icon: 'rotate-ccw', tone: 'warning' },
-} as const;
+const STATUS_AFTER = { cancel: 'cancelled', reopen: 'open' } as const;
 
-function moveFrom(status: OrderStatus): keyof typeof MOVES {
+function moveFrom(status: OrderStatus): keyof typeof STATUS_AFTER {
   return isOpenOrderStatus(status) ? 'cancel' : 'reopen';
 }
 
-export const reasonSchema = z.object({ note: noteSchema.min(1) });
-
 /** `order` is as it was when the sheet opened, so a colleague's change never turns Cancel into Reopen. */
-function ReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }): ReactNode {
+function OrderReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const change = useOrderChange('addMilestone');
-  const form = useForm(
-    { note: '' },
-    { schema: reasonSchema, messages: { note: t('orders.fault.note_required') } },
-  );
+  const form = useReasonForm();
   const id = useRequestId(form.values);
   const move = moveFrom(order.status);
-  const { status, ...look } = MOVES[move];
-  const label = t(`orders.${move}.action`);
+  const status = STATUS_AFTER[move];
 
   const tell = (milestone: OutputOf<'addMilestone'>): void => tellIfOvertaken(session, milestone);
   const send = useLastingSave(change, {
@@ -51,34 +39,17 @@ function ReasonSheet({ order, onClose }: { order: WorkOrder; onClose(): void }):
     onSavedElsewhere: tell,
   });
   const basis = { basedOnStatus: order.status, basedOnVersion: order.version };
-  const submit = (): void =>
-    form.submit(({ note }) => send({ id, workOrderId: order.id, ...basis, status, note }));
-
-  const footer = (
-    <>
-      <ErrorNotice error={change.error} />
-      <Button
-        kind="tinted"
-        {...look}
-        label={label}
-        status={change.status}
-        onPress={submit}
-        testID="order-reason-save"
-      />
-    </>
-  );
   return (
-    <Sheet isOpen title={label} onClose={onClose} footer={footer}>
-      <TextField
-        {...form.text('note')}
-        multiline
-        autoFocus
-        label={t('orders.field.reason')}
-        hint={order.defect ? t(`orders.${move}.hint`) : undefined}
-        maxLength={LIMITS.noteLength}
-        testID="order-reason"
-      />
-    </Sheet>
+    <ReasonSheet
+      status={status}
+      label={t(`orders.${move}.action`)}
+      hint={order.defect ? t(`orders.${move}.hint`) : undefined}
+      form={form}
+      request={change}
+      onSubmit={(note) => send({ id, workOrderId: order.id, ...basis, status, note })}
+      onClose={onClose}
+      testID="order-reason"
+    />
   );
 }
 
@@ -86,7 +57,7 @@ export function CancelOrReopen({ order }: { order: WorkOrder }): ReactNode {
   const { t } = useTranslation();
   const [seen, setSeen] = useState<WorkOrder | null>(null);
   const move = moveFrom((seen ?? order).status);
-  const { icon, tone } = MOVES[move];
+  const { icon, tone } = REASON_LOOKS[STATUS_AFTER[move]];
   return (
     <>
       <Button
@@ -97,7 +68,7 @@ export function CancelOrReopen({ order }: { order: WorkOrder }): ReactNode {
         onPress={() => setSeen(order)}
         testID={`order-${move}`}
       />
-      {seen && <ReasonSheet order={seen} onClose={() => setSeen(null)} />}
+      {seen && <OrderReasonSheet order={seen} onClose={() => setSeen(null)} />}
     </>
   );
 }

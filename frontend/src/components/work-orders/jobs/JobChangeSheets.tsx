@@ -2,7 +2,6 @@ import { LIMITS, type Assignment, type WorkOrder } from '@road-inspect/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stepsFor } from '@/src/application/jobs/job-step-form';
-import { useForm } from '@/src/hooks/use-form';
 import { useLastingSave } from '@/src/hooks/use-lasting-save';
 import { useOrgDate } from '@/src/hooks/use-org-date';
 import { useAccount } from '@/src/hooks/use-session';
@@ -10,8 +9,8 @@ import { useRequestId } from '@/src/hooks/use-stable';
 import { useOrderChange } from '@/src/hooks/work-orders/use-order-change';
 import { newId } from '@/src/services/new-id';
 import { Button, DateField, ErrorNotice, Field, Sheet, TextField } from '../../ui';
-import { reasonSchema } from '../detail/CancelOrReopen';
 import { AssignmentPicker } from '../form/AssignmentPicker';
+import { ReasonSheet, useReasonForm } from '../form/ReasonSheet';
 
 interface JobChangeProps {
   jobId: string;
@@ -88,7 +87,6 @@ export function JobEditSheet({ jobId, orders, onDone, onClose }: JobChangeProps)
   );
 }
 
-/** Cancelling and reopening need a reason, and the server's answer. */
 export function JobReasonSheet({
   jobId,
   orders,
@@ -98,44 +96,25 @@ export function JobReasonSheet({
 }: JobChangeProps & { status: 'cancelled' | 'open' }): ReactNode {
   const { t } = useTranslation();
   const change = useOrderChange('addJobMilestone');
-  const form = useForm(
-    { note: '' },
-    { schema: reasonSchema, messages: { note: t('orders.fault.note_required') } },
-  );
+  const form = useReasonForm();
   const requestId = useRequestId(form.values);
   // The ids last as long as the reason does, so that trying again after a lost reply doubles nothing.
   const milestones = useMemo(() => (requestId ? stepsFor(orders, newId) : []), [orders, requestId]);
-  const label = t(`jobs.action.${status}`);
 
   const send = useLastingSave(change, {
     onSaved: (reply) =>
       onDone(reply.milestones.filter((step) => step.status !== step.previousStatus).length),
   });
-  const submit = (): void => form.submit(({ note }) => send({ jobId, status, note, milestones }));
-  const footer = (
-    <>
-      <ErrorNotice error={change.error} />
-      <Button
-        kind="tinted"
-        tone={status === 'open' ? 'warning' : 'danger'}
-        label={label}
-        status={change.status}
-        onPress={submit}
-        testID="job-reason-save"
-      />
-    </>
-  );
   return (
-    <Sheet isOpen title={label} onClose={onClose} footer={footer}>
-      <TextField
-        {...form.text('note')}
-        multiline
-        autoFocus
-        label={t('orders.field.reason')}
-        hint={t('jobs.orders', { count: orders.length })}
-        maxLength={LIMITS.noteLength}
-        testID="job-reason"
-      />
-    </Sheet>
+    <ReasonSheet
+      status={status}
+      label={t(`jobs.action.${status}`)}
+      hint={t('jobs.orders', { count: orders.length })}
+      form={form}
+      request={change}
+      onSubmit={(note) => send({ jobId, status, note, milestones })}
+      onClose={onClose}
+      testID="job-reason"
+    />
   );
 }
