@@ -84,6 +84,23 @@ test('roads of one name are one street across small gaps, and a cross street tel
   ]);
 });
 
+test('namesakes never share a cross street, even when the nearest ones are namesakes too', async () => {
+  const { streets, saveRoads } = await setUp();
+  await saveRoads(
+    ...[0, 1000, 5000].flatMap((eastM) => [
+      { name: 'Beco 1', geometry: line([eastM - 50, 0], [eastM + 50, 0]) },
+      crossing('Beco 2', eastM),
+    ]),
+    crossing('Ermou', 200),
+    crossing('Olympou', 1200),
+  );
+  expect((await streets('beco 1')).map(({ nearName }) => nearName).sort()).toEqual([
+    'Beco 2',
+    'Ermou',
+    'Olympou',
+  ]);
+});
+
 test('a street imported again as fifty lines keeps its id, and is rated as it was in one', async () => {
   const { services, org, streets, saveRoads } = await setUp();
   const [roadId] = await saveRoads(...eastwards(-500, 500, 1));

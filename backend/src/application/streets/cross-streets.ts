@@ -9,6 +9,14 @@ const JUNCTION_GAP_M = 15;
 const MIN_CROSSING_SINE = 0.42;
 /** No one would call a street further off than this "near". */
 const NEAR_M = 500;
+/** To tell namesakes apart, a street far off is better than none. */
+export const NAMESAKE_REACHES_M = [NEAR_M, 2000, 8000];
+
+export type CrossStreetFinder = (
+  point: LatLng,
+  reachM?: number,
+  accepts?: (name: string) => boolean,
+) => string | null;
 
 interface Junction {
   at: Point;
@@ -25,7 +33,7 @@ export function crossStreetFinder(
   street: { groupKey: string; bounds: Bounds; roads: readonly IndexedRoad[] },
   locator: RoadLocator,
   nameOf: (road: IndexedRoad) => { name: string; groupKey: string } | undefined,
-): (point: LatLng) => string | null {
+): CrossStreetFinder {
   const plane = new Plane(street.bounds);
   function othersAround(segment: Segment, marginM: number): { name: string; segment: Segment }[] {
     const [west, south, east, north] = boxOf(segment, marginM);
@@ -36,14 +44,6 @@ export function crossStreetFinder(
       return plane.segments([line]).map((each) => ({ name: other.name, segment: each }));
     });
   }
-  function nearest(junctions: Junction[], here: Point): string | undefined {
-    let found: string | undefined;
-    let leastM = NEAR_M;
-    for (const { at, name } of junctions)
-      if (apart(at, here) < leastM) [found, leastM] = [name, apart(at, here)];
-    return found;
-  }
-
   const junctions: Junction[] = [];
   for (const own of plane.segments(street.roads.flatMap(({ lines }) => lines))) {
     for (const { name, segment } of othersAround(own, JUNCTION_GAP_M)) {
@@ -52,13 +52,20 @@ export function crossStreetFinder(
       if (gapM <= JUNCTION_GAP_M) junctions.push({ at, name });
     }
   }
-  return (point) => {
+  return (point, reachM = NEAR_M, accepts = () => true) => {
     const here = plane.point(toPosition(point));
+    function nearest(candidates: Junction[]): string | undefined {
+      let found: string | undefined;
+      let leastM = reachM;
+      for (const { at, name } of candidates)
+        if (apart(at, here) < leastM && accepts(name)) [found, leastM] = [name, apart(at, here)];
+      return found;
+    }
     const around = (): Junction[] =>
-      othersAround([here, here], NEAR_M / 2).map(({ name, segment }) => ({
+      othersAround([here, here], reachM / 2).map(({ name, segment }) => ({
         name,
         at: nearestOn(segment, here),
       }));
-    return nearest(junctions, here) ?? nearest(around(), here) ?? null;
+    return nearest(junctions) ?? nearest(around()) ?? null;
   };
 }

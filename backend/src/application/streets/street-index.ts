@@ -10,8 +10,8 @@ import { PlaceIndex, type Place } from '../network/place-index';
 import { cachedUntilRevised } from '../network/revisions';
 import { loadRoadIndex, type IndexedRoad } from '../network/road-index';
 import { loadRoadLocator, type RoadLocator } from '../network/road-locator';
-import { crossStreetFinder } from './cross-streets';
-import { groupBy } from './grouping';
+import { crossStreetFinder, NAMESAKE_REACHES_M } from './cross-streets';
+import { groupBy, groupKeyOf } from './grouping';
 import { sectionCutter, type SectionPiece } from './sections';
 
 export interface IndexedStreet
@@ -61,6 +61,7 @@ export class StreetIndex extends PlaceIndex<IndexedStreet> {
   private readonly byId: Map<string | null, IndexedStreet>;
   private readonly roadsById: Map<string | null, IndexedRoad>;
   private readonly namesakes: Map<string, IndexedStreet[]>;
+  private readonly nearNames = new Map<IndexedStreet, string | null>();
   private readonly finderOf = lazily((street) =>
     crossStreetFinder(street, this.locator, (road) => this.get(road.streetId)),
   );
@@ -90,8 +91,26 @@ export class StreetIndex extends PlaceIndex<IndexedStreet> {
 
   /** The cross street that tells a street from its namesakes. Null when its name is enough. */
   nearNameOf(street: IndexedStreet): string | null {
-    const isUnique = street.name !== '' && this.namesakes.get(street.groupKey)?.length === 1;
-    return isUnique ? null : this.crossStreetAt(street, street);
+    if (street.name === '') return this.crossStreetAt(street, street);
+    const namesakes = this.namesakes.get(street.groupKey) ?? [];
+    if (namesakes.length > 1 && !this.nearNames.has(street)) this.tellApart(namesakes);
+    return this.nearNames.get(street) ?? null;
+  }
+
+  /** Gives each a different cross street, and where it can, one that has no namesakes of its own. */
+  private tellApart(namesakes: IndexedStreet[]): void {
+    const taken = new Set<string | null>();
+    const isFree = (name: string): boolean => !taken.has(name);
+    const isTelling = (name: string): boolean =>
+      isFree(name) && this.namesakes.get(groupKeyOf({ name, ref: null }))?.length === 1;
+    for (const street of namesakes) {
+      const find = this.finderOf(street);
+      let name: string | null = null;
+      for (const reachM of NAMESAKE_REACHES_M)
+        name ??= find(street, reachM, isTelling) ?? find(street, reachM, isFree);
+      taken.add(name);
+      this.nearNames.set(street, name);
+    }
   }
 
   placeOf(item: LatLng & { roadId: string | null }): StreetPlace {
