@@ -71,14 +71,16 @@ const streetDetailSchema = streetSchema.extend({
   openOrderCount: z.int(),
   /** The twenty most urgent. */
   openOrders: z.array(
-    workOrderSchema.pick({
-      id: true,
-      number: true,
-      title: true,
-      status: true,
-      priority: true,
-      dueDate: true,
-    }),
+    workOrderSchema
+      .pick({
+        id: true,
+        number: true,
+        title: true,
+        status: true,
+        priority: true,
+        dueDate: true,
+      })
+      .extend({ nearName: z.string().nullable() }),
   ),
   /** The commonest first. */
   assetsByType: z.array(z.object({ type: z.string(), count: z.int(), failedCount: z.int() })),

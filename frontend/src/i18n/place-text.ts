@@ -9,6 +9,17 @@ export function placeText(t: TFunction, place: Parameters<typeof wordPlace>[0]):
   });
 }
 
+/** What a title that may already name the street leaves to be said about the place. */
+export function placeBeside(
+  t: TFunction,
+  title: string,
+  place: Parameters<typeof wordPlace>[0],
+): string | null {
+  const { roadName, nearName } = place;
+  if (!roadName || !title.includes(roadName)) return placeText(t, place);
+  return nearName && !title.includes(nearName) ? t('streets.near', { name: nearName }) : null;
+}
+
 /** A street's name, with a cross street where it has namesakes or no name. */
 export function streetText(
   t: TFunction,

@@ -140,6 +140,7 @@ async function readDefectCounts({
 /** For its defects, for its assets, and for the street as a whole. */
 async function readOrders({
   db,
+  index,
   street,
   onStreet,
 }: Scope): Promise<Pick<StreetDetail, 'openOrders' | 'openOrderCount'>> {
@@ -157,23 +158,36 @@ async function readOrders({
     .unionAll(db.selectFrom('workOrders').select('id').where('streetId', '=', street.id));
   const rows = await db
     .selectFrom('workOrders')
-    .select([
-      'id',
-      'number',
-      'title',
-      'status',
-      'priority',
-      'dueDate',
-      sql<number>`count(*) over ()`.as('total'),
-    ])
+    .select(['id', 'number', 'title', 'status', 'priority', 'dueDate', 'defectId', 'assetId'])
+    .select(sql<number>`count(*) over ()`.as('total'))
     .where('id', 'in', ids)
     .where('status', 'in', OPEN_ORDER_STATUSES)
     .orderBy('rank')
     .orderBy('number')
     .limit(ORDERS_LISTED)
     .execute();
+  if (rows.length === 0) return { openOrders: [], openOrderCount: 0 };
+  const placesIn = (table: 'defects' | 'assets', column: 'defectId' | 'assetId') =>
+    db
+      .selectFrom(table)
+      .select(['id', 'lat', 'lng'])
+      .where(
+        isOneOf(
+          db,
+          'id',
+          rows.flatMap((row) => row[column] ?? []),
+        ),
+      )
+      .execute();
+  const places = [
+    ...(await placesIn('defects', 'defectId')),
+    ...(await placesIn('assets', 'assetId')),
+  ];
   return {
-    openOrders: rows.map(({ total: _total, ...order }) => order),
+    openOrders: rows.map(({ total: _total, defectId, assetId, ...order }) => {
+      const place = places.find(({ id }) => id === (defectId ?? assetId));
+      return { ...order, nearName: place ? index.crossStreetAt(street, place) : null };
+    }),
     openOrderCount: rows[0]?.total ?? 0,
   };
 }

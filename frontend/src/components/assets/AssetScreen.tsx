@@ -11,7 +11,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { useMay } from '@/src/hooks/use-session';
-import { roadBeside } from '../inspections/AssetRow';
+import { placeBeside } from '@/src/i18n/place-text';
 import { CreateOrderButton } from '../inspections/CreateOrderButton';
 import { DueTag } from '../inspections/DueTag';
 import { ResultTag } from '../inspections/ResultTag';
@@ -69,7 +69,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
       heading={{
         eyebrow: name ? typeName : t('capture.inspection.subject'),
         title: name || typeName,
-        subtitle: [roadBeside(t, asset), away].filter(Boolean).join(' · '),
+        subtitle: [placeBeside(t, asset.name, asset), away].filter(Boolean).join(' · '),
         trailing: <AssetIcon type={asset.type} size={48} />,
       }}
       query={query}

@@ -7,7 +7,7 @@ import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useUnsent } from '@/src/hooks/outbox/use-field-work';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { space } from '@/src/theme';
-import { AssetRow, roadBeside } from '../inspections/AssetRow';
+import { AssetRow } from '../inspections/AssetRow';
 import { ResultTag } from '../inspections/ResultTag';
 import { AssetIcon } from '../map/MapIcon';
 import { AppText, Column, Icon, IconDisc, Row, TaskCard, Touchable } from '../ui';

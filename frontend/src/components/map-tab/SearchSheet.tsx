@@ -2,6 +2,7 @@ import {
   boundsInView,
   distanceM,
   isWithinBounds,
+  networkSearchRules,
   parseCoordinates,
   type Asset,
   type LatLng,
@@ -63,7 +64,12 @@ export function SearchSheet({
     position
       ? t('map.panel.away', { distance: format.distance(distanceM(position, place)) })
       : near && t('map.search.fromCentre', { distance: format.distance(distanceM(near, place)) });
-  const { streets = [], assets = [] } = query.data ?? {};
+  // Until the answer comes, the last one is shown, less what no longer fits.
+  const isWaiting = !query.data || query.isPlaceholderData;
+  const fits = isWaiting ? networkSearchRules({ q: text }).matches : () => true;
+  const streets = query.data?.streets.filter(fits) ?? [];
+  const assets = query.data?.assets.filter(fits) ?? [];
+  const isEmpty = !point && streets.length + assets.length === 0;
   const isBrowsing = text.trim() === '';
   // At its full height from the start, so that the field does not move as results come and go.
   const minHeight = useWindowDimensions().height * 0.72;
@@ -107,8 +113,8 @@ export function SearchSheet({
         {!point && query.data?.isPartial && (
           <Notice tone="warning" icon="wifi-off" message={t('map.search.partial')} />
         )}
-        {!point && !query.data && <QueryFallback query={query} />}
-        {query.data && !isBrowsing && !point && streets.length + assets.length === 0 && (
+        {isEmpty && isWaiting && <QueryFallback query={query} />}
+        {isEmpty && !isWaiting && !isBrowsing && (
           <EmptyState icon="search" title={t('map.search.none')} hint={t('map.search.noneHint')} />
         )}
         {streets.length > 0 && (

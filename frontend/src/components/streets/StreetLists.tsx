@@ -86,11 +86,12 @@ export function StreetOrders({ street: { openOrders, openOrderCount } }: StreetP
   return (
     <Section title={t('streets.orders')} trailing={<Tag label={format.number(openOrderCount)} />}>
       <Card padding="none">
-        {openOrders.map(({ id, number, title, status, dueDate }) => (
+        {openOrders.map(({ id, number, title, status, dueDate, nearName }) => (
           <LinkRow
             key={id}
             title={title}
             hint={[
+              nearName && t('streets.near', { name: nearName }),
               `#${number}`,
               t(`terms.orderStatus.${status}`),
               dueDate && format.calendarDate(dueDate),

@@ -1,4 +1,10 @@
-import { isOpenOrderStatus, isOverdue, type LatLng, type WorkOrder } from '@road-inspect/domain';
+import {
+  isOpenOrderStatus,
+  isOverdue,
+  placeOfOrder,
+  type LatLng,
+  type WorkOrder,
+} from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -7,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '@/src/hooks/use-session';
 import { useDueText } from '@/src/hooks/work-orders/use-due-text';
 import { useUnsentMilestones } from '@/src/hooks/work-orders/use-unsent-milestones';
+import { placeBeside } from '@/src/i18n/place-text';
 import { AppText, Card, Column, Icon, IconDisc, Row, Tag, Thumbnail } from '../ui';
 import { OrderDistance } from './OrderDistance';
 import { OrderStatusTag, PriorityTag } from './OrderTags';
@@ -68,7 +75,10 @@ export function OrderHeadline({
   omitsHolder?: boolean;
   children?: ReactNode;
 }): ReactNode {
+  const { t } = useTranslation();
   const photo = order.defect?.photos[0];
+  const place = placeOfOrder(order);
+  const whereabouts = place && placeBeside(t, order.title, place);
   return (
     <Row gap={12} style={styles.headline}>
       {photo ? <Thumbnail photo={photo} size={size} /> : <IconDisc name="tool" size={size} />}
@@ -77,6 +87,11 @@ export function OrderHeadline({
         <AppText variant="strong" numberOfLines={4}>
           {order.title}
         </AppText>
+        {whereabouts ? (
+          <AppText variant="small" tone="secondary">
+            {whereabouts}
+          </AppText>
+        ) : null}
         {children}
       </Column>
     </Row>
