@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useUnsent } from '@/src/hooks/outbox/use-field-work';
 import { useRoughPosition } from '@/src/hooks/use-position';
+import { placeBeside } from '@/src/i18n/place-text';
 import { space } from '@/src/theme';
 import { AssetRow } from '../inspections/AssetRow';
 import { ResultTag } from '../inspections/ResultTag';
@@ -29,7 +30,7 @@ function FaultRow({ inspection }: { inspection: Inspection }): ReactNode {
       {assetType ? <AssetIcon type={assetType} size={40} /> : <IconDisc name="map-pin" size={40} />}
       <Column fill gap={4}>
         <AppText variant="strong">
-          {[name, roadBeside(t, { name, roadName })].filter(Boolean).join(' · ')}
+          {[name, placeBeside(t, name, { roadName })].filter(Boolean).join(' · ')}
         </AppText>
         {notes ? (
           <AppText variant="small" tone="secondary" numberOfLines={2}>

@@ -25,7 +25,7 @@ import { IconButton } from '@/src/components/ui';
 import { showToast } from '@/src/context/overlays';
 import { useIsDue } from '@/src/hooks/assets/use-is-due';
 import { useUnsentDefects } from '@/src/hooks/defects/use-defect';
-import { useChangeMapSettings, useMapSetting } from '@/src/hooks/map/use-map-settings';
+import { useMapSetting } from '@/src/hooks/map/use-map-settings';
 import type { StartCamera } from '@/src/hooks/map/use-start-camera';
 import { useMapTiles, useTileFeed, type ViewStore } from '@/src/hooks/map/use-tile-feed';
 import { useErrorText } from '@/src/hooks/use-error-text';
@@ -72,7 +72,6 @@ export function useDefectsMode({
   const errorText = useErrorText();
   const unsent = useUnsentDefects();
   const filter = useMapSetting('filter');
-  const changeSettings = useChangeMapSettings();
   const [selection, setSelection] = useState<Selection | null>(null);
   const [sheet, setSheet] = useState<'search' | 'filter' | null>(null);
   useEffect(() => setSelection(linked), [linked]);
