@@ -1,5 +1,5 @@
 import {
-  accessReminderDays,
+  accessReminderOf,
   DAY_MS,
   DEFECT_STATUSES,
   DEFECT_TYPES,
@@ -99,6 +99,12 @@ test('the demo is seeded once, is current a week later, and starts afresh when i
 
   const before = await engineer.call('getToday', {});
   expect(before.orders.overdue!.count).toBeGreaterThan(0);
+  expect(before.assets.failed!.items[0]).toMatchObject({ lastResult: 'fail' });
+  const inspector = await first.signIn('inspector');
+  expect((await inspector.call('getToday', {})).assets.due!.count).toBeGreaterThan(20);
+  const { items: mine } = await inspector.call('listWorkOrders', { scope: 'mine' });
+  const job = await inspector.call('getJob', { id: mine.find(({ jobId }) => jobId)!.jobId! });
+  expect(job.countByStatus).toMatchObject({ done: 3, in_progress: 6 });
   await engineer.call('rejectDefect', { id: failed!.id, reason: 'My own decision' });
   await engineer.call('changePassword', { current: DEMO_PASSWORD, new: 'my-own-password-1' });
   expect(await refusalOfDemo([...data, '--reset'], { databaseUrl })).toMatch(/already running/);
@@ -107,7 +113,9 @@ test('the demo is seeded once, is current a week later, and starts afresh when i
   const later = await runDemoCommand(data, { databaseUrl, aheadMs: untilNoonMs + WEEK_MS });
   const now = Date.now() + untilNoonMs + WEEK_MS;
   expect(later.output.stderr).toBe('');
-  expect(accessReminderDays((await later.signIn('ending')).grant.accessEndsAt, now)).toBe(10);
+  expect(accessReminderOf((await later.signIn('ending')).grant.organization, now)?.daysLeft).toBe(
+    10,
+  );
   const back = await later.signIn('engineer');
   expect(await back.call('getDefect', { id: failed!.id })).toMatchObject({
     rejectReason: 'My own decision',
