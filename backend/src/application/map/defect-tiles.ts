@@ -9,8 +9,13 @@ import {
   type DefectTile,
   type Tile,
 } from '@road-inspect/domain';
+import { LRUCache } from 'lru-cache';
 import type { Queries } from '../../adapters/database/database';
+import { revisionOf } from '../network/revisions';
 import { visitRollup } from './defect-counts';
+
+/** Every phone opens on the same few. Pins are not kept, since they also change in ways that no count shows. */
+const tilesOfCells = new LRUCache<string, DefectTile>({ max: 500 });
 
 /** One index seek for each facet, so a rare filter never walks past the defects that it leaves out. */
 async function readPins(
@@ -50,6 +55,10 @@ export async function readDefectTile(
   tile: Tile,
   filter: DefectFilter,
 ): Promise<DefectTile> {
+  const key = JSON.stringify([orgId, await revisionOf(db, orgId, ['rollups']), tile, filter]);
+  const known = tilesOfCells.get(key);
+  if (known) return known;
+
   const grid = new CellGrid(tile);
   const facets = new Set<number>();
   let total = 0;
@@ -64,7 +73,9 @@ export async function readDefectTile(
       total += count;
     },
   );
-  return showsPins(tile, total)
-    ? { pins: await readPins(db, orgId, tile, [...facets]), cells: [] }
-    : { pins: [], cells: grid.cells(), revision };
+  if (showsPins(tile, total))
+    return { pins: await readPins(db, orgId, tile, [...facets]), cells: [] };
+  const content = { pins: [], cells: grid.cells(), revision };
+  tilesOfCells.set(key, content);
+  return content;
 }

@@ -11,6 +11,7 @@ import {
   STEP_BITS,
   type Tallies,
 } from './rollup-squares';
+import { markRevised } from '../network/revisions';
 
 const SQUARES_PER_STATEMENT = 2000;
 const STEP_MASK = 2 ** STEP_BITS - 1;
@@ -41,7 +42,9 @@ export async function updateRollups(
   orgId: string,
   defects: CountChange[],
 ): Promise<void> {
-  for (const changes of batchesOf(changesBySquare(defects), SQUARES_PER_STATEMENT)) {
+  const bySquare = changesBySquare(defects);
+  if (bySquare.length > 0) await markRevised({ db }, orgId, 'rollups');
+  for (const changes of batchesOf(bySquare, SQUARES_PER_STATEMENT)) {
     const rows = await db
       .selectFrom('defectRollups')
       .select(['square', 'tallies'])

@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { Queries, Transaction } from '../../adapters/database/database';
+import type { Tables } from '../../adapters/database/tables/index';
 import type { NetworkPart } from '../../adapters/database/tables/network';
 import type { Services } from '../services';
 
@@ -11,11 +12,13 @@ const ORGANIZATIONS_IN_MEMORY = 32;
 const ROWS_WORTH_WAITING_FOR = 5000;
 export const ROWS_PER_READ = 2000;
 
+type RevisedPart = Tables['networkRevisions']['part'];
+
 /** Call this in the transaction that adds, moves, renames or removes roads or assets. */
 export async function markRevised(
-  { db }: Transaction,
+  { db }: Pick<Transaction, 'db'>,
   orgId: string,
-  part: NetworkPart,
+  part: RevisedPart,
 ): Promise<void> {
   const revision = randomUUID();
   await db
@@ -40,7 +43,11 @@ export function acceptingOldIndexes(services: Services): Services {
   return { ...services, database: { ...database, read: view } };
 }
 
-async function revisionOf(db: Queries, orgId: string, parts: NetworkPart[]): Promise<string> {
+export async function revisionOf(
+  db: Queries,
+  orgId: string,
+  parts: RevisedPart[],
+): Promise<string> {
   const rows = await db
     .selectFrom('networkRevisions')
     .select('revision')

@@ -47,7 +47,8 @@ export interface NetworkTables {
   roads: RoadRow;
   assets: AssetRow;
   /** Replaced with each save, so that every process knows when its index in memory is out of date. */
-  networkRevisions: { orgId: string; part: NetworkPart; revision: string };
+  /** `rollups` stands for the map's defect counts. */
+  networkRevisions: { orgId: string; part: NetworkPart | 'rollups'; revision: string };
   /** Open defects on each road, updated by every defect write. */
   roadTallies: { orgId: string; roadId: string } & Record<`open${1 | 2 | 3 | 4 | 5}`, number>;
 }
