@@ -85,6 +85,23 @@ test('in the field, a double tap on each main action has one effect', async () =
   await slip('inspection-report-defect', 'new-defect');
   await slip('new-defect-severity-3', 'new-defect');
   await slip('new-defect-save', 'defect-status', 1);
+  for (const choice of ['confirm', 'gone']) {
+    await slip('defect-update', 'update-sheet');
+    await slip(`update-${choice}`, 'update-defect');
+    await slip('update-save', 'defect-status', 1);
+  }
+
+  await org.seedDefects(
+    at(8, 0),
+    { ...at(16, 0), type: 'crack' },
+    { ...at(24, 0), type: 'rutting' },
+  );
+  await page.goto('/patrol');
+  await slip('patrol-start', 'patrol-next');
+  await slip('patrol-there', 'patrol-next', 1);
+  await slip('patrol-gone', 'confirm-sheet');
+  await slip('confirm-yes', 'patrol-next', 1);
+  await slip('patrol-end', 'patrol-summary');
 });
 
 test('in the office and with the crew, a double tap on each main action has one effect', async () => {
@@ -100,6 +117,8 @@ test('in the office and with the crew, a double tap on each main action has one 
 
   await slip('defect-create-order', 'order-new');
   await slip('order-save', 'order-issued', 1);
+  await slip('order-assign', 'assign-sheet');
+  await slip(`assignee-${org.engineer.id}`, 'order-assignee', 1);
   for (const status of ['In progress', 'Done']) {
     await slip('order-next-step', 'milestone-form');
     await slip('milestone-save', 'order-detail', 1);

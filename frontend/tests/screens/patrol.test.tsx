@@ -39,6 +39,9 @@ test('a patrol keeps the screen on, asks about the defect ahead, outlives a kill
   await tap('patrol-end');
   expect(screen.getByTestId('patrol-distance')).toHaveTextContent(/90\sm/);
   expect(await screen.findByTestId('patrol-sent')).toBeOnTheScreen();
-  expect(deactivateKeepAwake).toHaveBeenCalledWith('patrol');
+  const lastCallOf = (mock: typeof deactivateKeepAwake) =>
+    jest.mocked(mock).mock.invocationCallOrder.at(-1)!;
+  expect(deactivateKeepAwake).toHaveBeenLastCalledWith('patrol');
+  expect(lastCallOf(deactivateKeepAwake)).toBeGreaterThan(lastCallOf(activateKeepAwakeAsync));
   expect(phone.gps.watchers.size).toBe(0);
 });

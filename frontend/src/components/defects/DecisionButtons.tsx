@@ -1,10 +1,9 @@
 import type { Defect, ReviewStep, Verdict } from '@road-inspect/domain';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '@/src/hooks/use-session';
-import { Button, Row } from '../ui';
-import { tapGuard } from '../ui/tap-guard';
+import { Button, Row, useTapGuardFor } from '../ui';
 import { CorrectionSheet } from './CorrectionSheet';
 import { RejectSheet } from './RejectSheet';
 
@@ -27,8 +26,7 @@ export function DecisionButtons({
   const { t } = useTranslation();
   const disabled = !useOnline() || busyWith !== undefined;
   const [sheet, setSheet] = useState<'reject' | 'correct' | null>(null);
-  // A colleague's decision brings the next finding under a thumb that is already on its way.
-  useEffect(() => tapGuard.start(), []);
+  useTapGuardFor(defect.id);
   const close = (): void => setSheet(null);
 
   function decide(verdict: Verdict): void {

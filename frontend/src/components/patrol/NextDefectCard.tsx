@@ -9,7 +9,16 @@ import { useQueueUpdate } from '@/src/hooks/defects/use-defect-updates';
 import { useNextDefect } from '@/src/hooks/patrol/use-next-defect';
 import { usePatrolRecorder } from '@/src/hooks/patrol/use-patrol';
 import { useFormat } from '@/src/hooks/use-format';
-import { AppText, Button, Column, Icon, Row, SeverityBadge, Touchable } from '../ui';
+import {
+  AppText,
+  Button,
+  Column,
+  Icon,
+  Row,
+  SeverityBadge,
+  Touchable,
+  useTapGuardFor,
+} from '../ui';
 
 export function NextDefectCard({ patrol }: { patrol: Patrol }): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +26,7 @@ export function NextDefectCard({ patrol }: { patrol: Patrol }): ReactNode {
   const recorder = usePatrolRecorder();
   const queue = useQueueUpdate();
   const next = useNextDefect(patrol);
+  useTapGuardFor(next?.place.id);
   if (!next)
     return (
       <AppText variant="small" tone="muted" testID="patrol-clear">

@@ -33,3 +33,4 @@ export * from './TimelineStep';
 export * from './Touchable';
 export * from './WaitingPage';
 export * from './WindowModal';
+export { useTapGuardFor } from './tap-guard';

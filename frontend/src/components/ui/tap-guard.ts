@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { tapShield } from '@/src/services/tap-shield';
 
 /** Longer than a double tap, and shorter than it takes to look at the next finding. */
@@ -56,3 +57,8 @@ class TapGuard {
 }
 
 export const tapGuard = new TapGuard();
+
+/** For controls whose subject can change by itself, under a thumb that is already on its way. */
+export function useTapGuardFor(subject: string | undefined): void {
+  useEffect(() => tapGuard.start(), [subject]);
+}
