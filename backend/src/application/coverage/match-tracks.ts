@@ -19,7 +19,7 @@ import { decodeRuns, encodeRuns, WINDOW_MS } from './track-windows';
 const ROUND_EVERY_MS = 2 * SECOND_MS;
 /** Matching is saved, and gives way, after this long or this many passes. */
 const SLICE_MS = 20;
-const PASSES_PER_SLICE = 150;
+const PASSES_PER_SLICE = 80;
 /** Beside a busy server, matching rests this many times as long as it worked. */
 const REST_RATIO = 9;
 const BUSY_FROM = 0.3;

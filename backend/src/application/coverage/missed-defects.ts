@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import type { Queries, Transaction } from '../../adapters/database/database';
 import { isOneOf } from '../../adapters/database/one-of';
 import type { PassRow } from '../../adapters/database/tables/coverage';
-import { lockDefect, updateDefect } from '../defects/defect-writes';
+import { announceDefects } from '../defects/announce-defects';
+import { updateDefects } from '../defects/defect-writes';
 import { facetsMatching } from '../defects/facets';
 import { groupBy } from '../streets/grouping';
 import { loadStreetIndex } from '../streets/street-index';
@@ -55,6 +56,7 @@ export async function markMissedDefects(
     .executeTakeFirstOrThrow();
   const roads = await loadStreetIndex(db, orgId);
 
+  const marks = new Map<string, number | null>();
   for (const [roadId, onRoad] of groupBy(defects, (defect) => defect.roadId ?? '')) {
     const seenFrom = Math.min(...onRoad.map(({ lastSeenAt }) => lastSeenAt));
     const passes = await passesSince(db, roadId, seenFrom);
@@ -63,11 +65,21 @@ export async function markMissedDefects(
     const passesOver = passFinder(isOftenPassed ? road : undefined, passes);
     for (const defect of onRoad) {
       const missedAt = missedAtOf(passesOver(defect), defect.lastSeenAt, timeZone);
-      if ((missedAt === null) === (defect.missedAt === null)) continue;
-      const row = await lockDefect(transaction, orgId, defect.id);
-      if (row) await updateDefect(transaction, row, { missedAt }, now);
+      if ((missedAt === null) !== (defect.missedAt === null)) marks.set(defect.id, missedAt);
     }
   }
+  if (marks.size === 0) return;
+  const former = await db
+    .selectFrom('defects')
+    .selectAll()
+    .where(isOneOf(db, 'id', [...marks.keys()]))
+    .execute();
+  const rows = await updateDefects(
+    transaction,
+    orgId,
+    former.map((row) => [row, { missedAt: marks.get(row.id) ?? null, updatedAt: now }]),
+  );
+  await announceDefects(transaction, orgId, rows, former);
 }
 
 function passesSince(db: Queries, roadId: string, from: number): Promise<PassRow[]> {

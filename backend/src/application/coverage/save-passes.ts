@@ -1,9 +1,11 @@
 import { lastSurveyOfRoads } from '@road-inspect/domain';
 import { sql } from 'kysely';
+import { updateMany } from '../../adapters/database/change-many';
 import type { Queries, Transaction } from '../../adapters/database/database';
 import { insertMany } from '../../adapters/database/insert-many';
 import { isOneOf } from '../../adapters/database/one-of';
 import type { PassRow, TrackRow } from '../../adapters/database/tables/coverage';
+import type { RoadRow } from '../../adapters/database/tables/network';
 import { groupBy } from '../streets/grouping';
 import { lengthOfExtents, mergeExtents, type Extent, type RoadPass } from './matching/passes-of';
 import { markMissedDefects } from './missed-defects';
@@ -70,21 +72,14 @@ async function updateLastSurveys(db: Queries, roadIds: string[]): Promise<void> 
   };
   // Passes from before the last survey matter only when a later one has been taken back.
   const recent = await passesOn(roadIds, true);
-  const changes: [id: string, surveyedAt: number | null][] = [];
+  const changes: Pick<RoadRow, 'id' | 'lastSurveyedAt'>[] = [];
   for (const { id, lengthM, lastSurveyedAt } of roads) {
     let surveyedAt = lastSurveyOf(lengthM, recent.get(id) ?? []);
     if (surveyedAt === null && lastSurveyedAt !== null)
       surveyedAt = lastSurveyOf(lengthM, (await passesOn([id], false)).get(id) ?? []);
-    if (surveyedAt !== lastSurveyedAt) changes.push([id, surveyedAt]);
+    if (surveyedAt !== lastSurveyedAt) changes.push({ id, lastSurveyedAt: surveyedAt });
   }
-  for (const [lastSurveyedAt, alike] of groupBy(changes, ([, surveyedAt]) => surveyedAt)) {
-    const ids = alike.map(([id]) => id);
-    await db
-      .updateTable('roads')
-      .set({ lastSurveyedAt })
-      .where(isOneOf(db, 'id', ids))
-      .execute();
-  }
+  await updateMany(db, 'roads', ['lastSurveyedAt'], changes);
 }
 
 /** Puts these tracks' passes in place of their earlier ones, with all that follows from them. */

@@ -15,7 +15,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useAccount } from '@/src/hooks/use-session';
 import { UnsentBadge } from '../outbox/UnsentBadge';
-import { AppText, Card, Column, Icon, Row, SeverityBadge, Thumbnail, Touchable } from '../ui';
+import { AppText, Card, Column, Icon, Row, SeverityBadge, Tag, Thumbnail, Touchable } from '../ui';
 import { DefectStatusTag, WorseTag } from './DefectStatusTag';
 
 interface DefectSummaryProps {
@@ -76,6 +76,7 @@ export function DefectSummary({
         <Row wrap style={styles.state}>
           <DefectStatusTag defect={defect} />
           <WorseTag defect={defect} />
+          {defect.notSeenLately && <Tag icon="eye-off" label={t('coverage.notSeen.title')} />}
           {unsentId && <UnsentBadge id={unsentId} />}
           <AppText variant="caption" tone="muted">
             {when ?? format.ago(defect.lastSeenAt, now)}

@@ -50,6 +50,13 @@ function Remarks({ defect }: { defect: Defect }): ReactNode {
           testID="defect-reject-reason"
         />
       )}
+      {defect.notSeenLately && !defect.withdrawn && (
+        <Notice
+          icon="eye-off"
+          message={`${t('coverage.notSeen.title')}. ${t('coverage.notSeen.hint')}`}
+          testID="defect-not-seen"
+        />
+      )}
       {failedRepairOf !== null && (
         <Notice
           tone="danger"
