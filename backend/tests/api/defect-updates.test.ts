@@ -84,6 +84,22 @@ test('two people who update one defect lose nothing, whoever gets through first'
   });
 });
 
+test("a corrected pin reaches the crew's order, and their queued Done still counts", async () => {
+  const { issue, inspector, engineer } = await startSurvey(0);
+  const order = await issue();
+  const { events } = await inspector.listen();
+  await addUpdate(engineer, order.defectId!, { kind: 'correct', ...east(40) });
+  await expect
+    .poll(() => events.find(({ type }) => type === 'work_order'))
+    .toMatchObject({ record: { version: 2, defect: east(40) } });
+  const done = await addMilestone(inspector, order, {
+    status: 'done',
+    basedOnStatus: 'open',
+    basedOnVersion: order.version,
+  });
+  expect(done.workOrder.status).toBe('done');
+});
+
 test('a withdrawn defect stays in Findings alone, until an engineer restores it', async () => {
   const { see, defect, daysAgo, inspector, engineer, operations, issue } = await startSurvey();
   const id = await see(9);

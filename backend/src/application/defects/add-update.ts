@@ -71,6 +71,21 @@ async function patchOf(
   };
 }
 
+/** An order carries its defect's type, severity and position, which the crew navigates by. */
+async function refreshOrder(
+  { db, announce }: Transaction,
+  orgId: string,
+  id: string,
+  now: number,
+): Promise<void> {
+  await db
+    .updateTable('workOrders')
+    .set((eb) => ({ version: eb('version', '+', 1), updatedAt: now }))
+    .where('id', '=', id)
+    .execute();
+  announce({ kind: 'work_order', orgId, ids: [id] });
+}
+
 async function amend(
   transaction: Transaction,
   defect: DefectRow,
@@ -99,6 +114,8 @@ async function amend(
   if (effect.withdrawn && kept) patch.duplicateOf = kept.id;
   const after = await changeDefect(transaction, defect, patch, { ...deed, ...entry, other }, now);
   if (effect.withdrawn && kept) await mergeInto(transaction, kept, after, author, now);
+  if (entry.before && after.openWorkOrderId)
+    await refreshOrder(transaction, orgId, after.openWorkOrderId, now);
 }
 
 export async function addDefectUpdate(
