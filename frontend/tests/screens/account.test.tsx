@@ -105,7 +105,7 @@ test("What's New gives the app's version in the user's language", async () => {
   await openApp({ as: 'operations', url: '/more' });
   await tap('more-whats-new');
   expect(screen.getByText('Версія 7.8.9')).toBeOnTheScreen();
-  expect(screen.getByText('Працюйте без зв’язку')).toBeOnTheScreen();
+  expect(screen.getByText('Охоплення й патрулювання')).toBeOnTheScreen();
 });
 
 test('the app loads behind the launch animation, which is gone within 1.5 s', async () => {

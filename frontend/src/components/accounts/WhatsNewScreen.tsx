@@ -7,12 +7,12 @@ import { Logo } from '../brand/Logo';
 import { AppText, Card, Column, IconDisc, Page, Row } from '../ui';
 
 const NEWS = [
-  ['map', 'map'],
-  ['review', 'check-circle'],
-  ['offline', 'wifi-off'],
-  ['orders', 'clipboard'],
-  ['fleet', 'truck'],
-  ['figures', 'box'],
+  ['streets', 'map'],
+  ['coverage', 'eye'],
+  ['defects', 'edit-3'],
+  ['run', 'navigation'],
+  ['jobs', 'layers'],
+  ['assets', 'box'],
 ] as const;
 
 export function WhatsNewScreen(): ReactNode {
