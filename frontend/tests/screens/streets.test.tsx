@@ -79,6 +79,15 @@ it('a tap gives the whole street and then its stretch, and leads to its page and
   expect(shown('findings')).toHaveTextContent(/2 findings/);
 });
 
+it('the roads stay on the map while their condition is on its way', async () => {
+  seedStreet();
+  await openMap();
+  phone.backend.goOffline('hanging');
+  await tap('map-view-condition');
+  await wait(300);
+  expect(drawn('roads')).toHaveLength(1);
+});
+
 it('operations rank the streets and plan one, and an inspector has no such list', async () => {
   const { streetId } = seedLongStreet();
   const { backend } = phone;

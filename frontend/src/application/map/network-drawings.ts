@@ -43,6 +43,7 @@ const roadFeatures = memoize((content: RoadTile) =>
 
 export const ROAD_DRAWING: Drawing<RoadTile> = {
   refetchEveryMs: 15_000,
+  isBackdrop: true,
   levelAt: () => 0,
   draw: (tiles) => [...new Set(tiles.map(({ held }) => held.content))].flatMap(roadFeatures),
 };

@@ -22,6 +22,8 @@ export interface ShownTile<Content> {
 export interface Drawing<Content> {
   /** Stale tiles in view are fetched again at most this often, however many events come. */
   refetchEveryMs: number;
+  /** What was last drawn stays until something has come to replace it. */
+  isBackdrop?: boolean;
   /** The zoom, rounded to the steps at which the features change. Null where nothing is drawn. */
   levelAt(zoom: number): number | null;
   draw(tiles: ShownTile<Content>[], level: number): Feature[];
@@ -111,6 +113,7 @@ export class TileFeed<Content> {
       groups = this.tilesByState();
     }
     if (!this.report(groups).isLoading) return this.draw();
+    if (this.drawing.isBackdrop && !this.tiles.some((tile) => this.cache?.find(tile))) return;
     // On a change of zoom, the old picture serves better than half of the new one, for a while.
     const drawnZoom = this.drawn.shown[0]?.tile.z;
     if (drawnZoom === undefined || drawnZoom === this.tiles[0]?.z) this.drawSoon();

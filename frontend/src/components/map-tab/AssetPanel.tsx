@@ -10,7 +10,7 @@ import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
 import { useMay } from '@/src/hooks/use-session';
-import { placeText } from '@/src/i18n/place-text';
+import { placeBeside } from '@/src/i18n/place-text';
 import { DueTag } from '../inspections/DueTag';
 import { AssetIcon } from '../map/MapIcon';
 import { PanelHeading } from '../map/PanelHeading';
@@ -30,7 +30,7 @@ export function AssetPanel({ asset }: { asset: Asset }): ReactElement {
         leading={<AssetIcon type={asset.type} size={48} />}
         title={name || typeName}
         lines={[
-          placeText(t, asset),
+          placeBeside(t, asset.name, asset),
           [name && typeName, asset.externalId, away].filter(Boolean).join(' · '),
         ]}
       />

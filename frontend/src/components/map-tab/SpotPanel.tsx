@@ -6,7 +6,7 @@ import { lookOf } from '@/src/application/map/defect-drawing';
 import type { Pinned } from '@/src/application/map/selection';
 import { Button, LinkRow } from '@/src/components/ui';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
-import { placeText } from '@/src/i18n/place-text';
+import { placeBeside } from '@/src/i18n/place-text';
 import { space } from '@/src/theme';
 import { AssetIcon, MapIcon } from '../map/MapIcon';
 import { PanelHeading } from '../map/PanelHeading';
@@ -26,7 +26,7 @@ export function AssetRow({
   const typeName = useAssetTypeName()(asset.type);
   const hint = [
     [asset.name && typeName, asset.externalId, away].filter(Boolean).join(' · '),
-    placeText(t, asset),
+    placeBeside(t, asset.name, asset),
   ]
     .filter(Boolean)
     .join('\n');
