@@ -92,12 +92,16 @@ export function StreetOrders({ street: { openOrders, openOrderCount } }: StreetP
             title={title}
             hint={[
               nearName && t('streets.near', { name: nearName }),
-              `#${number}`,
-              t(`terms.orderStatus.${status}`),
-              dueDate && format.calendarDate(dueDate),
+              [
+                `#${number}`,
+                t(`terms.orderStatus.${status}`),
+                dueDate && format.calendarDate(dueDate),
+              ]
+                .filter(Boolean)
+                .join(' · '),
             ]
               .filter(Boolean)
-              .join(' · ')}
+              .join('\n')}
             onPress={() => router.push(`/work-orders/${id}`)}
             testID={`street-order-${id}`}
           />
