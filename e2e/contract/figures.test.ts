@@ -69,6 +69,7 @@ test('the dashboard counts a defect and its overdue order', async () => {
   expect(await api.getDashboard()).toEqual({
     asOf: expect.any(String),
     openDefects: { total: 1, bySeverity: [0, 0, 0, 1, 0] },
+    coverage: { networkM: 0, seenIn30DaysM: 0, seenTodayM: 0, overdueM: 0 },
     workOrders: { open: 1, overdue: 1 },
     vehicles: { moving: 0, idle: 0, offline: 0 },
     devices: { healthy: 0, total: 0 },

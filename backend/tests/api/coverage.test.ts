@@ -10,6 +10,7 @@ import { relinkToRoads } from '../../src/application/network/relink';
 import { Random } from '../../src/demo/random';
 import { importTrack } from '../../src/import/import-track';
 import { at, line, networkOf } from '../support/network';
+import { pagesOfPdf } from '../support/reports';
 import { startTestServer } from '../support/test-server';
 import { driveThrough } from '../support/tracks';
 
@@ -246,7 +247,7 @@ test('a patrol is stored once, surveys its roads, and leaves Today and the dashb
 });
 
 test('an AI defect that cameras pass on three later days is not seen lately, until it is seen again', async () => {
-  const { org, main, yesterday, alongMain, send } = await startSurvey();
+  const { server, org, main, yesterday, alongMain, send } = await startSurvey();
   const usual = { roadId: main, firstSeenAt: yesterday - 4 * DAY_MS, ...at(200, 0) };
   const [missed] = await org.seedDefects(
     usual,
@@ -263,6 +264,13 @@ test('an AI defect that cameras pass on three later days is not seen lately, unt
   expect(await marked()).toMatchObject([
     { id: missed, notSeenLately: true, status: 'pending', withdrawn: null },
   ]);
+
+  await send(alongMain(yesterday - 5 * DAY_MS));
+  const { fileUrl } = await org.engineer.call('createDefectRecord', { id: missed! });
+  const pdf = Buffer.from(await (await fetch(server.url + fileUrl)).arrayBuffer());
+  expect((await pagesOfPdf(pdf)).join(' ')).toMatch(
+    /Survey passes .*Shown: 4 of 4.*Camera vehicle · Van 1 Before it was first seen/,
+  );
 
   await org.inspector.call('addDefectUpdate', {
     defectId: missed!,

@@ -5,6 +5,8 @@ import {
   DEFECT_TYPES,
   HOUR_MS,
   SEVERITIES,
+  SURVEY_AGES,
+  tileAt,
 } from '@road-inspect/domain';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -57,6 +59,13 @@ test('the demo is seeded once, is current a week later, and starts afresh when i
   const engineer = await first.signIn('engineer');
   expect(engineer.grant.organization.simulated).toBe(true);
   expect((await engineer.call('listDefects', {})).total).toBe(2000);
+  const [somewhere] = (await engineer.call('listStreets')).items;
+  const { roads } = await engineer.call('getRoadTile', {
+    ...tileAt(somewhere!, 9),
+    coverage: true,
+  });
+  const ages = new Set(roads.map(({ surveyAge }) => surveyAge));
+  expect(ages).toEqual(new Set(SURVEY_AGES));
   for (const filter of [
     ...DEFECT_TYPES.map((type) => ({ type: [type] })),
     ...DEFECT_STATUSES.map((status) => ({ status: [status] })),
@@ -68,7 +77,12 @@ test('the demo is seeded once, is current a week later, and starts afresh when i
       JSON.stringify(filter),
     ).toBeGreaterThan(20);
 
-  for (const query of [{ worsened: true }, { pastResponse: true }, { q: 'CS-4' }])
+  for (const query of [
+    { worsened: true },
+    { notSeenLately: true },
+    { pastResponse: true },
+    { q: 'CS-4' },
+  ])
     expect((await engineer.call('listDefects', query)).total).toBeGreaterThan(0);
   const { items: withdrawn } = await engineer.call('listDefects', { withdrawn: true });
   expect(withdrawn.map((defect) => defect.withdrawn?.reason).sort()).toEqual([

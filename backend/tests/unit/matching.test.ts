@@ -1,4 +1,4 @@
-import { lengthM, partsOf } from '@road-inspect/domain';
+import { lengthM, partsOf, type RoadClass, type RoadGeometry } from '@road-inspect/domain';
 import { expect, test } from 'vitest';
 import { accuracyOf } from '../../../bench/matching/accuracy';
 import { DriveSimulator } from '../../../bench/matching/simulated-drives';
@@ -12,7 +12,7 @@ import { at, line } from '../support/network';
 import { TOWN_CENTRE } from '../support/test-server';
 import { driveThrough } from '../support/tracks';
 
-const roadOf = (id: string, geometry: any, roadClass: any = 'local') => ({
+const roadOf = (id: string, geometry: RoadGeometry, roadClass: RoadClass = 'local') => ({
   id,
   roadClass,
   lengthM: lengthM(geometry),

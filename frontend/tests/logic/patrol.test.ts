@@ -1,4 +1,10 @@
-import { HOUR_MS, MAX_PATROL_FIXES, offsetByMetres, type PatrolFix } from '@road-inspect/domain';
+import {
+  HOUR_MS,
+  MAX_PATROL_FIXES,
+  offsetByMetres,
+  type NewPatrol,
+  type PatrolFix,
+} from '@road-inspect/domain';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { PatrolRecorder } from '@/src/application/patrol/patrol-recorder';
 import { nextAhead } from '@/src/application/patrol/patrol-track';
@@ -13,7 +19,7 @@ function newPhone() {
   const stored = new Map<string, string>();
   const phone = {
     stored,
-    queued: [] as { id: string; fixes: PatrolFix[] }[],
+    queued: [] as NewPatrol[],
     writesLeft: Infinity,
     open,
     drive,
@@ -31,7 +37,7 @@ function newPhone() {
     };
     const recorder = new PatrolRecorder(
       { owner, storage, now: () => Date.now(), newId: () => crypto.randomUUID() },
-      { add: ({ payload }: any) => write(() => phone.queued.push(payload)) },
+      { add: ({ payload }) => write(() => phone.queued.push(payload as NewPatrol)) },
     );
     await recorder.restore();
     return recorder;
