@@ -73,5 +73,6 @@ test('the dashboard counts a defect and its overdue order', async () => {
     workOrders: { open: 1, overdue: 1 },
     vehicles: { moving: 0, idle: 0, offline: 0 },
     devices: { healthy: 0, total: 0 },
+    coverage: { networkM: 0, overdueM: 0, seenIn30DaysM: 0, seenTodayM: 0 },
   });
 });

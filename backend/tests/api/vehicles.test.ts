@@ -183,7 +183,7 @@ test('names and plates are unique, a change leaves the rest alone, and removal t
   );
   await addVehicle(services, org.id, { name: 'Van 10' });
   await updateVehicle(services, org.id, vehicleId, { name: 'Van 9', plate: undefined });
-  expect((await org.inspector.call('listVehicles')).items).toMatchObject([
+  expect((await org.operations.call('listVehicles')).items).toMatchObject([
     { name: 'Van 9', plate: 'ΝΚΑ-1234' },
     { name: 'Van 10', plate: '' },
   ]);

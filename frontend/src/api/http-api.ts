@@ -8,9 +8,9 @@ import {
   type Endpoint,
 } from '@road-inspect/domain';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import { etags } from '@/src/application/cache/etags';
 import { Unreachable } from '@/src/application/unreachable';
 import type { ApiCalls, ApiLink, CallOptions, ConnectApi } from './api';
-import { etags } from './etags';
 import { openEventSocket } from './event-socket';
 import { photoFormPart } from './photo-form-part';
 

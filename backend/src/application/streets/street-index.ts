@@ -99,18 +99,20 @@ export class StreetIndex extends PlaceIndex<IndexedStreet> {
 
   /** Gives each a different cross street, and where it can, one that has no namesakes of its own. */
   private tellApart(namesakes: IndexedStreet[]): void {
-    const taken = new Set<string | null>();
+    const taken = new Set<string>();
     const isFree = (name: string): boolean => !taken.has(name);
     const isTelling = (name: string): boolean =>
       isFree(name) && this.namesakes.get(groupKeyOf({ name, ref: null }))?.length === 1;
-    for (const street of namesakes) {
-      const find = this.finderOf(street);
-      let name: string | null = null;
-      for (const reachM of NAMESAKE_REACHES_M)
-        name ??= find(street, reachM, isTelling) ?? find(street, reachM, isFree);
-      taken.add(name);
-      this.nearNames.set(street, name);
-    }
+    const finders = new Map(namesakes.map((street) => [street, this.finderOf(street)]));
+    // Near ones choose first, so that a far street cannot take another's own cross street.
+    for (const reachM of NAMESAKE_REACHES_M)
+      for (const [street, find] of finders) {
+        const name = find(street, reachM, isTelling) ?? find(street, reachM, isFree);
+        this.nearNames.set(street, name);
+        if (name === null) continue;
+        taken.add(name);
+        finders.delete(street);
+      }
   }
 
   placeOf(item: LatLng & { roadId: string | null }): StreetPlace {

@@ -1,6 +1,6 @@
 import type { Tile } from '@road-inspect/domain';
-import { etags } from '@/src/api/etags';
 import type { FileFolder } from '@/src/services/file-folder';
+import { etags } from '../cache/etags';
 import { logged } from '../log';
 
 export interface StoredTile<Content> {
