@@ -43,6 +43,16 @@ test('Share on a defect gives its number, street and coordinates', async () => {
   );
 });
 
+test('a defect and its order at your own position have no direction', async () => {
+  phone.gps.moveTo(FAKE_CENTRE);
+  issue({ defectId: validated(at(2, 0)).id });
+  await openApp({ as: 'engineer', url: '/work-orders' });
+  expect(screen.getByTestId('order-card-1')).toHaveTextContent(/Right here/);
+  await tap('order-card-1');
+  await tap('order-defect');
+  expect(screen.getByTestId('defect-direction')).toHaveTextContent(/Right here$/);
+});
+
 test('Nearest finds an order that lies beyond the first page', async () => {
   phone.gps.moveTo(FAKE_CENTRE);
   for (let index = 0; index < 205; index++)

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Patrol } from '@/src/application/patrol/patrol-recorder';
 import { askToConfirm } from '@/src/context/overlays';
 import { useQueueUpdate } from '@/src/hooks/defects/use-defect-updates';
+import { HERE_M } from '@/src/hooks/defects/use-defect-words';
 import { useNextDefect } from '@/src/hooks/patrol/use-next-defect';
 import { usePatrolRecorder } from '@/src/hooks/patrol/use-patrol';
 import { useFormat } from '@/src/hooks/use-format';
@@ -68,9 +69,11 @@ export function NextDefectCard({ patrol }: { patrol: Patrol }): ReactNode {
         <Column fill gap={0}>
           <AppText variant="subheading">{name}</AppText>
           <AppText variant="small" tone="secondary" tabular>
-            {t(next.isPassed ? 'patrol.behind' : 'patrol.ahead', {
-              distance: format.distance(Math.round(next.awayM / 5) * 5),
-            })}
+            {next.awayM < HERE_M
+              ? t('defects.here')
+              : t(next.isPassed ? 'patrol.behind' : 'patrol.ahead', {
+                  distance: format.distance(Math.round(next.awayM / 5) * 5),
+                })}
             {isOrdered ? ` · ${t('map.legend.ordered')}` : ''}
           </AppText>
         </Column>

@@ -30,8 +30,12 @@ export function reasonText(t: TFunction, reason: string): string {
   return preset ? t(`terms.rejectReason.${preset}`) : reason;
 }
 
-/** Such as "120 m north-east". */
+/** Nearer than this, a direction is only the GPS's own error. */
+export const HERE_M = 5;
+
+/** Such as "120 m north-east", or "Right here". */
 export function directionText(t: TFunction, format: Formats, from: LatLng, to: LatLng): string {
+  if (distanceM(from, to) < HERE_M) return t('defects.here');
   const point = compassPointOf(bearingDegrees(from, to));
   return `${format.distance(distanceM(from, to))} ${t(`defects.compass.${point}`)}`;
 }

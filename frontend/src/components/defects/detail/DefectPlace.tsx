@@ -1,9 +1,9 @@
-import { bearingDegrees, coordinatesText, type Defect } from '@road-inspect/domain';
+import { bearingDegrees, coordinatesText, distanceM, type Defect } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { directionText } from '@/src/hooks/defects/use-defect-words';
+import { directionText, HERE_M } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { MiniMap } from '../../map/MiniMap';
@@ -17,15 +17,16 @@ function Direction({ defect }: { defect: Defect }): ReactNode {
   const format = useFormat();
   const origin = useRoughPosition(DISTANCE_STEP_M);
   if (!origin) return null;
+  const isHere = distanceM(origin, defect) < HERE_M;
+  const direction = directionText(t, format, origin, defect);
+  const turn = isHere ? 0 : Math.round(bearingDegrees(origin, defect));
   return (
     <Row testID="defect-direction">
       {/* North is up, as on the map above it. */}
-      <View style={{ transform: [{ rotate: `${Math.round(bearingDegrees(origin, defect))}deg` }] }}>
-        <Icon name="navigation-2" tone="live" size={16} />
+      <View style={{ transform: [{ rotate: `${turn}deg` }] }}>
+        <Icon name={isHere ? 'crosshair' : 'navigation-2'} tone="live" size={16} />
       </View>
-      <AppText variant="strong">
-        {t('defects.fromYou', { direction: directionText(t, format, origin, defect) })}
-      </AppText>
+      <AppText variant="strong">{isHere ? direction : t('defects.fromYou', { direction })}</AppText>
     </Row>
   );
 }
