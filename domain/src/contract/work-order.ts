@@ -23,6 +23,7 @@ export const prioritySchema = z.enum(PRIORITIES);
 /** Enough of its defect for an order to be worked with no connection. */
 const orderSiteSchema = defectSchema.pick({
   id: true,
+  number: true,
   type: true,
   severity: true,
   lat: true,

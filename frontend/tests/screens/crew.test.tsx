@@ -39,7 +39,7 @@ test('Share on a defect gives its number, street and coordinates', async () => {
   await openApp({ as: 'operations', url: `/defects/${id}` });
   await tap('place-share');
   expect(share.mock.lastCall![0].message).toMatch(
-    new RegExp(`${number}.*\nEgnatia, near Aristotelous\n40.50000, 22.25000$`),
+    new RegExp(`· D-${number}\nEgnatia, near Aristotelous\n40.50000, 22.25000$`),
   );
 });
 

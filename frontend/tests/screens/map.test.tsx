@@ -50,7 +50,7 @@ it('an inspector taps a pin, sees it change live, and goes on to its detail', as
   await tapMap(headOfPin(pothole));
   for (const text of [
     'Pothole',
-    'Egnatia',
+    /^D-\d+ · Egnatia$/,
     'Critical',
     'AI 91%',
     'Pending',

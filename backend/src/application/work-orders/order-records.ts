@@ -12,9 +12,35 @@ async function loadSites(
   const defects = await loadDefects(services, orgId, defectIds);
   return new Map(
     defects.map(
-      ({ id, type, severity, lat, lng, roadName, streetId, nearName, note, photos, scanId }) => [
+      ({
         id,
-        { id, type, severity, lat, lng, roadName, streetId, nearName, note, photos, scanId },
+        number,
+        type,
+        severity,
+        lat,
+        lng,
+        roadName,
+        streetId,
+        nearName,
+        note,
+        photos,
+        scanId,
+      }) => [
+        id,
+        {
+          id,
+          number,
+          type,
+          severity,
+          lat,
+          lng,
+          roadName,
+          streetId,
+          nearName,
+          note,
+          photos,
+          scanId,
+        },
       ],
     ),
   );

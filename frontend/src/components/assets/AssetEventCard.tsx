@@ -1,4 +1,10 @@
-import { distanceM, type AssetAction, type AssetChange, type Defect } from '@road-inspect/domain';
+import {
+  defectNumberText,
+  distanceM,
+  type AssetAction,
+  type AssetChange,
+  type Defect,
+} from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +72,9 @@ function DefectEventCard({ defect }: { defect: Defect }): ReactNode {
     <Card padding="row" onPress={() => router.push(`/defects/${defect.id}`)} testID="asset-defect">
       <SiteHeadline
         site={{ ...defect, roadName: null, nearName: null }}
-        hint={format.dateTime(defect.firstSeenAt)}
+        hint={[defectNumberText(defect.number), format.dateTime(defect.firstSeenAt)]
+          .filter(Boolean)
+          .join(' · ')}
       />
       <Row wrap>
         <DefectStatusTag defect={defect} />

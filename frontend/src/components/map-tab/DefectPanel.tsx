@@ -1,4 +1,4 @@
-import type { Defect, DefectPin } from '@road-inspect/domain';
+import { defectNumberText, type Defect, type DefectPin } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,8 @@ export function DefectPanel({ pin, defect }: DefectPanelProps): ReactElement {
         }
         title={t(`terms.defectType.${pin.type}`)}
         lines={[
-          defect && placeText(t, defect),
+          defect &&
+            [defectNumberText(defect.number), placeText(t, defect)].filter(Boolean).join(' · '),
           defect && t('map.panel.lastSeen', { ago: format.ago(defect.lastSeenAt, now) }),
           away,
         ]}

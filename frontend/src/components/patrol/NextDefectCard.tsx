@@ -1,4 +1,3 @@
-import { defectNumberText } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Patrol } from '@/src/application/patrol/patrol-recorder';
 import { askToConfirm } from '@/src/context/overlays';
 import { useQueueUpdate } from '@/src/hooks/defects/use-defect-updates';
-import { HERE_M } from '@/src/hooks/defects/use-defect-words';
+import { defectTitle, HERE_M } from '@/src/hooks/defects/use-defect-words';
 import { useNextDefect } from '@/src/hooks/patrol/use-next-defect';
 import { usePatrolRecorder } from '@/src/hooks/patrol/use-patrol';
 import { useFormat } from '@/src/hooks/use-format';
@@ -36,9 +35,7 @@ export function NextDefectCard({ patrol }: { patrol: Patrol }): ReactNode {
     );
   const { id: defectId, type, severity = 3, number, openWorkOrderId, hasOpenOrder } = next.place;
   const isOrdered = hasOpenOrder ?? Boolean(openWorkOrderId);
-  const name = [t(`terms.defectType.${type}`), number && defectNumberText(number)]
-    .filter(Boolean)
-    .join(' · ');
+  const name = defectTitle(t, { type, number });
 
   async function sayStillThere(): Promise<void> {
     if (await queue({ defectId, kind: 'confirm' })) await recorder.noteAnswer(defectId, 'there');

@@ -1,4 +1,4 @@
-import type { BacklogDefect } from '@road-inspect/domain';
+import { defectNumberText, type BacklogDefect } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +16,11 @@ interface BacklogDefectRowProps {
 export function BacklogDefectRow({ defect, ...tick }: BacklogDefectRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, nearName, firstSeenAt, volumeL } = defect;
+  const { id, number, nearName, firstSeenAt, volumeL } = defect;
   const hints = [
-    nearName && `${t('terms.place.near')} ${nearName}`,
+    [defectNumberText(number), nearName && `${t('terms.place.near')} ${nearName}`]
+      .filter(Boolean)
+      .join(' · '),
     t('planning.since', { date: format.date(firstSeenAt) }),
     volumeL !== null && t('planning.scanned', { litres: format.number(volumeL, 1) }),
   ];

@@ -1,6 +1,7 @@
 import {
   bearingDegrees,
   compassPointOf,
+  defectNumberText,
   distanceM,
   isProblem,
   REJECT_PRESETS,
@@ -13,6 +14,14 @@ import { useTranslation } from 'react-i18next';
 import type { Formats } from '@/src/i18n/formats';
 import { placeText } from '@/src/i18n/place-text';
 import { useErrorText } from '../use-error-text';
+
+/** Such as "Pothole · D-1042". An unsent report has no number yet. */
+export function defectTitle(
+  t: TFunction,
+  { type, number }: { type: Defect['type']; number: Defect['number'] | undefined },
+): string {
+  return [t(`terms.defectType.${type}`), defectNumberText(number)].filter(Boolean).join(' · ');
+}
 
 export function roadText(
   t: TFunction,

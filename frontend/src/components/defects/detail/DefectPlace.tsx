@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { directionText, HERE_M } from '@/src/hooks/defects/use-defect-words';
+import { defectTitle, directionText, HERE_M } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 import { MiniMap } from '../../map/MiniMap';
@@ -51,12 +51,7 @@ export function DefectPlace({ defect }: { defect: Defect }): ReactNode {
           {[coordinatesText(defect), precision].filter(Boolean).join(' · ')}
         </AppText>
       </Column>
-      <PlaceActions
-        place={defect}
-        title={[t(`terms.defectType.${defect.type}`), defect.number && `#${defect.number}`]
-          .filter(Boolean)
-          .join(' ')}
-      />
+      <PlaceActions place={defect} title={defectTitle(t, defect)} />
     </Section>
   );
 }

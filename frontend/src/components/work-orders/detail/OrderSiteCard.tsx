@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { defectTitle } from '@/src/hooks/defects/use-defect-words';
 import { useScan } from '@/src/hooks/scans/use-scan';
 import { placeText } from '@/src/i18n/place-text';
 import { space } from '@/src/theme';
@@ -37,7 +38,7 @@ export function OrderSiteCard({
       <Card padding="none">
         <LinkRow
           leading={<SeverityBadge severity={severity} size={36} />}
-          title={t(`terms.defectType.${site.type}`)}
+          title={defectTitle(t, site)}
           hint={placeText(t, site) ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`}
           onPress={() => router.push(`/defects/${id}`)}
           testID="order-defect"
