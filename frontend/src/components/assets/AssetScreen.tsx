@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAsset } from '@/src/hooks/assets/use-asset';
 import { useAssetHistory } from '@/src/hooks/assets/use-asset-history';
 import { useAssetTypeName } from '@/src/hooks/assets/use-asset-type-name';
+import { awayText } from '@/src/hooks/defects/use-defect-words';
 import { useUploads } from '@/src/hooks/outbox/use-field-work';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
@@ -60,8 +61,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
     ({ kind, record }) => kind === 'defect' && isOpenDefect(record),
   );
   const leadsToOrder = mayOrder && (awaitsAction || !mayInspect);
-  const away =
-    position && t('assets.away', { distance: format.distance(distanceM(position, asset)) });
+  const away = position && awayText(t, format, distanceM(position, asset));
 
   return (
     <ListPage

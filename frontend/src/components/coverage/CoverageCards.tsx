@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { showUnexpectedError } from '@/src/context/overlays';
+import { awayText } from '@/src/hooks/defects/use-defect-words';
 import { useIsOnPatrol, usePatrolRecorder } from '@/src/hooks/patrol/use-patrol';
 import { useFormat } from '@/src/hooks/use-format';
 import { useNow } from '@/src/hooks/use-now';
@@ -37,7 +38,7 @@ function DueStreetRows({ streets }: { streets: DueStreet[] }): ReactNode {
           key={id}
           title={name}
           hint={[
-            distanceM !== null && format.distance(distanceM),
+            distanceM !== null && awayText(t, format, distanceM),
             nearName && t('streets.near', { name: nearName }),
             lastSurveyedAt
               ? t('coverage.surveyed', { ago: format.ago(lastSurveyedAt, now) })

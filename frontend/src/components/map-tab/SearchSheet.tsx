@@ -23,6 +23,7 @@ import {
   Section,
   Sheet,
 } from '@/src/components/ui';
+import { awayText } from '@/src/hooks/defects/use-defect-words';
 import { useNetworkSearch } from '@/src/hooks/map/use-network-search';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
@@ -62,7 +63,7 @@ export function SearchSheet({
   const query = useNetworkSearch(text, near);
   const awayFrom = (place: LatLng): string | null =>
     position
-      ? t('map.panel.away', { distance: format.distance(distanceM(position, place)) })
+      ? awayText(t, format, distanceM(position, place))
       : near && t('map.search.fromCentre', { distance: format.distance(distanceM(near, place)) });
   // Until the answer comes, the last one is shown, less what no longer fits.
   const isWaiting = !query.data || query.isPlaceholderData;

@@ -1,5 +1,6 @@
 import { distanceM, type LatLng } from '@road-inspect/domain';
 import { useTranslation } from 'react-i18next';
+import { awayText } from '@/src/hooks/defects/use-defect-words';
 import { useFormat } from '@/src/hooks/use-format';
 import { useRoughPosition } from '@/src/hooks/use-position';
 
@@ -10,5 +11,5 @@ export function useDistanceAway(place: LatLng): string | null {
   const { t } = useTranslation();
   const format = useFormat();
   const position = useRoughPosition(STEP_M);
-  return position && t('map.panel.away', { distance: format.distance(distanceM(position, place)) });
+  return position && awayText(t, format, distanceM(position, place));
 }

@@ -42,6 +42,13 @@ export function reasonText(t: TFunction, reason: string): string {
 /** Nearer than this, a direction is only the GPS's own error. */
 export const HERE_M = 5;
 
+/** Such as "120 m away", or "Right here". */
+export function awayText(t: TFunction, format: Formats, metres: number): string {
+  return metres < HERE_M
+    ? t('defects.here')
+    : t('map.panel.away', { distance: format.distance(metres) });
+}
+
 /** Such as "120 m north-east", or "Right here". */
 export function directionText(t: TFunction, format: Formats, from: LatLng, to: LatLng): string {
   if (distanceM(from, to) < HERE_M) return t('defects.here');
