@@ -37,7 +37,8 @@ function ChangeCard({
   const typeName = useAssetTypeName();
   const lines = [
     to.type && `${typeName(from.type ?? '')} → ${typeName(to.type)}`,
-    to.name !== undefined && `${from.name || '—'} → ${to.name || '—'}`,
+    to.name !== undefined &&
+      [from.name, to.name].map((name) => name || t('assets.change.noName')).join(' → '),
     from.position &&
       to.position &&
       t('assets.change.moved', {
