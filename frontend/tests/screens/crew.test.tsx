@@ -53,6 +53,15 @@ test('a defect and its order at your own position have no direction', async () =
   expect(screen.getByTestId('defect-direction')).toHaveTextContent(/Right here$/);
 });
 
+test('the orders map says that it counts open orders, and how many it cannot show', async () => {
+  issue({ defectId: validated(at(100, 0)).id });
+  issue({ defectId: null });
+  await openApp({ as: 'engineer', url: '/work-orders' });
+  expect(screen.getByText('2 orders')).toBeOnTheScreen();
+  await tap('orders-view-map');
+  expect(await screen.findByText('2 open orders · 1 with no place')).toBeOnTheScreen();
+});
+
 test('Nearest finds an order that lies beyond the first page', async () => {
   phone.gps.moveTo(FAKE_CENTRE);
   for (let index = 0; index < 205; index++)

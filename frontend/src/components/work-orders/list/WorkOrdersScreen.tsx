@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@road-inspect/domain';
+import { placeOfOrder, type WorkOrder } from '@road-inspect/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import {
   groupOfOrder,
   oneOrderPerJob,
   orderListFilterSchema,
+  toOrderFilter,
   type OrderGroup,
   type OrderListFilter,
 } from '@/src/application/work-orders/order-list-filter';
@@ -146,10 +147,17 @@ export function WorkOrdersScreen(): ReactNode {
           onPress: () => router.push('/run'),
           testID: 'orders-run',
         };
+  // The map, Nearest and the due filters leave out closed orders, so the total says which it counts.
+  const isOpenOnly = !filter.status && toOrderFilter(filter, today).status !== undefined;
+  const placeless = view === 'map' ? orders?.filter((order) => !placeOfOrder(order)).length : 0;
+  const totals = [
+    count ? t(isOpenOnly ? 'orders.openTotal' : 'orders.total', totalValues(format, count)) : '…',
+    placeless && t('crew.map.placeless', { total: format.number(placeless) }),
+  ];
   const heading = {
     eyebrow: listedTeams,
     title: t('common.tabs.work-orders'),
-    subtitle: count ? t('orders.total', totalValues(format, count)) : '…',
+    subtitle: totals.filter(Boolean).join(' · '),
     trailing: <Button compact kind="tinted" tone="action" {...shortcut} />,
   };
   const controls = (

@@ -9,17 +9,15 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { movedOnScreen } from '@/src/application/map/hit-test';
-import { radii, sizes, space, themedStyles } from '@/src/theme';
+import { radii, sizes, space } from '@/src/theme';
 import { fitPlaces } from '../../fleet/fit-places';
 import { MapCanvas, useViewStore, type MapHandle } from '../../map/MapCanvas';
-import { Card, Column, IconButton, Notice, useBottomRoom } from '../../ui';
+import { Card, Column, IconButton, useBottomRoom } from '../../ui';
 import { OrderBrief } from './OrderBrief';
 import { orderIdOf, useOrderPins } from './use-order-pins';
 import { usePositionDot } from './use-position-dot';
-
-const NOTICE_HEIGHT = 56;
 
 /** The list's orders as pins. It fits them again whenever `filterKey` changes. */
 export function OrdersMap({
@@ -30,7 +28,6 @@ export function OrdersMap({
   filterKey: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const bottom = useBottomRoom();
   const map = useRef<MapHandle>(null);
   const view = useViewStore();
@@ -38,13 +35,8 @@ export function OrdersMap({
   const { source, selected, select } = useOrderPins(orders);
   const sources = useMemo(() => [dot, source], [dot, source]);
   const places = orders.flatMap((order) => placeOfOrder(order) ?? []);
-  const placeless = orders.length - places.length;
 
-  const fit = (): void =>
-    fitPlaces(map.current, places, {
-      top: 0,
-      bottom: bottom + (placeless > 0 ? NOTICE_HEIGHT : 0),
-    });
+  const fit = (): void => fitPlaces(map.current, places, { top: 0, bottom });
   const fitOnce = useEffectEvent(fit);
   const [isLaidOut, setLaidOut] = useState(false);
   const hasPlaces = places.length > 0;
@@ -78,24 +70,18 @@ export function OrdersMap({
         style={styles.fit}
         testID="orders-map-fit"
       />
-      <Column pointerEvents="box-none" style={[styles.foot, { bottom: bottom + space.sm }]}>
-        {selected ? (
+      {selected && (
+        <Column style={[styles.foot, { bottom: bottom + space.sm }]}>
           <Card testID="order-brief">
             <OrderBrief order={selected} />
           </Card>
-        ) : (
-          placeless > 0 && (
-            <View style={styles.ground}>
-              <Notice icon="list" message={t('crew.map.placeless', { count: placeless })} />
-            </View>
-          )
-        )}
-      </Column>
+        </Column>
+      )}
     </View>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const styles = StyleSheet.create({
   frame: {
     flex: 1,
     overflow: 'hidden',
@@ -104,5 +90,4 @@ const useStyles = themedStyles((theme) => ({
   },
   fit: { position: 'absolute', top: space.sm, right: space.md },
   foot: { position: 'absolute', left: space.sm, right: space.sm, maxWidth: sizes.column },
-  ground: { borderRadius: radii.md, backgroundColor: theme.surface },
-}));
+});
