@@ -116,7 +116,8 @@ export function ReviewStage({
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
-    minHeight: 160,
+    // On a small phone this leaves room for a twin's card below.
+    minHeight: 104,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.lg,
