@@ -72,3 +72,10 @@ test('Greek has its own dates, numbers, distances and unaccented capitals', asyn
   expect(greek.distance(1530)).toBe('1,5\u00a0χλμ.');
   expect(greek.capitals('Σήμερα, Μαΐου')).toBe('ΣΗΜΕΡΑ, ΜΑΪΟΥ');
 });
+
+test('Greek adds no full stop to the one that ends "μ." and "μ.μ."', () => {
+  const doubled = flatten(MESSAGES.el).filter(([, text]) =>
+    /{{(distance|length|time)}}\./.test(text),
+  );
+  expect(doubled).toEqual([]);
+});
