@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, ErrorNotice, type QueryProgress } from '@/src/components/ui';
-import { sizes, useTheme } from '@/src/theme';
+import { sizes, space, useTheme } from '@/src/theme';
 
 /** In a panel whose record has not come: a spinner, or why not and a way to try again. */
 export function PanelFallback({ query }: { query: QueryProgress }): ReactElement {
@@ -18,7 +18,9 @@ export function PanelFallback({ query }: { query: QueryProgress }): ReactElement
     );
   return (
     <>
-      <ErrorNotice error={query.error} />
+      <View style={styles.clearOfClose}>
+        <ErrorNotice error={query.error} />
+      </View>
       <Button
         kind="tinted"
         icon="rotate-cw"
@@ -29,4 +31,7 @@ export function PanelFallback({ query }: { query: QueryProgress }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ spinner: { height: 2 * sizes.fieldTarget } });
+const styles = StyleSheet.create({
+  spinner: { height: 2 * sizes.fieldTarget },
+  clearOfClose: { paddingRight: sizes.target - space.md },
+});
