@@ -188,7 +188,7 @@ export default defineConfig(
     notBackend,
     notRoutes,
     outward('components', 'hooks', 'context'),
-    [...outward('application(?!/(unreachable|log)$)'), { typesOnly: true }],
+    [...outward('application(?!/(unreachable|log|cache/etags)$)'), { typesOnly: true }],
   ),
   layer(
     ['frontend/src/application/**'],
