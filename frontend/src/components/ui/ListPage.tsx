@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/src/theme';
 import { Button } from './Button';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { PageFrame, useBottomRoom, useColumn, usePullToRefresh, type PageFrameProps } from './Page';
 import { PageHeading, type PageHeadingProps } from './PageHeading';
 import { DataAge, QueryFallback, Spinner, type QueryProgress } from './States';
@@ -68,6 +69,7 @@ export function ListPage<Item>({
         data={items ?? []}
         renderItem={({ item }) => renderItem(item)}
         keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={RowGap}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
