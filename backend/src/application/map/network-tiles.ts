@@ -72,7 +72,7 @@ async function rateRoads(
       const last = runs.at(-1);
       // Joined again where the rating goes on, since a name needs a long line to be drawn along.
       if (continues && last?.condition === condition)
-        last.lines = [[...last.lines.flat(), ...line.slice(2)]];
+        last.lines = last.lines.map((run) => run.concat(line.slice(2)));
       else runs.push({ id, name, roadClass, streetId, lengthM, condition, lines: [line] });
     }
     return runs;

@@ -16,7 +16,7 @@ import { space } from '@/src/theme';
 import {
   Button,
   Column,
-  EmptyState,
+  EmptyNotice,
   ErrorNotice,
   goBack,
   Notice,
@@ -35,7 +35,7 @@ function PasswordChanged(): ReactNode {
   const { t } = useTranslation();
   return (
     <Page footer={<Button label={t('common.done')} onPress={goBack} testID="password-done" />}>
-      <EmptyState
+      <EmptyNotice
         icon="check"
         tone="live"
         title={t('account.password.changed')}

@@ -2,7 +2,7 @@ import type { Action } from '@road-inspect/domain';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMay } from '@/src/hooks/use-session';
-import { EmptyState, Page } from '../ui';
+import { EmptyNotice, Page } from '../ui';
 
 /** Guards a route against deep links and a change of role. The backend refuses the calls as well. */
 export function onlyFor(action: Action, Screen: ComponentType): ComponentType {
@@ -11,7 +11,7 @@ export function onlyFor(action: Action, Screen: ComponentType): ComponentType {
     if (useMay(action)) return <Screen />;
     return (
       <Page>
-        <EmptyState
+        <EmptyNotice
           icon="lock"
           title={t('common.forbidden.title')}
           hint={t('common.forbidden.hint')}

@@ -24,7 +24,7 @@ import {
   AppText,
   Button,
   Capitals,
-  EmptyState,
+  EmptyNotice,
   IconButton,
   ListPage,
   Notice,
@@ -136,7 +136,7 @@ function AssetDetail({ asset, position }: { asset: Asset; position: LatLng | nul
         </>
       }
       empty={
-        <EmptyState
+        <EmptyNotice
           icon="clipboard"
           title={t('assets.noInspections')}
           hint={t('assets.noInspectionsHint')}

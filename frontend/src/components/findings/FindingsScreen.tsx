@@ -19,7 +19,7 @@ import { streetText } from '@/src/i18n/place-text';
 import { sizes } from '@/src/theme';
 import { PositionNotice } from '../capture/PositionNotice';
 import { DefectCard } from '../defects/DefectCard';
-import { EmptyState, FilterChips, IconButton, ListPage, SearchField, Segmented } from '../ui';
+import { EmptyNotice, FilterChips, IconButton, ListPage, SearchField, Segmented } from '../ui';
 import { activeFilters } from './active-filters';
 import { FindingsFilterSheet } from './FindingsFilterSheet';
 import { FindingsOverlay } from './FindingsOverlay';
@@ -101,7 +101,7 @@ export function FindingsScreen(): ReactNode {
         renderItem={(defect) => <DefectCard defect={defect} origin={origin} />}
         controls={controls}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="search"
             title={t('findings.empty')}
             hint={!isNarrowed && !isPartial ? t('findings.emptyHint') : undefined}

@@ -21,7 +21,7 @@ import {
   Button,
   Card,
   Column,
-  EmptyState,
+  EmptyNotice,
   Fact,
   Notice,
   Page,
@@ -120,7 +120,7 @@ export function VehicleScreen(): ReactNode {
     return (
       <Page>
         {isLoaded ? (
-          <EmptyState icon="truck" title={t('fleet.unknown')} testID="vehicle-unknown" />
+          <EmptyNotice icon="truck" title={t('fleet.unknown')} testID="vehicle-unknown" />
         ) : (
           <QueryFallback query={progress} />
         )}

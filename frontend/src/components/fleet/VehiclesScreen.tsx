@@ -16,7 +16,7 @@ import { useMay } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
 import { radii } from '@/src/theme';
 import { SimulatedTag } from '../accounts/SimulatedTag';
-import { Card, EmptyState, ListPage, SearchField } from '../ui';
+import { Card, EmptyNotice, ListPage, SearchField } from '../ui';
 import { LivePause } from './LivePause';
 import { StatusFilter } from './StatusFilter';
 import { openVehicle, showOnMap } from './vehicle-links';
@@ -131,13 +131,13 @@ export function VehiclesScreen(): ReactNode {
       }
       empty={
         status || q ? (
-          <EmptyState
+          <EmptyNotice
             icon="search"
             title={t('fleet.noMatch')}
             action={{ label: t('common.clearFilters'), onPress: () => setFilter({}) }}
           />
         ) : (
-          <EmptyState icon="truck" title={t('fleet.none')} hint={t('fleet.noneHint')} />
+          <EmptyNotice icon="truck" title={t('fleet.none')} hint={t('fleet.noneHint')} />
         )
       }
       testID="vehicles"

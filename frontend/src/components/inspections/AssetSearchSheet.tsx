@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFoundAssets } from '@/src/hooks/assets/use-asset';
 import { useDebounced } from '@/src/hooks/use-debounced';
-import { Card, EmptyState, LinkRow, Notice, QueryFallback, SearchField, Sheet } from '../ui';
+import { Card, EmptyNotice, LinkRow, Notice, QueryFallback, SearchField, Sheet } from '../ui';
 import { AssetRow } from './AssetRow';
 
 interface AssetSearchSheetProps {
@@ -67,7 +67,7 @@ export function AssetSearchSheet({
       {!found ? (
         <QueryFallback query={query} />
       ) : found.items.length === 0 ? (
-        <EmptyState icon="search" title={t('assets.noMatch')} hint={t('assets.noMatchHint')} />
+        <EmptyNotice icon="search" title={t('assets.noMatch')} hint={t('assets.noMatchHint')} />
       ) : (
         <Card padding="none">
           {found.items.map((asset) => (

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useInspections } from '@/src/hooks/inspections/use-inspections';
 import { useAccount, useMay } from '@/src/hooks/use-session';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
-import { Button, EmptyState, ListPage, Segmented } from '../ui';
+import { Button, EmptyNotice, ListPage, Segmented } from '../ui';
 import { InspectionCard } from './InspectionCard';
 import { ReportDefectButton } from './ReportDefectButton';
 
@@ -62,7 +62,7 @@ export function InspectionsScreen(): ReactNode {
         )
       }
       empty={
-        <EmptyState
+        <EmptyNotice
           icon="clipboard"
           title={t('assets.noInspections')}
           hint={t('assets.noInspectionsHint')}

@@ -15,7 +15,7 @@ import type { FoundStreet } from '@/src/application/map/network-search';
 import {
   Card,
   Column,
-  EmptyState,
+  EmptyNotice,
   LinkRow,
   Notice,
   QueryFallback,
@@ -116,7 +116,7 @@ export function SearchSheet({
         )}
         {isEmpty && isWaiting && <QueryFallback query={query} />}
         {isEmpty && !isWaiting && !isBrowsing && (
-          <EmptyState icon="search" title={t('map.search.none')} hint={t('map.search.noneHint')} />
+          <EmptyNotice icon="search" title={t('map.search.none')} hint={t('map.search.noneHint')} />
         )}
         {streets.length > 0 && (
           <Section title={t(isBrowsing ? 'map.search.nearby' : 'streets.title')}>

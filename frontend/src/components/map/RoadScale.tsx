@@ -16,7 +16,7 @@ export function RoadScale({ bands, testID }: { bands: Band[]; testID: string }):
   return (
     <Row gap={space.xs} style={styles.scale} testID={testID}>
       {bands.map(({ colour, widening, label, note }) => (
-        <Column key={label} fill gap={2}>
+        <Column key={label} gap={2} style={styles.step}>
           <View style={styles.bandLane}>
             <View style={[styles.band, { height: 3 + 3 * widening, backgroundColor: colour }]} />
           </View>
@@ -36,6 +36,8 @@ export function RoadScale({ bands, testID }: { bands: Band[]; testID: string }):
 
 const styles = StyleSheet.create({
   scale: { alignItems: 'flex-start' },
+  // A long word takes room from the short ones, rather than break.
+  step: { flexGrow: 1, flexShrink: 1 },
   bandLane: { height: 10, justifyContent: 'center' },
   band: { borderRadius: 4 },
 });

@@ -9,7 +9,7 @@ import type {
 } from '@/src/application/outbox/stored-work';
 import { useFieldWork, useUploads } from '@/src/hooks/outbox/use-field-work';
 import { space } from '@/src/theme';
-import { EmptyState, Button, Capitals, ListPage, Notice } from '../ui';
+import { EmptyNotice, Button, Capitals, ListPage, Notice } from '../ui';
 import { DraftCard } from './DraftCard';
 import { UnreadableCard } from './UnreadableCard';
 import { UploadCard } from './UploadCard';
@@ -85,7 +85,7 @@ export function OutboxScreen(): ReactNode {
       }
       empty={
         status === 'ready' ? (
-          <EmptyState
+          <EmptyNotice
             icon="check"
             tone="live"
             title={t('outbox.empty')}

@@ -25,7 +25,7 @@ import {
   Capitals,
   Card,
   Column,
-  EmptyState,
+  EmptyNotice,
   ErrorNotice,
   ListPage,
   Notice,
@@ -127,7 +127,7 @@ function NewJobForm({ streetId, backlog, query }: NewJobFormProps): ReactNode {
         </Card>
       )}
       empty={
-        <EmptyState
+        <EmptyNotice
           icon="check-circle"
           tone="live"
           title={t('planning.empty')}

@@ -6,7 +6,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { CreateOrderButton } from '../inspections/CreateOrderButton';
 import { InspectionCard } from '../inspections/InspectionCard';
 import { ReportDefectButton } from '../inspections/ReportDefectButton';
-import { EmptyState, ListPage, Segmented } from '../ui';
+import { EmptyNotice, ListPage, Segmented } from '../ui';
 import { StreetBacklog } from './StreetBacklog';
 
 export function PlanningScreen(): ReactNode {
@@ -53,7 +53,7 @@ export function PlanningScreen(): ReactNode {
         </InspectionCard>
       )}
       empty={
-        <EmptyState
+        <EmptyNotice
           icon="check-circle"
           tone="live"
           title={t('planning.empty')}

@@ -6,7 +6,7 @@ import { useBacklogStreets } from '@/src/hooks/planning/use-backlog';
 import { useBacklogSelection } from '@/src/hooks/planning/use-backlog-selection';
 import { useFormat } from '@/src/hooks/use-format';
 import { useUrlFilter } from '@/src/hooks/use-url-filter';
-import { AppText, Button, Card, EmptyState, FigureStrip, ListPage, Row, SearchField } from '../ui';
+import { AppText, Button, Card, EmptyNotice, FigureStrip, ListPage, Row, SearchField } from '../ui';
 import { BacklogStreetCard } from './BacklogStreetCard';
 import { IssueOrdersSheet } from './IssueOrdersSheet';
 
@@ -105,14 +105,14 @@ export function StreetBacklog({ viewSwitch }: { viewSwitch: ReactNode }): ReactN
       )}
       empty={
         wanted ? (
-          <EmptyState
+          <EmptyNotice
             icon="search"
             title={t('planning.noMatch')}
             action={{ label: t('common.clear'), onPress: () => setFilter({}) }}
             testID="planning-no-match"
           />
         ) : (
-          <EmptyState
+          <EmptyNotice
             icon="check-circle"
             tone="live"
             title={t('planning.empty')}

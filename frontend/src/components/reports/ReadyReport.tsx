@@ -6,7 +6,7 @@ import type { ReportFile } from '@/src/application/reports/report-files';
 import { showUnexpectedError } from '@/src/context/overlays';
 import { useReportFile } from '@/src/hooks/reports/use-reports';
 import { printPdf, sharePdf } from '@/src/services/pdf-export';
-import { Button, EmptyState, LoadOnDemand, QueryFallback, Row } from '../ui';
+import { Button, EmptyNotice, LoadOnDemand, QueryFallback, Row } from '../ui';
 import { ReportFrame } from './ReportFrame';
 
 const PdfPages = lazy(() => import('./PdfPages'));
@@ -42,7 +42,7 @@ export function ReadyReport({ report }: { report: Report }): ReactNode {
   const [isUnreadable, setUnreadable] = useState(false);
   const giveUp = useCallback(() => setUnreadable(true), []);
   const unreadable = (
-    <EmptyState icon="file" title={t('reports.unreadable')} hint={t('reports.unreadableHint')} />
+    <EmptyNotice icon="file" title={t('reports.unreadable')} hint={t('reports.unreadableHint')} />
   );
   return (
     <ReportFrame report={report} footer={file && <ExportButtons file={file} />}>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueueReport, useReport } from '@/src/hooks/reports/use-reports';
-import { Button, EmptyState, ErrorNotice, WaitingPage } from '../ui';
+import { Button, EmptyNotice, ErrorNotice, WaitingPage } from '../ui';
 import { ReadyReport } from './ReadyReport';
 import { ReportFrame } from './ReportFrame';
 
@@ -19,7 +19,7 @@ export function ReportScreen(): ReactNode {
   if (report.status === 'queued') {
     return (
       <ReportFrame report={report}>
-        <EmptyState
+        <EmptyNotice
           icon="clock"
           tone="info"
           title={t('reports.queuedTitle')}
@@ -43,7 +43,7 @@ export function ReportScreen(): ReactNode {
   );
   return (
     <ReportFrame report={report} footer={footer}>
-      <EmptyState
+      <EmptyNotice
         icon="alert-triangle"
         tone="danger"
         title={t('reports.failedTitle')}

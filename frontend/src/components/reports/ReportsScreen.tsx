@@ -17,7 +17,7 @@ import { useNow } from '@/src/hooks/use-now';
 import { useAccount } from '@/src/hooks/use-session';
 import { newId } from '@/src/services/new-id';
 import { space } from '@/src/theme';
-import { Button, Capitals, Column, EmptyState, ErrorNotice, ListPage } from '../ui';
+import { Button, Capitals, Column, EmptyNotice, ErrorNotice, ListPage } from '../ui';
 import { ReportCard } from './ReportCard';
 import { ReportForm } from './ReportForm';
 
@@ -69,7 +69,9 @@ export function ReportsScreen(): ReactNode {
       items={query.data}
       keyOf={({ id }) => id}
       renderItem={(report) => <ReportCard report={report} />}
-      empty={<EmptyState icon="file-text" title={t('reports.none')} hint={t('reports.noneHint')} />}
+      empty={
+        <EmptyNotice icon="file-text" title={t('reports.none')} hint={t('reports.noneHint')} />
+      }
       footer={
         <>
           <ErrorNotice error={generating.error} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewState } from '@/src/application/review/review-state';
 import { useFormat } from '@/src/hooks/use-format';
-import { EmptyState, Card, FigureStrip } from '../ui';
+import { EmptyNotice, Card, FigureStrip } from '../ui';
 
 /** The end of the queue, with what was done in it. */
 export function ReviewSummary({
@@ -15,7 +15,7 @@ export function ReviewSummary({
   const hasWorked = validated + rejected + skipped.length > 0;
   return (
     <>
-      <EmptyState
+      <EmptyNotice
         icon="check"
         tone="live"
         title={t(hasWorked ? 'review.finished' : 'review.empty')}

@@ -8,7 +8,7 @@ import { areaIdOf } from '@/src/application/saved-areas/saved-areas';
 import { filterFromParams } from '@/src/application/url-filter';
 import { useSavedAreas } from '@/src/hooks/saved-areas/use-saved-areas';
 import { useFormat } from '@/src/hooks/use-format';
-import { AppText, EmptyState, Page, Section, Spinner } from '../ui';
+import { AppText, EmptyNotice, Page, Section, Spinner } from '../ui';
 import { NewAreaCard } from './NewAreaCard';
 import { SavedAreaCard } from './SavedAreaCard';
 
@@ -50,7 +50,7 @@ export function SavedAreasScreen(): ReactNode {
         </Section>
       )}
       {areas.length === 0 && !isOffered && (
-        <EmptyState
+        <EmptyNotice
           icon="download-cloud"
           title={t('offline.areas.none')}
           hint={t('offline.areas.noneHint')}

@@ -7,7 +7,7 @@ import { useFormat } from '@/src/hooks/use-format';
 import { useScan } from '@/src/hooks/scans/use-scan';
 import { space } from '@/src/theme';
 import { SimulatedTag } from '../accounts/SimulatedTag';
-import { EmptyState, Card, Column, LoadOnDemand, Page, QueryFallback } from '../ui';
+import { EmptyNotice, Card, Column, LoadOnDemand, Page, QueryFallback } from '../ui';
 import { ScanReadout } from './ScanReadout';
 
 // Made anew for each try, since `lazy` remembers a failure.
@@ -17,7 +17,7 @@ function MeshCard({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();
   const [{ Viewer, key }, setViewer] = useState(newViewer);
   const unavailable = (
-    <EmptyState
+    <EmptyNotice
       icon="box"
       title={t('scans.unavailable')}
       hint={t('scans.unavailableHint')}

@@ -2,14 +2,14 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { logError } from '@/src/application/log';
-import { EmptyState, Page } from '../ui';
+import { EmptyNotice, Page } from '../ui';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   useEffect(() => logError('crash', error), [error]);
   return (
     <Page isRoot testID="crash-screen">
-      <EmptyState
+      <EmptyNotice
         icon="alert-triangle"
         tone="danger"
         title={t('common.crash.title')}
@@ -24,7 +24,7 @@ export function MissingScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Page isRoot>
-      <EmptyState
+      <EmptyNotice
         icon="compass"
         title={t('common.missing.title')}
         action={{ label: t('common.missing.action'), onPress: () => router.replace('/') }}

@@ -12,7 +12,7 @@ import {
   AppText,
   Card,
   Column,
-  EmptyState,
+  EmptyNotice,
   Icon,
   ListPage,
   Row,
@@ -85,13 +85,13 @@ export function StreetsScreen(): ReactElement {
       }
       empty={
         q ? (
-          <EmptyState
+          <EmptyNotice
             icon="search"
             title={t('streets.empty.search')}
             hint={t('streets.empty.searchHint')}
           />
         ) : (
-          <EmptyState icon="check-circle" tone="live" title={t(`streets.empty.${by}`)} />
+          <EmptyNotice icon="check-circle" tone="live" title={t(`streets.empty.${by}`)} />
         )
       }
     />

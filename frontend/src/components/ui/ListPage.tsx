@@ -27,7 +27,7 @@ interface ListPageProps<Item> extends Omit<PageFrameProps, 'children'> {
   items: readonly Item[] | undefined;
   renderItem: (item: Item) => ReactElement;
   keyOf: (item: Item) => string;
-  /** A `EmptyState` for a list that loaded and has nothing in it. */
+  /** A `EmptyNotice` for a list that loaded and has nothing in it. */
   empty: ReactElement;
   /** Search, sort and filters, between the heading and the rows. */
   controls?: ReactNode;

@@ -23,7 +23,7 @@ export interface EmptyStateProps {
 }
 
 /** Shown in place of content, and says what to do next. */
-export function EmptyState({
+export function EmptyNotice({
   icon,
   title,
   hint,
@@ -71,7 +71,7 @@ export function QueryFallback({ query }: { query: QueryProgress }): ReactNode {
   const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
   if (!online || query.error instanceof Unreachable) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="wifi-off"
         tone="warning"
         title={t('offline.nothingSaved')}
@@ -84,7 +84,7 @@ export function QueryFallback({ query }: { query: QueryProgress }): ReactNode {
   if (!query.error) return <Spinner />;
   const isFinal = isProblem(query.error, 'not_found', 'forbidden', 'invalid_input');
   return (
-    <EmptyState
+    <EmptyNotice
       icon="alert-triangle"
       tone="danger"
       title={t('common.loadFailed')}

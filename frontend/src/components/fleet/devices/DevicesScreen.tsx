@@ -11,7 +11,7 @@ import {
   AppText,
   Card,
   Column,
-  EmptyState,
+  EmptyNotice,
   ListPage,
   ProgressRing,
   Row,
@@ -82,13 +82,13 @@ export function DevicesScreen(): ReactNode {
       }
       empty={
         wanted ? (
-          <EmptyState
+          <EmptyNotice
             icon="search"
             title={t('devices.noMatch')}
             action={{ label: t('common.clear'), onPress: () => setFilter({}) }}
           />
         ) : (
-          <EmptyState icon="cpu" title={t('devices.none')} hint={t('devices.noneHint')} />
+          <EmptyNotice icon="cpu" title={t('devices.none')} hint={t('devices.noneHint')} />
         )
       }
       testID="devices"

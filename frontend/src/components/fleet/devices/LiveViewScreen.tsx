@@ -6,7 +6,7 @@ import { useDevices, useLiveItem, useProgress } from '@/src/hooks/fleet/use-live
 import { LivePause } from '../LivePause';
 import { openVehicle } from '../vehicle-links';
 import { SimulatedTag } from '../../accounts/SimulatedTag';
-import { EmptyState, Card, Fact, LinkRow, Notice, Page, QueryFallback } from '../../ui';
+import { EmptyNotice, Card, Fact, LinkRow, Notice, Page, QueryFallback } from '../../ui';
 import { DeviceGauges, DeviceTags } from './DeviceCard';
 import { StreamFrame } from './StreamFrame';
 
@@ -20,7 +20,7 @@ export function LiveViewScreen(): ReactNode {
     return (
       <Page>
         {device === null ? (
-          <EmptyState icon="cpu" title={t('devices.unknown')} />
+          <EmptyNotice icon="cpu" title={t('devices.unknown')} />
         ) : (
           <QueryFallback query={progress} />
         )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsVisible, useStallWatch, useStreamRestarts } from '@/src/hooks/fleet/use-stream-state';
 import { useApi, useOnline } from '@/src/hooks/use-session';
 import { radii, space, themedStyles } from '@/src/theme';
-import { Card, EmptyState, Spinner, Tag } from '../../ui';
+import { Card, EmptyNotice, Spinner, Tag } from '../../ui';
 
 type PlayerModule = typeof import('./StreamPlayer');
 
@@ -73,7 +73,7 @@ export function StreamFrame({
     );
   return (
     <Card padding="none">
-      <EmptyState
+      <EmptyNotice
         icon={isOnline ? 'video-off' : 'wifi-off'}
         tone="warning"
         title={t('devices.stream.unavailable')}

@@ -28,7 +28,7 @@ import { useTimeline } from '@/src/hooks/work-orders/use-work-order';
 import { DraftPage } from '../../capture/DraftPage';
 import { PhotoField } from '../../capture/PhotoField';
 import { SeenAtNotice } from '../../capture/SeenAtNotice';
-import { Card, EmptyState, Notice, Page, Row, SelectField, Spinner, TextField } from '../../ui';
+import { Card, EmptyNotice, Notice, Page, Row, SelectField, Spinner, TextField } from '../../ui';
 import { OrderRoute, returnToOrder } from '../OrderRoute';
 import { OrderStatusTag } from '../OrderTags';
 import { StandingReason } from '../StandingReason';
@@ -144,7 +144,7 @@ function DraftedMilestone({ latest }: { latest: WorkOrder }): ReactNode {
   if (!mayMoveOrder(user, order, 'note')) {
     return (
       <Page>
-        <EmptyState
+        <EmptyNotice
           icon="lock"
           title={t('orders.otherTeam', { team: order.teamName })}
           testID="state-forbidden"

@@ -22,7 +22,7 @@ import {
   AppText,
   Card,
   Column,
-  EmptyState,
+  EmptyNotice,
   IconDisc,
   Notice,
   Page,
@@ -69,7 +69,7 @@ function JobStepForm({
   if (moved.length === 0)
     return (
       <Page>
-        <EmptyState
+        <EmptyNotice
           icon="check-circle"
           title={t('jobs.step.none')}
           action={{ label: t('jobs.open'), onPress: () => router.dismissTo(`/jobs/${id}`) }}

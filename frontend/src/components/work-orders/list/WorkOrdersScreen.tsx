@@ -25,7 +25,7 @@ import {
   Capitals,
   Column,
   DataAge,
-  EmptyState,
+  EmptyNotice,
   ListPage,
   Notice,
   PageFrame,
@@ -83,7 +83,7 @@ export function WorkOrdersScreen(): ReactNode {
   function emptyList(): ReactElement {
     if (q !== undefined || filterCount > 0) {
       return (
-        <EmptyState
+        <EmptyNotice
           icon="search"
           title={t('orders.empty.noMatch')}
           hint={t('orders.empty.noMatchHint')}
@@ -97,7 +97,7 @@ export function WorkOrdersScreen(): ReactNode {
     }
     if (scope === 'mine')
       return (
-        <EmptyState
+        <EmptyNotice
           icon="check-circle"
           tone="live"
           title={t('orders.empty.mine')}
@@ -105,7 +105,7 @@ export function WorkOrdersScreen(): ReactNode {
         />
       );
     return (
-      <EmptyState
+      <EmptyNotice
         icon="clipboard"
         title={t('orders.empty.team')}
         hint={t('orders.empty.teamHint')}

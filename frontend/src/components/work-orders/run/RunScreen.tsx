@@ -9,7 +9,7 @@ import { useRoughPosition } from '@/src/hooks/use-position';
 import { useWholeOrderList } from '@/src/hooks/work-orders/use-whole-order-list';
 import { space } from '@/src/theme';
 import { PositionNotice } from '../../capture/PositionNotice';
-import { AppText, Capitals, Card, Column, EmptyState, ListPage, Row } from '../../ui';
+import { AppText, Capitals, Card, Column, EmptyNotice, ListPage, Row } from '../../ui';
 import { OrderBrief } from '../map/OrderBrief';
 import { DueLine, openOrder, OrderCard } from '../OrderCard';
 import { PriorityTag } from '../OrderTags';
@@ -115,7 +115,7 @@ export function RunScreen(): ReactNode {
         next ? (
           <></>
         ) : (
-          <EmptyState
+          <EmptyNotice
             icon="check-circle"
             tone="live"
             title={t('crew.run.empty')}
