@@ -1,6 +1,6 @@
-import { loadExportedRoads, type ExportedRoad } from './roads';
 import {
   anchorOf,
+  placeOfOrder,
   type Geometry,
   toTimestamp,
   type Defect,
@@ -11,6 +11,7 @@ import {
 import { batchesOf } from '../adapters/database/batches';
 import { loadDefects } from '../application/defects/defect-records';
 import { loadInspections } from '../application/inspections/inspection-records';
+import { loadExportedRoads, type ExportedRoad } from './roads';
 import type { Services } from '../application/services';
 import { loadWorkOrders } from '../application/work-orders/order-records';
 
@@ -139,7 +140,7 @@ export const DATASETS = {
         .orderBy('number')
         .execute(),
     load: loadWorkOrders,
-    placeOf: ({ defect }) => defect,
+    placeOf: placeOfOrder,
     // prettier-ignore
     columns: [
       'id', 'number', 'title', 'description', 'status', 'priority', 'dueDate', 'teamName', 'assigneeName',

@@ -19,6 +19,8 @@ export interface Transaction {
    * page, so there it should until another process waits. PostgreSQL's costs next to nothing.
    */
   shouldBatchMore(): boolean;
+  /** Before long computing, which PostgreSQL would otherwise take for a paused process. */
+  allowLongSilence(): Promise<void>;
 }
 
 export interface Database {

@@ -16,6 +16,7 @@ const LOCK_NOT_AVAILABLE = '55P03';
 
 /** A paused process must not hold its locks for good, nor those who wait for them the whole pool. */
 const TIMEOUTS_MS = { lock: 5 * SECOND_MS, idleInTransaction: 15 * SECOND_MS };
+const LONG_SILENCE_MS = 300 * SECOND_MS;
 
 /** They last for one transaction. Zero is no limit. */
 async function setTimeouts(db: Queries, timeouts: typeof TIMEOUTS_MS): Promise<void> {
@@ -65,6 +66,8 @@ export function openPostgres(url: string, usualTimeouts = TIMEOUTS_MS): Database
             announce: (change) => void changes.push(change),
             lock: (name) => lock(db, name),
             shouldBatchMore: () => false,
+            allowLongSilence: () =>
+              setTimeouts(db, { ...timeouts, idleInTransaction: LONG_SILENCE_MS }),
           });
           await notify(db, changes);
           return result;

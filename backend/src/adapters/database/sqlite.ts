@@ -78,6 +78,7 @@ export function openSqlite(file: string): Database {
           db,
           announce: (change) => void changes.push(change),
           lock: () => Promise.resolve(),
+          allowLongSilence: () => Promise.resolve(),
           shouldBatchMore: () => !writeLock.isAwaited(),
         });
         await appendToChangeLog(db, changes);

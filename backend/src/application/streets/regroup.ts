@@ -102,6 +102,7 @@ export async function regroupStreets(
 ): Promise<void> {
   const { db } = transaction;
   await transaction.lock(orgId);
+  await transaction.allowLongSilence();
   const { items: roads } = await loadRoadIndex(db, orgId);
   const stored = await db.selectFrom('streets').selectAll().where('orgId', '=', orgId).execute();
   const groups = groupIntoStreets(roads).map((members): Group => ({
