@@ -13,9 +13,9 @@ import { ROOT } from '../lib/run';
 import { openDemo, signInToDemo, tourOf, visit } from '../lib/screen-tour';
 
 const PICTURES: Record<string, string[]> = {
-  overview: ['map', 'review', 'today-engineer', 'vehicle'],
-  inspector: ['map-panel', 'findings', 'defect', 'new-defect'],
-  engineer: ['work-orders', 'work-order', 'planning', 'scan'],
+  overview: ['map', 'review', 'street', 'vehicle'],
+  inspector: ['today-inspector', 'findings', 'defect', 'run'],
+  engineer: ['today-engineer', 'planning', 'job', 'scan'],
   operations: ['fleet', 'today-operations', 'devices', 'dashboard'],
 };
 const PICTURE_FOLDER = join(ROOT, 'docs/images');
