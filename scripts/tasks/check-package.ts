@@ -1,5 +1,5 @@
-// Proves that the tarball and a git URL each install outside the checkout and run the demo there.
-// The git URL gives the last commit, without any uncommitted change.
+// Proves that the tarball installs outside the checkout and runs the demo there. With --git, so does
+// a git URL, which gives the last commit and takes minutes, since it installs and builds everything again.
 import { strict as assert } from 'node:assert';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -92,12 +92,14 @@ try {
   await runDemo(join(prefix, 'bin', name), scratch);
   console.log('The tarball installs and runs the demo.');
 
-  const project = join(scratch, 'project');
-  mkdirSync(project);
-  writeFileSync(join(project, 'package.json'), '{}');
-  npm(project, 'install', `git+${pathToFileURL(ROOT).href.replace(/\/$/, '')}`);
-  await runDemo(join(project, 'node_modules/.bin', name), project);
-  console.log('The git URL installs and runs the demo.');
+  if (process.argv.includes('--git')) {
+    const project = join(scratch, 'project');
+    mkdirSync(project);
+    writeFileSync(join(project, 'package.json'), '{}');
+    npm(project, 'install', `git+${pathToFileURL(ROOT).href.replace(/\/$/, '')}`);
+    await runDemo(join(project, 'node_modules/.bin', name), project);
+    console.log('The git URL installs and runs the demo.');
+  }
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }

@@ -13,7 +13,8 @@ import type { TileSet } from './tile-cache';
 export type TileApi = Pick<Api, 'getRoadTile' | 'getAssetTile' | 'getDefectTile' | 'getMapStart'>;
 
 export function roadTiles(api: TileApi, view?: 'condition' | 'coverage'): TileSet<RoadTile> {
-  if (!view) return { kind: 'roads', name: 'roads', fetch: (tile, held) => api.getRoadTile(tile, { held }) };
+  if (!view)
+    return { kind: 'roads', name: 'roads', fetch: (tile, held) => api.getRoadTile(tile, { held }) };
   return {
     kind: 'roads',
     name: view,
