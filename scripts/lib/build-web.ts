@@ -1,4 +1,5 @@
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzipSync } from 'node:zlib';
@@ -13,7 +14,9 @@ const MAP_WORKER = 'maplibre-gl-worker.mjs';
 const PDF_RENDERER = 'pdfjs.mjs';
 
 export async function exportApp(args: string[]): Promise<void> {
-  const status = await runNode([packageFile('expo', 'bin/cli'), 'export', ...args], {
+  // Left to itself, Metro uses one of two cores.
+  const workers = ['--max-workers', String(Math.min(4, availableParallelism()))];
+  const status = await runNode([packageFile('expo', 'bin/cli'), 'export', ...workers, ...args], {
     cwd: FRONTEND,
     asProgress: true,
   });

@@ -18,7 +18,7 @@ export const NO_FINDINGS = {
   done: { validated: 0, rejected: 0, reported: 0, inspected: 0 },
 };
 export const NO_ORDERS = {
-  mineDue: digestOf(),
+  mineDue: digestOf<never>(),
   mineOpenCount: 0,
   overdue: null,
   backlog: null,

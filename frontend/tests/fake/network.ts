@@ -56,8 +56,12 @@ export function addAsset(
 
 function search<Item extends Road | Asset>(items: Iterable<Item>, query: NetworkQuery) {
   const { matches, compare } = networkSearchRules(query);
-  const placed = [...items].map((item) => ({ ...anchorOf(item.geometry), ...item }));
-  return pageFrom(placed.filter(matches).sort(compare), query);
+  const placed = (item: Road | Asset) => ({ ...anchorOf(item.geometry), ...item });
+  const matching = [...items].filter((item) => matches(placed(item)));
+  return pageFrom(
+    matching.sort((a, b) => compare(placed(a), placed(b))),
+    query,
+  );
 }
 
 export const roadsOf = (backend: FakeBackend) => [...networkOf(backend).roads.values()];
